@@ -1,0 +1,5 @@
+import type { ReactNode } from 'react';
+
+export function FilesPane(_props: { hostId: string; visible: boolean }): ReactNode {
+  return null;
+}

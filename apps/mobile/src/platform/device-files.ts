@@ -1,0 +1,5 @@
+import type { DeviceFiles } from '@shellhaul/workbench/transfers/device-files';
+
+export function createDeviceFiles(): DeviceFiles {
+  return {};
+}

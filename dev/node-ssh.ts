@@ -1,0 +1,5 @@
+import type { SshClient } from '@shellhaul/ssh/client';
+
+export function createNodeSshClient(): SshClient {
+  return {} as SshClient;
+}

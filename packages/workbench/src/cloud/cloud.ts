@@ -1,0 +1,5 @@
+export interface Cloud {}
+
+export async function openCloud(..._parts: unknown[]): Promise<Cloud> {
+  return {};
+}

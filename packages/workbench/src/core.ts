@@ -1,0 +1,40 @@
+import type { WorkbenchServices } from './services';
+import type { Database } from './storage/database';
+import { createStore } from 'jotai/vanilla';
+import { Library } from './library/library';
+import { Lifetime } from './lifetime';
+import { openDatabase } from './storage/database';
+import { migrate, readVersion } from './storage/migrate';
+import { Sealer } from './storage/sealer';
+import { clearFixedSecrets } from './storage/secure-store';
+
+export type Store = ReturnType<typeof createStore>;
+
+/** What every part of the workbench stands on. */
+export interface Core {
+  services: WorkbenchServices;
+  database: Database;
+  /** Holds every atom. Screens read the same store. */
+  store: Store;
+  library: Library;
+  sealer: Sealer;
+  lifetime: Lifetime;
+}
+
+export async function openCore(services: WorkbenchServices): Promise<Core> {
+  const database = await openDatabase(await services.openDatabase());
+  if (await readVersion(database) === 0) {
+    await clearFixedSecrets(services.secureStore);
+  }
+  await migrate(database);
+
+  const store = createStore();
+  return {
+    services,
+    database,
+    store,
+    library: await Library.open(database, store),
+    sealer: new Sealer(services.secureStore),
+    lifetime: new Lifetime(store),
+  };
+}

@@ -1,0 +1,5 @@
+export class Editor {
+  static async open(..._parts: unknown[]): Promise<Editor> {
+    return new Editor();
+  }
+}

@@ -1,0 +1,5 @@
+export class Files {
+  static async open(..._parts: unknown[]): Promise<Files> {
+    return new Files();
+  }
+}

@@ -1,0 +1,5 @@
+export class Runner {
+  static async open(..._parts: unknown[]): Promise<Runner> {
+    return new Runner();
+  }
+}

@@ -1,0 +1,5 @@
+export class Terminals {
+  static async open(..._parts: unknown[]): Promise<Terminals> {
+    return new Terminals();
+  }
+}

@@ -1,0 +1,3 @@
+export class NodeDeviceFiles {
+  constructor(readonly folder: string) {}
+}

@@ -1,0 +1,35 @@
+import type { Availability, SecureStore } from '@shellhaul/workbench/storage/secure-store';
+
+/** Keeps expo-secure-store's rules: its names, and that a locked phone refuses most reads. */
+export class FakeSecureStore implements SecureStore {
+  readonly items = new Map<string, { value: string; availability: Availability }>();
+  locked = false;
+
+  async get(name: string): Promise<string | null> {
+    const item = this.items.get(checkName(name));
+    if (this.locked && item?.availability === 'when-unlocked') {
+      throw new Error('User interaction is not allowed.');
+    }
+    return item?.value ?? null;
+  }
+
+  async set(name: string, value: string, availability: Availability): Promise<void> {
+    const first = this.items.get(checkName(name));
+    this.items.set(name, { value, availability: first?.availability ?? availability });
+  }
+
+  async delete(name: string): Promise<void> {
+    this.items.delete(checkName(name));
+  }
+
+  values(): string[] {
+    return Array.from(this.items.values(), item => item.value);
+  }
+}
+
+function checkName(name: string): string {
+  if (!/^[\w.-]+$/.test(name)) {
+    throw new Error(`Invalid key provided to SecureStore: ${name}`);
+  }
+  return name;
+}
