@@ -1,5 +1,163 @@
+import type { UnlockedKey } from '@shellhaul/ssh/client';
+import type { Atom } from 'jotai/vanilla';
+import type { Core } from '../core';
+import type { KeyRecord } from './key-table';
+import { Failure } from '@shellhaul/model/failure';
+import { MAX_LABEL_CHARACTERS, requiredLineField } from '@shellhaul/model/fields';
+import { sortByName } from '@shellhaul/model/name-order';
+import { isSshFailure } from '@shellhaul/ssh/failure';
+import { atom } from 'jotai/vanilla';
+import { v4 as randomId } from 'uuid';
+import { deleteKey, insertInstall, insertKey, readKeys, renameKey } from './key-table';
+
+export const keyLabelField = requiredLineField('Label');
+
+export interface KeyToImport {
+  privateKey: string;
+  passphrase?: string;
+  /** Without one, the key's own comment is its label. */
+  label?: string;
+}
+
+/** The keys on this phone. Private keys are in the secure store, and passphrases are nowhere. */
 export class Keys {
-  static async open(..._parts: unknown[]): Promise<Keys> {
-    return new Keys();
+  private readonly records = atom<KeyRecord[]>([]);
+  /** The SSH client's handles, by key id. A key stays unlocked until the app ends. */
+  private readonly handles = new Map<string, string>();
+
+  readonly all: Atom<KeyRecord[]> = this.records;
+
+  private constructor(private readonly core: Core) {}
+
+  static async open(core: Core): Promise<Keys> {
+    const keys = new Keys(core);
+    await keys.reload();
+    return keys;
   }
+
+  get(id: string): KeyRecord | undefined {
+    return this.core.store.get(this.all).find(key => key.id === id);
+  }
+
+  /** Importing a key whose private half is missing, as on a restored phone, gives it back. */
+  async import({ privateKey, passphrase, label }: KeyToImport): Promise<KeyRecord> {
+    const { key, hasPassphrase } = await this.read(privateKey, passphrase);
+    const known = this.core.store.get(this.all).find(each => each.fingerprint === key.fingerprint);
+    if (known && await this.core.services.secureStore.get(known.secretRef) !== null) {
+      await this.core.services.ssh.forgetKey(key.handle);
+      throw new Failure('duplicate-key', `This key is already here, as “${known.label}”.`);
+    }
+
+    const record = known ?? describeKey(key, hasPassphrase, label);
+    await this.storeSecret(record.secretRef, privateKey);
+    if (!known) {
+      await insertKey(this.core.database, record);
+    }
+    this.handles.set(record.id, key.handle);
+    await this.reload();
+    return record;
+  }
+
+  /** Resolves to the SSH client's handle. Fails as `passphrase-needed` when one must be asked. */
+  async unlock(id: string, passphrase?: string): Promise<string> {
+    const unlocked = this.handles.get(id);
+    if (unlocked !== undefined) {
+      return unlocked;
+    }
+    const { secureStore, ssh } = this.core.services;
+    const { label, secretRef } = this.require(id);
+    const privateKey = await secureStore.get(secretRef);
+    if (privateKey === null) {
+      const message = `The private half of “${label}” is not on this phone. Import it again.`;
+      throw new Failure('key-missing', message);
+    }
+    const { handle } = await ssh.unlockKey(privateKey, passphrase);
+    this.handles.set(id, handle);
+    return handle;
+  }
+
+  async rename(id: string, label: string): Promise<void> {
+    await renameKey(this.core.database, id, keyLabelField.parse(label));
+    await this.reload();
+  }
+
+  async noteInstalled(id: string, hostId: string): Promise<void> {
+    await insertInstall(this.core.database, id, hostId);
+    await this.reload();
+  }
+
+  async delete(id: string): Promise<void> {
+    // The secret goes first: the secure store cannot be listed, so a secret without its row stays.
+    await this.core.services.secureStore.delete(this.require(id).secretRef);
+    await deleteKey(this.core.database, id);
+    const handle = this.handles.get(id);
+    if (handle !== undefined) {
+      this.handles.delete(id);
+      await this.core.services.ssh.forgetKey(handle);
+    }
+    await this.reload();
+  }
+
+  private require(id: string): KeyRecord {
+    const key = this.get(id);
+    if (!key) {
+      throw new Failure('key-missing', 'That key is not on this phone.');
+    }
+    return key;
+  }
+
+  private async read(
+    privateKey: string,
+    passphrase: string | undefined,
+  ): Promise<{ key: UnlockedKey; hasPassphrase: boolean }> {
+    const { ssh } = this.core.services;
+    try {
+      return { key: await ssh.unlockKey(privateKey), hasPassphrase: false };
+    } catch (error) {
+      if (!passphrase || !isSshFailure(error, 'passphrase-needed')) {
+        throw error;
+      }
+      return { key: await ssh.unlockKey(privateKey, passphrase), hasPassphrase: true };
+    }
+  }
+
+  // Some iOS releases have refused items as large as an RSA key, so each is read back.
+  private async storeSecret(name: string, privateKey: string): Promise<void> {
+    const { secureStore } = this.core.services;
+    await secureStore.set(name, privateKey, 'when-unlocked');
+    if (await secureStore.get(name) !== privateKey) {
+      await secureStore.delete(name);
+      const message = 'This phone’s secure store did not keep the key. Try an ed25519 key.';
+      throw new Failure('key-not-stored', message);
+    }
+  }
+
+  private async reload(): Promise<void> {
+    const keys = await readKeys(this.core.database);
+    this.core.store.set(this.records, sortByName(keys, key => key.label));
+  }
+}
+
+function describeKey(key: UnlockedKey, hasPassphrase: boolean, label?: string): KeyRecord {
+  const id = randomId();
+  const type = keyType(key.algorithm);
+  const comment = keyLabelField.safeParse(key.comment.slice(0, MAX_LABEL_CHARACTERS)).data;
+  return {
+    id,
+    label: keyLabelField.parse(label?.trim() || comment || `Imported ${type} key`),
+    type,
+    fingerprint: key.fingerprint,
+    publicKey: key.publicKey,
+    secretRef: `key.${id}`,
+    hasPassphrase,
+    createdAt: Date.now(),
+    installedHostIds: [],
+  };
+}
+
+function keyType(algorithm: string): KeyRecord['type'] {
+  if (algorithm === 'ssh-ed25519') {
+    return 'ed25519';
+  }
+  return algorithm === 'ssh-rsa' ? 'rsa' : 'ecdsa';
 }
