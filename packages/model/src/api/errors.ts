@@ -1,0 +1,38 @@
+import { z } from 'zod';
+import { Failure, isFailure } from '../failure';
+
+/** Every code that the server refuses with, and its HTTP status. */
+export const ERROR_STATUS = {
+  'invalid-request': 400,
+  'wrong-code': 400,
+  'backup-damaged': 400,
+  'backup-foreign': 400,
+  'backup-newer': 400,
+  'signed-out': 401,
+  'subscription-required': 403,
+  'forbidden': 403,
+  'not-found': 404,
+  'too-large': 413,
+  'backup-too-large': 413,
+  'rate-limited': 429,
+  'internal': 500,
+  'mail-failed': 502,
+  'unavailable': 503,
+} as const;
+
+export type ErrorCode = keyof typeof ERROR_STATUS;
+
+/** `code` is open, since a newer server may have more. `message` is a sentence for the user. */
+export const errorAnswerSchema = z.object({
+  error: z.object({ code: z.string(), message: z.string() }),
+});
+
+export type ErrorAnswer = z.infer<typeof errorAnswerSchema>;
+
+export function refusal(code: ErrorCode, message: string, cause?: unknown): Failure<ErrorCode> {
+  return new Failure(code, message, { cause });
+}
+
+export function isRefusal(error: unknown): error is Failure<ErrorCode> {
+  return isFailure(error) && error.kind in ERROR_STATUS;
+}
