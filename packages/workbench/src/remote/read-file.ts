@@ -1,0 +1,59 @@
+import type { FileAttributes, Sftp, SftpHandle } from '@shellhaul/ssh/sftp';
+import type { ByteRange, Flow } from './ranges';
+import { Failure } from '@shellhaul/model/failure';
+import prettyBytes from 'pretty-bytes';
+import { readInTurn, readRange } from './ranges';
+import { statRegularFile, withReadHandle } from './regular-file';
+
+export interface WholeFile {
+  bytes: Uint8Array;
+  /** As they were before the first byte was read. */
+  attributes: FileAttributes;
+}
+
+/** Reads a regular file to its end, whatever size it reports. More fails as `too-large`. */
+export async function readWholeFile(
+  sftp: Sftp,
+  path: string,
+  maxBytes: number,
+  flow: Flow = {},
+): Promise<WholeFile> {
+  function checkSize(size: number): void {
+    if (size > maxBytes) {
+      throw new Failure('too-large', `${path} is larger than ${prettyBytes(maxBytes)}.`);
+    }
+  }
+
+  const attributes = await statRegularFile(sftp, path);
+  checkSize(attributes.size);
+
+  return withReadHandle(sftp, path, async (handle) => {
+    const chunks: Uint8Array[] = [];
+    const keep = (bytes: Uint8Array): void => void chunks.push(bytes);
+    const start = await readRange(sftp, handle, { start: 0, end: attributes.size }, keep, flow);
+    checkSize(await readInTurn(sftp, handle, { start, end: maxBytes + 1 }, keep, flow));
+    return { bytes: joinChunks(chunks), attributes };
+  });
+}
+
+/** The bytes of a range: fewer if the file ends within it. */
+export async function readBytes(
+  sftp: Sftp,
+  handle: SftpHandle,
+  range: ByteRange,
+  flow: Flow = {},
+): Promise<Uint8Array> {
+  const chunks: Uint8Array[] = [];
+  await readRange(sftp, handle, range, bytes => chunks.push(bytes), flow);
+  return joinChunks(chunks);
+}
+
+function joinChunks(chunks: Uint8Array[]): Uint8Array {
+  const joined = new Uint8Array(chunks.reduce((sum, chunk) => sum + chunk.length, 0));
+  let offset = 0;
+  for (const chunk of chunks) {
+    joined.set(chunk, offset);
+    offset += chunk.length;
+  }
+  return joined;
+}
