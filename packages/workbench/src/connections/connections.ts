@@ -1,5 +1,235 @@
+import type { Host } from '@shellhaul/model/records';
+import type { PublicKey } from '@shellhaul/ssh/client';
+import type { Atom } from 'jotai/vanilla';
+import type { Core } from '../core';
+import type { Keys } from '../keys/keys';
+import type { LocalValue } from '../storage/local-value';
+import type { ConnectionState } from './connection-states';
+import type { HostConnection } from './host-connection';
+import type { KeyChoices } from './key-choices';
+import type { ConnectionLimits } from './limits';
+import type { LoginParts } from './login';
+import type { Prompt } from './prompts';
+import { describeError, Failure, isFailure } from '@shellhaul/model/failure';
+import { sortByName } from '@shellhaul/model/name-order';
+import { atom } from 'jotai/vanilla';
+import { z } from 'zod';
+import { openLocalValue } from '../storage/local-value';
+import { ConnectionStates, DISCONNECTED } from './connection-states';
+import { openKeyChoices } from './key-choices';
+import { KnownHosts } from './known-hosts';
+import { CONNECTION_LIMITS } from './limits';
+import { Link } from './link';
+import { Passwords } from './passwords';
+import { Prompts } from './prompts';
+import { findRoute, findRouteId } from './route';
+
+const FAILURES_FOR_THE_USER = ['needs-user', 'login-rejected', 'host-key-rejected', 'cancelled'];
+
+/** Every host's one connection, and what this phone knows about logging in to each. */
 export class Connections {
-  static async open(..._parts: unknown[]): Promise<Connections> {
-    return new Connections();
+  readonly knownHosts: KnownHosts;
+  readonly passwords: Passwords;
+  readonly keyChoices: KeyChoices;
+  /** The question that a login is waiting on. */
+  readonly prompt: Atom<Prompt | undefined>;
+  /** By host id. A host that is not listed is disconnected. */
+  readonly states: Atom<ReadonlyMap<string, ConnectionState>>;
+  /** Milliseconds since 1970, by host id. */
+  readonly lastConnected: Atom<Record<string, number>>;
+  /** The hosts that have no key on this phone, or no saved password, by their `authMethod`. */
+  readonly hostsNeedingCredentials: Atom<Host[]>;
+
+  private readonly core: Core;
+  private readonly board: ConnectionStates;
+  private readonly links = new Map<string, Link>();
+  /**
+   * Hosts that only the user may connect again: they disconnected it, or its login needs them.
+   * Repeating a login that fails gets a phone's address banned.
+   */
+  private readonly heldForUser = new Set<string>();
+  private closed = false;
+
+  private constructor(
+    private readonly parts: LoginParts,
+    private readonly connectedAt: LocalValue<Record<string, number>>,
+  ) {
+    this.core = parts.core;
+    this.knownHosts = parts.knownHosts;
+    this.passwords = parts.passwords;
+    this.keyChoices = parts.keyChoices;
+    this.prompt = parts.prompts.current;
+    this.board = new ConnectionStates(parts.core.store);
+    this.states = this.board.all;
+    this.lastConnected = connectedAt.atom;
+    this.hostsNeedingCredentials = hostsNeedingCredentials(parts);
   }
+
+  static async open(
+    core: Core,
+    keys: Keys,
+    limits: ConnectionLimits = CONNECTION_LIMITS,
+  ): Promise<Connections> {
+    const parts = {
+      core,
+      keys,
+      limits,
+      knownHosts: await KnownHosts.open(core),
+      passwords: await Passwords.open(core),
+      keyChoices: await openKeyChoices(core, keys),
+      prompts: new Prompts(core.store),
+    };
+    const times = await openLocalValue(core, 'last-connected', z.record(z.string(), z.int()), {});
+    const connections = new Connections(parts, times);
+    connections.watch();
+    return connections;
+  }
+
+  state(hostId: string): Atom<ConnectionState> {
+    return this.board.of(hostId);
+  }
+
+  /** Resolves to the host's connection, logging in first if need be. That may ask the user. */
+  connect(hostId: string): Promise<HostConnection> {
+    return this.obtain(hostId, true);
+  }
+
+  /** For work that no tap started. Where `connect` would ask, this fails as `needs-user`. */
+  async connectQuietly(hostId: string): Promise<HostConnection> {
+    if (this.heldForUser.has(hostId) && !this.links.has(hostId)) {
+      const { label } = findRoute(this.core.library, hostId).host.data;
+      throw new Failure('needs-user', `Connect to ${label} to go on.`);
+    }
+    return this.obtain(hostId, false);
+  }
+
+  /** Also gives up a login that is under way, and ends the connections that jump through it. */
+  disconnect(hostId: string): void {
+    const link = this.links.get(hostId);
+    for (const host of link?.hostsBehind() ?? []) {
+      this.heldForUser.add(host.id);
+    }
+    this.heldForUser.add(hostId);
+    link?.end(DISCONNECTED);
+    this.board.set(hostId, DISCONNECTED);
+  }
+
+  /** The hosts that are connected through this one now. */
+  hostsBehind(hostId: string): Host[] {
+    return this.links.get(hostId)?.hostsBehind() ?? [];
+  }
+
+  /** Accepts a host key that is known by other means, so that the first login does not ask. */
+  async trustHostKey(hostId: string, key: PublicKey): Promise<void> {
+    await this.knownHosts.trust(findRoute(this.core.library, hostId).machine, key);
+  }
+
+  private async obtain(hostId: string, attended: boolean): Promise<HostConnection> {
+    const probing = this.links.get(hostId)?.probing;
+    if (probing) {
+      await probing;
+    }
+    if (this.closed) {
+      throw new Failure('cancelled', 'Shellhaul is closing.');
+    }
+    const link = this.linkTo(hostId);
+    link.usedItself = true;
+    link.attended ||= attended;
+    return link.opening;
+  }
+
+  private linkTo(hostId: string): Link {
+    try {
+      return this.links.get(hostId) ?? this.startLink(hostId);
+    } catch (error) {
+      this.board.set(hostId, { kind: 'failed', message: describeError(error) });
+      throw error;
+    }
+  }
+
+  private startLink(hostId: string): Link {
+    const route = findRoute(this.core.library, hostId);
+    const { jumpHostId } = route.host.data;
+    const jump = jumpHostId === undefined ? undefined : this.linkTo(jumpHostId);
+    const before = this.board.get(hostId);
+
+    const link = new Link(this.parts, route, jump, {
+      onConnected: () => {
+        this.heldForUser.delete(hostId);
+        const times = { ...this.connectedAt.get(), [hostId]: Date.now() };
+        this.core.lifetime.background(this.connectedAt.set(times));
+        this.board.set(hostId, { kind: 'connected', crowded: false });
+      },
+      onCrowded: crowded => this.board.set(hostId, { kind: 'connected', crowded }),
+      onEnd: (state, failure) => {
+        this.links.delete(hostId);
+        if (failure && FAILURES_FOR_THE_USER.includes(failure.kind)) {
+          this.heldForUser.add(hostId);
+        }
+        this.board.set(hostId, isFailure(failure, 'needs-user') ? before : state);
+      },
+    });
+    this.links.set(hostId, link);
+    this.board.set(hostId, { kind: 'connecting' });
+    return link;
+  }
+
+  private watch(): void {
+    const { library, lifetime, services, store } = this.core;
+    const stops = [
+      store.sub(library.all('host'), () => {
+        this.endOutdatedLinks();
+        this.sweepPasswords();
+      }),
+      services.foreground.subscribe(() => {
+        this.probeLinks();
+        this.sweepPasswords();
+      }),
+      services.online.subscribe(() => this.probeLinks()),
+    ];
+    this.sweepPasswords();
+    lifetime.onClose(() => {
+      this.closed = true;
+      stops.forEach(stop => stop());
+      this.links.forEach(link => link.end(DISCONNECTED));
+    });
+  }
+
+  private endOutdatedLinks(): void {
+    for (const [hostId, link] of [...this.links]) {
+      if (findRouteId(this.core.library, hostId) !== link.route.id) {
+        const message = `The address or account of ${link.route.host.data.label} was changed.`;
+        this.heldForUser.add(hostId);
+        link.end({ kind: 'lost', message });
+      }
+    }
+  }
+
+  private probeLinks(): void {
+    if (this.core.services.foreground.get()) {
+      this.links.forEach(link => link.probe());
+    }
+  }
+
+  // Sync can delete a host while the phone, and so its secure store, is locked.
+  private sweepPasswords(): void {
+    if (this.core.services.foreground.get()) {
+      this.core.lifetime.background(this.passwords.forgetDeletedHosts());
+    }
+  }
+}
+
+function hostsNeedingCredentials({ core, keyChoices, passwords }: LoginParts): Atom<Host[]> {
+  return atom((get) => {
+    const keyFor = get(keyChoices.keyFor);
+    const saved = get(passwords.saved);
+    const needing = get(core.library.all('host')).filter((host) => {
+      if (host.data.authMethod === 'key') {
+        return keyFor(host) === undefined;
+      }
+      const credential = saved.get(host.id);
+      return !credential || credential.route !== findRouteId(core.library, host.id);
+    });
+    return sortByName(needing, host => host.data.label);
+  });
 }

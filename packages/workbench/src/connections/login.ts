@@ -1,0 +1,175 @@
+import type { ConnectOptions, PublicKey, SshConnection } from '@shellhaul/ssh/client';
+import type { Core } from '../core';
+import type { KeyRecord } from '../keys/key-table';
+import type { Keys } from '../keys/keys';
+import type { KeyChoices } from './key-choices';
+import type { KnownHosts } from './known-hosts';
+import type { ConnectionLimits } from './limits';
+import type { Passwords } from './passwords';
+import type { Answer, Offered, PromptKind, Prompts, Question } from './prompts';
+import type { Route } from './route';
+import { Failure } from '@shellhaul/model/failure';
+import { isSshFailure, SshFailure } from '@shellhaul/ssh/failure';
+
+export interface LoginParts {
+  core: Core;
+  keys: Keys;
+  knownHosts: KnownHosts;
+  passwords: Passwords;
+  keyChoices: KeyChoices;
+  prompts: Prompts;
+  limits: ConnectionLimits;
+}
+
+/** One login to one hop: its host key, then its credentials, asking the user where it must. */
+export class Login {
+  private readonly ending = new AbortController();
+  /** Why one of our own callbacks stopped the login. The SSH client only learns that it did. */
+  private stoppedBy: unknown;
+  private lastOffered: Offered = 'nothing';
+  private typed: Answer<'password'> | undefined;
+  private savedPasswordFailed = false;
+  private chosenKey: KeyRecord | undefined;
+
+  constructor(
+    private readonly parts: LoginParts,
+    private readonly route: Route,
+    private readonly mayPrompt: () => boolean,
+  ) {}
+
+  async run(
+    dial: (options: ConnectOptions) => Promise<SshConnection>,
+    onClose: ConnectOptions['onClose'],
+  ): Promise<SshConnection> {
+    const { hostname, port, username, authMethod } = this.route.host.data;
+    const known = this.parts.knownHosts.find(this.route.machine);
+    try {
+      return await dial({
+        hostname,
+        port,
+        username,
+        timeoutMs: this.parts.limits.loginMs,
+        silenceLimitMs: this.parts.limits.silenceMs,
+        knownHostKeyAlgorithms: known ? [known.algorithm] : [],
+        signal: this.ending.signal,
+        verifyHostKey: async key => await this.orStop(() => this.verifyHostKey(key)) ?? false,
+        getKey: authMethod === 'key' ? () => this.orStop(() => this.getKey()) : undefined,
+        getPassword: attempt => this.orStop(() => this.getPassword(attempt)),
+        answerChallenge: challenge => this.orStop(() => this.ask({ kind: 'challenge', challenge })),
+        onClose,
+      });
+    } catch (error) {
+      throw this.stoppedBy ?? error;
+    } finally {
+      this.ending.abort();
+    }
+  }
+
+  cancel(): void {
+    this.ending.abort();
+  }
+
+  /** Stores what the user chose. It is for a login that succeeded, so no wrong answer is kept. */
+  async keepAnswers(): Promise<void> {
+    const { keyChoices, passwords } = this.parts;
+    if (this.chosenKey) {
+      await keyChoices.choose(this.chosenKey.id, [this.route.host.id]);
+    }
+    if (this.typed?.remember) {
+      await passwords.rememberFor(this.route, this.typed.password);
+    } else if (this.savedPasswordFailed) {
+      await passwords.forget(this.route.host.id);
+    }
+  }
+
+  private async orStop<Result>(step: () => Promise<Result>): Promise<Result | null> {
+    if (this.stoppedBy !== undefined) {
+      return null;
+    }
+    try {
+      return await step();
+    } catch (error) {
+      this.stoppedBy = error;
+      return null;
+    }
+  }
+
+  private async verifyHostKey(key: PublicKey): Promise<boolean> {
+    const known = this.parts.knownHosts.find(this.route.machine);
+    if (known?.publicKey === key.publicKey) {
+      return true;
+    }
+    if (known) {
+      await this.ask({ kind: 'changed-host-key', key, known });
+    } else {
+      await this.ask({ kind: 'host-key', key });
+    }
+    await this.parts.knownHosts.trust(this.route.machine, key);
+    return true;
+  }
+
+  private async getKey(): Promise<string> {
+    const { core, keyChoices, keys } = this.parts;
+    const key = core.store.get(keyChoices.keyFor)(this.route.host) ?? await this.askWhichKey();
+    this.lastOffered = 'key';
+    try {
+      return await keys.unlock(key.id);
+    } catch (error) {
+      if (!isSshFailure(error, 'passphrase-needed')) {
+        throw error;
+      }
+    }
+    await this.ask({ kind: 'passphrase', key }, passphrase => keys.unlock(key.id, passphrase));
+    return keys.unlock(key.id);
+  }
+
+  private async askWhichKey(): Promise<KeyRecord> {
+    const keys = this.parts.core.store.get(this.parts.keys.all);
+    if (keys.length === 0) {
+      throw new Failure('no-key', 'This phone has no key yet. Add one under Library, in Keys.');
+    }
+    this.chosenKey = await this.ask({ kind: 'key', keys });
+    return this.chosenKey;
+  }
+
+  private async getPassword(attempt: number): Promise<string> {
+    const saved = attempt === 1 ? await this.parts.passwords.read(this.route) : null;
+    if (saved !== null) {
+      this.lastOffered = 'saved-password';
+      return saved;
+    }
+    this.savedPasswordFailed ||= this.lastOffered === 'saved-password';
+    this.typed = await this.ask({ kind: 'password', after: this.lastOffered });
+    this.lastOffered = 'typed-password';
+    return this.typed.password;
+  }
+
+  private async ask<Kind extends PromptKind>(
+    question: Question<Kind>,
+    check?: (answer: Answer<Kind>) => Promise<unknown>,
+  ): Promise<Answer<Kind>> {
+    if (!this.mayPrompt()) {
+      throw new Failure('needs-user', 'Logging in needs an answer from you. Connect to go on.');
+    }
+    const options = { host: this.route.host, signal: this.ending.signal, check };
+    const answer = await this.parts.prompts.ask<Kind>(question, options);
+    if (answer === null) {
+      throw declined(question.kind);
+    }
+    return answer;
+  }
+}
+
+function declined(kind: PromptKind): SshFailure {
+  switch (kind) {
+    case 'host-key':
+      return new SshFailure('host-key-rejected', 'You rejected the host key, so nothing was sent.');
+    case 'changed-host-key':
+      return new SshFailure(
+        'host-key-rejected',
+        'The host key has changed, so the connection was blocked and nothing was sent.',
+      );
+    default:
+      return new SshFailure('cancelled', 'The login was cancelled.');
+  }
+}

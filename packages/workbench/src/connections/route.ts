@@ -1,0 +1,51 @@
+import type { Host } from '@shellhaul/model/records';
+import type { Library } from '../library/library';
+import { Failure, isFailure } from '@shellhaul/model/failure';
+import { jumpChain } from '@shellhaul/model/jump-chain';
+
+/** One machine. The same private address behind two jump hosts is two of them. */
+export interface Machine {
+  /** `hostname:port`. */
+  address: string;
+  /** The addresses of the jump hosts before it, or nothing for a direct connection. */
+  via: string;
+}
+
+/** The way to a host, as the library has it now. */
+export interface Route {
+  host: Host;
+  machine: Machine;
+  /** Names the username, hostname and port of every hop. Passwords are bound to it. */
+  id: string;
+}
+
+/** Fails if the host is gone, or if a jump host is missing or leads in a circle. */
+export function findRoute(library: Library, hostId: string): Route {
+  const host = library.get('host', hostId);
+  if (!host) {
+    throw new Failure('host-missing', 'This host was deleted.');
+  }
+  const hops = jumpChain(host, id => library.get('host', id)).map(hop => hop.data);
+  return {
+    host,
+    machine: { address: addressOf(host.data), via: hops.slice(0, -1).map(addressOf).join(' → ') },
+    id: JSON.stringify(hops.map(hop => [hop.username, addressOf(hop)])),
+  };
+}
+
+/** The id of the host's route, or nothing when it has none. */
+export function findRouteId(library: Library, hostId: string): string | undefined {
+  try {
+    return findRoute(library, hostId).id;
+  } catch (error) {
+    if (isFailure(error)) {
+      return undefined;
+    }
+    throw error;
+  }
+}
+
+export function addressOf({ hostname, port }: { hostname: string; port: number }): string {
+  const name = hostname.toLowerCase();
+  return name.includes(':') ? `[${name}]:${port}` : `${name}:${port}`;
+}

@@ -1,0 +1,84 @@
+import type { Channel, ChannelListener, SshConnection } from '@shellhaul/ssh/client';
+import type { ChannelUse } from './channel-queue';
+import type { HostConnection, WaitOptions } from './host-connection';
+import { Failure } from '@shellhaul/model/failure';
+import { ChannelQueue } from './channel-queue';
+import { gatherOutput } from './gather-output';
+import { startScript } from './posix-script';
+import { SftpChannels } from './sftp-channels';
+
+interface SharingOptions {
+  hostLabel: string;
+  route: string;
+  waitLimitMs: number;
+  /** Tells whether any work is waiting for a channel. */
+  onCrowded: (crowded: boolean) => void;
+}
+
+/** Shares `ssh` among a host's terminal, files and runs. */
+export function shareConnection(ssh: SshConnection, options: SharingOptions): HostConnection {
+  const { hostLabel, route } = options;
+  const queue = new ChannelQueue({ ...options, makeRoom });
+  const sftpChannels = new SftpChannels(ssh, queue);
+
+  function makeRoom(): void {
+    sftpChannels.closeIdle();
+  }
+
+  function openChannel(
+    use: ChannelUse,
+    start: (listener: ChannelListener) => Promise<Channel>,
+    listener: ChannelListener,
+    wait: WaitOptions,
+  ): Promise<Channel> {
+    const attempt = (): Promise<Channel> => queue.count(use, onClosed => start({
+      onData: (bytes, stream) => listener.onData(bytes, stream),
+      onClose: (end) => {
+        onClosed();
+        listener.onClose(end);
+      },
+    }));
+    return queue.whenFree(attempt, wait);
+  }
+
+  const connection: HostConnection = {
+    route,
+
+    shell: (size, listener, wait = {}) =>
+      openChannel('shell', counted => ssh.shell(size, counted), listener, wait),
+
+    exec: (command, listener, { terminal, ...wait } = {}) =>
+      openChannel('command', counted => ssh.exec(command, counted, terminal), listener, wait),
+
+    capture: (command, capture = {}) => gatherOutput(hostLabel, async (listener) => {
+      const channel = await connection.exec(command, listener, capture);
+      if (capture.input) {
+        channel.write(capture.input);
+      }
+      channel.endInput();
+      return channel;
+    }, capture),
+
+    execScript: (script, listener, run = {}) =>
+      startScript((command, own) => connection.exec(command, own, run), script, listener, run),
+
+    captureScript: async (script, capture = {}) => {
+      let start = { started: false, chatter: '' };
+      const result = await gatherOutput(hostLabel, listener => connection.execScript(script, {
+        onData: listener.onData,
+        onClose: (end, heard) => {
+          start = heard;
+          listener.onClose(end);
+        },
+      }, capture), capture);
+      if (!start.started) {
+        const said = start.chatter === '' ? '' : ` It said: ${start.chatter}`;
+        throw new Failure('no-shell', `This account on ${hostLabel} cannot run commands.${said}`);
+      }
+      return result;
+    },
+
+    withSftp: (purpose, work, wait = {}) => sftpChannels.lend(purpose, work, wait),
+  };
+  return connection;
+}
