@@ -82,7 +82,7 @@ export function nextPrompt<Kind extends PromptKind>(
       const prompt = store.get(connections.prompt);
       if (prompt?.kind === kind) {
         stop();
-        resolve(prompt as Prompt<Kind>);
+        resolve(prompt as unknown as Prompt<Kind>);
       }
     }
     check();
