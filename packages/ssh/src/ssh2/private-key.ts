@@ -1,0 +1,124 @@
+import type { ParsedKey } from 'ssh2';
+import { Buffer } from 'buffer';
+import ssh2 from 'ssh2';
+import { SshFailure } from '../failure';
+
+const ARMOURED_KEY = /-----BEGIN ([A-Z ]*PRIVATE KEY)-----([\s\S]*?)-----END \1-----/;
+const ENCRYPTION_HEADER = /(?:Proc-Type|DEK-Info): \S+/g;
+const PUBLIC_KEY = /(?:ssh|ecdsa)-[\w@.-]{1,60}\s+AAAA|BEGIN [A-Z2 ]*PUBLIC KEY/;
+const MAX_KEY_CHARACTERS = 64 * 1024;
+
+const MAKE_ANOTHER = 'Generate a key here, or make one with: ssh-keygen -t ed25519';
+const UNSUPPORTED = {
+  pkcs8: 'This key is in PKCS#8 format. Convert a copy of it with: ssh-keygen -p -f KEY_FILE',
+  putty: 'This PuTTY key cannot be read as it is. '
+    + 'Convert it with: puttygen KEY_FILE -O private-openssh -o NEW_FILE',
+  sshCom: 'This key is in ssh.com format. '
+    + 'Convert it with: puttygen KEY_FILE -O private-openssh -o NEW_FILE',
+  securityKey: `This key works only with its hardware security key. ${MAKE_ANOTHER}`,
+  dsa: `This is a DSA key, which current servers refuse. ${MAKE_ANOTHER}`,
+  cipher: 'This key is encrypted with a cipher that is not supported. '
+    + 'Convert a copy of it with: ssh-keygen -p -Z aes256-ctr -f KEY_FILE',
+};
+
+/** ssh2's own errors can quote bytes of the key, so none is passed on, even as a cause. */
+export function parsePrivateKey(pasted: string, passphrase?: string): ParsedKey {
+  if (pasted.length > MAX_KEY_CHARACTERS) {
+    throw new SshFailure('not-a-key', 'This is too large to be a private key.');
+  }
+  const text = pasted.includes('PuTTY-User-Key-File-')
+    ? tidyPuttyKey(pasted)
+    : tidyArmouredKey(pasted);
+  // A file that holds no key parses to undefined.
+  const key = ssh2.utils.parseKey(text, passphrase) as ParsedKey | Error | undefined;
+  if (!key || key instanceof Error) {
+    throw parseFailure(key?.message ?? '', text);
+  }
+  return key;
+}
+
+function tidyPuttyKey(pasted: string): string {
+  // ssh2 reads only RSA keys, and only from version 2 of PuTTY's format.
+  if (!pasted.includes('PuTTY-User-Key-File-2: ssh-rsa')) {
+    throw unsupported('putty');
+  }
+  return pasted.split(/[\r\n]/).map(line => line.trim()).filter(Boolean).join('\n');
+}
+
+/** Lays the key out afresh, whatever mail, notes or a one-line field did to its white space. */
+function tidyArmouredKey(pasted: string): string {
+  const [, label, content] = ARMOURED_KEY.exec(pasted) ?? [];
+  if (label === undefined || content === undefined) {
+    throw missingKeyFailure(pasted);
+  }
+  const headers = content.match(ENCRYPTION_HEADER);
+  const base64 = content.replace(ENCRYPTION_HEADER, '').replace(/[\s\u200B]/g, '');
+  refuseUnsupported(label, base64);
+  return [
+    `-----BEGIN ${label}-----`,
+    ...(headers ? [...headers, ''] : []),
+    ...(base64.match(/.{1,64}/g) ?? []),
+    `-----END ${label}-----`,
+  ].join('\n');
+}
+
+function refuseUnsupported(label: string, base64: string): void {
+  if (label === 'PRIVATE KEY' || label === 'ENCRYPTED PRIVATE KEY') {
+    throw unsupported('pkcs8');
+  }
+  // OpenSSH's format names its cipher and algorithm in the clear, so no passphrase is needed.
+  const content = Buffer.from(base64, 'base64').toString('latin1');
+  if (label === 'DSA PRIVATE KEY' || content.includes('\u0007ssh-dss')) {
+    throw unsupported('dsa');
+  }
+  if (/sk-[\w-]+@openssh\.com/.test(content)) {
+    throw unsupported('securityKey');
+  }
+  if (content.includes('chacha20-poly1305@openssh.com')) {
+    throw unsupported('cipher');
+  }
+}
+
+function missingKeyFailure(pasted: string): SshFailure {
+  if (pasted.includes('BEGIN SSH2 ENCRYPTED PRIVATE KEY')) {
+    return unsupported('sshCom');
+  }
+  if (pasted.includes('PRIVATE KEY')) {
+    return damaged();
+  }
+  if (PUBLIC_KEY.test(pasted)) {
+    return new SshFailure(
+      'public-key',
+      'This is a public key. Use the private one: usually the same file name without .pub.',
+    );
+  }
+  return new SshFailure(
+    'not-a-key',
+    'This is not a private key. One starts with a line like -----BEGIN OPENSSH PRIVATE KEY-----.',
+  );
+}
+
+function parseFailure(reason: string, text: string): SshFailure {
+  if (reason.includes('no passphrase given')) {
+    return new SshFailure('passphrase-needed', 'This key is locked. Enter its passphrase.');
+  }
+  if (/^(?:Unsupported cipher|Cipher)/.test(reason)) {
+    return unsupported('cipher');
+  }
+  // The PEM formats have no check of their own: a wrong passphrase just decrypts to noise.
+  if (/bad passphrase|authenticate data/.test(reason) || text.includes('DEK-Info')) {
+    return new SshFailure('wrong-passphrase', 'That passphrase does not unlock this key.');
+  }
+  return damaged();
+}
+
+function unsupported(format: keyof typeof UNSUPPORTED): SshFailure {
+  return new SshFailure('unsupported-key', UNSUPPORTED[format]);
+}
+
+function damaged(): SshFailure {
+  return new SshFailure(
+    'not-a-key',
+    'This key is incomplete or altered. Copy all of it again, with its first and last lines.',
+  );
+}
