@@ -1,0 +1,98 @@
+import type { Account } from '@shellhaul/model/api/account';
+import type { BackupKind, BackupSummary } from '@shellhaul/model/api/backups';
+import type { Device } from '@shellhaul/model/api/devices';
+import type { VerifyAnswer, VerifyRequest } from '@shellhaul/model/api/sign-in';
+import type { PullAnswer, PushAnswer, PushedRecord } from '@shellhaul/model/api/sync';
+import type { BackupDocument } from '@shellhaul/model/backup';
+import type { ApiRequest, Endpoint } from './http';
+import { accountSchema } from '@shellhaul/model/api/account';
+import { backupListSchema, backupSummarySchema } from '@shellhaul/model/api/backups';
+import { deviceListSchema } from '@shellhaul/model/api/devices';
+import { verifyAnswerSchema } from '@shellhaul/model/api/sign-in';
+import { pullAnswerSchema, pushAnswerSchema } from '@shellhaul/model/api/sync';
+import { checkBackup } from '@shellhaul/model/backup';
+import { z } from 'zod';
+import { call } from './http';
+
+const nothing = z.void();
+
+/** The routes of one server. `onFailure` hears of each failure before its caller does. */
+export class ApiClient {
+  constructor(
+    private readonly endpoint: Endpoint,
+    private readonly onFailure?: (error: unknown) => Promise<void>,
+  ) {}
+
+  requestCode(email: string): Promise<void> {
+    return this.call({ method: 'POST', path: '/auth/code', body: { email }, answer: nothing });
+  }
+
+  verifyCode(body: VerifyRequest): Promise<VerifyAnswer> {
+    return this.call({ method: 'POST', path: '/auth/verify', body, answer: verifyAnswerSchema });
+  }
+
+  signOut(): Promise<void> {
+    return this.call({ method: 'POST', path: '/auth/sign-out', answer: nothing });
+  }
+
+  readAccount(): Promise<Account> {
+    return this.call({ method: 'GET', path: '/account', answer: accountSchema });
+  }
+
+  deleteAccount(): Promise<void> {
+    return this.call({ method: 'DELETE', path: '/account', answer: nothing });
+  }
+
+  async listDevices(): Promise<Device[]> {
+    const list = await this.call({ method: 'GET', path: '/devices', answer: deviceListSchema });
+    return list.devices;
+  }
+
+  renameDevice(id: string, name: string): Promise<void> {
+    return this.call({ method: 'PATCH', path: `/devices/${id}`, body: { name }, answer: nothing });
+  }
+
+  revokeDevice(id: string): Promise<void> {
+    return this.call({ method: 'DELETE', path: `/devices/${id}`, answer: nothing });
+  }
+
+  /** With `wait`, the server holds the request until it has a change, for up to 10 seconds. */
+  pull(since: string, wait: boolean, signal?: AbortSignal): Promise<PullAnswer> {
+    const query = { since, ...(wait && { wait: '1' }) };
+    return this.call({ method: 'GET', path: '/sync', query, answer: pullAnswerSchema, signal });
+  }
+
+  push(records: PushedRecord[], cursor: string, signal?: AbortSignal): Promise<PushAnswer> {
+    const body = { records, cursor };
+    return this.call({ method: 'POST', path: '/sync', body, answer: pushAnswerSchema, signal });
+  }
+
+  createBackup(document: BackupDocument, kind: BackupKind): Promise<BackupSummary> {
+    return this.call({
+      method: 'POST',
+      path: '/backups',
+      query: { kind },
+      body: document,
+      answer: backupSummarySchema,
+    });
+  }
+
+  async listBackups(): Promise<BackupSummary[]> {
+    const list = await this.call({ method: 'GET', path: '/backups', answer: backupListSchema });
+    return list.backups;
+  }
+
+  async readBackup(id: string): Promise<BackupDocument> {
+    const answer = z.looseObject({});
+    return checkBackup(await this.call({ method: 'GET', path: `/backups/${id}`, answer }));
+  }
+
+  async call<Answer>(request: ApiRequest<Answer>): Promise<Answer> {
+    try {
+      return await call(this.endpoint, request);
+    } catch (error) {
+      await this.onFailure?.(error);
+      throw error;
+    }
+  }
+}

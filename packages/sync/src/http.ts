@@ -1,0 +1,86 @@
+import type { AxiosAdapter, AxiosResponse } from 'axios';
+import type { z } from 'zod';
+import { errorAnswerSchema } from '@shellhaul/model/api/errors';
+import { Failure } from '@shellhaul/model/failure';
+import axios from 'axios';
+
+export const REQUEST_TIMEOUT_MS = 15_000;
+
+/** A server, and how to prove who is asking. */
+export interface Endpoint {
+  /** Empty for the origin of the page, as in the web editor. */
+  serverUrl: string;
+  /** A paired browser has none: its cookie goes along by itself. */
+  readToken?: () => Promise<string>;
+  timeoutMs?: number;
+  adapter?: AxiosAdapter;
+}
+
+export interface ApiRequest<Answer> {
+  method: 'GET' | 'POST' | 'PATCH' | 'DELETE';
+  path: string;
+  query?: Record<string, string>;
+  body?: unknown;
+  answer: z.ZodType<Answer>;
+  signal?: AbortSignal;
+}
+
+/**
+ * Makes one call. It fails as `timeout`, `unreachable`, `cancelled` or `bad-answer`, or with the
+ * code and the sentence that the server refused it with.
+ */
+export async function call<Answer>(
+  endpoint: Endpoint,
+  request: ApiRequest<Answer>,
+): Promise<Answer> {
+  const { status, data } = await send(endpoint, request);
+  if (status >= 300) {
+    // A 401 from a proxy or a hotel's login page is not ours, and must not sign anyone out.
+    const refusal = errorAnswerSchema.safeParse(data).data?.error;
+    throw refusal ? new Failure(refusal.code, refusal.message) : badAnswer(status);
+  }
+  const answer = request.answer.safeParse(status === 204 ? undefined : data);
+  if (!answer.success) {
+    throw badAnswer(status);
+  }
+  return answer.data;
+}
+
+async function send(
+  { serverUrl, readToken, timeoutMs = REQUEST_TIMEOUT_MS, adapter }: Endpoint,
+  { method, path, query, body, signal }: ApiRequest<unknown>,
+): Promise<AxiosResponse<unknown>> {
+  const headers = readToken ? { Authorization: `Bearer ${await readToken()}` } : {};
+  // axios's own timeout limits only silence on iOS, and looks like a network error on Android.
+  const timeout = AbortSignal.timeout(timeoutMs);
+  try {
+    return await axios.request({
+      baseURL: serverUrl,
+      url: path,
+      method,
+      params: query,
+      data: body,
+      headers,
+      adapter,
+      maxRedirects: 0,
+      validateStatus: null,
+      signal: signal ? AbortSignal.any([signal, timeout]) : timeout,
+    });
+  } catch {
+    // axios's error holds the request's headers, token included, so it is not kept as a cause.
+    if (signal?.aborted) {
+      throw new Failure('cancelled', 'Cancelled.');
+    }
+    throw timeout.aborted
+      ? new Failure('timeout', 'The server took too long to answer. Try again.')
+      : new Failure('unreachable', 'The server could not be reached. Check your connection.');
+  }
+}
+
+function badAnswer(status: number): Failure {
+  const message = status >= 500
+    ? `The server is not available right now (HTTP ${status}). Try again in a moment.`
+    : `The answer (HTTP ${status}) did not come from a Shellhaul server. Check the server’s `
+      + 'address, and whether this network wants you to log in first.';
+  return new Failure('bad-answer', message);
+}

@@ -1,0 +1,28 @@
+import type { Replica } from './replica';
+import type { RecordAddress } from './replica-store';
+
+/** Puts an edit that the server refused back in the queue. */
+export function retryRefused(replica: Replica, address: RecordAddress): Promise<void> {
+  return replica.update((draft) => {
+    const entry = draft.queue.get(address);
+    if (entry) {
+      draft.queue.put({ ...entry, refusal: undefined });
+    }
+  });
+}
+
+/** Moves a refused edit to the history. The next sync brings back what the server holds. */
+export function discardRefused(replica: Replica, address: RecordAddress): Promise<void> {
+  return replica.update((draft) => {
+    const record = draft.records.get(address);
+    if (!record || draft.queue.get(address)?.refusal === undefined) {
+      return;
+    }
+    if (record.data) {
+      draft.keep(record, 'edit');
+    }
+    draft.records.remove(address);
+    draft.queue.remove(address);
+    draft.advance({ cursor: '' });
+  });
+}
