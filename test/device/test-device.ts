@@ -27,6 +27,8 @@ export class TestDevice implements WorkbenchServices {
   ssh: SshClient = createNodeSshClient();
   deviceName = 'Test phone';
   defaultServerUrl: string | undefined;
+  clockErrorMs = 0;
+  readonly now = (): number => Date.now() + this.clockErrorMs;
 
   private running: Workbench | undefined;
 

@@ -138,7 +138,8 @@ function keepOverwritten(draft: Draft, { record, entry }: Waiting, value: Unchec
     return;
   }
   const { updatedAt } = check.record;
-  const wasSeen = updatedAt <= (entry.baseUpdatedAt ?? '') || entry.earlierStamps.includes(updatedAt);
+  const { baseUpdatedAt = '', earlierStamps } = entry;
+  const wasSeen = updatedAt <= baseUpdatedAt || earlierStamps.includes(updatedAt);
   if (!wasSeen) {
     draft.keep(check.record, 'conflict');
   }

@@ -65,7 +65,7 @@ export class Replica {
   constructor(
     private readonly store: ReplicaStore,
     readonly atoms: AtomStore,
-    readonly now: () => number = Date.now,
+    readonly now: () => number = () => Date.now(),
   ) {}
 
   async load(): Promise<void> {

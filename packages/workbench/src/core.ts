@@ -33,7 +33,7 @@ export async function openCore(services: WorkbenchServices): Promise<Core> {
     services,
     database,
     store,
-    library: await Library.open(database, store),
+    library: await Library.open(database, store, services.now),
     sealer: new Sealer(services.secureStore),
     lifetime: new Lifetime(store),
   };

@@ -19,6 +19,8 @@ export interface WorkbenchServices {
   deviceName: string;
   /** The sync server that this build signs in to, unless the user names another. */
   defaultServerUrl: string | undefined;
+  /** The clock that stamps edits, in epoch milliseconds. Without one, it is the system's. */
+  now?: () => number;
 }
 
 export interface DeviceFlag {
