@@ -58,6 +58,10 @@ export class OutputLog {
     return { offset: page.start + Math.max(boundary, 0), modes: page.modesBefore };
   }
 
+  private pageAt(offset: number): Page {
+    return this.pages[Math.floor((offset - this.start) / PAGE_BYTES)]!;
+  }
+
   private addPage(): void {
     const oldest = this.pages.length === MAX_PAGES ? this.pages.shift() : undefined;
     const bytes = oldest?.bytes ?? new Uint8Array(PAGE_BYTES);
