@@ -6,11 +6,17 @@ import posix from 'path-browserify';
 /** File systems refuse writes a little before their last block is gone. */
 const NEARLY_FULL_BYTES = 1024 * 1024;
 
-const VERBS = { read: 'read', write: 'write to', create: 'create', delete: 'delete' };
+const VERBS = {
+  read: 'read',
+  write: 'write to',
+  create: 'create',
+  replace: 'replace',
+  delete: 'delete',
+};
 
 export interface Attempt {
   /** `create` needs a name that is free, as a new file, a new folder or a rename's target does. */
-  action: 'read' | 'write' | 'create' | 'delete';
+  action: keyof typeof VERBS;
   path: string;
 }
 

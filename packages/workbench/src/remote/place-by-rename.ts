@@ -1,6 +1,7 @@
 import type { FileAttributes, Sftp } from '@shellhaul/ssh/sftp';
 import { Failure } from '@shellhaul/model/failure';
 import { isSshFailure } from '@shellhaul/ssh/failure';
+import { requireUtf8 } from '../files/remote-name';
 import { explainFailure } from './explain-failure';
 import { statRegularFile } from './regular-file';
 
@@ -16,7 +17,7 @@ export async function findOriginal(sftp: Sftp, path: string): Promise<Original> 
     sftp.realpath(path),
     statRegularFile(sftp, path),
   ]);
-  return { path: realPath, attributes };
+  return { path: requireUtf8(realPath), attributes };
 }
 
 /** Gives a temporary file a new name. One that has appeared meanwhile fails as `name-taken`. */

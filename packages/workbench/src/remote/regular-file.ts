@@ -13,7 +13,10 @@ export const KIND_NAMES: Record<FileKind, string> = {
 
 /** Follows links. Call it before `open`: opening a FIFO blocks the whole channel. */
 export async function statRegularFile(sftp: Sftp, path: string): Promise<FileAttributes> {
-  const attributes = await sftp.stat(path);
+  return requireRegularFile(path, await sftp.stat(path));
+}
+
+export function requireRegularFile(path: string, attributes: FileAttributes): FileAttributes {
   if (attributes.kind !== 'file') {
     const message = `${path} is ${KIND_NAMES[attributes.kind]}, not a regular file.`;
     throw new Failure('not-a-file', message);

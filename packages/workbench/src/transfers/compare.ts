@@ -1,0 +1,32 @@
+import type { SftpHandle } from '@shellhaul/ssh/sftp';
+import type { ByteRange } from '../remote/ranges';
+import type { DeviceReader } from './device-files';
+import type { Attempt } from './step';
+import { readRange } from '../remote/ranges';
+import { sha256OnHost } from '../remote/sha256';
+
+/** Whether both ends begin with the same `length` bytes. `undefined` if the host cannot tell. */
+export async function hashesMatch(
+  { connection, signal }: Attempt,
+  remotePath: string,
+  reader: DeviceReader,
+  length: number,
+): Promise<boolean | undefined> {
+  const [onHost] = await sha256OnHost(connection, [{ path: remotePath, length }], signal);
+  return onHost === undefined ? undefined : onHost === await reader.sha256(length);
+}
+
+/** Compares by reading the range from the host, for an account that cannot run commands. */
+export async function bytesMatch(
+  attempt: Attempt,
+  handle: SftpHandle,
+  reader: DeviceReader,
+  range: ByteRange,
+): Promise<boolean> {
+  let matches = true;
+  const reached = await readRange(attempt.sftp, handle, range, (theirs, offset) => {
+    const ours = reader.read(offset, theirs.length);
+    matches &&= theirs.every((byte, index) => byte === ours[index]);
+  }, attempt);
+  return matches && reached === range.end;
+}

@@ -1,0 +1,79 @@
+import type { Connections } from '../connections/connections';
+import type { Core } from '../core';
+import type { LocalValue } from '../storage/local-value';
+import type { Ledger } from './ledger';
+import { isFailure } from '@shellhaul/model/failure';
+import pLimit from 'p-limit';
+import { z } from 'zod';
+import { openLocalValue } from '../storage/local-value';
+import { inside, WORK } from './device-files';
+
+const leftoversSchema = z.array(z.object({ hostId: z.string(), path: z.string() }));
+type Leftover = z.infer<typeof leftoversSchema>[number];
+
+/** Clears away what a transfer leaves behind: on the phone at once, on a host when connected. */
+export class Leftovers {
+  private readonly inTurn = pLimit(1);
+  private isClosed = false;
+
+  private constructor(
+    private readonly core: Core,
+    private readonly connections: Connections,
+    private readonly onHosts: LocalValue<Leftover[]>,
+  ) {}
+
+  static async open(core: Core, connections: Connections): Promise<Leftovers> {
+    const onHosts = await openLocalValue(core, 'upload-leftovers', leftoversSchema, []);
+    const leftovers = new Leftovers(core, connections, onHosts);
+    const stop = core.store.sub(connections.states, () => leftovers.sweepHosts());
+    core.lifetime.onClose(() => {
+      leftovers.isClosed = true;
+      stop();
+    });
+    return leftovers;
+  }
+
+  async clear({ transfer: { id, hostId }, entries }: Ledger): Promise<void> {
+    // After an interrupted copy, the temporary file is the only whole one on the host.
+    const found = entries.flatMap(({ temporaryPath: path, problem }) => {
+      return path && problem?.kind !== 'copy-interrupted' ? [{ hostId, path }] : [];
+    });
+    if (found.length > 0) {
+      await this.onHosts.set([...this.onHosts.get(), ...found]);
+      this.sweepHosts();
+    }
+    await this.core.services.deviceFiles.remove(inside(WORK, id));
+  }
+
+  /** Removes the work folders that a crash left without a transfer. */
+  async clearWorkExcept(isNeeded: (transferId: string) => boolean): Promise<void> {
+    const { deviceFiles } = this.core.services;
+    const folders = await deviceFiles.stat(WORK) ? await deviceFiles.list(WORK) : [];
+    for (const { name } of folders.filter(folder => !isNeeded(folder.name))) {
+      await deviceFiles.remove(inside(WORK, name));
+    }
+  }
+
+  private sweepHosts(): void {
+    this.core.lifetime.background(this.inTurn(async () => {
+      const states = this.core.store.get(this.connections.states);
+      const due = this.onHosts.get().filter(each => states.get(each.hostId)?.kind === 'connected');
+      const answered = await Promise.all(due.map(each => this.askToRemove(each)));
+      const settled = new Set(due.filter((_each, index) => answered[index]));
+      if (settled.size > 0 && !this.isClosed) {
+        await this.onHosts.set(this.onHosts.get().filter(each => !settled.has(each)));
+      }
+    }));
+  }
+
+  /** Resolves to whether the host answered. A refusal would be the same the next time. */
+  private async askToRemove({ hostId, path }: Leftover): Promise<boolean> {
+    try {
+      const connection = await this.connections.connectQuietly(hostId);
+      await connection.withSftp('transfer', sftp => sftp.unlink(path));
+      return true;
+    } catch (error) {
+      return isFailure(error, 'not-found', 'permission-denied', 'sftp-failure');
+    }
+  }
+}

@@ -1,0 +1,62 @@
+import type { Original } from '../remote/place-by-rename';
+import type { Attempt } from './step';
+import type { TransferEntry } from './transfer';
+import { Failure, isFailure } from '@shellhaul/model/failure';
+import { explainFailure } from '../remote/explain-failure';
+import { replaceByCopy } from '../remote/place-by-copy';
+import { placeAsNew, replaceByRename } from '../remote/place-by-rename';
+import { unlessMissing } from '../remote/regular-file';
+
+/** A folder that is there already is used. That replaces nothing: each file is placed by itself. */
+export async function makeFolderOnHost({ sftp }: Attempt, entry: TransferEntry): Promise<void> {
+  const path = entry.remotePath;
+  try {
+    await sftp.mkdir(path);
+  } catch (error) {
+    const failure = await explainFailure(sftp, error, { action: 'create', path });
+    const existing = isFailure(failure, 'name-taken') ? await unlessMissing(sftp.stat(path)) : null;
+    if (existing?.kind !== 'folder') {
+      throw failure;
+    }
+  }
+}
+
+export async function placeUpload(
+  attempt: Attempt,
+  temporary: string,
+  path: string,
+  original: Original | null,
+): Promise<void> {
+  if (!original) {
+    await placeAsNew(attempt.sftp, temporary, path);
+    return;
+  }
+  try {
+    await replaceByRename(attempt.sftp, temporary, original);
+  } catch (error) {
+    // A file that is itself a mount point, as in a container, refuses a rename with no reason.
+    if (!isFailure(error, 'owner-would-change', 'unsupported', 'sftp-failure')) {
+      throw error;
+    }
+    await copyInstead(attempt, temporary, original, error);
+  }
+}
+
+async function copyInstead(
+  { connection }: Attempt,
+  temporary: string,
+  { path }: Original,
+  refusal: Failure,
+): Promise<void> {
+  try {
+    await replaceByCopy(connection, temporary, path);
+  } catch (error) {
+    if (!isFailure(error, 'no-shell', 'request-refused')) {
+      throw error;
+    }
+    const reason = refusal.kind === 'owner-would-change'
+      ? refusal.message
+      : `This host cannot replace ${path} in one step.`;
+    throw new Failure('cannot-replace', `${reason} It was left as it is. Upload with Keep both.`);
+  }
+}

@@ -1,0 +1,28 @@
+import type { Sftp } from '@shellhaul/ssh/sftp';
+import type { HostConnection } from '../connections/host-connection';
+import type { Pacer } from '../remote/pacer';
+import type { DeviceFiles } from './device-files';
+import type { Ledger } from './ledger';
+import type { TransferEntry } from './transfer';
+
+/** What one attempt at a transfer works with. */
+export interface Attempt {
+  ledger: Ledger;
+  connection: HostConnection;
+  sftp: Sftp;
+  deviceFiles: DeviceFiles;
+  pacer: Pacer;
+  signal: AbortSignal;
+  /** The positions of the entries that an earlier attempt listed, which may be anything by now. */
+  listedEarlier: ReadonlySet<number>;
+}
+
+/** Does one thing for one entry. Whoever calls it records how it ended. */
+export type Step = (attempt: Attempt, entry: TransferEntry) => Promise<void>;
+
+/** All that differs between uploading and downloading. */
+export interface Steps {
+  list: Step;
+  makeFolder: Step;
+  moveFile: Step;
+}

@@ -1,0 +1,144 @@
+import type { SftpHandle } from '@shellhaul/ssh/sftp';
+import type { Original } from '../remote/place-by-rename';
+import type { DeviceAttributes, DeviceReader } from './device-files';
+import type { Attempt } from './step';
+import type { TransferEntry } from './transfer';
+import { isFailure } from '@shellhaul/model/failure';
+import { parentOf } from '../files/remote-path';
+import { explainFailure } from '../remote/explain-failure';
+import { findOriginal } from '../remote/place-by-rename';
+import { unlessMissing, withReadHandle } from '../remote/regular-file';
+import { stopIfAborted } from '../remote/stop';
+import { discardTemporary, fillAndClose, NEW_FILE_MODE, PRIVATE_MODE, temporaryPathIn } from '../remote/temporary-file';
+import { bytesMatch, hashesMatch } from './compare';
+import { withReader } from './device-files';
+import { goneFromPhone, sourceChanged } from './failures';
+import { placeUpload } from './place-upload';
+import { isUnchanged } from './transfer';
+
+const STARTED_AGAIN = 'It changed on this phone, so it was started again.';
+
+/** After these, the temporary file is what Retry goes on with. */
+const KEEP_TEMPORARY = ['cancelled', 'connection-lost', 'name-taken', 'copy-interrupted'];
+
+interface Upload {
+  entry: TransferEntry;
+  reader: DeviceReader;
+  temporary: string;
+  /** The file that it replaces. */
+  original: Original | null;
+}
+
+/** Uploads into a temporary file beside the target, which gets its name only when it is whole. */
+export async function uploadFile(attempt: Attempt, listed: TransferEntry): Promise<void> {
+  const { sftp, ledger, deviceFiles } = attempt;
+  const entry = await restartIfChanged(attempt, listed);
+  const path = entry.remotePath;
+  let temporary: string | undefined;
+  try {
+    const original = entry.overwrite ? await unlessMissing(findOriginal(sftp, path)) : null;
+    const folder = parentOf(original?.path ?? path);
+    temporary = temporaryPathIn(folder, `${ledger.transfer.id}-${entry.position}`);
+    const upload = { entry, temporary, original };
+    await withReader(deviceFiles, entry.devicePath, reader => send(attempt, { ...upload, reader }));
+  } catch (error) {
+    const action = entry.overwrite ? 'replace' : 'create';
+    const failure = await explainFailure(sftp, error, { action, path });
+    if (temporary && !isFailure(failure, ...KEEP_TEMPORARY)) {
+      await discardTemporary(sftp, temporary);
+      ledger.updateEntry(entry.position, { doneBytes: 0 });
+    }
+    throw failure;
+  }
+}
+
+async function send(attempt: Attempt, upload: Upload): Promise<void> {
+  const { sftp, ledger } = attempt;
+  const { entry, reader, temporary, original } = upload;
+
+  const kept = entry.temporaryPath ? await unlessMissing(sftp.lstat(temporary)) : null;
+  if (entry.temporaryPath && !kept && await isPlacedAlready(attempt, upload)) {
+    const sha256 = await reader.sha256(entry.size);
+    ledger.updateEntry(entry.position, { sha256, doneBytes: entry.size });
+    return;
+  }
+
+  const canResume = kept?.kind === 'file' && entry.doneBytes > 0 && kept.size >= entry.doneBytes;
+  if (kept && !canResume) {
+    await sftp.unlink(temporary);
+  }
+  const handle = await (canResume ? sftp.open(temporary, 'write') : create(attempt, upload));
+  await fill(attempt, upload, handle, canResume ? entry.doneBytes : 0);
+
+  if (!isUnchanged(entry, await statSource(attempt, entry))) {
+    throw sourceChanged(entry.label);
+  }
+  stopIfAborted(attempt.signal);
+  await placeUpload(attempt, temporary, entry.remotePath, original);
+}
+
+async function create(attempt: Attempt, upload: Upload): Promise<SftpHandle> {
+  const { entry, temporary, original } = upload;
+  // Stored first, so that the file can be cleared away whatever happens next.
+  attempt.ledger.updateEntry(entry.position, { temporaryPath: temporary, doneBytes: 0 });
+  await attempt.ledger.save();
+  return attempt.sftp.open(temporary, 'create', original ? PRIVATE_MODE : NEW_FILE_MODE);
+}
+
+async function fill(
+  { sftp, ledger, pacer, signal }: Attempt,
+  { entry: { position, label, size }, reader, original }: Upload,
+  handle: SftpHandle,
+  start: number,
+): Promise<void> {
+  function read(offset: number, length: number): Uint8Array {
+    const bytes = reader.read(offset, length);
+    if (bytes.length < length) {
+      throw sourceChanged(label);
+    }
+    return bytes;
+  }
+
+  const filling = fillAndClose(sftp, handle, { size, read }, {
+    start,
+    pacer,
+    signal,
+    flush: original !== null,
+    onWritten: doneBytes => ledger.updateEntry(position, { doneBytes }),
+  });
+  const hashing = reader.sha256(size);
+  // The reader must stay open until both have ended.
+  await Promise.allSettled([filling, hashing]);
+  await filling;
+  ledger.updateEntry(position, { sha256: await hashing });
+}
+
+/** The link may have dropped after the host renamed the file, and before it could say so. */
+async function isPlacedAlready(attempt: Attempt, { entry, reader }: Upload): Promise<boolean> {
+  const { remotePath, size } = entry;
+  const placed = await unlessMissing(attempt.sftp.stat(remotePath));
+  if (placed?.kind !== 'file' || placed.size !== size) {
+    return false;
+  }
+  const matches = await hashesMatch(attempt, remotePath, reader, size);
+  return matches ?? withReadHandle(attempt.sftp, remotePath, (handle) => {
+    return bytesMatch(attempt, handle, reader, { start: 0, end: size });
+  });
+}
+
+async function restartIfChanged(attempt: Attempt, entry: TransferEntry): Promise<TransferEntry> {
+  const { size, modifiedMs } = await statSource(attempt, entry);
+  if (!isUnchanged(entry, { size, modifiedMs })) {
+    const note = entry.temporaryPath ? STARTED_AGAIN : undefined;
+    attempt.ledger.updateEntry(entry.position, { size, modifiedMs, doneBytes: 0, note });
+  }
+  return attempt.ledger.entries[entry.position]!;
+}
+
+async function statSource(attempt: Attempt, entry: TransferEntry): Promise<DeviceAttributes> {
+  const source = await attempt.deviceFiles.stat(entry.devicePath);
+  if (source?.kind !== 'file') {
+    throw goneFromPhone(entry.label);
+  }
+  return source;
+}
