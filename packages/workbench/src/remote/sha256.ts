@@ -1,13 +1,10 @@
-import type { HostConnection } from '../connections/host-connection';
-import { isSshFailure } from '@shellhaul/ssh/failure';
-import { quote } from 'shlex';
-import { inPosixShell } from './posix-shell';
+import type { HostConnection, WaitOptions } from '../connections/host-connection';
+import { isFailure } from '@shellhaul/model/failure';
 
-/** Dropbear refuses a command of more than 9,000 bytes. */
-const MAX_COMMAND_BYTES = 8000;
+const MAX_LINE_BYTES = 200;
 
-/** Linux, then the BSDs, then macOS, then anything with OpenSSL. */
-const PRELUDE = `
+/** A shell function that prints its input's SHA-256: on Linux, the BSDs, macOS or with OpenSSL. */
+export const HASH_INPUT = `
 hash_input() {
   if command -v sha256sum > /dev/null; then sha256sum
   elif command -v sha256 > /dev/null; then sha256
@@ -15,8 +12,20 @@ hash_input() {
   else openssl dgst -sha256 -r
   fi
 }
-whole() { [ -f "$2" ] && [ -r "$2" ] && echo "shellhaul:$1:$(hash_input < "$2")"; }
-start() { [ -f "$2" ] && [ -r "$2" ] && echo "shellhaul:$1:$(head -c "$3" < "$2" | hash_input)"; }
+`;
+
+/** Takes pairs of a path and a length, and prints one line for each. */
+const HASH_FILES = `${HASH_INPUT}
+hash_file() {
+  [ -f "$1" ] && [ -r "$1" ] || return
+  if [ "$2" = all ]; then hash_input < "$1"
+  else head -c "$2" < "$1" | hash_input
+  fi
+}
+while [ "$#" -gt 0 ]; do
+  printf '%s\\n' "$(hash_file "$1" "$2" 2> /dev/null)"
+  shift 2
+done
 `;
 
 export interface HashRequest {
@@ -32,43 +41,18 @@ export interface HashRequest {
 export async function sha256OnHost(
   connection: HostConnection,
   files: HashRequest[],
-  signal?: AbortSignal,
+  wait: WaitOptions = {},
 ): Promise<(string | undefined)[]> {
-  const hashes = files.map((): string | undefined => undefined);
+  const args = files.flatMap(({ path, length }) => [path, String(length ?? 'all')]);
+  const maxBytes = (files.length + 1) * MAX_LINE_BYTES;
+  let lines: string[] = [];
   try {
-    for (const script of toScripts(files)) {
-      const { stdout } = await connection.capture(inPosixShell(script), { signal });
-      const text = new TextDecoder().decode(stdout);
-      for (const [, index, hash] of text.matchAll(/shellhaul:(\d+):([0-9a-f]{64})/g)) {
-        hashes[Number(index)] = hash;
-      }
-    }
+    const { stdout } = await connection.captureScript(HASH_FILES, { ...wait, args, maxBytes });
+    lines = new TextDecoder().decode(stdout).split('\n');
   } catch (error) {
-    if (!isSshFailure(error, 'request-refused')) {
+    if (!isFailure(error, 'no-shell', 'request-refused')) {
       throw error;
     }
   }
-  return hashes;
-}
-
-function toScripts(files: HashRequest[]): string[] {
-  const batches: { script: string; bytes: number }[] = [];
-  files.forEach(({ path, length }, index) => {
-    const line = length === undefined
-      ? `whole ${index} ${quote(path)}\n`
-      : `start ${index} ${quote(path)} ${length}\n`;
-    const bytes = commandBytes(line);
-    let batch = batches.at(-1);
-    if (!batch || batch.bytes + bytes > MAX_COMMAND_BYTES) {
-      batch = { script: PRELUDE, bytes: commandBytes(PRELUDE) };
-      batches.push(batch);
-    }
-    batch.script += line;
-    batch.bytes += bytes;
-  });
-  return batches.map(batch => batch.script);
-}
-
-function commandBytes(script: string): number {
-  return new TextEncoder().encode(inPosixShell(script)).length;
+  return files.map((_file, index) => /^[0-9a-f]{64}/.exec(lines[index] ?? '')?.[0]);
 }

@@ -1,4 +1,4 @@
-import type { Attempt, Step, Steps } from './step';
+import type { Attempt, Finish, Step, Steps } from './step';
 import type { Transfer, TransferEntry } from './transfer';
 import { isFailure } from '@shellhaul/model/failure';
 import { parentOf } from '../files/remote-path';
@@ -22,17 +22,33 @@ const STEPS: Record<Transfer['direction'], Steps> = {
 const ENDS_THE_ATTEMPT = ['cancelled', 'connection-lost', 'disk-full', 'phone-full'];
 
 /** Takes every pending entry as far as it will go. One that fails does not hold up the rest. */
-export async function runAttempt(parts: Omit<Attempt, 'listedEarlier'>): Promise<void> {
-  const { ledger } = parts;
-  const { direction } = ledger.transfer;
+export async function runAttempt(
+  parts: Omit<Attempt, 'sftp' | 'listedEarlier' | 'finishes'>,
+): Promise<void> {
+  const { ledger, connection, signal } = parts;
   const listed = ledger.entries.filter(entry => entry.kind !== 'unlisted');
-  const attempt = { ...parts, listedEarlier: new Set(listed.map(entry => entry.position)) };
+  const listedEarlier = new Set(listed.map(entry => entry.position));
+  const finishes = new Map<number, Finish>();
+
+  const attempt = await connection.withSftp('transfer', async (sftp) => {
+    const lent = { ...parts, sftp, listedEarlier, finishes };
+    await runSteps(lent);
+    return lent;
+  }, { signal, onWaiting: () => ledger.setActivity('waiting') });
+
+  for (const [position, finish] of finishes) {
+    await runStep(attempt, finish, [ledger.entries[position]!]);
+  }
+}
+
+async function runSteps(attempt: Attempt): Promise<void> {
+  const { ledger } = attempt;
+  const { direction } = ledger.transfer;
 
   function pending(kind: TransferEntry['kind']): TransferEntry[] {
     return ledger.entries.filter(entry => entry.kind === kind && entry.state === 'pending');
   }
 
-  stopIfAborted(attempt.signal);
   ledger.setActivity('listing');
   await runStep(attempt, STEPS[direction].list, pending('unlisted'));
   if (direction === 'down') {
@@ -42,7 +58,6 @@ export async function runAttempt(parts: Omit<Attempt, 'listedEarlier'>): Promise
     await runStep(attempt, STEPS[direction].makeFolder, withParentMade(attempt, level));
   }
 
-  stopIfAborted(attempt.signal);
   ledger.setActivity('moving');
   await runStep(attempt, STEPS[direction].moveFile, withParentMade(attempt, pending('file')));
 }
@@ -53,8 +68,10 @@ function runStep(attempt: Attempt, step: Step, entries: TransferEntry[]): Promis
     stopIfAborted(signal);
     const entry = ledger.entries[position]!;
     try {
-      await step(attempt, entry);
-      if (entry.kind !== 'unlisted') {
+      const finish = await step(attempt, entry);
+      if (finish) {
+        attempt.finishes.set(position, finish);
+      } else if (entry.kind !== 'unlisted') {
         ledger.updateEntry(position, { state: 'done', temporaryPath: undefined });
       }
     } catch (error) {
@@ -74,7 +91,7 @@ function runStep(attempt: Attempt, step: Step, entries: TransferEntry[]): Promis
 
 /** What lies in a folder that could not be made fails for the same reason, without a request. */
 function withParentMade({ ledger }: Attempt, entries: TransferEntry[]): TransferEntry[] {
-  const unmade = ledger.entries.filter(({ kind, state }) => kind === 'folder' && state === 'failed');
+  const unmade = ledger.entries.filter(each => each.kind === 'folder' && each.state === 'failed');
   const problems = new Map(unmade.map(folder => [folder.remotePath, folder.problem]));
   const ready: TransferEntry[] = [];
   for (const entry of entries) {

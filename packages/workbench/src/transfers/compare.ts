@@ -12,8 +12,20 @@ export async function hashesMatch(
   reader: DeviceReader,
   length: number,
 ): Promise<boolean | undefined> {
-  const [onHost] = await sha256OnHost(connection, [{ path: remotePath, length }], signal);
-  return onHost === undefined ? undefined : onHost === await reader.sha256(length);
+  // The attempt holds a channel. If the server has no other, waiting for one would never end.
+  const crowded = new AbortController();
+  try {
+    const [onHost] = await sha256OnHost(connection, [{ path: remotePath, length }], {
+      signal: AbortSignal.any([signal, crowded.signal]),
+      onWaiting: () => crowded.abort(),
+    });
+    return onHost === undefined ? undefined : onHost === await reader.sha256(length);
+  } catch (error) {
+    if (crowded.signal.aborted) {
+      return undefined;
+    }
+    throw error;
+  }
 }
 
 /** Compares by reading the range from the host, for an account that cannot run commands. */

@@ -19,7 +19,7 @@ export interface Picked {
 
 export interface DeviceAttributes {
   kind: 'file' | 'folder';
-  /** 0 for a folder. */
+  /** Neither is known for a folder, which has 0 for both. */
   size: number;
   modifiedMs: number;
 }
@@ -99,4 +99,10 @@ export async function withReader<Result>(
   } finally {
     await reader.close();
   }
+}
+
+/** Deletes all that transfers keep in app storage. Picked folders are left alone. */
+export async function eraseAppStorage(deviceFiles: DeviceFiles): Promise<void> {
+  await deviceFiles.remove(DOWNLOADS);
+  await deviceFiles.remove(WORK);
 }

@@ -1,6 +1,7 @@
 import type { AskConflict } from './conflicts';
 import type { DeviceEntry, DeviceFiles, DevicePath } from './device-files';
 import { Failure } from '@shellhaul/model/failure';
+import { sortByName } from '@shellhaul/model/name-order';
 import { phoneFolder, settleNames } from './conflicts';
 import { inside, lastName } from './device-files';
 import { toFailure } from './failures';
@@ -13,12 +14,14 @@ export interface Download extends DeviceEntry {
 export class Downloads {
   constructor(private readonly deviceFiles: DeviceFiles) {}
 
-  /** Newest first. */
+  /** Folders by name, then files with the newest first. */
   async list(folder: DevicePath): Promise<Download[]> {
     const entries = await this.deviceFiles.stat(folder) ? await this.deviceFiles.list(folder) : [];
-    return entries
-      .map(entry => ({ ...entry, path: inside(folder, entry.name) }))
+    const folders = sortByName(entries.filter(each => each.kind === 'folder'), each => each.name);
+    const files = entries
+      .filter(each => each.kind === 'file')
       .sort((left, right) => right.modifiedMs - left.modifiedMs);
+    return [...folders, ...files].map(entry => ({ ...entry, path: inside(folder, entry.name) }));
   }
 
   async share(file: DevicePath): Promise<void> {

@@ -73,7 +73,8 @@ export class Ledger {
   }
 
   setActivity(kind: Activity['kind'] | undefined): void {
-    this.doing = kind;
+    // An attempt that was paused or cancelled may take a moment to notice.
+    this.doing = this.stored.state === 'active' || kind === 'verifying' ? kind : undefined;
     this.meter = new SpeedMeter();
     this.show();
   }

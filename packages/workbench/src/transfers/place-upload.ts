@@ -1,11 +1,13 @@
+import type { HostConnection } from '../connections/host-connection';
 import type { Original } from '../remote/place-by-rename';
-import type { Attempt } from './step';
+import type { Attempt, Finish } from './step';
 import type { TransferEntry } from './transfer';
 import { Failure, isFailure } from '@shellhaul/model/failure';
 import { explainFailure } from '../remote/explain-failure';
 import { replaceByCopy } from '../remote/place-by-copy';
 import { placeAsNew, replaceByRename } from '../remote/place-by-rename';
 import { unlessMissing } from '../remote/regular-file';
+import { discardTemporary } from '../remote/temporary-file';
 
 /** A folder that is there already is used. That replaces nothing: each file is placed by itself. */
 export async function makeFolderOnHost({ sftp }: Attempt, entry: TransferEntry): Promise<void> {
@@ -22,35 +24,37 @@ export async function makeFolderOnHost({ sftp }: Attempt, entry: TransferEntry):
 }
 
 export async function placeUpload(
-  attempt: Attempt,
+  { sftp, connection }: Attempt,
   temporary: string,
   path: string,
   original: Original | null,
-): Promise<void> {
+): Promise<Finish | void> {
   if (!original) {
-    await placeAsNew(attempt.sftp, temporary, path);
-    return;
+    return placeAsNew(sftp, temporary, path);
   }
   try {
-    await replaceByRename(attempt.sftp, temporary, original);
+    await replaceByRename(sftp, temporary, original);
   } catch (error) {
     // A file that is itself a mount point, as in a container, refuses a rename with no reason.
     if (!isFailure(error, 'owner-would-change', 'unsupported', 'sftp-failure')) {
       throw error;
     }
-    await copyInstead(attempt, temporary, original, error);
+    return () => copyInstead(connection, temporary, original.path, error);
   }
 }
 
 async function copyInstead(
-  { connection }: Attempt,
+  connection: HostConnection,
   temporary: string,
-  { path }: Original,
+  path: string,
   refusal: Failure,
 ): Promise<void> {
   try {
     await replaceByCopy(connection, temporary, path);
   } catch (error) {
+    if (!keepsTemporary(error)) {
+      await connection.withSftp('transfer', sftp => discardTemporary(sftp, temporary));
+    }
     if (!isFailure(error, 'no-shell', 'request-refused')) {
       throw error;
     }
@@ -59,4 +63,9 @@ async function copyInstead(
       : `This host cannot replace ${path} in one step.`;
     throw new Failure('cannot-replace', `${reason} It was left as it is. Upload with Keep both.`);
   }
+}
+
+/** After these, the temporary file is what Retry goes on with. */
+export function keepsTemporary(error: unknown): boolean {
+  return isFailure(error, 'cancelled', 'connection-lost', 'name-taken', 'copy-interrupted');
 }

@@ -13,6 +13,8 @@ const MAX_ACTIVE_PER_HOST = 3;
 const TICK_MS = 500;
 
 const DROPPED = 'The connection was lost. Retry continues where it stopped.';
+const OTHER_MACHINE = 'The host’s address or account was changed after this began. '
+  + 'Change it back to continue, or cancel this and start again.';
 
 type Ending = Pick<Transfer, 'state' | 'failure'>;
 
@@ -106,9 +108,12 @@ export class Queue {
     try {
       ledger.setActivity('connecting');
       const connection = await this.connections.connect(hostId);
-      await connection.withSftp('transfer', (sftp) => {
-        return runAttempt({ ledger, connection, sftp, deviceFiles, pacer, signal });
-      }, { signal });
+      const { route = connection.route } = ledger.transfer;
+      if (route !== connection.route) {
+        return { state: 'failed', failure: OTHER_MACHINE };
+      }
+      this.core.lifetime.background(ledger.update({ route }));
+      await runAttempt({ ledger, connection, deviceFiles, pacer, signal });
       return judge(ledger);
     } catch (error) {
       const failure = isFailure(error, 'connection-lost') ? DROPPED : describeError(error);

@@ -15,10 +15,15 @@ export interface Attempt {
   signal: AbortSignal;
   /** The positions of the entries that an earlier attempt listed, which may be anything by now. */
   listedEarlier: ReadonlySet<number>;
+  /** By the entry's position. */
+  finishes: Map<number, Finish>;
 }
 
+/** The rest of a step, which needs a command and so waits until the SFTP channel is given back. */
+export type Finish = () => Promise<void>;
+
 /** Does one thing for one entry. Whoever calls it records how it ended. */
-export type Step = (attempt: Attempt, entry: TransferEntry) => Promise<void>;
+export type Step = (attempt: Attempt, entry: TransferEntry) => Promise<Finish | void>;
 
 /** All that differs between uploading and downloading. */
 export interface Steps {

@@ -49,6 +49,8 @@ export type Totals = z.infer<typeof totalsSchema>;
 export const transferSchema = z.object({
   id: z.string(),
   hostId: z.string(),
+  /** The account and machine that it began on. It continues on no other. */
+  route: z.string().optional(),
   direction: z.enum(['up', 'down']),
   /** The name of the first thing that the user chose, and how many they chose. */
   firstName: z.string(),
@@ -71,7 +73,8 @@ export const transferSchema = z.object({
 });
 
 export type Activity
-  = | { kind: 'connecting' | 'listing' | 'verifying' }
+  /** `waiting` is for a channel, on a server that allows few. */
+  = | { kind: 'connecting' | 'waiting' | 'listing' | 'verifying' }
     /** The speed is unknown for the first moment. */
     | { kind: 'moving'; bytesPerSecond?: number };
 

@@ -1,9 +1,8 @@
 import type { SftpHandle } from '@shellhaul/ssh/sftp';
 import type { Original } from '../remote/place-by-rename';
 import type { DeviceAttributes, DeviceReader } from './device-files';
-import type { Attempt } from './step';
+import type { Attempt, Finish } from './step';
 import type { TransferEntry } from './transfer';
-import { isFailure } from '@shellhaul/model/failure';
 import { parentOf } from '../files/remote-path';
 import { explainFailure } from '../remote/explain-failure';
 import { findOriginal } from '../remote/place-by-rename';
@@ -13,13 +12,10 @@ import { discardTemporary, fillAndClose, NEW_FILE_MODE, PRIVATE_MODE, temporaryP
 import { bytesMatch, hashesMatch } from './compare';
 import { withReader } from './device-files';
 import { goneFromPhone, sourceChanged } from './failures';
-import { placeUpload } from './place-upload';
+import { keepsTemporary, placeUpload } from './place-upload';
 import { isUnchanged } from './transfer';
 
 const STARTED_AGAIN = 'It changed on this phone, so it was started again.';
-
-/** After these, the temporary file is what Retry goes on with. */
-const KEEP_TEMPORARY = ['cancelled', 'connection-lost', 'name-taken', 'copy-interrupted'];
 
 interface Upload {
   entry: TransferEntry;
@@ -30,7 +26,7 @@ interface Upload {
 }
 
 /** Uploads into a temporary file beside the target, which gets its name only when it is whole. */
-export async function uploadFile(attempt: Attempt, listed: TransferEntry): Promise<void> {
+export async function uploadFile(attempt: Attempt, listed: TransferEntry): Promise<Finish | void> {
   const { sftp, ledger, deviceFiles } = attempt;
   const entry = await restartIfChanged(attempt, listed);
   const path = entry.remotePath;
@@ -40,11 +36,13 @@ export async function uploadFile(attempt: Attempt, listed: TransferEntry): Promi
     const folder = parentOf(original?.path ?? path);
     temporary = temporaryPathIn(folder, `${ledger.transfer.id}-${entry.position}`);
     const upload = { entry, temporary, original };
-    await withReader(deviceFiles, entry.devicePath, reader => send(attempt, { ...upload, reader }));
+    return await withReader(deviceFiles, entry.devicePath, (reader) => {
+      return send(attempt, { ...upload, reader });
+    });
   } catch (error) {
     const action = entry.overwrite ? 'replace' : 'create';
     const failure = await explainFailure(sftp, error, { action, path });
-    if (temporary && !isFailure(failure, ...KEEP_TEMPORARY)) {
+    if (temporary && !keepsTemporary(failure)) {
       await discardTemporary(sftp, temporary);
       ledger.updateEntry(entry.position, { doneBytes: 0 });
     }
@@ -52,7 +50,7 @@ export async function uploadFile(attempt: Attempt, listed: TransferEntry): Promi
   }
 }
 
-async function send(attempt: Attempt, upload: Upload): Promise<void> {
+async function send(attempt: Attempt, upload: Upload): Promise<Finish | void> {
   const { sftp, ledger } = attempt;
   const { entry, reader, temporary, original } = upload;
 
@@ -74,7 +72,7 @@ async function send(attempt: Attempt, upload: Upload): Promise<void> {
     throw sourceChanged(entry.label);
   }
   stopIfAborted(attempt.signal);
-  await placeUpload(attempt, temporary, entry.remotePath, original);
+  return placeUpload(attempt, temporary, entry.remotePath, original);
 }
 
 async function create(attempt: Attempt, upload: Upload): Promise<SftpHandle> {
