@@ -36,3 +36,18 @@ export function refusal(code: ErrorCode, message: string, cause?: unknown): Fail
 export function isRefusal(error: unknown): error is Failure<ErrorCode> {
   return isFailure(error) && error.kind in ERROR_STATUS;
 }
+
+export function signedOut(): Failure<ErrorCode> {
+  return refusal('signed-out', 'This device is not signed in. Sign in to continue.');
+}
+
+/** One answer for a wrong, used, expired or exhausted code, so that it tells a guesser nothing. */
+export function wrongCode(): Failure<ErrorCode> {
+  const message = 'That code is wrong or has expired. Use the newest one, or ask for another.';
+  return refusal('wrong-code', message);
+}
+
+/** Also the answer for another user's things, so that it does not tell whether they exist. */
+export function notFound(thing: 'backup' | 'device' | 'route'): Failure<ErrorCode> {
+  return refusal('not-found', `There is no such ${thing}.`);
+}
