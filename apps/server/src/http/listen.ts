@@ -1,0 +1,48 @@
+import type { RequestListener, Server } from 'node:http';
+import type { AddressInfo } from 'node:net';
+import { once } from 'node:events';
+import { createServer } from 'node:http';
+import { isIPv6 } from 'node:net';
+import { Failure } from '@shellhaul/model/failure';
+
+/** Longer than the minute for which proxies commonly reuse an idle connection. */
+const KEEP_ALIVE_MS = 65_000;
+/** As long as a client waits for an answer. */
+const SHUTDOWN_GRACE_MS = 15_000;
+const IDLE_SWEEP_MS = 20;
+
+export interface Listener {
+  url: string;
+  /** Takes no new connection, and resolves once the requests under way are answered. */
+  close: () => Promise<void>;
+}
+
+async function drain(server: Server): Promise<void> {
+  server.prependListener('request', (_request, response) => {
+    response.setHeader('Connection', 'close');
+  });
+  // Node closes only the connections that are idle now, not those that become so.
+  const sweep = setInterval(() => server.closeIdleConnections(), IDLE_SWEEP_MS);
+  const deadline = setTimeout(() => server.closeAllConnections(), SHUTDOWN_GRACE_MS);
+  await once(server.close(), 'close');
+  clearInterval(sweep);
+  clearTimeout(deadline);
+}
+
+export async function listen(app: RequestListener, host: string, port: number): Promise<Listener> {
+  const server = createServer({ keepAliveTimeout: KEEP_ALIVE_MS }, app);
+  try {
+    await once(server.listen(port, host), 'listening');
+  } catch (cause) {
+    const { code } = cause as NodeJS.ErrnoException;
+    const message = code === 'EADDRINUSE'
+      ? `Port ${port} on ${host} is taken: stop what is using it, or set PORT to another.`
+      : `Cannot listen on port ${port} of ${host} (${code}): check HOST and PORT.`;
+    throw new Failure('cannot-listen', message, { cause });
+  }
+  const address = server.address() as AddressInfo;
+  return {
+    url: `http://${isIPv6(host) ? `[${host}]` : host}:${address.port}`,
+    close: () => drain(server),
+  };
+}

@@ -1,0 +1,103 @@
+import type { Cursor, Position, Span, WorkspaceHead } from '@shellhaul/model/api/cursor';
+import type { Held } from '@shellhaul/model/api/settle-push';
+import type { Queries } from '../database/database';
+import { randomUUID } from 'node:crypto';
+import { signedOut } from '@shellhaul/model/api/errors';
+import { MAX_PAGE_RECORDS, PAGE_BYTES } from '@shellhaul/model/api/sync';
+
+/** Locks those of `workspaceIds` that are the user's, in one order so that pushes never deadlock. */
+export async function lockWorkspaces(
+  queries: Queries,
+  userId: string,
+  workspaceIds: string[],
+): Promise<void> {
+  await queries.query(`
+    SELECT FROM workspaces
+    JOIN memberships ON memberships.workspace_id = workspaces.id
+    WHERE user_id = $1 AND id = ANY($2)
+    ORDER BY id
+    FOR NO KEY UPDATE OF workspaces
+  `, [userId, workspaceIds]);
+}
+
+/** The user's workspaces, the personal one first. */
+export async function readHeads(
+  queries: Queries,
+  userId: string,
+  cursor: Cursor,
+): Promise<WorkspaceHead[]> {
+  const heads = await queries.query<WorkspaceHead>(`
+    SELECT id, name, kind, role, version, workspaces.mark,
+      named.mark IS NOT DISTINCT FROM workspaces.mark OR EXISTS (
+        SELECT FROM earlier_marks WHERE workspace_id = workspaces.id AND mark = named.mark
+      ) AS "hasCursorMark"
+    FROM memberships
+    JOIN workspaces ON workspaces.id = memberships.workspace_id
+    LEFT JOIN unnest($2::uuid[], $3::uuid[]) AS named (id, mark) USING (id)
+    WHERE user_id = $1
+    ORDER BY kind <> 'personal', joined_at, id
+  `, [userId, [...cursor.keys()], [...cursor.values()].map(position => position.mark)]);
+  if (heads.length === 0) {
+    // The account was deleted after this request was admitted.
+    throw signedOut();
+  }
+  return heads;
+}
+
+/** The first page of a span, as a JSON array, and the part of the span that it covers. */
+export async function readSpan(
+  queries: Queries,
+  span: Span,
+): Promise<{ recordsJson: string; sent: Span }> {
+  const [page] = await queries.query<{ bodies: string | null; upTo: number | null }>(`
+    SELECT string_agg(body, ',' ORDER BY version) AS bodies, max(version) AS "upTo"
+    FROM (
+      SELECT body, version, sum(octet_length(body)) OVER (ORDER BY version) AS bytes_so_far
+      FROM records
+      WHERE workspace_id = $1 AND version > $2 AND version <= $3
+      ORDER BY version
+      LIMIT $4
+    ) AS candidates
+    WHERE bytes_so_far - octet_length(body) < $5
+  `, [span.workspaceId, span.after, span.upTo, MAX_PAGE_RECORDS, PAGE_BYTES]);
+  return {
+    recordsJson: `[${page?.bodies ?? ''}]`,
+    sent: { ...span, upTo: page?.upTo ?? span.upTo },
+  };
+}
+
+export function readHeld(
+  queries: Queries,
+  keys: { workspaceId: string; id: string }[],
+): Promise<Held[]> {
+  return queries.query<Held>(`
+    SELECT body::json AS record, losers::json
+    FROM unnest($1::uuid[], $2::uuid[]) AS wanted (workspace_id, id)
+    JOIN records USING (workspace_id, id)
+  `, [keys.map(key => key.workspaceId), keys.map(key => key.id)]);
+}
+
+/** Stores records under the workspace's next versions. The caller holds its lock. */
+export async function appendRecords(
+  queries: Queries,
+  head: WorkspaceHead,
+  writes: Held[],
+  now: Date,
+): Promise<Position> {
+  await queries.query(`
+    INSERT INTO records (workspace_id, id, version, body, losers)
+    SELECT $1, id, version, record, losers
+    FROM json_to_recordset($2) AS writes (id uuid, version bigint, record json, losers json)
+    ON CONFLICT (workspace_id, id) DO UPDATE
+    SET version = excluded.version, body = excluded.body, losers = excluded.losers
+  `, [head.id, JSON.stringify(writes.map((held, index) => {
+    return { id: held.record.id, version: head.version + index + 1, ...held };
+  }))]);
+
+  const next = { version: head.version + writes.length, mark: randomUUID() };
+  await queries.query(`
+    WITH kept AS (INSERT INTO earlier_marks (workspace_id, mark, replaced_at) VALUES ($1, $2, $3))
+    UPDATE workspaces SET version = $4, mark = $5 WHERE id = $1
+  `, [head.id, head.mark, now, next.version, next.mark]);
+  return next;
+}
