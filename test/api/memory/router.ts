@@ -1,0 +1,97 @@
+import type { GuardedRoute, Route } from '@shellhaul/model/api/permissions';
+import type { Answer, Call } from './call';
+import type { Caller, MemoryStore } from './store';
+import { Buffer } from 'node:buffer';
+import { URLSearchParams } from 'node:url';
+import { ERROR_STATUS, isRefusal, notFound, refusal } from '@shellhaul/model/api/errors';
+import { requirePermission } from '@shellhaul/model/api/permissions';
+import { bodyTooLarge, MAX_BODY_BYTES } from '@shellhaul/model/api/request';
+import { deleteAccount, readAccount } from './account';
+import { listBackups, readBackup, storeBackup } from './backups';
+import { listDevices, renameDevice, revokeDevice } from './devices';
+import { sendCode, signOut, verifyCode } from './sign-in';
+import { pull, push } from './sync';
+
+const HANDLERS: Record<Route, (call: Call) => Answer | Promise<Answer>> = {
+  'GET /health': () => ({ status: 200, body: { status: 'ok' } }),
+  'POST /auth/code': sendCode,
+  'POST /auth/verify': verifyCode,
+  'POST /auth/sign-out': signOut,
+  'GET /account': readAccount,
+  'DELETE /account': deleteAccount,
+  'GET /devices': listDevices,
+  'PATCH /devices/:id': renameDevice,
+  'DELETE /devices/:id': revokeDevice,
+  'GET /sync': pull,
+  'POST /sync': push,
+  'POST /backups': storeBackup,
+  'GET /backups': listBackups,
+  'GET /backups/:id': readBackup,
+};
+
+export interface RawRequest {
+  method: string;
+  /** The path and query, such as `/sync?wait=1`. */
+  url: string;
+  authorization: string | undefined;
+  text: string;
+  signal: AbortSignal | undefined;
+}
+
+function readBody(route: Route, text: string): unknown {
+  const limit = MAX_BODY_BYTES[route];
+  if (limit === undefined) {
+    return undefined;
+  }
+  if (Buffer.byteLength(text) > limit) {
+    throw bodyTooLarge(limit);
+  }
+  try {
+    return JSON.parse(text);
+  } catch {
+    throw refusal('invalid-request', 'The body is not valid JSON in UTF-8.');
+  }
+}
+
+function dispatch(store: MemoryStore, request: RawRequest): Answer | Promise<Answer> {
+  const [path = '', query] = request.url.split('?');
+  const [, collection, id] = /^(\/devices|\/backups)\/([^/]+)$/.exec(path) ?? [];
+  const route = `${request.method.toUpperCase()} ${id ? `${collection}/:id` : path}` as Route;
+  if (!(route in HANDLERS)) {
+    throw notFound('route');
+  }
+
+  function admit(): Caller {
+    const { user, device } = store.findCaller(request.authorization?.replace(/^Bearer /, ''));
+    device.lastSeenAt = store.now().toISOString();
+    const caller = { deviceKind: device.kind, account: user.account };
+    requirePermission(route as GuardedRoute, caller, store.now().getTime());
+    return { user, device };
+  }
+
+  return HANDLERS[route]({
+    store,
+    admit,
+    params: { id },
+    query: Object.fromEntries(new URLSearchParams(query)),
+    body: readBody(route, request.text),
+    signal: request.signal,
+  });
+}
+
+/** Takes and gives text, so that a client never shares an object with the store. */
+export async function answer(
+  store: MemoryStore,
+  request: RawRequest,
+): Promise<{ status: number; text: string }> {
+  try {
+    const { status, body } = await dispatch(store, request);
+    return { status, text: JSON.stringify(body) ?? '' };
+  } catch (error) {
+    if (!isRefusal(error)) {
+      throw error;
+    }
+    const body = { error: { code: error.kind, message: error.message } };
+    return { status: ERROR_STATUS[error.kind], text: JSON.stringify(body) };
+  }
+}
