@@ -1,0 +1,55 @@
+import type { Core } from '../core';
+import type { FileRef } from './snapshot';
+import { isFailure } from '@shellhaul/model/failure';
+import { z } from 'zod';
+
+const MAX_FILES_KEPT = 20;
+
+const rowSchema = z.object({ sealed: z.instanceof(Uint8Array) });
+
+/** What each file held before its last save from this phone, sealed, so that it can be undone. */
+export class LastSaves {
+  constructor(private readonly core: Core) {}
+
+  async record({ hostId, path }: FileRef, digest: string, replaced: Uint8Array): Promise<void> {
+    const { database, sealer } = this.core;
+    const sealedDigest = await sealer.seal(new TextEncoder().encode(digest));
+    await database.run(
+      'INSERT OR REPLACE INTO editor_last_saves VALUES (?, ?, ?, ?, ?)',
+      [hostId, path, Date.now(), sealedDigest, await sealer.seal(replaced)],
+    );
+    await database.run(`
+      DELETE FROM editor_last_saves WHERE rowid NOT IN
+        (SELECT rowid FROM editor_last_saves ORDER BY saved_at DESC LIMIT ${MAX_FILES_KEPT})
+    `);
+  }
+
+  /** Whether `digest` is what the last save left. A later change makes that save final. */
+  async left(file: FileRef, digest: string): Promise<boolean> {
+    const saved = await this.read(file, 'sealed_digest');
+    return saved !== null && new TextDecoder().decode(saved) === digest;
+  }
+
+  replaced(file: FileRef): Promise<Uint8Array | null> {
+    return this.read(file, 'sealed_replaced');
+  }
+
+  private async read(
+    { hostId, path }: FileRef,
+    column: 'sealed_digest' | 'sealed_replaced',
+  ): Promise<Uint8Array | null> {
+    const [row] = await this.core.database.all(
+      rowSchema,
+      `SELECT ${column} AS sealed FROM editor_last_saves WHERE host_id = ? AND path = ?`,
+      [hostId, path],
+    );
+    try {
+      return row ? await this.core.sealer.unseal(row.sealed) : null;
+    } catch (error) {
+      if (isFailure(error, 'sealed-elsewhere')) {
+        return null;
+      }
+      throw error;
+    }
+  }
+}

@@ -1,0 +1,85 @@
+import type { HostConnection } from '../connections/host-connection';
+import type { ByteRange } from '../remote/ranges';
+import type { Account } from './account';
+import type { AskPassword } from './sudo-shell';
+import { Failure } from '@shellhaul/model/failure';
+import { quote } from 'shlex';
+import { loginAccount } from './account';
+import { said, unlessExecRefused } from './command-output';
+import { MAX_EDITABLE_BYTES, snapshotOf } from './snapshot';
+import { SudoShell } from './sudo-shell';
+
+/** `ls -n`: kind, permissions, links, owner, group, size. `stat` differs from system to system. */
+const LONG_LISTING = /^-(\S{9})\S*\s+\d+\s+\d+\s+\d+\s+(\d+)/;
+
+/** Root if `sudo` is given, and otherwise the account that logged in. Close it after use. */
+export async function openAccount(
+  connection: HostConnection,
+  sudo: AskPassword | undefined,
+): Promise<Account> {
+  if (!sudo) {
+    return loginAccount(connection);
+  }
+  await requireShell(connection);
+  const shell = await SudoShell.start(connection, sudo);
+  return {
+    isRoot: true,
+    connection,
+    run: command => shell.run(command),
+    readWhole: async (path) => {
+      const attributes = await stat(shell, path);
+      checkEditableSize(path, attributes.size);
+      const bytes = await output(shell, path, `head -c ${MAX_EDITABLE_BYTES + 1} < ${quote(path)}`);
+      checkEditableSize(path, bytes.length);
+      return snapshotOf(bytes, attributes);
+    },
+    withFile: async (path, work) => {
+      await stat(shell, path);
+      return work({
+        size: async () => (await stat(shell, path)).size,
+        read: range => output(shell, path, rangeCommand(path, range)),
+      });
+    },
+    close: () => shell.close(),
+  };
+}
+
+/** Prints a range of a file. */
+export function rangeCommand(path: string, { start, end }: ByteRange): string {
+  return `tail -c +${start + 1} < ${quote(path)} | head -c ${end - start}`;
+}
+
+/** An SFTP-only account answers any command by waiting for SFTP, and would never prompt. */
+async function requireShell(connection: HostConnection): Promise<void> {
+  if (!said(await unlessExecRefused(connection.capture('echo shellhaul:shell')), 'shell')) {
+    throw new Failure('no-shell', 'This account can only move files, so it cannot use sudo.');
+  }
+}
+
+async function stat(shell: SudoShell, path: string): Promise<{ mode: number; size: number }> {
+  const listing = await output(shell, path, `ls -Lnd -- ${quote(path)}`);
+  const found = LONG_LISTING.exec(new TextDecoder().decode(listing));
+  if (!found) {
+    throw new Failure('not-a-file', `${path} is not a regular file.`);
+  }
+  const bits = found[1]!.replaceAll(/[-ST]/g, '0').replaceAll(/\D/g, '1');
+  return { mode: Number.parseInt(bits, 2), size: Number(found[2]) };
+}
+
+async function output(shell: SudoShell, path: string, command: string): Promise<Uint8Array> {
+  const { end, stdout, stderr } = await shell.run(`export LC_ALL=C; ${command}`);
+  if (end.kind === 'exit' && end.code === 0) {
+    return stdout;
+  }
+  const reason = new TextDecoder().decode(stderr).trim();
+  if (reason.includes('No such file')) {
+    throw new Failure('not-found', `${path} does not exist. It may have been moved or deleted.`);
+  }
+  throw new Failure('read-failed', `${path} could not be read. The host said: ${reason}`);
+}
+
+function checkEditableSize(path: string, size: number): void {
+  if (size > MAX_EDITABLE_BYTES) {
+    throw new Failure('too-large', `${path} is too large to edit.`);
+  }
+}
