@@ -1,5 +1,5 @@
 import type { Sftp } from '@shellhaul/ssh/sftp';
-import type { CommandResult, HostConnection } from '../connections/host-connection';
+import type { CaptureOptions, CommandResult, HostConnection } from '../connections/host-connection';
 import type { ByteRange } from '../remote/ranges';
 import type { Snapshot } from './snapshot';
 import { explainFailure } from '../remote/explain-failure';
@@ -8,11 +8,14 @@ import { readBytes, readWholeFile } from '../remote/read-file';
 import { statRegularFile, withReadHandle } from '../remote/regular-file';
 import { MAX_EDITABLE_BYTES, snapshotOf } from './snapshot';
 
+type RunOptions = Pick<CaptureOptions, 'input' | 'signal'>;
+
 /** Whoever acts on a host's files: the account that logged in, or root through sudo. */
 export interface Account {
   isRoot: boolean;
   connection: HostConnection;
-  run: (command: string, signal?: AbortSignal) => Promise<CommandResult>;
+  /** Runs a POSIX script. Fails as `no-shell` on an SFTP-only account. */
+  run: (script: string, options?: RunOptions) => Promise<CommandResult>;
   /** Fails as `too-large` for a file that cannot be edited. */
   readWhole: (path: string) => Promise<Snapshot>;
   withFile: <Result>(path: string, work: (file: HostFile) => Promise<Result>) => Promise<Result>;
@@ -39,7 +42,7 @@ export function loginAccount(connection: HostConnection): Account {
   return {
     isRoot: false,
     connection,
-    run: (command, signal) => connection.capture(command, { signal }),
+    run: (script, options) => connection.captureScript(script, options),
     readWhole: path => reading(path, async (sftp) => {
       const { bytes, attributes } = await readWholeFile(sftp, path, MAX_EDITABLE_BYTES);
       return snapshotOf(bytes, attributes);

@@ -6,6 +6,7 @@ import { atom } from 'jotai/vanilla';
 import pLimit from 'p-limit';
 import { z } from 'zod';
 import { jsonColumn } from '../storage/json-column';
+import { isSameFile } from './snapshot';
 import { textFormatSchema } from './text-format';
 
 /** All that it takes to go on editing a file, with no connection. */
@@ -13,8 +14,8 @@ export interface Draft {
   content: Content;
   /** What the host held when the editing began. */
   base: Snapshot;
-  /** The digests of saves that were sent but never answered. The host may hold any of them. */
-  unanswered: string[];
+  /** Saves that were sent but never answered. The host may hold any of them. */
+  unanswered: { id: string; digest: string }[];
   needsSudo: boolean;
 }
 
@@ -27,7 +28,7 @@ const entrySchema = z.object({ hostId: z.string(), path: z.string(), editedAt: z
 const editsSchema = jsonColumn(z.object({
   content: z.object({ text: z.string(), format: textFormatSchema }),
   base: z.object({ digest: z.string(), mode: z.int(), isGenerated: z.boolean() }),
-  unanswered: z.array(z.string()),
+  unanswered: z.array(z.object({ id: z.string(), digest: z.string() })),
   needsSudo: z.boolean(),
 }));
 
@@ -88,8 +89,8 @@ export class Drafts {
     });
   }
 
-  has({ hostId, path }: FileRef): boolean {
-    return this.core.store.get(this.all).some(each => each.hostId === hostId && each.path === path);
+  has(file: FileRef): boolean {
+    return this.core.store.get(this.all).some(each => isSameFile(each, file));
   }
 
   private async list(): Promise<void> {

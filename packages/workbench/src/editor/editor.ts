@@ -1,5 +1,78 @@
+import type { Atom } from 'jotai/vanilla';
+import type { Connections } from '../connections/connections';
+import type { Core } from '../core';
+import type { DraftEntry } from './drafts';
+import type { EditorLimits, EditorParts } from './editor-parts';
+import type { FileRef } from './snapshot';
+import { parentOf, resolvePath } from '../files/remote-path';
+import { Drafts } from './drafts';
+import { EDITOR_LIMITS } from './editor-parts';
+import { LastSaves } from './last-saves';
+import { OpenFile } from './open-file';
+import { isSameFile } from './snapshot';
+
+/** The hosts' files that are open, and the edits that are not saved yet. */
 export class Editor {
-  static async open(..._parts: unknown[]): Promise<Editor> {
-    return new Editor();
+  /** Newest first. */
+  readonly drafts: Atom<DraftEntry[]>;
+
+  private files: OpenFile[] = [];
+
+  private constructor(private readonly parts: EditorParts) {
+    this.drafts = parts.drafts.all;
+  }
+
+  static async open(
+    core: Core,
+    connections: Connections,
+    limits: EditorLimits = EDITOR_LIMITS,
+  ): Promise<Editor> {
+    const drafts = await Drafts.open(core);
+    const lastSaves = new LastSaves(core);
+    const editor = new Editor({ core, connections, drafts, lastSaves, limits });
+
+    // Off the screen, the app may be ended at any moment, and its timers stop.
+    const stopWatching = core.services.foreground.subscribe(() => {
+      editor.files.forEach(each => void each.document?.storeDraft());
+    });
+    core.lifetime.onClose(async () => {
+      stopWatching();
+      await Promise.all(editor.files.map(each => each.leave()));
+    });
+    return editor;
+  }
+
+  /** Starts to load an absolute path. A file that is already being edited comes back as it is. */
+  openFile(file: FileRef, { follow = false }: { follow?: boolean } = {}): OpenFile {
+    this.files = this.files.filter(each => !each.isFinished);
+    const editing = follow ? undefined : this.findEditing(file);
+    if (editing) {
+      return editing;
+    }
+    const opened = new OpenFile(this.parts, { hostId: file.hostId, path: file.path });
+    this.files.push(opened);
+    void opened.load({ follow });
+    return opened;
+  }
+
+  find(id: string): OpenFile | undefined {
+    return this.files.find(each => each.id === id);
+  }
+
+  async discardDraft(file: FileRef): Promise<void> {
+    await this.findEditing(file)?.document?.reset();
+    await this.parts.drafts.remove(file);
+  }
+
+  /** Makes a path that was typed for "Save as" absolute. A bare name stays beside `file`. */
+  async resolveBeside(file: FileRef, typed: string): Promise<string> {
+    const folder = parentOf(file.path);
+    const connection = await this.parts.connections.connect(file.hostId);
+    const home = await connection.withSftp('browse', sftp => sftp.realpath('.'));
+    return resolvePath(typed, { home, folder });
+  }
+
+  private findEditing(file: FileRef): OpenFile | undefined {
+    return this.files.find(each => each.document && isSameFile(each.file, file));
   }
 }

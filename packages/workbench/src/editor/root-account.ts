@@ -5,7 +5,6 @@ import type { AskPassword } from './sudo-shell';
 import { Failure } from '@shellhaul/model/failure';
 import { quote } from 'shlex';
 import { loginAccount } from './account';
-import { said, unlessExecRefused } from './command-output';
 import { MAX_EDITABLE_BYTES, snapshotOf } from './snapshot';
 import { SudoShell } from './sudo-shell';
 
@@ -20,12 +19,13 @@ export async function openAccount(
   if (!sudo) {
     return loginAccount(connection);
   }
-  await requireShell(connection);
+  // An SFTP-only account fails here. Asked for sudo, it would wait for SFTP and never answer.
+  await connection.captureScript('true');
   const shell = await SudoShell.start(connection, sudo);
   return {
     isRoot: true,
     connection,
-    run: command => shell.run(command),
+    run: (script, options) => shell.run(script, options?.input),
     readWhole: async (path) => {
       const attributes = await stat(shell, path);
       checkEditableSize(path, attributes.size);
@@ -44,16 +44,22 @@ export async function openAccount(
   };
 }
 
-/** Prints a range of a file. */
-export function rangeCommand(path: string, { start, end }: ByteRange): string {
-  return `tail -c +${start + 1} < ${quote(path)} | head -c ${end - start}`;
+export async function withAccount<Result>(
+  connection: HostConnection,
+  sudo: AskPassword | undefined,
+  work: (account: Account) => Promise<Result>,
+): Promise<Result> {
+  const account = await openAccount(connection, sudo);
+  try {
+    return await work(account);
+  } finally {
+    account.close();
+  }
 }
 
-/** An SFTP-only account answers any command by waiting for SFTP, and would never prompt. */
-async function requireShell(connection: HostConnection): Promise<void> {
-  if (!said(await unlessExecRefused(connection.capture('echo shellhaul:shell')), 'shell')) {
-    throw new Failure('no-shell', 'This account can only move files, so it cannot use sudo.');
-  }
+/** Prints a range of a file. */
+export function rangeCommand(path: string, { start, end }: ByteRange): string {
+  return `tail -c +${start + 1} < ${quote(path)} | head -c ${Math.max(end - start, 0)}`;
 }
 
 async function stat(shell: SudoShell, path: string): Promise<{ mode: number; size: number }> {

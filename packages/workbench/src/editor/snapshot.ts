@@ -7,6 +7,10 @@ export interface FileRef {
   path: string;
 }
 
+export function isSameFile(left: FileRef, right: FileRef): boolean {
+  return left.hostId === right.hostId && left.path === right.path;
+}
+
 /** The whole of a host's file at one moment. */
 export interface Snapshot {
   bytes: Uint8Array;

@@ -39,11 +39,15 @@ export class SudoShell {
     }
   }
 
-  /** Commands are sent at once and answered in order. */
-  run(command: string): Promise<CommandResult> {
+  /** Scripts are sent at once and answered in order. */
+  run(script: string, input: Uint8Array = new Uint8Array()): Promise<CommandResult> {
     // One compound command, so that a link that drops half-way through it runs nothing.
-    this.send(`{ (\n${command}\n) < /dev/null; printf '%0${STATUS_DIGITS}d${this.mark}' $?; `
-      + `printf ${this.mark} >&2; }`);
+    this.send(`{
+      ${printCommand(input)} 2> /dev/null | (${script}
+      )
+      printf '%0${STATUS_DIGITS}d${this.mark}' $?
+      printf ${this.mark} >&2
+    }`);
     return this.inTurn(async () => {
       const stdout = await this.readAnswer('stdout');
       const stderr = await this.readAnswer('stderr');
@@ -135,6 +139,15 @@ export class SudoShell {
     const said = Buffer.from(this.unread.stderr, 'latin1').toString().trim();
     return new Failure('sudo-refused', explainRefusal(said));
   }
+}
+
+/** The shell's own input carries its commands, so a script's input is spelled out within one. */
+function printCommand(bytes: Uint8Array): string {
+  const spelled = Buffer.from(bytes).toString('latin1').replaceAll(
+    /^-|[%'\\]|[^\n -~]/g,
+    character => `\\${character.charCodeAt(0).toString(8).padStart(3, '0')}`,
+  );
+  return `printf '${spelled}'`;
 }
 
 function explainRefusal(said: string): string {
