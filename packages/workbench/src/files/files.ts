@@ -1,5 +1,53 @@
+import type { Connections } from '../connections/connections';
+import type { Core } from '../core';
+import type { Transfers } from '../transfers/transfers';
+import type { StoredPlaces } from './places';
+import { findRouteId } from '../connections/route';
+import { Browser } from './browser';
+import { HostPlaces, openStoredPlaces } from './places';
+import { lendSftp } from './sftp-loan';
+
+/** Every host's file browser. */
 export class Files {
-  static async open(..._parts: unknown[]): Promise<Files> {
-    return new Files();
+  private readonly browsers = new Map<string, { browser: Browser; route: string | undefined }>();
+
+  private constructor(
+    private readonly core: Core,
+    private readonly connections: Connections,
+    private readonly places: StoredPlaces,
+  ) {}
+
+  static async open(core: Core, connections: Connections, transfers: Transfers): Promise<Files> {
+    const files = new Files(core, connections, await openStoredPlaces(core));
+    core.lifetime.onClose(transfers.onUploaded((id, folder) => files.showUpload(id, folder)));
+    core.lifetime.onClose(() => files.browsers.forEach(({ browser }) => browser.stop()));
+    return files;
+  }
+
+  /** A host gets a new browser when its address or account is edited. */
+  browser(hostId: string): Browser {
+    const route = findRouteId(this.core.library, hostId);
+    const known = this.browsers.get(hostId);
+    if (known && known.route === route) {
+      return known.browser;
+    }
+    const withSftp = lendSftp(this.connections, hostId, route);
+    const browser = new Browser(this.core, withSftp, new HostPlaces(this.places, hostId));
+    this.browsers.set(hostId, { browser, route });
+    return browser;
+  }
+
+  /** The folder that a host's Files tab shows, or would open with. It connects to nothing. */
+  currentFolder(hostId: string): string | undefined {
+    const browser = this.browser(hostId);
+    return browser.folder ?? browser.places.lastFolder();
+  }
+
+  private showUpload(hostId: string, folder: string): void {
+    const isConnected = this.core.store.get(this.connections.state(hostId)).kind === 'connected';
+    const browser = this.browser(hostId);
+    if (isConnected && browser.folder === folder) {
+      browser.showChange();
+    }
   }
 }

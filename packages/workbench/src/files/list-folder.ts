@@ -2,7 +2,7 @@ import type { DirectoryEntry, Sftp, SftpHandle } from '@shellhaul/ssh/sftp';
 import { Failure } from '@shellhaul/model/failure';
 import { countOf } from '@shellhaul/model/wording';
 import { isSshFailure } from '@shellhaul/ssh/failure';
-import { throwIfStopped } from './stopping';
+import { stopIfAborted } from '../remote/stop';
 
 export const MAX_FOLDER_ENTRIES = 250_000;
 
@@ -28,7 +28,7 @@ export async function listFolder(
   const listed: DirectoryEntry[] = [];
 
   function take(entries: DirectoryEntry[]): void {
-    throwIfStopped(signal);
+    stopIfAborted(signal);
     if (listed.length + entries.length > MAX_FOLDER_ENTRIES) {
       const limit = countOf(MAX_FOLDER_ENTRIES, 'item');
       const message = `This folder holds more than ${limit}. Use the terminal for the rest.`;

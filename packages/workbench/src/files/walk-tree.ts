@@ -1,10 +1,10 @@
 import type { DirectoryEntry, Sftp } from '@shellhaul/ssh/sftp';
 import { Failure, isFailure } from '@shellhaul/model/failure';
 import pLimit from 'p-limit';
+import { stopIfAborted } from '../remote/stop';
 import { listFolder } from './list-folder';
 import { nameProblem } from './remote-name';
 import { joinPath } from './remote-path';
-import { throwIfStopped } from './stopping';
 
 const FOLDERS_IN_FLIGHT = 32;
 
@@ -43,6 +43,17 @@ export interface WalkResult {
 export async function walkTree(
   sftp: Sftp,
   root: string,
+  options: WalkOptions,
+): Promise<WalkResult> {
+  const listed = await listFolder(sftp, root, { signal: options.signal });
+  return walkEntries(sftp, root, listed, options);
+}
+
+/** Like `walkTree`, for some of the entries that were listed in `root`. */
+export async function walkEntries(
+  sftp: Sftp,
+  root: string,
+  chosen: readonly DirectoryEntry[],
   { onEntries, maxEntries, shouldEnter = () => true, signal }: WalkOptions,
 ): Promise<WalkResult> {
   const result: WalkResult = { skipped: [], truncated: false };
@@ -50,7 +61,7 @@ export async function walkTree(
   let room = maxEntries;
   let failed = false;
 
-  async function visit(prefix: string, listed: DirectoryEntry[]): Promise<void> {
+  async function visit(prefix: string, listed: readonly DirectoryEntry[]): Promise<void> {
     result.truncated ||= listed.length > room;
     const entries: WalkedEntry[] = [];
     for (const entry of listed.slice(0, room)) {
@@ -70,7 +81,7 @@ export async function walkTree(
 
   async function enter({ path, relativePath }: WalkedEntry): Promise<void> {
     const listed = await inTurn(async () => {
-      throwIfStopped(signal);
+      stopIfAborted(signal);
       return failed || result.truncated ? [] : listRealFolder(sftp, path, signal);
     }).catch((error: unknown) => {
       if (!isFailure(error) || isFailure(error, 'connection-lost', 'cancelled')) {
@@ -85,7 +96,7 @@ export async function walkTree(
   }
 
   try {
-    await visit('', await listFolder(sftp, root, { signal }));
+    await visit('', chosen);
   } catch (error) {
     failed = true;
     throw error;

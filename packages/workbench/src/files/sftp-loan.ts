@@ -1,0 +1,25 @@
+import type { Sftp } from '@shellhaul/ssh/sftp';
+import type { Connections } from '../connections/connections';
+import { Failure } from '@shellhaul/model/failure';
+
+/** Lends one host's browsing channel, connecting first if need be. */
+export type WithSftp = <Result>(
+  work: (sftp: Sftp) => Promise<Result>,
+  signal?: AbortSignal,
+) => Promise<Result>;
+
+/** Rows that were listed on one machine must never be acted on at another, so `route` is fixed. */
+export function lendSftp(
+  connections: Connections,
+  hostId: string,
+  route: string | undefined,
+): WithSftp {
+  return async (work, signal) => {
+    const connection = await connections.connect(hostId);
+    if (connection.route !== route) {
+      const message = 'This host’s address or account was changed. Open its files again.';
+      throw new Failure('host-changed', message);
+    }
+    return connection.withSftp('browse', work, { signal });
+  };
+}
