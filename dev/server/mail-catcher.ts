@@ -19,7 +19,7 @@ export interface MailCatcher {
   stop: () => Promise<void>;
 }
 
-/** An SMTP server on loopback that delivers nothing. `onMail` runs before the sender is answered. */
+/** A loopback SMTP server that delivers nothing. `onMail` runs before the sender is answered. */
 export async function startMailCatcher(onMail: (mail: CaughtMail) => void): Promise<MailCatcher> {
   const smtp = new SMTPServer({
     disabledCommands: ['AUTH', 'STARTTLS'],

@@ -16,7 +16,7 @@ import { startAsChild, startInThisProcess } from './server-instance';
 import { TestDatabase } from './test-database';
 
 export interface RealServerOptions extends Pick<ServerOptions, 'now' | 'buildApp'> {
-  /** Runs it as a child process, which `kill` ends at once. A child takes no `now` or `buildApp`. */
+  /** Runs it as a child process, which `kill` ends at once. That takes no `now` or `buildApp`. */
   process?: boolean;
   environment?: NodeJS.ProcessEnv;
 }

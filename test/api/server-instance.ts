@@ -21,7 +21,8 @@ export async function startInThisProcess(
   options: Pick<ServerOptions, 'now' | 'buildApp'>,
 ): Promise<ServerInstance> {
   const settings = readSettings(settingsSchema, environment);
-  const server = await startServer({ ...options, settings, logger: createLogger({ write: onLog }) });
+  const logger = createLogger({ write: onLog });
+  const server = await startServer({ ...options, settings, logger });
   return { url: server.url, end: () => server.stop().then(() => 0) };
 }
 

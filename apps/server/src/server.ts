@@ -6,8 +6,8 @@ import { createApp } from './app';
 import { Database } from './database/database';
 import { migrate } from './database/migrate';
 import { listen } from './http/listen';
-import { startPurging } from './purge/purge';
 import { createMailer } from './mailer';
+import { startPurging } from './purge/purge';
 import { ChangeFeed } from './sync/change-feed';
 
 export interface ServerOptions {

@@ -1,7 +1,7 @@
 import type { Logger } from 'pino';
 import type { Database } from './database/database';
-import type { Settings } from './settings';
 import type { Mailer } from './mailer';
+import type { Settings } from './settings';
 import type { ChangeFeed } from './sync/change-feed';
 
 /** All that the routes use of the world outside. */

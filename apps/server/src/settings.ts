@@ -18,7 +18,8 @@ const proxyListField = z.string()
 export const settingsSchema = z.object({
   DATABASE_URL: z.string()
     .regex(/^postgres(?:ql)?:\/\//)
-    .refine(url => URL.canParse(url))
+    // For a socket, PostgreSQL's addresses can have a user and no host, which URLs cannot.
+    .refine(url => URL.canParse(url.replace('@/', '@localhost/')))
     .describe('a PostgreSQL address, such as postgres://user:password@host/shellhaul'),
   SMTP_URL: z.url({ protocol: /^smtps?$/ })
     .describe('a mail server\'s address, such as smtps://user:password@host'),

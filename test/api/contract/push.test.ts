@@ -100,7 +100,7 @@ describe.each(BOTH_SERVERS)('pushing to %s', (_name, start) => {
     expect(answer.conflicts).toEqual([{ winner: deleted(host, 2), loser: edit }]);
   });
 
-  it.each([['a', 'b'], ['b', 'a']])('breaks a tie alike if %s comes before %s', async (...labels) => {
+  it.each([['a', 'b'], ['b', 'a']])('breaks a tie alike for %s then %s', async (...labels) => {
     for (const label of labels) {
       await phone.push([madeOn(host, relabelled(host, label, 1))]);
     }

@@ -84,7 +84,10 @@ describe.each(BOTH_SERVERS)('signing in to %s', (_name, start) => {
     expect(replies.filter(reply => reply.status === 200)).toHaveLength(1);
   });
 
-  it.each([[4, 200], [5, 400]])('after %i wrong tries answers the code %i', async (tries, status) => {
+  it.each([
+    [4, 200],
+    [5, 400],
+  ])('after %i wrong tries at once, answers the right code with %i', async (tries, status) => {
     const email = newEmail();
     const code = await requestCode(server, email);
     await Promise.all(Array.from({ length: tries }, () => verify(server, email, otherThan(code))));

@@ -36,7 +36,7 @@ export async function listen(app: RequestListener, host: string, port: number): 
   } catch (cause) {
     const { code } = cause as NodeJS.ErrnoException;
     const message = code === 'EADDRINUSE'
-      ? `Port ${port} on ${host} is taken: stop what is using it, or set PORT to another.`
+      ? `Port ${port} on ${host} is taken: stop what is using it, or choose another.`
       : `Cannot listen on port ${port} of ${host} (${code}): check HOST and PORT.`;
     throw new Failure('cannot-listen', message, { cause });
   }

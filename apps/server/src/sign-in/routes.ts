@@ -7,10 +7,10 @@ import { codeRequestSchema, verifyRequestSchema } from '@shellhaul/model/api/sig
 import { ensureUser } from '../accounts/sql';
 import { findCaller } from '../devices/admit';
 import { addPhone, revokeDevice } from '../devices/sql';
+import { clientOf, hourlyLimit } from '../http/rate-limit';
 import { codeMail } from './code-mail';
 import { newCode, redeemCode, sealCode, storeCode } from './codes';
 import { requireSignedCode } from './identity';
-import { clientOf, hourlyLimit } from '../http/rate-limit';
 
 export const HOURLY_CODES_FOR_AN_ADDRESS = 10;
 export const HOURLY_CODES_FOR_A_CLIENT = 60;

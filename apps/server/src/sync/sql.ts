@@ -5,7 +5,7 @@ import { randomUUID } from 'node:crypto';
 import { signedOut } from '@shellhaul/model/api/errors';
 import { MAX_PAGE_RECORDS, PAGE_BYTES } from '@shellhaul/model/api/sync';
 
-/** Locks those of `workspaceIds` that are the user's, in one order so that pushes never deadlock. */
+/** Locks those of `workspaceIds` that are the user's. One order keeps pushes from deadlock. */
 export async function lockWorkspaces(
   queries: Queries,
   userId: string,
