@@ -1,0 +1,53 @@
+import { quote } from 'shlex';
+
+/**
+ * Joins variables and code into one compound command. A shell reads all of that before it runs any
+ * of it, so a script that a dropped link cuts short runs nothing.
+ */
+export function wholeScript(variables: Record<string, string | number>, ...code: string[]): string {
+  const assignments = Object.entries(variables)
+    .map(([name, value]) => `${name}=${quote(String(value))}`);
+  return ['{', ...assignments, ...code, 'exit', '}', ''].join('\n');
+}
+
+export function yesOrNo(value: boolean): string {
+  return value ? 'yes' : 'no';
+}
+
+/** How a script speaks to the phone. `MessageReader` is the other end. */
+export const SAY = `
+say() {
+  echo "$marker $*"
+}
+
+# The empty line ends whatever a login script left unfinished.
+greet() {
+  echo
+  say hello
+}
+
+# Signal numbers differ between systems, so the host names them.
+say_signal_behind() {
+  if [ "$1" -gt 128 ] && [ "$1" -lt 160 ]; then
+    say signal "$(kill -l "$1")"
+  fi
+}`;
+
+/** Facts are kept in the names of empty files, which appear whole and fit on a full disk. */
+export const OUTCOME_FILE = `
+has_outcome() {
+  set -- outcome.*
+  [ -e "$1" ]
+}
+
+note_outcome() {
+  has_outcome || true >"outcome.$1.$2.$(date +%s)"
+}`;
+
+export const HAS_SURVIVORS = `
+# Whether group $1 holds more than its leader and the leader's own helpers.
+has_survivors() {
+  ps -A -o pgid= -o pid= -o ppid= -o stat= 2>/dev/null | awk -v group="$1" '
+    $1 == group && $2 != group && $3 != group && $4 !~ /Z/ { found = 1 }
+    END { exit !found }' 2>/dev/null
+}`;
