@@ -1,9 +1,6 @@
-import { yesOrNo } from './shell-text';
-
 /** A command with everything that the host needs to run it. */
 export interface Command {
   text: string;
-  holdsSecret: boolean;
   workingFolder: string | undefined;
   loginShell: boolean;
   timeoutSeconds: number;
@@ -14,7 +11,6 @@ export function commandVariables(command: Command): Record<string, string> {
     // The script starts from the home folder, so "." stands for "~".
     working_folder: (command.workingFolder ?? '~').replace(/^~(?=\/|$)/, '.'),
     login_flag: command.loginShell ? '-l' : '',
-    holds_secret: yesOrNo(command.holdsSecret),
   };
 }
 
@@ -25,30 +21,37 @@ export function commandVariables(command: Command): Record<string, string> {
 export const RUN_COMMAND = `
 enter_working_folder() {
   cd 2>/dev/null || cd / || return
-  CDPATH='' cd -- "$working_folder"
+  CDPATH='' cd -- "$working_folder" || return
 }
 
-# csh closes the descriptors that it inherits, and takes -l only as its sole argument.
-become_csh() {
-  if [ "$holds_secret" = yes ]; then
-    echo 'csh would show the secret value in the process list, so nothing was run.' >&2
-    exit 1
-  fi
+# csh closes the descriptors that it inherits, so it reads the text from a named pipe. It takes -l
+# only as its sole argument.
+run_in_csh() {
+  relay=$(mktemp -d) && mkfifo "$relay/text" || return
+  { rm -r "$relay" && cat <&3; } >"$relay/text" &
   login='if (-r /etc/csh.login) source /etc/csh.login; if (-r ~/.login) source ~/.login;'
-  exec "$SHELL" -c "\${login_flag:+$login} cd \\$SHELLHAUL_FOLDER:q
-$(cat <&3)"
+  SHELLHAUL_TEXT=$relay/text "$SHELL" -c "\${login_flag:+$login} $1"
+  status=$?
+  if [ -e "$relay" ]; then
+    kill $!
+    rm -r "$relay"
+  fi
+  return "$status"
 }
 
-# A login script may change folder, so each shell goes back before it reads the command.
+become_shell() {
+  exec "\${SHELL:-sh}" \${login_flag:+"$login_flag"} -c "$1"
+}
+
+# A login script may change folder, so each shell goes back before it reads the text.
 # shellcheck disable=SC2016
-become_user_shell() {
+run_in_user_shell() {
   export SHELLHAUL_FOLDER="$PWD"
   case $SHELL in
-    *csh) become_csh ;;
-    */fish) reader='cd $SHELLHAUL_FOLDER; and read -lz text <&3; and eval $text' ;;
-    *) reader='cd "$SHELLHAUL_FOLDER" || exit; eval "$(cat <&3)" 3<&-' ;;
+    *csh) run_in_csh 'cd $SHELLHAUL_FOLDER:q && source $SHELLHAUL_TEXT:q' ;;
+    */fish) become_shell 'cd $SHELLHAUL_FOLDER; and cat <&3 | read -z text; and eval $text' ;;
+    *) become_shell 'cd "$SHELLHAUL_FOLDER" || exit; eval "$(cat <&3)" 3<&-' ;;
   esac
-  exec "\${SHELL:-sh}" \${login_flag:+"$login_flag"} -c "$reader"
 }
 
 run_command() {
@@ -56,7 +59,7 @@ run_command() {
     ending=no-folder code=1
     return
   fi
-  (umask "$user_umask" && enter_working_folder && become_user_shell)
+  (umask "$user_umask" && enter_working_folder && run_in_user_shell)
   code=$?
   ending='exit'
   # Text that is still unread never ran, whatever the shell's exit code says.

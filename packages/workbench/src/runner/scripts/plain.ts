@@ -7,8 +7,6 @@ run_and_report() {
   trap : INT TERM
   say started "$(date +%s)"
   run_command
-  # What follows is for the phone, and no longer the command's output.
-  say output-ends
   say_signal_behind "$code"
   say end "$ending" "$code" 0
 }
@@ -30,7 +28,8 @@ greet
 trap : TERM
 { stop_when_asked <&4 >/dev/null 2>&1 & } 4<&0
 printf '%s\\n' "$text" | run_and_report 3<&0 </dev/null
-! has_survivors $$ || say survivors`;
+! has_survivors $$ || say survivors
+exit`;
 
 const IN_TERMINAL = `
 # An answer must not come back as output, which is stored. Nobody is there to turn pages.

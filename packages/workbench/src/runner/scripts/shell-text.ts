@@ -7,11 +7,7 @@ import { quote } from 'shlex';
 export function wholeScript(variables: Record<string, string | number>, ...code: string[]): string {
   const assignments = Object.entries(variables)
     .map(([name, value]) => `${name}=${quote(String(value))}`);
-  return ['{', ...assignments, ...code, 'exit', '}', ''].join('\n');
-}
-
-export function yesOrNo(value: boolean): string {
-  return value ? 'yes' : 'no';
+  return ['{', ...assignments, ...code, '}', ''].join('\n');
 }
 
 /** How a script speaks to the phone. `MessageReader` is the other end. */

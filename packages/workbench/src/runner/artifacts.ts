@@ -1,0 +1,109 @@
+import type { Sftp } from '@shellhaul/ssh/sftp';
+import type { HostConnection } from '../connections/host-connection';
+import type { Transfers } from '../transfers/transfers';
+import type { RunnerParts } from './active-run';
+import type { Artifact, Run } from './run';
+import { Failure, isFailure } from '@shellhaul/model/failure';
+import { isSshFailure } from '@shellhaul/ssh/failure';
+import { findRouteId } from '../connections/route';
+import { resolvePath } from '../files/remote-path';
+import { MAX_ARTIFACT_BYTES } from './run-limits';
+
+/** File times can trail the clock by a moment, and both are cut to whole seconds. */
+const CLOCK_SLACK_SECONDS = 1;
+
+/** Whether a run has succeeded with an artifact that has not been looked for. */
+export function awaitsArtifactCheck(run: Run): boolean {
+  const isDeclared = run.options.artifactPath !== undefined;
+  return isDeclared && run.state === 'succeeded' && run.artifact.state === 'none';
+}
+
+/** Looks for the files that runs declare, and fetches one when the user asks. */
+export class Artifacts {
+  constructor(private readonly parts: RunnerParts, private readonly transfers: Transfers) {
+    transfers.onEnded((transfer) => {
+      parts.core.lifetime.background(this.noteIfRetrieved(transfer.id));
+    });
+  }
+
+  /** Looks without troubling the user. If it cannot, the run's screen offers `check`. */
+  async checkAfterRun(runId: string): Promise<void> {
+    const run = this.parts.log.get(runId);
+    if (!run || !awaitsArtifactCheck(run)) {
+      return;
+    }
+    try {
+      await this.look(run, await this.parts.connections.connectQuietly(run.hostId));
+    } catch (error) {
+      if (!isFailure(error)) {
+        throw error;
+      }
+      await this.parts.log.save(runId, { artifact: { state: 'none', problem: error.message } });
+    }
+  }
+
+  async check(runId: string): Promise<void> {
+    const run = this.requireSameHost(runId);
+    await this.look(run, await this.parts.connections.connect(run.hostId));
+  }
+
+  /** Queues the download. The artifact is `retrieved` once that is done. */
+  async retrieve(runId: string): Promise<void> {
+    const { artifact, hostId } = this.requireSameHost(runId);
+    if (artifact.state === 'none' || artifact.state === 'missing') {
+      throw new Failure('no-artifact', 'This run has no artifact to retrieve.');
+    }
+    const request = { hostId, path: artifact.path, maxBytes: MAX_ARTIFACT_BYTES };
+    const transferId = await this.transfers.retrieve(request);
+    await this.parts.log.save(runId, { artifact: { ...artifact, transferId } });
+    await this.noteIfRetrieved(transferId);
+  }
+
+  private async look(run: Run, connection: HostConnection): Promise<void> {
+    const artifact = await connection.withSftp('browse', sftp => findArtifact(sftp, run));
+    await this.parts.log.save(run.id, { artifact });
+  }
+
+  private async noteIfRetrieved(transferId: string): Promise<void> {
+    const { core: { store }, log } = this.parts;
+    if (store.get(this.transfers.one(transferId))?.state !== 'done') {
+      return;
+    }
+    for (const { id, artifact } of store.get(log.all)) {
+      if (artifact.state === 'available' && artifact.transferId === transferId) {
+        await log.save(id, { artifact: { ...artifact, state: 'retrieved' } });
+      }
+    }
+  }
+
+  private requireSameHost(runId: string): Run {
+    const run = this.parts.log.get(runId);
+    if (!run || findRouteId(this.parts.core.library, run.hostId) !== run.route) {
+      const message = 'This run\'s host was deleted, or now has another address or account.';
+      throw new Failure('host-changed', message);
+    }
+    return run;
+  }
+}
+
+async function findArtifact(sftp: Sftp, run: Run): Promise<Artifact> {
+  const home = await sftp.realpath('.');
+  const folder = resolvePath(run.options.workingFolder ?? '~', { home });
+  const path = resolvePath(run.options.artifactPath ?? '', { home, folder });
+  try {
+    const { kind, size, modifiedSeconds } = await sftp.stat(path);
+    if (kind !== 'file') {
+      return { state: 'missing', path, reason: `That is a ${kind}, not a file.` };
+    }
+    const olderThanRun = modifiedSeconds < (run.hostStartedSeconds ?? 0) - CLOCK_SLACK_SECONDS;
+    return { state: 'available', path, size, modifiedSeconds, olderThanRun };
+  } catch (error) {
+    if (isSshFailure(error, 'not-found')) {
+      return { state: 'missing', path, reason: 'The command left no file there.' };
+    }
+    if (isSshFailure(error, 'permission-denied')) {
+      return { state: 'missing', path, reason: 'This account may not look in that folder.' };
+    }
+    throw error;
+  }
+}

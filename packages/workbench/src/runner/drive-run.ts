@@ -1,0 +1,74 @@
+import type { ActiveRun } from './active-run';
+import type { Run } from './run';
+import type { Command } from './scripts/command';
+import { describeError, isFailure } from '@shellhaul/model/failure';
+import { runBare } from './bare-run';
+import { CONNECTION_NEEDED } from './host-report';
+import { runInTerminal, runPlain } from './plain-run';
+import { DEFAULT_RUN_OPTIONS } from './run-options';
+import { runSupervised } from './supervised-run';
+
+/** Takes a run to its stored outcome, unless it is released. With no `text` it was sent before. */
+export async function driveRun(active: ActiveRun, text: string | undefined): Promise<void> {
+  try {
+    await active.loadOutput();
+    await (text === undefined ? resume(active) : start(active, commandOf(active, text)));
+  } catch (error) {
+    if (!active.isReleased) {
+      const ending = { kind: failureKind(active.run, error), message: describeError(error) };
+      await active.parts.log.end(active.run.id, ending);
+    }
+  }
+}
+
+async function resume(active: ActiveRun): Promise<void> {
+  if (active.run.mode === 'supervised') {
+    await runSupervised(active, undefined);
+  } else {
+    await active.finish(CONNECTION_NEEDED);
+  }
+}
+
+async function start(active: ActiveRun, command: Command): Promise<void> {
+  try {
+    await startBestWay(active, command);
+  } catch (error) {
+    // A phone often learns that its connection is dead only by using it. Nothing was sent on it.
+    if (!isFailure(error, 'connection-lost') || active.run.state !== 'connecting') {
+      throw error;
+    }
+    await startBestWay(active, command);
+  }
+}
+
+async function startBestWay(active: ActiveRun, command: Command): Promise<void> {
+  if (active.run.options.needsTerminal) {
+    return runInTerminal(active, command);
+  }
+  const result = await runSupervised(active, command);
+  if (result === 'finished') {
+    return;
+  }
+  if (active.run.cancelRequested) {
+    return active.finish({ kind: 'cancelled', confirmed: true });
+  }
+  return result === 'no-sh' ? runBare(active, command) : runPlain(active, command);
+}
+
+function commandOf({ run: { options }, parts }: ActiveRun, text: string): Command {
+  const minutes = options.timeoutMinutes ?? DEFAULT_RUN_OPTIONS.timeoutMinutes;
+  return {
+    text,
+    workingFolder: options.workingFolder,
+    loginShell: options.loginShell ?? DEFAULT_RUN_OPTIONS.loginShell,
+    timeoutSeconds: minutes * parts.timing.secondsPerMinute,
+  };
+}
+
+function failureKind(run: Run, error: unknown): 'unknown' | 'not-started' | 'not-connected' {
+  if (run.state === 'running') {
+    return 'unknown';
+  }
+  const wasConnected = isFailure(error, 'host-changed', 'request-refused', 'no-free-channel');
+  return isFailure(error) && !wasConnected ? 'not-connected' : 'not-started';
+}

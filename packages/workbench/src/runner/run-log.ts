@@ -1,0 +1,123 @@
+import type { Atom } from 'jotai/vanilla';
+import type { Core } from '../core';
+import type { Run, RunEnding } from './run';
+import { atom } from 'jotai/vanilla';
+import pLimit from 'p-limit';
+import { z } from 'zod';
+import { jsonColumn } from '../storage/json-column';
+import { isLive, stateAfter, storedRunSchema } from './run';
+import { MAX_HISTORY_RUNS } from './run-limits';
+import { runsStoppedBy } from './run-queue';
+
+type Changes = [id: string, fields: Partial<Run>][];
+
+/** Every run, live or past, without its output. A change shows only once it is stored. */
+export class RunLog {
+  private readonly runs = atom(new Map<string, Run>());
+  private readonly inTurn = pLimit(1);
+
+  readonly byId: Atom<ReadonlyMap<string, Run>> = this.runs;
+  /** Oldest first. */
+  readonly all: Atom<Run[]> = atom(get => [...get(this.runs).values()]);
+  readonly live: Atom<Run[]> = atom(get => get(this.all).filter(isLive));
+
+  private constructor(private readonly core: Core) {}
+
+  static async open(core: Core): Promise<RunLog> {
+    const log = new RunLog(core);
+    const rows = await core.database.all(
+      z.object({ data: jsonColumn(storedRunSchema) }),
+      'SELECT data FROM runs ORDER BY position',
+    );
+    core.store.set(log.runs, new Map(rows.map(({ data }) => [data.id, data])));
+    return log;
+  }
+
+  get(id: string): Run | undefined {
+    return this.core.store.get(this.runs).get(id);
+  }
+
+  /** Also drops the oldest finished runs, beyond what history keeps. */
+  async add(added: Run[]): Promise<void> {
+    await this.inTurn(async () => {
+      await this.core.database.run(
+        `INSERT INTO runs (id, data) SELECT value ->> 'id', value FROM json_each(?) ORDER BY key`,
+        [JSON.stringify(added)],
+      );
+      this.edit(runs => added.forEach(run => runs.set(run.id, run)));
+    });
+    const surplus = this.core.store.get(this.all).slice(0, -MAX_HISTORY_RUNS);
+    await this.remove(surplus.map(run => run.id));
+  }
+
+  /** Live runs are left alone. */
+  async remove(ids: string[]): Promise<void> {
+    const finished = ids.filter(id => this.get(id)?.ending);
+    if (finished.length === 0) {
+      return;
+    }
+    await this.inTurn(async () => {
+      await this.core.database.run(
+        'DELETE FROM runs WHERE id IN (SELECT value FROM json_each(?))',
+        [JSON.stringify(finished)],
+      );
+      this.edit(runs => finished.forEach(id => runs.delete(id)));
+    });
+  }
+
+  /** Changes what need not outlast the app. */
+  show(id: string, fields: Partial<Pick<Run, 'state' | 'wait'>>): void {
+    const run = this.get(id);
+    if (run && isLive(run)) {
+      this.apply([[id, fields]]);
+    }
+  }
+
+  save(id: string, fields: Partial<Run>): Promise<void> {
+    return this.inTurn(async () => {
+      if (this.get(id)) {
+        await this.write([[id, fields]]);
+      }
+    });
+  }
+
+  /** A run ends once. The runs that its failure stops are skipped in the same step. */
+  end(id: string, ending: RunEnding, fields: Partial<Run> = {}): Promise<void> {
+    return this.inTurn(async () => {
+      const run = this.get(id);
+      if (!run || !isLive(run)) {
+        return;
+      }
+      const stopped = runsStoppedBy(run, ending, this.core.store.get(this.live));
+      const skipped: Changes = stopped.map(each => [each.id, endedAs({ kind: 'skipped' })]);
+      await this.write([[id, { ...endedAs(ending), ...fields }], ...skipped]);
+    });
+  }
+
+  private async write(changes: Changes): Promise<void> {
+    const rows = changes.map(([id, fields]) => ({ ...this.get(id), ...fields, wait: undefined }));
+    await this.core.database.run(
+      `UPDATE runs SET data = value FROM json_each(?) WHERE runs.id = value ->> 'id'`,
+      [JSON.stringify(rows)],
+    );
+    this.apply(changes);
+  }
+
+  private apply(changes: Changes): void {
+    this.edit((runs) => {
+      for (const [id, fields] of changes) {
+        runs.set(id, { ...runs.get(id)!, ...fields });
+      }
+    });
+  }
+
+  private edit(change: (runs: Map<string, Run>) => void): void {
+    const runs = new Map(this.core.store.get(this.runs));
+    change(runs);
+    this.core.store.set(this.runs, runs);
+  }
+}
+
+function endedAs(ending: RunEnding): Partial<Run> {
+  return { ending, state: stateAfter(ending), endedAt: Date.now(), wait: undefined };
+}

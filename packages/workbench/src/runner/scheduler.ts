@@ -1,0 +1,150 @@
+import type { RunnerParts } from './active-run';
+import type { Run } from './run';
+import { ActiveRun } from './active-run';
+import { driveRun } from './drive-run';
+import { runsToStart } from './run-queue';
+
+const SECRET_NOT_KEPT = 'Its secret value was not kept when Shellhaul closed. Run it again to give '
+  + 'the value once more.';
+
+/** Decides when each run starts or reattaches, as slots, the network and the user come and go. */
+export class Scheduler {
+  private readonly active = new Map<string, ActiveRun>();
+  /** By run id: each unfinished run's text that holds a secret. It is never stored. */
+  private readonly secretTexts = new Map<string, string>();
+  /** What the app's last life left unfinished, until the user is here to see to it. */
+  private inherited: Run[];
+  private leftAt: number | undefined;
+  private closed = false;
+
+  constructor(
+    private readonly parts: RunnerParts,
+    private readonly onEnded: (runId: string) => void,
+  ) {
+    this.inherited = this.live;
+    for (const run of this.inherited) {
+      parts.log.show(run.id, { wait: { kind: run.state === 'running' ? 'contact' : 'tap' } });
+    }
+    this.watchDevice();
+  }
+
+  activeRun(runId: string): ActiveRun | undefined {
+    return this.active.get(runId);
+  }
+
+  keepSecretText(runId: string, text: string): void {
+    this.secretTexts.set(runId, text);
+  }
+
+  /** Starts whatever may start. Queued runs advance only while the app is on the screen. */
+  advance(): void {
+    if (this.closed || !this.parts.core.services.foreground.get()) {
+      return;
+    }
+    for (const run of runsToStart(this.live)) {
+      const text = run.holdsSecret ? this.secretTexts.get(run.id) : run.commandText;
+      this.parts.log.show(run.id, { state: 'connecting' });
+      this.background(text === undefined ? this.failWithoutSecret(run) : this.drive(run, text));
+    }
+  }
+
+  /** Takes a run out of the queue, or off its channel, for good. */
+  release(runId: string): void {
+    if (this.parts.log.get(runId)?.state === 'queued') {
+      this.parts.log.show(runId, { wait: { kind: 'tap' } });
+    }
+    this.secretTexts.delete(runId);
+    this.deactivate(runId);
+  }
+
+  private get live(): Run[] {
+    return this.parts.core.store.get(this.parts.log.live);
+  }
+
+  private async drive(run: Run, text: string | undefined): Promise<void> {
+    const active = new ActiveRun(this.parts, run);
+    this.active.set(run.id, active);
+    await driveRun(active, text);
+    if (!active.isReleased) {
+      this.release(run.id);
+      this.onEnded(run.id);
+      this.advance();
+    }
+  }
+
+  private async failWithoutSecret(run: Run): Promise<void> {
+    await this.parts.log.end(run.id, { kind: 'not-started', message: SECRET_NOT_KEPT });
+    this.advance();
+  }
+
+  private deactivate(runId: string): void {
+    this.active.get(runId)?.release();
+    this.active.delete(runId);
+  }
+
+  private watchDevice(): void {
+    const { core: { lifetime, services, store }, connections, timing } = this.parts;
+    const checkpoints = setInterval(() => this.background(this.checkpoint()), timing.checkpointMs);
+    const stops = [
+      services.foreground.subscribe(inView => inView ? this.comeBack() : this.leave()),
+      services.online.subscribe(online => this.retry(() => online)),
+      store.sub(connections.states, () => {
+        const states = store.get(connections.states);
+        this.retry(run => states.get(run.hostId)?.kind === 'connected');
+      }),
+    ];
+    lifetime.onClose(async () => {
+      this.closed = true;
+      clearInterval(checkpoints);
+      stops.forEach(stop => stop());
+      this.active.forEach(active => active.release());
+      await this.checkpoint();
+    });
+    if (services.foreground.get()) {
+      this.comeBack();
+    }
+  }
+
+  private leave(): void {
+    this.leftAt = Date.now();
+    this.background(this.checkpoint());
+  }
+
+  private comeBack(): void {
+    if (this.leftAt !== undefined && Date.now() - this.leftAt >= this.parts.timing.awayMs) {
+      this.live.filter(run => run.state !== 'running').forEach(run => this.holdForTap(run));
+    }
+    for (const run of this.inherited.filter(each => each.state === 'running')) {
+      this.background(this.drive(run, undefined));
+    }
+    this.inherited = [];
+    this.retry(() => true);
+    this.advance();
+  }
+
+  private holdForTap({ id, state }: Run): void {
+    const held = { state: 'queued', wait: { kind: 'tap' } } as const;
+    this.parts.log.show(id, held);
+    if (state === 'connecting') {
+      this.deactivate(id);
+      // It may have been about to be stored as sent.
+      this.background(this.parts.log.save(id, { ...held, startedAt: undefined }));
+    }
+  }
+
+  private retry(applies: (run: Run) => boolean): void {
+    for (const active of this.active.values()) {
+      if (applies(active.run)) {
+        active.controls.retry?.();
+      }
+    }
+  }
+
+  private async checkpoint(): Promise<void> {
+    await Promise.all([...this.active.values()].map(active => active.checkpoint()));
+  }
+
+  private background(work: Promise<unknown>): void {
+    this.parts.core.lifetime.background(work);
+  }
+}
