@@ -52,21 +52,11 @@ export class ActiveRun {
     return { signal: this.aborter.signal, onWaiting: () => this.waitFor({ kind: 'channel' }) };
   }
 
-  async loadOutput(): Promise<void> {
-    try {
-      this.tail = await this.output.tail;
-    } catch (error) {
-      // On a phone restored from another's backup, the host still has the output.
-      if (!isFailure(error, 'sealed-elsewhere')) {
-        throw error;
-      }
-    }
-  }
-
   /** Only a run that has not started may ask the user for anything: a tap is behind that one. */
   async connect(): Promise<HostConnection> {
     const { connections } = this.parts;
     const { hostId, hostLabel, route, state } = this.run;
+    await this.loadOutput();
     this.requireHeld();
     const connection = state === 'running'
       ? await connections.connectQuietly(hostId)
@@ -127,6 +117,17 @@ export class ActiveRun {
   requireHeld(): void {
     if (this.isReleased) {
       throw new Failure('cancelled', 'The run is no longer watched.');
+    }
+  }
+
+  private async loadOutput(): Promise<void> {
+    try {
+      this.tail = await this.output.load();
+    } catch (error) {
+      // On a phone restored from another's backup, the host still has the output.
+      if (!isFailure(error, 'sealed-elsewhere')) {
+        throw error;
+      }
     }
   }
 

@@ -11,7 +11,6 @@ import { runSupervised } from './supervised-run';
 /** Takes a run to its stored outcome, unless it is released. With no `text` it was sent before. */
 export async function driveRun(active: ActiveRun, text: string | undefined): Promise<void> {
   try {
-    await active.loadOutput();
     await (text === undefined ? resume(active) : start(active, commandOf(active, text)));
   } catch (error) {
     if (!active.isReleased) {
@@ -25,7 +24,7 @@ async function resume(active: ActiveRun): Promise<void> {
   if (active.run.mode === 'supervised') {
     await runSupervised(active, undefined);
   } else {
-    await active.finish(CONNECTION_NEEDED);
+    await active.parts.log.end(active.run.id, CONNECTION_NEEDED);
   }
 }
 

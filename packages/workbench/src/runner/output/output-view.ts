@@ -38,7 +38,7 @@ export function outputView(outputs: RunOutputs, runId: string): Atom<OutputView>
 
     function redraw(): void {
       timer = undefined;
-      held.tail.then(draw, error => show({ kind: 'unreadable', message: describeError(error) }));
+      held.load().then(draw, error => show({ kind: 'unreadable', message: describeError(error) }));
     }
 
     function redrawSoon(): void {

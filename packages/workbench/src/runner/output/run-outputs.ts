@@ -6,28 +6,34 @@ const outputRow = z.object({ dropped_bytes: z.number(), sealed_tail: z.instanceo
 
 /** One run's tail, shared by the run while it is live and by any screen that shows it. */
 export interface HeldOutput {
-  tail: Promise<OutputTail>;
+  load: () => Promise<OutputTail>;
   /** Tells the other holders that the tail has grown. */
   announce: () => void;
   release: () => void;
 }
 
+interface Holding {
+  tail?: OutputTail;
+  holders: Set<{ onGrowth?: () => void }>;
+}
+
 /** Keeps each run's tail sealed in the database, and in memory only while something holds it. */
 export class RunOutputs {
-  private readonly held = new Map<string, {
-    tail: Promise<OutputTail>;
-    holders: Set<{ onGrowth?: () => void }>;
-  }>();
+  private readonly held = new Map<string, Holding>();
 
   constructor(private readonly core: Core) {}
 
   hold(runId: string, onGrowth?: () => void): HeldOutput {
-    const entry = this.held.get(runId) ?? { tail: this.read(runId), holders: new Set() };
+    const entry: Holding = this.held.get(runId) ?? { holders: new Set() };
     const holder = { onGrowth };
     entry.holders.add(holder);
     this.held.set(runId, entry);
     return {
-      tail: entry.tail,
+      load: async () => {
+        const tail = entry.tail ?? await this.read(runId);
+        entry.tail ??= tail;
+        return entry.tail;
+      },
       announce: () => entry.holders.forEach(each => each.onGrowth?.()),
       release: () => {
         if (entry.holders.delete(holder) && entry.holders.size === 0) {

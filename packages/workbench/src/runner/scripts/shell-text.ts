@@ -7,7 +7,8 @@ import { quote } from 'shlex';
 export function wholeScript(variables: Record<string, string | number>, ...code: string[]): string {
   const assignments = Object.entries(variables)
     .map(([name, value]) => `${name}=${quote(String(value))}`);
-  return ['{', ...assignments, ...code, '}', ''].join('\n');
+  // A value may itself be a script, whose dollar signs are meant to stay unexpanded.
+  return ['{', '# shellcheck disable=SC2016', assignments.join(' '), ...code, '}', ''].join('\n');
 }
 
 /** How a script speaks to the phone. `MessageReader` is the other end. */

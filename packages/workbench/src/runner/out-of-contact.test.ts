@@ -1,0 +1,137 @@
+import type { TestServer } from '../../../../test/servers/test-server';
+import { afterAll, beforeAll, it } from 'vitest';
+import { RunnerPhone, RUNS_FOLDER, waitForFile } from '../../../../test/runner';
+import { describeWith } from '../../../../test/servers/describe-with';
+import { startOpenSsh } from '../../../../test/servers/openssh';
+import { statusOf } from './run-wording';
+
+describeWith(['openssh'], 'a run that is out of contact', () => {
+  let server: TestServer;
+
+  beforeAll(async () => {
+    server = await startOpenSsh();
+  });
+  afterAll(() => server.stop());
+
+  it.concurrent('stays running, and says since when', async (test) => {
+    const phone = await RunnerPhone.launch(test, server);
+    const runId = await phone.startOnHost(waitForFile('never'));
+
+    phone.loseSignal();
+
+    const run = await phone.until(runId, each => each.wait);
+    test.expect(run.state).toBe('running');
+    test.expect(statusOf(run).label).toMatch(/^Out of contact since .*\d\d:\d\d$/);
+  });
+
+  it.concurrent('reattaches as soon as the network returns', async (test) => {
+    const phone = await RunnerPhone.launch(test, server, { firstRetryMs: 3_600_000 });
+    const runId = await phone.startOnHost(`${waitForFile('network')}; echo done`);
+    phone.device.online.set(false);
+    phone.relay.cut();
+    await phone.until(runId, run => run.wait);
+    await server.writeFile('network', '');
+
+    phone.device.online.set(true);
+
+    test.expect(await phone.ended(runId)).toMatchObject({ state: 'succeeded', output: 'done\n' });
+  });
+
+  it.concurrent('has its whole output and exit code after the app was closed', async (test) => {
+    const phone = await RunnerPhone.launch(test, server);
+    const runId = await phone.start(`echo before; ${waitForFile('closed')}; echo after; exit 7`);
+    await phone.untilShown(runId, 'before');
+
+    await phone.device.quit();
+    await server.writeFile('closed', '');
+    await phone.restart();
+
+    test.expect(await phone.ended(runId))
+      .toMatchObject({ ending: { code: 7 }, output: 'before\nafter\n' });
+  });
+
+  it.concurrent('is left alone while the app is opened in the background', async (test) => {
+    const phone = await RunnerPhone.launch(test, server);
+    const runId = await phone.startOnHost(waitForFile('background'));
+    phone.device.foreground.set(false);
+
+    await phone.restart();
+    await server.writeFile('background', '');
+
+    test.expect(phone.workbench.store.get(phone.workbench.connections.states).size).toBe(0);
+    phone.device.foreground.set(true);
+    test.expect((await phone.ended(runId)).state).toBe('succeeded');
+  });
+
+  it.concurrent('keeps a Cancel over a restart, and delivers it on reconnect', async (test) => {
+    const phone = await RunnerPhone.launch(test, server);
+    const runId = await phone.startOnHost(waitForFile('never'));
+    phone.loseSignal();
+
+    await phone.runner.cancel([runId]);
+    await phone.restart();
+    await phone.relay.restore();
+
+    test.expect((await phone.ended(runId)).ending).toEqual({ kind: 'cancelled', confirmed: true });
+  });
+
+  it.concurrent('keeps its true outcome when a Cancel arrives too late', async (test) => {
+    const phone = await RunnerPhone.launch(test, server);
+    const runId = await phone.startOnHost(waitForFile('too-late'));
+    phone.loseSignal();
+    await phone.runner.cancel([runId]);
+
+    await server.writeFile('too-late', '');
+    await test.expect.poll(() => server.exists(`${RUNS_FOLDER}/${runId}/drained`)).toBe(true);
+    await phone.relay.restore();
+
+    test.expect((await phone.ended(runId)).state).toBe('succeeded');
+  });
+
+  it.concurrent('runs once when the link drops in the middle of its start', async (test) => {
+    const phone = await RunnerPhone.launch(test, server);
+    await phone.workbench.connections.connect(phone.hostId);
+    phone.relay.cutAfter(4000, 'up');
+
+    const { state } = await phone.runToEnd('echo ran >>start-count');
+
+    test.expect([state, phone.relay.traffic().connections]).toEqual(['succeeded', 2]);
+    test.expect(await server.readFile('start-count')).toBe('ran\n');
+  });
+
+  it.concurrent('is not started by a restart when its start never arrived', async (test) => {
+    const phone = await RunnerPhone.launch(test, server, { firstRetryMs: 3_600_000 });
+    await phone.workbench.connections.connect(phone.hostId);
+    phone.relay.cutAfter(4000, 'up');
+    const runId = await phone.start('touch unasked');
+    await phone.until(runId, run => run.wait);
+
+    await phone.restart();
+
+    test.expect((await phone.ended(runId)).ending).toMatchObject({ kind: 'not-started' });
+    test.expect(await server.exists('unasked')).toBe(false);
+  });
+
+  it.concurrent('is lost when the host no longer has its folder', async (test) => {
+    const phone = await RunnerPhone.launch(test, server);
+    const runId = await phone.start(`echo ready; ${waitForFile('never')}`);
+    await phone.untilShown(runId, 'ready');
+    phone.loseSignal();
+
+    await server.remove(`${RUNS_FOLDER}/${runId}`);
+    await phone.relay.restore();
+
+    test.expect((await phone.ended(runId)).ending).toEqual({ kind: 'lost' });
+  });
+
+  it.concurrent('gives up its slot when the user stops watching', async (test) => {
+    const phone = await RunnerPhone.launch(test, server);
+    const runId = await phone.startOnHost(waitForFile('never'));
+    phone.loseSignal();
+
+    await phone.runner.stopWatching(runId);
+
+    test.expect(phone.run(runId)).toMatchObject({ state: 'failed', ending: { kind: 'unknown' } });
+    test.expect(phone.workbench.store.get(phone.runner.liveCount)).toBe(0);
+  });
+});

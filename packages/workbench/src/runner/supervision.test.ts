@@ -1,0 +1,172 @@
+import type { TestServer } from '../../../../test/servers/test-server';
+import { readFileSync } from 'node:fs';
+import { stat } from 'node:fs/promises';
+import process from 'node:process';
+import { afterAll, beforeAll, describe, it } from 'vitest';
+import { QUICK_TIMING, RunnerPhone, RUNS_FOLDER, waitForFile } from '../../../../test/runner';
+import { describeWith } from '../../../../test/servers/describe-with';
+import { startDropbear } from '../../../../test/servers/dropbear';
+import { startOpenSsh } from '../../../../test/servers/openssh';
+import { pathOfProgram } from '../../../../test/servers/prerequisites';
+import { START_SH } from './run-channel';
+import { TAIL_BYTES } from './run-limits';
+import { attachScript } from './scripts/attach';
+
+const POSIX_TOOLS = 'awk cat date dd find mkdir mkfifo ps rm sleep wc'.split(' ');
+const SERVERS = { OpenSSH: startOpenSsh, Dropbear: startDropbear };
+const SHELLS = ['dash', 'bash', 'busybox'] as const;
+const HOSTS = Object.entries(SERVERS)
+  .flatMap(([name, startServer]) => SHELLS.map(shell => ({ name, startServer, shell })));
+
+/** As on macOS: sh is bash, and there is no setsid. */
+async function makeBashTheOnlyShell(server: TestServer) {
+  await server.symlink(pathOfProgram('bash'), 'bin/sh');
+  for (const tool of POSIX_TOOLS) {
+    await server.symlink(pathOfProgram(tool), `bin/${tool}`);
+  }
+  await server.writeFile('.bashrc', 'PATH=$HOME/bin\n');
+}
+
+function isAlive(pid: string) {
+  try {
+    return !readFileSync(`/proc/${pid.trim()}/stat`, 'utf8').includes(') Z ');
+  } catch {
+    return false;
+  }
+}
+
+function startScript(runId: string, text: string) {
+  const command = { text, workingFolder: undefined, loginShell: false, timeoutSeconds: 60 };
+  const script = attachScript('marker', { runId, offset: 0, command, timing: QUICK_TIMING });
+  return new TextEncoder().encode(script);
+}
+
+describeWith(['openssh', 'dropbear', 'accounts'], 'a supervised run', () => {
+  describe.each(HOSTS)('on $name with $shell', ({ startServer, shell }) => {
+    let server: TestServer;
+
+    beforeAll(async () => {
+      server = await startServer({ shell });
+      if (shell === 'bash') {
+        await makeBashTheOnlyShell(server);
+      }
+    });
+    afterAll(() => server.stop());
+
+    it.concurrent('keeps its exact output and exit code through several drops', async (test) => {
+      const phone = await RunnerPhone.launch(test, server);
+      const runId = await phone.start(`echo ran >>drops-count
+        for step in 1 2 3; do seq 5000; echo "é$step"; ${waitForFile('drop-$step')}; done; exit 7`);
+
+      for (const step of [1, 2, 3]) {
+        await phone.untilShown(runId, `é${step}`);
+        phone.relay.cut();
+        await server.writeFile(`drop-${step}`, '');
+      }
+
+      const numbers = Array.from({ length: 5000 }, (_, index) => `${index + 1}\n`).join('');
+      test.expect(await phone.ended(runId)).toMatchObject({
+        ending: { kind: 'exit', code: 7 },
+        output: `${numbers}é1\n${numbers}é2\n${numbers}é3\n`,
+      });
+      test.expect(await server.readFile('drops-count')).toBe('ran\n');
+    });
+
+    it.concurrent('is not run again by a start that arrives after clean-up', async (test) => {
+      const phone = await RunnerPhone.launch(test, server);
+      const { id } = await phone.runToEnd('echo ran >>late-count');
+      await test.expect.poll(() => server.exists(`${RUNS_FOLDER}/${id}/supervisor`)).toBe(false);
+      const connection = await phone.workbench.connections.connect(phone.hostId);
+
+      await connection.capture(START_SH, { input: startScript(id, 'echo ran >>late-count') });
+
+      test.expect(await server.exists(`${RUNS_FOLDER}/${id}/supervisor`)).toBe(false);
+      test.expect(await server.readFile('late-count')).toBe('ran\n');
+    });
+
+    it.concurrent('is cancelled though it ignores TERM, sparing the run beside it', async (test) => {
+      const phone = await RunnerPhone.launch(test, server);
+      const beside = await phone.startOnHost(waitForFile('spared'));
+      const stubborn = await phone.start(
+        `trap '' TERM; sh -c 'echo $$ >stubborn-pid; echo ready; exec sleep 60' | cat`,
+      );
+      await phone.untilShown(stubborn, 'ready');
+
+      await phone.runner.cancel([stubborn]);
+
+      const { ending } = await phone.ended(stubborn);
+      test.expect(ending).toEqual({ kind: 'cancelled', confirmed: true });
+      test.expect(isAlive(await server.readFile('stubborn-pid'))).toBe(false);
+      await server.writeFile('spared', '');
+      test.expect((await phone.ended(beside)).state).toBe('succeeded');
+    });
+
+    it.concurrent('times out with no phone connected', async (test) => {
+      const phone = await RunnerPhone.launch(test, server, { secondsPerMinute: 2 });
+      const text = 'echo $$ >slow-pid; exec sleep 60';
+      const runId = await phone.startOnHost(text, { timeoutMinutes: 1, loginShell: false });
+
+      await phone.device.quit();
+      await test.expect.poll(async () => isAlive(await server.readFile('slow-pid'))).toBe(false);
+
+      await phone.restart();
+      test.expect((await phone.ended(runId)).ending).toEqual({ kind: 'timeout', confirmed: true });
+    });
+
+    it.concurrent('reads as lost when its group is killed from outside', async (test) => {
+      const phone = await RunnerPhone.launch(test, server, { lostAfterSeconds: 3 });
+      const runId = await phone.start('cut -d" " -f5 /proc/$$/stat >group; echo ready; sleep 60');
+      await phone.untilShown(runId, 'ready');
+      const group = Number(await server.readFile('group'));
+      test.expect(readFileSync(`/proc/${group}/cmdline`, 'utf8')).toContain(`${runId}/supervisor`);
+
+      process.kill(-group, 'SIGKILL');
+
+      test.expect((await phone.ended(runId)).ending).toEqual({ kind: 'lost' });
+    });
+
+    it.concurrent('stays bounded on the host, the link and the phone in a flood', async (test) => {
+      const phone = await RunnerPhone.launch(test, server);
+      const runId = await phone.start(
+        `yes 'a line of a flood' | head -c 50000000; echo flooded; ${waitForFile('measured')}`,
+      );
+      await phone.untilShown(runId, 'flooded');
+
+      const folder = `${RUNS_FOLDER}/${runId}`;
+      const names = await server.list(folder);
+      const files = await Promise.all(names.map(name => stat(server.path(folder, name))));
+      await server.writeFile('measured', '');
+      const { output, droppedBytes } = await phone.ended(runId);
+
+      test.expect(files.reduce((sum, file) => sum + file.size, 0)).toBeLessThan(9_000_000);
+      test.expect(phone.relay.traffic().down).toBeLessThan(8_000_000);
+      test.expect([output.length, droppedBytes]).toEqual([TAIL_BYTES, 50_000_008 - TAIL_BYTES]);
+    });
+
+    it.concurrent('leaves a daemon that it started running, and able to print', async (test) => {
+      const phone = await RunnerPhone.launch(test, server);
+
+      const { id, state } = await phone.runToEnd(
+        `(${waitForFile('wake-daemon')}; seq 100000 && touch daemon-lived) &`,
+      );
+      await test.expect.poll(() => server.exists(`${RUNS_FOLDER}/${id}/supervisor`)).toBe(false);
+      await server.writeFile('wake-daemon', '');
+
+      test.expect(state).toBe('succeeded');
+      await test.expect.poll(() => server.exists('daemon-lived')).toBe(true);
+    });
+
+    it.concurrent('runs nothing when its script is cut short', async (test) => {
+      const phone = await RunnerPhone.launch(test, server);
+      const connection = await phone.workbench.connections.connect(phone.hostId);
+      const script = startScript('cut-short', 'touch cut-ran');
+
+      for (let length = script.length - 2; length > 0; length -= 499) {
+        await connection.capture(START_SH, { input: script.subarray(0, length) });
+      }
+
+      test.expect(await server.exists(`${RUNS_FOLDER}/cut-short`)).toBe(false);
+      test.expect(await server.exists('cut-ran')).toBe(false);
+    });
+  });
+});
