@@ -2,7 +2,7 @@ import type { TestServer } from '../../../../test/servers/test-server';
 import { readFileSync } from 'node:fs';
 import { stat } from 'node:fs/promises';
 import process from 'node:process';
-import { afterAll, beforeAll, describe, it } from 'vitest';
+import { afterAll, beforeAll, describe, it, vi } from 'vitest';
 import { QUICK_TIMING, RunnerPhone, RUNS_FOLDER, waitForFile } from '../../../../test/runner';
 import { describeWith } from '../../../../test/servers/describe-with';
 import { startDropbear } from '../../../../test/servers/dropbear';
@@ -12,7 +12,7 @@ import { START_SH } from './run-channel';
 import { TAIL_BYTES } from './run-limits';
 import { attachScript } from './scripts/attach';
 
-const POSIX_TOOLS = 'awk cat date dd find mkdir mkfifo ps rm sleep wc'.split(' ');
+const POSIX_TOOLS = 'awk cat date dd find id mkdir mkfifo ps rm sleep wc'.split(' ');
 const SERVERS = { OpenSSH: startOpenSsh, Dropbear: startDropbear };
 const SHELLS = ['dash', 'bash', 'busybox'] as const;
 const HOSTS = Object.entries(SERVERS)
@@ -41,8 +41,11 @@ function startScript(runId: string, text: string) {
   return new TextEncoder().encode(script);
 }
 
+// These checks mostly wait on the host's one-second beat.
+vi.setConfig({ maxConcurrency: 16 });
+
 describeWith(['openssh', 'dropbear', 'accounts'], 'a supervised run', () => {
-  describe.each(HOSTS)('on $name with $shell', ({ startServer, shell }) => {
+  describe.concurrent.each(HOSTS)('on $name with $shell', ({ startServer, shell }) => {
     let server: TestServer;
 
     beforeAll(async () => {
@@ -53,7 +56,7 @@ describeWith(['openssh', 'dropbear', 'accounts'], 'a supervised run', () => {
     });
     afterAll(() => server.stop());
 
-    it.concurrent('keeps its exact output and exit code through several drops', async (test) => {
+    it('keeps its exact output and exit code through several drops', async (test) => {
       const phone = await RunnerPhone.launch(test, server);
       const runId = await phone.start(`echo ran >>drops-count
         for step in 1 2 3; do seq 5000; echo "é$step"; ${waitForFile('drop-$step')}; done; exit 7`);
@@ -72,7 +75,7 @@ describeWith(['openssh', 'dropbear', 'accounts'], 'a supervised run', () => {
       test.expect(await server.readFile('drops-count')).toBe('ran\n');
     });
 
-    it.concurrent('is not run again by a start that arrives after clean-up', async (test) => {
+    it('is not run again by a start that arrives after clean-up', async (test) => {
       const phone = await RunnerPhone.launch(test, server);
       const { id } = await phone.runToEnd('echo ran >>late-count');
       await test.expect.poll(() => server.exists(`${RUNS_FOLDER}/${id}/supervisor`)).toBe(false);
@@ -84,7 +87,7 @@ describeWith(['openssh', 'dropbear', 'accounts'], 'a supervised run', () => {
       test.expect(await server.readFile('late-count')).toBe('ran\n');
     });
 
-    it.concurrent('is cancelled though it ignores TERM, sparing the run beside it', async (test) => {
+    it('is cancelled though it ignores TERM, sparing the run beside it', async (test) => {
       const phone = await RunnerPhone.launch(test, server);
       const beside = await phone.startOnHost(waitForFile('spared'));
       const stubborn = await phone.start(
@@ -101,7 +104,7 @@ describeWith(['openssh', 'dropbear', 'accounts'], 'a supervised run', () => {
       test.expect((await phone.ended(beside)).state).toBe('succeeded');
     });
 
-    it.concurrent('times out with no phone connected', async (test) => {
+    it('times out with no phone connected', async (test) => {
       const phone = await RunnerPhone.launch(test, server, { secondsPerMinute: 2 });
       const text = 'echo $$ >slow-pid; exec sleep 60';
       const runId = await phone.startOnHost(text, { timeoutMinutes: 1, loginShell: false });
@@ -113,7 +116,7 @@ describeWith(['openssh', 'dropbear', 'accounts'], 'a supervised run', () => {
       test.expect((await phone.ended(runId)).ending).toEqual({ kind: 'timeout', confirmed: true });
     });
 
-    it.concurrent('reads as lost when its group is killed from outside', async (test) => {
+    it('reads as lost when its group is killed from outside', async (test) => {
       const phone = await RunnerPhone.launch(test, server, { lostAfterSeconds: 3 });
       const runId = await phone.start('cut -d" " -f5 /proc/$$/stat >group; echo ready; sleep 60');
       await phone.untilShown(runId, 'ready');
@@ -125,7 +128,7 @@ describeWith(['openssh', 'dropbear', 'accounts'], 'a supervised run', () => {
       test.expect((await phone.ended(runId)).ending).toEqual({ kind: 'lost' });
     });
 
-    it.concurrent('stays bounded on the host, the link and the phone in a flood', async (test) => {
+    it('stays bounded on the host, the link and the phone in a flood', async (test) => {
       const phone = await RunnerPhone.launch(test, server);
       const runId = await phone.start(
         `yes 'a line of a flood' | head -c 50000000; echo flooded; ${waitForFile('measured')}`,
@@ -143,7 +146,7 @@ describeWith(['openssh', 'dropbear', 'accounts'], 'a supervised run', () => {
       test.expect([output.length, droppedBytes]).toEqual([TAIL_BYTES, 50_000_008 - TAIL_BYTES]);
     });
 
-    it.concurrent('leaves a daemon that it started running, and able to print', async (test) => {
+    it('leaves a daemon that it started running, and able to print', async (test) => {
       const phone = await RunnerPhone.launch(test, server);
 
       const { id, state } = await phone.runToEnd(
@@ -156,7 +159,7 @@ describeWith(['openssh', 'dropbear', 'accounts'], 'a supervised run', () => {
       await test.expect.poll(() => server.exists('daemon-lived')).toBe(true);
     });
 
-    it.concurrent('runs nothing when its script is cut short', async (test) => {
+    it('runs nothing when its script is cut short', async (test) => {
       const phone = await RunnerPhone.launch(test, server);
       const connection = await phone.workbench.connections.connect(phone.hostId);
       const script = startScript('cut-short', 'touch cut-ran');

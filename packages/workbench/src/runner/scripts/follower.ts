@@ -87,6 +87,7 @@ report_outcome() {
   code=\${fields%.*} ended=\${fields#*.}
   case $ending in
     cancelled | timeout) wait_until is_all_over $((grace_seconds + 3)) || say survivors ;;
+    no-record) ;;
     # A daemon may hold the output open for good.
     *) wait_until is_drained 2 ;;
   esac
