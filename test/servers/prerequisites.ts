@@ -6,7 +6,7 @@ import process from 'node:process';
 export const TEST_ACCOUNT = 'shellhaul-test';
 
 /** `accounts` covers every option of a test server that needs root. */
-export type Need = 'openssh' | 'dropbear' | 'accounts' | 'puttygen';
+export type Need = 'openssh' | 'dropbear' | 'accounts' | 'puttygen' | 'shellcheck';
 
 const SYSTEM_FOLDERS = ['/usr/sbin', '/usr/lib/openssh', '/usr/libexec/openssh', '/usr/libexec'];
 const ACCOUNT_PROGRAMS = ['sudo', 'dash', 'busybox', 'fish', 'tcsh', 'google-authenticator'];
@@ -41,6 +41,7 @@ const CHECKS: Record<Need, () => string | undefined> = {
   dropbear: () => missingProgram('dropbear', 'dropbearconvert', 'sftp-server') ?? missingAccount(),
   accounts: () => missingAccount() ?? missingProgram(...ACCOUNT_PROGRAMS),
   puttygen: () => missingProgram('puttygen'),
+  shellcheck: () => missingProgram('shellcheck'),
 };
 
 /** Why this machine cannot meet `needs`, if it cannot. */
