@@ -136,7 +136,10 @@ export class FileActions {
       await work(sftp, tally);
       return tally.outcome;
     });
-    this.onChanged();
+    // Reading the folder again would reconnect, and it may be the user who disconnected.
+    if (outcome.cutShortBy !== 'lost-connection') {
+      this.onChanged();
+    }
     return outcome;
   }
 

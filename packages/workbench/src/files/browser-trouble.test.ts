@@ -1,0 +1,117 @@
+import { writeFile } from 'node:fs/promises';
+import { expect, it, onTestFinished } from 'vitest';
+import { launchBrowser } from '../../../../test/files/browsing';
+import { describeWith } from '../../../../test/servers/describe-with';
+import { startOpenSsh } from '../../../../test/servers/openssh';
+import { startRelay } from '../../../../test/servers/relay';
+
+async function startServer(options) {
+  const server = await startOpenSsh(options);
+  onTestFinished(() => server.stop());
+  return server;
+}
+
+async function browseThroughRelay(server) {
+  const relay = await startRelay(server);
+  onTestFinished(() => relay.stop());
+  return { relay, ...await launchBrowser({ ...server, port: relay.port }) };
+}
+
+async function runsCommands({ connections }, hostId) {
+  const { end } = await (await connections.connectQuietly(hostId)).capture('true');
+  return end.code === 0;
+}
+
+describeWith(['openssh'], 'browsing over a link that drops', () => {
+  it('keeps the rows, and reads them again once the link is back', async () => {
+    const server = await startServer();
+    await server.writeFile('before', '');
+    const { relay, browser, names } = await browseThroughRelay(server);
+    await browser.refresh();
+
+    relay.refuse();
+    relay.cut();
+    await browser.refresh();
+    expect(browser.listing.get().status).toBe('failed');
+    expect(names()).toEqual(['before']);
+
+    await server.writeFile('since', '');
+    await relay.restore();
+    await browser.catchUp();
+    expect(names()).toEqual(['before', 'since']);
+  });
+
+  it('never passes off part of a folder as the whole', async () => {
+    const server = await startServer();
+    await server.mkdir('many');
+    await Promise.all(Array.from({ length: 900 }, (_, n) => writeFile(server.path(`many/${n}`), '')));
+    const { relay, browser } = await browseThroughRelay(server);
+    await browser.refresh();
+
+    relay.cutAfter(50_000, 'down');
+    await browser.open(server.path('many'));
+
+    expect(browser.listing.get().error.kind).toBe('connection-lost');
+  });
+
+  it('says that a delete was cut short', async () => {
+    const server = await startServer();
+    await server.mkdir('many');
+    await Promise.all(Array.from({ length: 400 }, (_, n) => writeFile(server.path(`many/${n}`), '')));
+    const { relay, browser, row } = await browseThroughRelay(server);
+    await browser.refresh();
+    const inventory = await browser.actions.count([row('many')]);
+
+    relay.cutAfter(5000, 'up');
+    const outcome = await browser.actions.delete(inventory);
+
+    expect(outcome).toMatchObject({ refused: [], cutShortBy: 'lost-connection' });
+  });
+});
+
+describeWith(['openssh', 'accounts'], 'browsing on an unusual host', () => {
+  it('names a server without SFTP, and keeps the connection', async () => {
+    const { workbench, hostId, browser } = await launchBrowser(await startServer({ sftp: 'none' }));
+
+    await browser.refresh();
+
+    expect(browser.listing.get().error.kind).toBe('no-sftp');
+    expect(workbench.store.get(workbench.connections.state(hostId)).kind).toBe('connected');
+  });
+
+  it('names a login script that prints into SFTP, and keeps the connection', async () => {
+    const server = await startServer({ unprivileged: true, shell: 'bash' });
+    await server.writeFile('.bashrc', 'echo Welcome to web-1');
+    const { workbench, hostId, browser } = await launchBrowser(server);
+
+    await browser.refresh();
+
+    expect(browser.listing.get().error.kind).toBe('sftp-garbled');
+    expect(workbench.store.get(workbench.connections.state(hostId)).kind).toBe('connected');
+    expect(await runsCommands(workbench, hostId)).toBe(true);
+  });
+
+  it('needs no shell to delete a tree', async () => {
+    const server = await startServer({ sftp: 'only' });
+    await server.writeFile('app/logs/app.log', '');
+    const { browser, row } = await launchBrowser(server);
+    await browser.refresh();
+
+    await browser.actions.delete(await browser.actions.count([row('app')]));
+
+    expect(await server.exists('app')).toBe(false);
+  });
+
+  it('says that SFTP cannot move between disks, and keeps the file', async () => {
+    const server = await startServer({ unprivileged: true, diskBytes: 4_000_000 });
+    await server.writeFile('app.log', 'keep');
+    await server.mkdir('../other-disk');
+    const { browser, row } = await launchBrowser(server);
+    await browser.refresh();
+
+    const { refused } = await browser.actions.move([row('app.log')], server.path('../other-disk'));
+
+    expect(refused[0].failure.kind).toBe('other-disk');
+    expect(await server.readFile('app.log')).toBe('keep');
+  });
+});
