@@ -1,7 +1,7 @@
 import type { HostData } from './host';
 import { Failure } from './failure';
 
-interface Hop {
+export interface Hop {
   id: string;
   data: HostData;
 }

@@ -1,6 +1,6 @@
 import type { z } from 'zod';
-import { Failure } from './failure';
 import { hostSchema, hostTemplateSchema } from './host';
+import { parseOrFail } from './parse';
 import { preferencesSchema } from './preferences';
 import { publishedKeySchema } from './published-key';
 import { savedCommandSchema } from './saved-command';
@@ -52,9 +52,5 @@ export function recordKey({ workspaceId, id }: Omit<RecordRef, 'type'>): string 
 
 /** Returns `data` cleaned by its schema, or fails with the first rule that it breaks. */
 export function parseData<Type extends RecordType>(type: Type, data: unknown): DataOf<Type> {
-  const result = dataSchemas[type].safeParse(data);
-  if (!result.success) {
-    throw new Failure('invalid-record', result.error.issues[0]!.message);
-  }
-  return result.data as DataOf<Type>;
+  return parseOrFail<unknown>(dataSchemas[type], data, 'invalid-record') as DataOf<Type>;
 }

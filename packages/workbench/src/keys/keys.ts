@@ -5,12 +5,17 @@ import type { KeyRecord } from './key-table';
 import { Failure } from '@shellhaul/model/failure';
 import { MAX_LABEL_CHARACTERS, requiredLineField } from '@shellhaul/model/fields';
 import { sortByName } from '@shellhaul/model/name-order';
+import { parseOrFail } from '@shellhaul/model/parse';
 import { isSshFailure } from '@shellhaul/ssh/failure';
+import { generateEd25519Key } from '@shellhaul/ssh/generate-key';
 import { atom } from 'jotai/vanilla';
 import { v4 as randomId } from 'uuid';
 import { deleteKey, insertInstall, insertKey, readKeys, renameKey } from './key-table';
 
-export const keyLabelField = requiredLineField('Label');
+/** Far more than any private key takes. */
+export const MAX_KEY_FILE_BYTES = 64_000;
+
+const keyLabelField = requiredLineField('Label');
 
 export interface KeyToImport {
   privateKey: string;
@@ -37,6 +42,10 @@ export class Keys {
 
   get(id: string): KeyRecord | undefined {
     return this.core.store.get(this.all).find(key => key.id === id);
+  }
+
+  async generate(label: string): Promise<KeyRecord> {
+    return this.import({ privateKey: generateEd25519Key(parseLabel(label)), label });
   }
 
   /** Importing a key whose private half is missing, as on a restored phone, gives it back. */
@@ -77,7 +86,7 @@ export class Keys {
   }
 
   async rename(id: string, label: string): Promise<void> {
-    await renameKey(this.core.database, id, keyLabelField.parse(label));
+    await renameKey(this.core.database, id, parseLabel(label));
     await this.reload();
   }
 
@@ -144,7 +153,7 @@ function describeKey(key: UnlockedKey, hasPassphrase: boolean, label?: string): 
   const comment = keyLabelField.safeParse(key.comment.slice(0, MAX_LABEL_CHARACTERS)).data;
   return {
     id,
-    label: keyLabelField.parse(label?.trim() || comment || `Imported ${type} key`),
+    label: parseLabel(label?.trim() || comment || `Imported ${type} key`),
     type,
     fingerprint: key.fingerprint,
     publicKey: key.publicKey,
@@ -160,4 +169,8 @@ function keyType(algorithm: string): KeyRecord['type'] {
     return 'ed25519';
   }
   return algorithm === 'ssh-rsa' ? 'rsa' : 'ecdsa';
+}
+
+function parseLabel(label: string): string {
+  return parseOrFail(keyLabelField, label);
 }

@@ -1,0 +1,16 @@
+import type { Host } from '@shellhaul/model/records';
+import type { Workbench } from '../workbench';
+
+type Parts = Pick<Workbench, 'connections' | 'library' | 'store'>;
+
+export function hostsUsingKey({ connections, library, store }: Parts, keyId: string): Host[] {
+  const keyFor = store.get(connections.keyChoices.keyFor);
+  return store.get(library.all('host'))
+    .filter(host => host.data.authMethod === 'key' && keyFor(host)?.id === keyId);
+}
+
+export async function logInWithKey(parts: Parts, host: Host, keyId: string): Promise<void> {
+  const { data } = parts.library.get('host', host.id) ?? host;
+  await parts.library.save('host', { ...data, authMethod: 'key', keyId }, host);
+  await parts.connections.keyChoices.choose(keyId, [host.id]);
+}
