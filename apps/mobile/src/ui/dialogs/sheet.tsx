@@ -1,0 +1,37 @@
+import type { LucideIcon } from 'lucide-react-native';
+import type { ReactNode } from 'react';
+import type { Tone } from '../theme';
+import { ScrollView, View } from 'react-native';
+import { Tile } from '../icon';
+import { Text } from '../text';
+
+export interface SheetProps {
+  title: string;
+  message?: string;
+  icon?: LucideIcon;
+  tone?: Tone;
+  /** Buttons. They stay in view while the rest scrolls. */
+  footer?: ReactNode;
+  children?: ReactNode;
+}
+
+/** The content of a dialog. */
+export function Sheet({ title, message, icon, tone, footer, children }: SheetProps): ReactNode {
+  return (
+    <View role="dialog" aria-label={title} className="shrink">
+      <ScrollView keyboardShouldPersistTaps="handled" bounces={false}>
+        <View className="gap-4 px-4 pb-2 pt-5">
+          <View className="gap-2">
+            <View className="flex-row items-center gap-3">
+              {icon && <Tile icon={icon} tone={tone} />}
+              <Text role="heading" variant="heading" className="flex-1">{title}</Text>
+            </View>
+            {message !== undefined && <Text tone="soft" selectable>{message}</Text>}
+          </View>
+          {children}
+        </View>
+      </ScrollView>
+      {Boolean(footer) && <View className="gap-2 px-4 pt-2">{footer}</View>}
+    </View>
+  );
+}

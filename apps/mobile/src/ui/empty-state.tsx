@@ -1,0 +1,34 @@
+import type { LucideIcon } from 'lucide-react-native';
+import type { ReactNode } from 'react';
+import type { Tone } from './theme';
+import SearchX from 'lucide-react-native/icons/search-x';
+import { View } from 'react-native';
+import { Tile } from './icon';
+import { Text } from './text';
+
+interface EmptyStateProps {
+  icon: LucideIcon;
+  /** `danger` makes it an error state. */
+  tone?: Tone;
+  title: string;
+  message: string;
+  /** The next step: a button or two. */
+  children?: ReactNode;
+}
+
+/** Fills its space. Put it in a `ScrollArea` or a list, so that it holds in landscape. */
+export function EmptyState({ icon, tone, title, message, children }: EmptyStateProps): ReactNode {
+  return (
+    <View className="grow items-center justify-center px-4 py-10">
+      <Tile icon={icon} tone={tone} size={60} />
+      <Text role="heading" variant="heading" className="mt-4 text-center">{title}</Text>
+      <Text tone="soft" className="mt-1 w-full max-w-80 text-center">{message}</Text>
+      {Boolean(children) && <View className="mt-6 w-full max-w-72 gap-2">{children}</View>}
+    </View>
+  );
+}
+
+export function NoMatches({ query }: { query: string }): ReactNode {
+  const message = `Nothing here matches “${query.trim()}”. Try fewer words.`;
+  return <EmptyState icon={SearchX} tone="soft" title="No matches" message={message} />;
+}

@@ -1,0 +1,47 @@
+import type { ReactNode } from 'react';
+import type { ChoiceFieldProps } from './choice-field';
+import type { TextFieldProps } from './text-field';
+import { createFormHook, createFormHookContexts, revalidateLogic } from '@tanstack/react-form';
+import { ChoiceField } from './choice-field';
+import { TextField } from './text-field';
+
+const { fieldContext, formContext, useFieldContext } = createFormHookContexts();
+
+interface Binding {
+  value: string;
+  error: string | undefined;
+  onChange: (value: string) => void;
+}
+
+function useBinding(): Binding {
+  const field = useFieldContext<string>();
+  const [issue] = field.state.meta.errors as { message: string }[];
+  return { value: field.state.value, error: issue?.message, onChange: field.handleChange };
+}
+
+function BoundText(props: TextFieldProps): ReactNode {
+  const { value, error, onChange } = useBinding();
+  return <TextField value={value} error={error} onChangeText={onChange} {...props} />;
+}
+
+function BoundChoice(props: Omit<ChoiceFieldProps<string>, keyof Binding>): ReactNode {
+  return <ChoiceField {...useBinding()} {...props} />;
+}
+
+/** A TanStack form whose `AppField`s have `field.Text` and `field.Choice`. */
+export const { useAppForm } = createFormHook({
+  fieldContext,
+  formContext,
+  fieldComponents: { Text: BoundText, Choice: BoundChoice },
+  formComponents: {},
+});
+
+interface Checking<Schema> {
+  validationLogic: ReturnType<typeof revalidateLogic>;
+  validators: { onDynamic: Schema };
+}
+
+/** Form options that check against `schema` at the first Save, and at each change after it. */
+export function checkedBy<Schema>(schema: Schema): Checking<Schema> {
+  return { validationLogic: revalidateLogic(), validators: { onDynamic: schema } };
+}
