@@ -151,6 +151,8 @@ export default antfu(
     },
   },
   { files: ['bench/**', 'dev/**', 'test/phone-checks/**'], rules: { 'no-console': 'off' } },
+  // Expo fills in EXPO_PUBLIC_ settings only where they are read from the global.
+  { files: ['**/index.tsx'], rules: { 'node/prefer-global/process': 'off' } },
   { rules: { 'antfu/no-top-level-await': 'off' } },
   ...Object.entries(MAY_IMPORT).map(importRules),
   phoneRules,

@@ -1,0 +1,1 @@
+export { EditHostScreen as default } from '../../../features/hosts/host-editor-screens';

@@ -1,0 +1,1 @@
+export { NewHostScreen as default } from '../../features/hosts/host-editor-screens';

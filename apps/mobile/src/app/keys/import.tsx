@@ -1,0 +1,1 @@
+export { ImportKeyScreen as default } from '../../features/keys/import-key-screen';

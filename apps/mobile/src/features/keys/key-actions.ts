@@ -1,0 +1,88 @@
+import type { Host } from '@shellhaul/model/records';
+import type { KeyRecord } from '@shellhaul/workbench/keys/key-table';
+import { addressOf } from '@shellhaul/model/host-list';
+import { listNames } from '@shellhaul/model/wording';
+import { installKey, publicKeyLine } from '@shellhaul/workbench/keys/install-key';
+import { hostsUsingKey, logInWithKey } from '@shellhaul/workbench/keys/key-use';
+import { useWorkbench } from '../../app-context';
+import { useDialogs } from '../../ui/dialogs/dialogs';
+import { goBack } from '../../ui/leaving';
+import { useToast } from '../../ui/toast';
+import { hostChoice, useSortedHosts } from '../hosts/use-hosts';
+
+type KeyActions = Record<'install' | 'rename' | 'remove', () => Promise<void>>;
+
+export function useKeyActions(key: KeyRecord): KeyActions {
+  const workbench = useWorkbench();
+  const hosts = useSortedHosts();
+  const dialogs = useDialogs();
+  const toast = useToast();
+
+  async function chooseHost(): Promise<Host | undefined> {
+    if (hosts.length === 0) {
+      await dialogs.tell('No hosts yet', 'Add a host that you can log in to, then come back here.');
+      return undefined;
+    }
+    const id = await dialogs.choose({ title: 'Install on', choices: hosts.map(hostChoice) });
+    return hosts.find(host => host.id === id);
+  }
+
+  async function install(): Promise<void> {
+    const host = await chooseHost();
+    const confirmed = host && await dialogs.confirm({
+      title: `Install on ${host.data.label}?`,
+      message: `This logs in as ${addressOf(host.data)} and adds this line to `
+        + '~/.ssh/authorized_keys, unless the key is there already.',
+      code: publicKeyLine(key),
+      confirmLabel: 'Install',
+    });
+    if (!confirmed) {
+      return;
+    }
+    const outcome = await installKey(workbench, key, host.id);
+    toast(outcome === 'added' ? 'Key installed' : 'The key was already there');
+    await offerToUseOn(host);
+  }
+
+  async function offerToUseOn(host: Host): Promise<void> {
+    const usedAlready = hostsUsingKey(workbench, key.id).some(each => each.id === host.id);
+    const wanted = !usedAlready && await dialogs.confirm({
+      title: `Use this key for ${host.data.label}?`,
+      message: `From now on, this phone would log in there with “${key.label}”.`,
+      confirmLabel: 'Use this key',
+      cancelLabel: 'Not now',
+    });
+    if (wanted) {
+      await logInWithKey(workbench, host, key.id);
+    }
+  }
+
+  async function rename(): Promise<void> {
+    await dialogs.askText({
+      title: 'Rename key',
+      label: 'Label',
+      initial: key.label,
+      confirmLabel: 'Rename',
+      submit: label => workbench.keys.rename(key.id, label),
+    });
+  }
+
+  async function remove(): Promise<void> {
+    const users = hostsUsingKey(workbench, key.id).map(host => host.data.label);
+    const use = users.length > 0 ? `It is how you log in to ${listNames(users)}. ` : '';
+    const confirmed = await dialogs.confirm({
+      title: `Delete the key ${key.label}?`,
+      message: `${use}Its private half is erased from this phone and cannot be brought back. `
+        + 'Hosts that list it in authorized_keys go on listing it.',
+      confirmLabel: 'Delete',
+      destructive: true,
+    });
+    if (confirmed) {
+      await workbench.keys.delete(key.id);
+      toast('Key deleted');
+      goBack();
+    }
+  }
+
+  return { install, rename, remove };
+}
