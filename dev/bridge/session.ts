@@ -1,0 +1,59 @@
+import type { ConnectOptions, SshConnection } from '@shellhaul/ssh/client';
+import type { DemoLogin } from '../sample-library';
+import type { BridgeApi, BridgedConnection, BridgedConnectOptions } from './protocol';
+import { createNodeSshClient } from '../node-ssh';
+import { mapMethods } from './protocol';
+
+/** capnweb drops a callback when the call that brought it returns, unless it is duplicated. */
+function keep<Callback>(callback: Callback): Callback {
+  return (callback as { dup: () => Callback }).dup();
+}
+
+/** capnweb passes a plain object of functions, but no instance of a class. */
+function methodsOf<Source extends object>(source: Source): Source {
+  const prototype = Object.getPrototypeOf(source);
+  const inherited = prototype === Object.prototype ? [] : Object.getOwnPropertyNames(prototype);
+  const methods = [...Object.keys(source), ...inherited].flatMap((name) => {
+    const value: unknown = Reflect.get(source, name);
+    const isMethod = typeof value === 'function' && name !== 'constructor';
+    return isMethod ? [[name, value.bind(source)]] : [];
+  });
+  return Object.fromEntries(methods);
+}
+
+/** The real SSH client for one page. Its connections end with it, as they do with an app. */
+export function createSession(pageClosed: AbortSignal, demoLogin?: DemoLogin): BridgeApi {
+  const ssh = createNodeSshClient();
+
+  async function open(
+    connect: (options: ConnectOptions) => Promise<SshConnection>,
+    bridged: BridgedConnectOptions,
+  ): Promise<BridgedConnection> {
+    const { untilAborted, ...options } = mapMethods(bridged, keep);
+    const login = new AbortController();
+    void Promise.allSettled([untilAborted()]).then(() => login.abort());
+
+    const connection = await connect({ ...options, signal: login.signal });
+    pageClosed.addEventListener('abort', () => connection.close());
+    return {
+      shell: async (size, listener) =>
+        methodsOf(await connection.shell(size, mapMethods(listener, keep))),
+      exec: async (command, listener, terminal) =>
+        methodsOf(await connection.exec(command, mapMethods(listener, keep), terminal)),
+      sftp: async (onClose) => {
+        const sftp = await connection.sftp(keep(onClose));
+        return { ...methodsOf(sftp), limits: sftp.limits };
+      },
+      jump: next => open(each => connection.jump(each), next),
+      probe: timeoutMs => connection.probe(timeoutMs),
+      close: () => connection.close(),
+    };
+  }
+
+  return {
+    connect: options => open(each => ssh.connect(each), options),
+    unlockKey: (privateKey, passphrase) => ssh.unlockKey(privateKey, passphrase),
+    forgetKey: handle => ssh.forgetKey(handle),
+    demoLogin: async () => demoLogin,
+  };
+}

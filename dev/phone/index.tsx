@@ -1,0 +1,16 @@
+/* eslint-disable perfectionist/sort-imports -- Cryptography is installed before anything loads. */
+import '@shellhaul/mobile/src/platform/install-crypto';
+import type { PhoneSettings } from '../app-settings';
+import { AppWorkbench } from '@shellhaul/mobile/src/app-workbench';
+import { createPhoneServices } from '@shellhaul/mobile/src/platform/phone-services';
+import { Root } from '@shellhaul/mobile/src/root';
+import { registerRootComponent } from 'expo';
+import { addSamples } from '../sample-library';
+
+const settings: PhoneSettings = JSON.parse(process.env.EXPO_PUBLIC_DEV_SETTINGS!);
+const services = createPhoneServices(settings.serverUrl);
+const workbench = new AppWorkbench(services);
+
+void workbench.get().then(opened => addSamples(opened, settings.demoLogin));
+
+registerRootComponent(() => <Root services={services} workbench={workbench} />);

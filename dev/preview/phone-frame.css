@@ -1,0 +1,26 @@
+/* On a desktop, the app sits in a window the size of a phone. */
+@media (pointer: fine) and (min-width: 500px) {
+  body {
+    display: grid;
+    place-items: center;
+    background: #3a4546;
+  }
+
+  #root {
+    width: 390px;
+    height: min(844px, 100vh - 32px) !important;
+    overflow: hidden;
+    border-radius: 28px;
+    box-shadow: 0 12px 48px rgb(0 0 0 / 40%);
+  }
+}
+
+/* A phone draws no focus ring around a text field, and no scroll bars at rest. */
+input,
+textarea {
+  outline: none;
+}
+
+* {
+  scrollbar-width: none;
+}

@@ -1,0 +1,38 @@
+import { networkInterfaces } from 'node:os';
+import { join } from 'node:path';
+import process from 'node:process';
+import { startDemoHost } from './demo-host/demo-host';
+import { exitIfPortTaken, PORTS } from './ports';
+import { DATA_FOLDER, expoCommand, runTogether } from './processes';
+
+const [hostname = ''] = process.argv.slice(2);
+const ownAddresses = Object.values(networkInterfaces())
+  .flatMap(addresses => addresses ?? [])
+  .filter(({ family }) => family === 'IPv4')
+  .map(({ address }) => address);
+
+if (!ownAddresses.includes(hostname)) {
+  console.error('Name the address that your phone reaches: npm run dev:phone -- ADDRESS');
+  console.error(`This machine has ${ownAddresses.join(', ')}.`);
+  process.exit(2);
+}
+await exitIfPortTaken(hostname);
+
+const folder = join(DATA_FOLDER, 'demo-host');
+const demoHost = await startDemoHost({ folder, hostname, port: PORTS.demoHost });
+const { port, username, password, hostKey } = demoHost;
+
+console.log(`
+  Development build  open http://${hostname}:${PORTS.app} in it
+  Demo host          ${username}@${hostname}:${port}, password ${password}
+
+  The demo host is a real shell as your user. Ctrl-C stops everything.
+`);
+
+process.env.REACT_NATIVE_PACKAGER_HOSTNAME = hostname;
+const reach = hostname === '127.0.0.1' ? '--localhost' : '--lan';
+const demoLogin = { hostname, port, username, hostKey };
+await runTogether(
+  [expoCommand('phone', `--dev-client ${reach}`, { demoLogin })],
+  () => demoHost.stop(),
+);

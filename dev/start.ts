@@ -1,0 +1,27 @@
+import { join } from 'node:path';
+import { startBridge } from './bridge/server';
+import { startDemoHost } from './demo-host/demo-host';
+import { exitIfPortTaken, PORTS } from './ports';
+import { DATA_FOLDER, expoCommand, runTogether } from './processes';
+
+const hostname = '127.0.0.1';
+await exitIfPortTaken(hostname);
+
+const folder = join(DATA_FOLDER, 'demo-host');
+const demoHost = await startDemoHost({ folder, hostname, port: PORTS.demoHost });
+const { port, username, password, hostKey } = demoHost;
+const pageOrigin = `http://localhost:${PORTS.app}`;
+const demoLogin = { hostname, port, username, password, hostKey };
+const bridge = await startBridge({ pageOrigin, demoLogin });
+
+console.log(`
+  Phone preview  ${pageOrigin}  (the first load takes about a minute)
+  Demo host      ${username}@${hostname}:${port}  (already in the app)
+
+  Ctrl-C stops everything.
+`);
+
+await runTogether(
+  [expoCommand('preview', '--web --localhost', { bridgeUrl: bridge.url })],
+  () => demoHost.stop(),
+);

@@ -1,0 +1,16 @@
+import type { TestProject } from 'vitest/node';
+import { findChromium } from './chromium';
+import { servePreview } from './preview-build';
+
+declare module 'vitest' {
+  interface ProvidedContext {
+    previewUrl: string;
+  }
+}
+
+export default async function setUp(project: TestProject): Promise<() => void> {
+  findChromium();
+  const preview = await servePreview();
+  project.provide('previewUrl', preview.url);
+  return preview.stop;
+}
