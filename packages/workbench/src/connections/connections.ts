@@ -94,6 +94,11 @@ export class Connections {
     return this.obtain(hostId, true);
   }
 
+  /** As `connect`, for a screen that shows the host's state, and so any failure. */
+  startConnecting(hostId: string): void {
+    void Promise.allSettled([this.connect(hostId)]);
+  }
+
   /** For work that no tap started. Where `connect` would ask, this fails as `needs-user`. */
   async connectQuietly(hostId: string): Promise<HostConnection> {
     if (this.heldForUser.has(hostId) && !this.links.has(hostId)) {

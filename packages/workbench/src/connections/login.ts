@@ -24,8 +24,6 @@ export interface LoginParts {
 /** One login to one hop: its host key, then its credentials, asking the user where it must. */
 export class Login {
   private readonly ending = new AbortController();
-  /** Why one of our own callbacks stopped the login. The SSH client only learns that it did. */
-  private stoppedBy: unknown;
   private lastOffered: Offered = 'nothing';
   private typed: Answer<'password'> | undefined;
   private savedPasswordFailed = false;
@@ -52,14 +50,12 @@ export class Login {
         silenceLimitMs: this.parts.limits.silenceMs,
         knownHostKeyAlgorithms: known ? [known.algorithm] : [],
         signal: this.ending.signal,
-        verifyHostKey: async key => await this.orStop(() => this.verifyHostKey(key)) ?? false,
-        getKey: authMethod === 'key' ? () => this.orStop(() => this.getKey()) : undefined,
-        getPassword: attempt => this.orStop(() => this.getPassword(attempt)),
-        answerChallenge: challenge => this.orStop(() => this.ask({ kind: 'challenge', challenge })),
+        verifyHostKey: key => this.verifyHostKey(key),
+        getKey: authMethod === 'key' ? () => this.getKey() : undefined,
+        getPassword: attempt => this.getPassword(attempt),
+        answerChallenge: challenge => this.ask({ kind: 'challenge', challenge }),
         onClose,
       });
-    } catch (error) {
-      throw this.stoppedBy ?? error;
     } finally {
       this.ending.abort();
     }
@@ -79,18 +75,6 @@ export class Login {
       await passwords.rememberFor(this.route, this.typed.password);
     } else if (this.savedPasswordFailed) {
       await passwords.forget(this.route.host.id);
-    }
-  }
-
-  private async orStop<Result>(step: () => Promise<Result>): Promise<Result | null> {
-    if (this.stoppedBy !== undefined) {
-      return null;
-    }
-    try {
-      return await step();
-    } catch (error) {
-      this.stoppedBy = error;
-      return null;
     }
   }
 
@@ -139,7 +123,8 @@ export class Login {
       return saved;
     }
     this.savedPasswordFailed ||= this.lastOffered === 'saved-password';
-    this.typed = await this.ask({ kind: 'password', after: this.lastOffered });
+    const remember = this.typed?.remember ?? this.savedPasswordFailed;
+    this.typed = await this.ask({ kind: 'password', after: this.lastOffered, remember });
     this.lastOffered = 'typed-password';
     return this.typed.password;
   }

@@ -16,7 +16,8 @@ interface Questions {
   'key': { details: { keys: KeyRecord[] }; answer: KeyRecord };
   'passphrase': { details: { key: KeyRecord }; answer: string };
   'password': {
-    details: { after: Offered };
+    /** `remember` is what the user chose before, on a second try. */
+    details: { after: Offered; remember: boolean };
     answer: { password: string; remember: boolean };
   };
   'challenge': { details: { challenge: Challenge }; answer: string[] };

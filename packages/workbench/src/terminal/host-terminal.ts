@@ -49,7 +49,7 @@ export class HostTerminal {
     return this.live !== undefined && this.log.tracker.fullScreen;
   }
 
-  /** Opens a shell unless there is one. A failure shows in its state or in the connection's. */
+  /** Opens a shell unless there is one. */
   async open(): Promise<void> {
     const connection = await this.connect();
     if (!this.live) {
@@ -58,6 +58,11 @@ export class HostTerminal {
       this.live = { shell, prompt, opening: this.start(shell, connection) };
     }
     await this.live.opening;
+  }
+
+  /** As `open`, for a view that shows this terminal's state and its host's, and so any failure. */
+  openForView(): void {
+    void Promise.allSettled([this.open()]);
   }
 
   close(): void {

@@ -59,9 +59,9 @@ export class Terminals {
     return this.of(hostId).isFullScreen;
   }
 
-  setFontSize(points: number): Promise<void> {
-    const { smallest, largest } = FONT_POINTS;
-    return this.fontSetting.set(Math.min(Math.max(Math.round(points), smallest), largest));
+  setFontSize(points: number): void {
+    const within = Math.min(Math.max(points, FONT_POINTS.smallest), FONT_POINTS.largest);
+    this.core.lifetime.background(this.fontSetting.set(Math.round(within)));
   }
 
   private dropDeletedHosts(): void {

@@ -1,8 +1,6 @@
 import { router } from 'expo-router';
 
-export const SESSION_TABS = ['terminal', 'files', 'runner'] as const;
-
-export type SessionTab = (typeof SESSION_TABS)[number];
+export type SessionTab = 'terminal' | 'files' | 'runner';
 
 /** Shows a tab of a host's Session hub, going back to the hub if it is open under this screen. */
 export function showSession(hostId: string, tab: SessionTab = 'terminal'): void {

@@ -29,7 +29,6 @@ export type PageEvent
     | { kind: 'typed'; text: string }
     | { kind: 'pasted'; text: string }
     | { kind: 'selected'; text: string }
-    | { kind: 'focused'; focused: boolean }
     | { kind: 'link-tapped'; url: string };
 
 /** xterm, made fit for a touch screen. It runs inside the web view. */
@@ -135,8 +134,6 @@ export class TerminalPage {
         report({ kind: 'typed', text });
       }
     });
-    terminal.textarea!.addEventListener('focus', () => report({ kind: 'focused', focused: true }));
-    terminal.textarea!.addEventListener('blur', () => report({ kind: 'focused', focused: false }));
     terminal.element!.addEventListener('paste', (event) => {
       event.preventDefault();
       event.stopPropagation();

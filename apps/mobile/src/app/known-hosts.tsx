@@ -1,0 +1,1 @@
+export { KnownHostsScreen as default } from '../features/known-hosts/known-hosts-screen';

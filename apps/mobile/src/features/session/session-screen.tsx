@@ -1,0 +1,91 @@
+import type { Host } from '@shellhaul/model/records';
+import type { ReactNode } from 'react';
+import type { SessionTab } from './show-session';
+import { router, Stack } from 'expo-router';
+import { useAtomValue } from 'jotai';
+import KeyboardOff from 'lucide-react-native/icons/keyboard-off';
+import { useLayoutEffect } from 'react';
+import { Keyboard, useWindowDimensions, View } from 'react-native';
+import { KeyboardController, useKeyboardState } from 'react-native-keyboard-controller';
+import { useWorkbench } from '../../app-context';
+import { IconButton } from '../../ui/button';
+import { GoneScreen } from '../../ui/gone-screen';
+import { PillSwitch } from '../../ui/pill-switch';
+import { Screen, Toolbar } from '../../ui/screen';
+import { FilesPane } from '../files/files-pane';
+import { RunsPane } from '../runner/runs-pane';
+import { TerminalPane } from '../terminal/terminal-pane';
+import { ConnectionBanner } from './connection-banner';
+import { KeptPane } from './kept-pane';
+import { SessionMenu } from './session-menu';
+import { SessionTitle } from './session-title';
+
+const TABS: { value: SessionTab; label: string }[] = [
+  { value: 'terminal', label: 'Terminal' },
+  { value: 'files', label: 'Files' },
+  { value: 'runner', label: 'Runner' },
+];
+
+/** Below this height, the pills give their room to the terminal while the keyboard is open. */
+const SHORT_WINDOW_POINTS = 700;
+
+export function SessionScreen({ hostId, tab }: { hostId: string; tab?: string }): ReactNode {
+  const hosts = useAtomValue(useWorkbench().library.all('host'));
+  const host = hosts.find(each => each.id === hostId);
+  const shown = TABS.find(each => each.value === tab)?.value ?? 'terminal';
+  return host ? <SessionHub key={host.id} host={host} tab={shown} /> : <DeletedHost />;
+}
+
+function SessionHub({ host, tab }: { host: Host; tab: SessionTab }): ReactNode {
+  const { connections } = useWorkbench();
+  const keyboardOpen = useKeyboardState(keyboard => keyboard.isVisible);
+  const cramped = useWindowDimensions().height < SHORT_WINDOW_POINTS && keyboardOpen;
+
+  useLayoutEffect(() => connections.startConnecting(host.id), [connections, host.id]);
+
+  function switchTo(next: SessionTab): void {
+    Keyboard.dismiss();
+    router.setParams({ tab: next });
+  }
+
+  // React Native's own Keyboard.dismiss does not reach a field inside a web view.
+  const hideKeyboard = (): Promise<void> => KeyboardController.dismiss();
+  const actions = (
+    <>
+      {keyboardOpen && <IconButton icon={KeyboardOff} label="Hide keyboard" onPress={hideKeyboard} />}
+      <SessionMenu host={host} />
+    </>
+  );
+
+  return (
+    <Screen title={host.data.label} actions={actions}>
+      <Stack.Screen options={{ headerTitle: () => <SessionTitle host={host} /> }} />
+      {!cramped && (
+        <Toolbar>
+          <PillSwitch label="Session" options={TABS} value={tab} onChange={switchTo} />
+        </Toolbar>
+      )}
+      <ConnectionBanner host={host} />
+      <View className="flex-1">
+        <KeptPane shown={tab === 'terminal'}>
+          <TerminalPane host={host} visible={tab === 'terminal'} />
+        </KeptPane>
+        <KeptPane shown={tab === 'files'}>
+          <FilesPane hostId={host.id} visible={tab === 'files'} />
+        </KeptPane>
+        <KeptPane shown={tab === 'runner'}>
+          <RunsPane hostId={host.id} />
+        </KeptPane>
+      </View>
+    </Screen>
+  );
+}
+
+function DeletedHost(): ReactNode {
+  return (
+    <>
+      <Stack.Screen options={{ headerTitle: undefined }} />
+      <GoneScreen noun="host" />
+    </>
+  );
+}

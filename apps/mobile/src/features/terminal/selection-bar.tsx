@@ -1,0 +1,31 @@
+import type { ReactNode } from 'react';
+import Copy from 'lucide-react-native/icons/copy';
+import X from 'lucide-react-native/icons/x';
+import { View } from 'react-native';
+import { Button, IconButton } from '../../ui/button';
+import { useCopy } from '../../ui/copy';
+
+interface SelectionBarProps {
+  text: string;
+  onSelect: (extent: 'all' | 'nothing') => void;
+  onCompose: () => void;
+}
+
+/** Covers the keys while text is selected. A resized terminal would drop its selection. */
+export function SelectionBar({ text, onSelect, onCompose }: SelectionBarProps): ReactNode {
+  const copy = useCopy();
+
+  async function copySelection(): Promise<void> {
+    await copy('Selection', text);
+    onSelect('nothing');
+  }
+
+  return (
+    <View className="absolute inset-0 flex-row items-center gap-1 bg-page px-2">
+      <IconButton icon={X} tone="soft" label="Clear selection" onPress={() => onSelect('nothing')} />
+      <Button variant="plain" label="All" onPress={() => onSelect('all')} />
+      <Button grow variant="secondary" label="Compose" onPress={onCompose} />
+      <Button grow icon={Copy} label="Copy" onPress={copySelection} />
+    </View>
+  );
+}
