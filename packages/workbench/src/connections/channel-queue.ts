@@ -122,7 +122,7 @@ export class ChannelQueue {
     const limit = `${hostLabel} allows ${countOf(this.open.size, 'session')} at a time.`;
     const hasShell = [...this.open].some(channel => channel.use === 'shell');
     return hasShell
-      ? `${limit} Close its terminal or let other work finish, then try again.`
+      ? `${limit} Close its shell or let other work finish, then try again.`
       : `${limit} Let a run or transfer finish, then try again.`;
   }
 }

@@ -1,0 +1,31 @@
+import type { ServerLogin } from './connect';
+import type { OpenSshOptions } from './servers/openssh';
+import type { Relay } from './servers/relay';
+import type { TestServer } from './servers/test-server';
+import { afterAll, beforeAll, onTestFinished } from 'vitest';
+import { startOpenSsh } from './servers/openssh';
+import { startRelay } from './servers/relay';
+
+/** A server that lasts until the end of the current test. */
+export async function openSshForTest(options?: OpenSshOptions): Promise<TestServer> {
+  const server = await startOpenSsh(options);
+  onTestFinished(() => server.stop());
+  return server;
+}
+
+/** A server for all the tests of the current suite. Its fields are there once they run. */
+export function openSshForSuite(options?: OpenSshOptions): TestServer {
+  const server = {} as TestServer;
+  beforeAll(async () => {
+    Object.assign(server, await startOpenSsh(options));
+  });
+  afterAll(() => server.stop());
+  return server;
+}
+
+/** A relay to `server` that lasts until the end of the current test, with the server's login. */
+export async function relayForTest(server: ServerLogin): Promise<Relay & ServerLogin> {
+  const relay = await startRelay(server);
+  onTestFinished(() => relay.stop());
+  return { ...server, ...relay };
+}
