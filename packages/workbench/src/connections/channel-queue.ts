@@ -8,7 +8,7 @@ export type ChannelUse = 'shell' | 'command' | 'sftp';
 // OpenSSH frees a channel only when its process has ended, which can be after we see it close.
 const FIRST_RETRY_MS = 100;
 const LONGEST_RETRY_MS = 10_000;
-const MAX_REFUSALS_WITH_NONE_OPEN = 6;
+const MAX_REFUSALS_WITH_NONE_OPEN = 4;
 
 interface ChannelQueueOptions {
   hostLabel: string;

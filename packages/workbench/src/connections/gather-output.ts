@@ -9,7 +9,7 @@ const DEFAULT_MAX_BYTES = 4 * 1024 * 1024;
 /** Gathers all that the channel which `start` opens prints. Giving up closes the channel. */
 export function gatherOutput(
   hostLabel: string,
-  start: (listener: ChannelListener) => Promise<Channel>,
+  start: (listener: ChannelListener, giveUp: (failure: Failure) => void) => Promise<Channel>,
   { maxBytes = DEFAULT_MAX_BYTES, signal }: CaptureOptions,
 ): Promise<CommandResult> {
   return new Promise((resolve, reject) => {
@@ -33,7 +33,7 @@ export function gatherOutput(
           resolve({ end, stdout: join(output.stdout), stderr: join(output.stderr) });
         }
       },
-    });
+    }, giveUp);
     opening.catch(giveUp);
     signal?.addEventListener('abort', cancel);
 

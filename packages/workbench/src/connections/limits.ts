@@ -7,6 +7,8 @@ export const CONNECTION_LIMITS = {
   probeMs: 6000,
   /** How long work that shows no waiting state may wait for a channel. */
   channelWaitMs: 10_000,
+  /** How long a script may take to begin. A dead link is noticed, and named, sooner than this. */
+  scriptStartMs: 40_000,
 };
 
 export type ConnectionLimits = typeof CONNECTION_LIMITS;

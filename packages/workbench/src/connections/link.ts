@@ -97,7 +97,7 @@ export class Link {
     return shareConnection(ssh, {
       hostLabel: this.label,
       route: this.route.id,
-      waitLimitMs: this.parts.limits.channelWaitMs,
+      limits: this.parts.limits,
       onCrowded: (crowded) => {
         if (!this.ended) {
           this.listener.onCrowded(crowded);

@@ -5,6 +5,8 @@ import { describeWith } from '../../../../test/servers/describe-with';
 import { openSshForSuite, openSshForTest, relayForTest } from '../../../../test/server-fixtures';
 import { describe, expect, it, onTestFinished, vi } from 'vitest';
 import { spawnSync } from 'node:child_process';
+import { Connections } from './connections';
+import { CONNECTION_LIMITS } from './limits';
 import { wrapScript } from './posix-script';
 
 async function capture(server, script, options) {
@@ -64,6 +66,18 @@ describeWith(['openssh'], 'a script', () => {
     const flooding = capture(server, 'yes | head -c 5000000', { maxBytes: 1000 });
 
     await expect(flooding).rejects.toMatchObject({ kind: 'too-much-output' });
+  });
+
+  it('does not wait for ever on a login that swallows it', async () => {
+    const stuck = await openSshForTest({ config: ['ForceCommand cat'] });
+    const { workbench } = await launchOnNewDevice();
+    const limits = { ...CONNECTION_LIMITS, scriptStartMs: 100 };
+    workbench.connections = await Connections.open(workbench, workbench.keys, limits);
+    const { connection } = await connectTo(workbench, stuck);
+
+    const capturing = connection.captureScript('cat', { input: new Uint8Array(1) });
+
+    await expect(capturing).rejects.toThrow('web-1 did not begin the command');
   });
 
   it('runs nothing when it is cut short', () => {

@@ -1,7 +1,8 @@
 import type { Channel, ChannelListener, SshConnection } from '@shellhaul/ssh/client';
 import type { ChannelUse } from './channel-queue';
 import type { HostConnection, WaitOptions } from './host-connection';
-import { Failure } from '@shellhaul/model/failure';
+import type { ConnectionLimits } from './limits';
+import { captureScript } from './capture-script';
 import { ChannelQueue } from './channel-queue';
 import { gatherOutput } from './gather-output';
 import { startScript } from './posix-script';
@@ -10,15 +11,15 @@ import { SftpChannels } from './sftp-channels';
 interface SharingOptions {
   hostLabel: string;
   route: string;
-  waitLimitMs: number;
+  limits: ConnectionLimits;
   /** Tells whether any work is waiting for a channel. */
   onCrowded: (crowded: boolean) => void;
 }
 
 /** Shares `ssh` among a host's terminal, files and runs. */
 export function shareConnection(ssh: SshConnection, options: SharingOptions): HostConnection {
-  const { hostLabel, route } = options;
-  const queue = new ChannelQueue({ ...options, makeRoom });
+  const { hostLabel, route, limits } = options;
+  const queue = new ChannelQueue({ ...options, waitLimitMs: limits.channelWaitMs, makeRoom });
   const sftpChannels = new SftpChannels(ssh, queue);
 
   function makeRoom(): void {
@@ -62,21 +63,11 @@ export function shareConnection(ssh: SshConnection, options: SharingOptions): Ho
     execScript: (script, listener, run = {}) =>
       startScript((command, own) => connection.exec(command, own, run), script, listener, run),
 
-    captureScript: async (script, capture = {}) => {
-      let start = { started: false, chatter: '' };
-      const result = await gatherOutput(hostLabel, listener => connection.execScript(script, {
-        onData: listener.onData,
-        onClose: (end, heard) => {
-          start = heard;
-          listener.onClose(end);
-        },
-      }, capture), capture);
-      if (!start.started) {
-        const said = start.chatter === '' ? '' : ` It said: ${start.chatter}`;
-        throw new Failure('no-shell', `This account on ${hostLabel} cannot run commands.${said}`);
-      }
-      return result;
-    },
+    captureScript: (script, capture = {}) => captureScript(
+      hostLabel,
+      listener => connection.execScript(script, listener, capture),
+      { ...capture, startLimitMs: limits.scriptStartMs },
+    ),
 
     withSftp: (purpose, work, wait = {}) => sftpChannels.lend(purpose, work, wait),
   };
