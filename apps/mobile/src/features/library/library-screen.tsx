@@ -3,6 +3,7 @@ import { router } from 'expo-router';
 import { useAtomValue } from 'jotai';
 import KeyRound from 'lucide-react-native/icons/key-round';
 import LayoutTemplate from 'lucide-react-native/icons/layout-template';
+import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import { useWorkbench } from '../../app-context';
 import { Section } from '../../ui/card';
 import { Row } from '../../ui/row';
@@ -11,6 +12,7 @@ import { ScrollArea, TabScreen } from '../../ui/screen';
 export function LibraryScreen(): ReactNode {
   const workbench = useWorkbench();
   const keys = useAtomValue(workbench.keys.all);
+  const knownHosts = useAtomValue(workbench.connections.knownHosts.all);
   const templates = useAtomValue(workbench.library.all('hostTemplate'));
 
   return (
@@ -32,6 +34,13 @@ export function LibraryScreen(): ReactNode {
             value={String(keys.length)}
             leadsOn
             onPress={() => router.navigate('/keys')}
+          />
+          <Row
+            icon={ShieldCheck}
+            title="Known hosts"
+            value={String(knownHosts.length)}
+            leadsOn
+            onPress={() => router.navigate('/known-hosts')}
           />
         </Section>
       </ScrollArea>

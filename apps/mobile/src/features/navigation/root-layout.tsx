@@ -10,6 +10,7 @@ import { useWorkbench } from '../../app-context';
 import { DialogHost } from '../../ui/dialogs/dialog-host';
 import { usePalette, useScheme } from '../../ui/theme';
 import { ToastHost, useToast } from '../../ui/toast';
+import { ConnectionPrompts } from '../session/connection-prompts';
 
 export function RootLayout(): ReactNode {
   const palette = usePalette();
@@ -30,6 +31,7 @@ export function RootLayout(): ReactNode {
             >
               <Stack.Screen name="(tabs)" options={{ headerShown: false, title: 'Home' }} />
             </Stack>
+            <ConnectionPrompts />
             <BackgroundProblems />
           </DialogHost>
         </KeyboardProvider>

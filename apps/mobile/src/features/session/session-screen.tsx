@@ -1,8 +1,7 @@
 import type { Host } from '@shellhaul/model/records';
 import type { ReactNode } from 'react';
 import type { SessionTab } from './show-session';
-import { router, Stack } from 'expo-router';
-import { useAtomValue } from 'jotai';
+import { router, Stack, useLocalSearchParams } from 'expo-router';
 import KeyboardOff from 'lucide-react-native/icons/keyboard-off';
 import { useLayoutEffect } from 'react';
 import { Keyboard, useWindowDimensions, View } from 'react-native';
@@ -13,6 +12,7 @@ import { GoneScreen } from '../../ui/gone-screen';
 import { PillSwitch } from '../../ui/pill-switch';
 import { Screen, Toolbar } from '../../ui/screen';
 import { FilesPane } from '../files/files-pane';
+import { useHost } from '../hosts/use-hosts';
 import { RunsPane } from '../runner/runs-pane';
 import { TerminalPane } from '../terminal/terminal-pane';
 import { ConnectionBanner } from './connection-banner';
@@ -29,9 +29,9 @@ const TABS: { value: SessionTab; label: string }[] = [
 /** Below this height, the pills give their room to the terminal while the keyboard is open. */
 const SHORT_WINDOW_POINTS = 700;
 
-export function SessionScreen({ hostId, tab }: { hostId: string; tab?: string }): ReactNode {
-  const hosts = useAtomValue(useWorkbench().library.all('host'));
-  const host = hosts.find(each => each.id === hostId);
+export function SessionScreen(): ReactNode {
+  const { id, tab } = useLocalSearchParams<{ id: string; tab?: string }>();
+  const host = useHost(id);
   const shown = TABS.find(each => each.value === tab)?.value ?? 'terminal';
   return host ? <SessionHub key={host.id} host={host} tab={shown} /> : <DeletedHost />;
 }

@@ -1,8 +1,10 @@
 import type { ReactNode } from 'react';
 import Constants from 'expo-constants';
+import { Section } from '../../ui/card';
 import { ScrollArea, TabScreen } from '../../ui/screen';
 import { Text } from '../../ui/text';
 import { AccountSection } from '../account/account-section';
+import { FontSizeRow } from '../terminal/font-size-row';
 import { PreferencesSection } from './preferences-section';
 
 export function SettingsScreen(): ReactNode {
@@ -10,6 +12,9 @@ export function SettingsScreen(): ReactNode {
     <TabScreen title="Settings">
       <ScrollArea>
         <AccountSection />
+        <Section title="Terminal">
+          <FontSizeRow />
+        </Section>
         <PreferencesSection />
         <Text variant="detail" tone="faint" className="text-center">
           Shellhaul {Constants.expoConfig?.version}

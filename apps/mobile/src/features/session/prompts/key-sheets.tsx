@@ -6,10 +6,9 @@ import { useState } from 'react';
 import { useAttempt, useSingleAttempt } from '../../../ui/action';
 import { ChoiceSheet } from '../../../ui/dialogs/choice-sheet';
 import { Sheet } from '../../../ui/dialogs/sheet';
+import { nextPaint } from '../../../ui/next-paint';
 import { TextField } from '../../../ui/text-field';
 import { AnswerButtons } from './answer-buttons';
-
-const TIME_TO_DRAW_MS = 50;
 
 export function KeySheet({ prompt }: { prompt: Prompt<'key'> }): ReactNode {
   const attempt = useAttempt();
@@ -33,7 +32,7 @@ export function PassphraseSheet({ prompt }: { prompt: Prompt<'passphrase'> }): R
   async function unlock(): Promise<void> {
     setError(undefined);
     // Unlocking holds the JavaScript thread for seconds, so the button has to say so first.
-    await new Promise(resolve => setTimeout(resolve, TIME_TO_DRAW_MS));
+    await nextPaint();
     await prompt.answer(passphrase).catch(failure => setError(describeError(failure)));
   }
 
