@@ -70,11 +70,18 @@ export function readHeld(
   queries: Queries,
   keys: { workspaceId: string; id: string }[],
 ): Promise<Held[]> {
+  // The LIMIT forces a lookup for each key. For a plain join, PostgreSQL reads the whole table.
   return queries.query<Held>(`
     SELECT body::json AS record, losers::json
-    FROM unnest($1::uuid[], $2::uuid[]) AS wanted (workspace_id, id)
-    JOIN records USING (workspace_id, id)
+    FROM unnest($1::uuid[], $2::uuid[]) AS wanted (workspace_id, id), LATERAL (
+      SELECT * FROM records WHERE workspace_id = wanted.workspace_id AND id = wanted.id LIMIT 1
+    ) AS found
   `, [keys.map(key => key.workspaceId), keys.map(key => key.id)]);
+}
+
+/** PostgreSQL splits lines far faster than it parses JSON or an array of quoted texts. */
+function asJsonLines(values: unknown[]): string {
+  return values.map(value => JSON.stringify(value)).join('\n');
 }
 
 /** Stores records under the workspace's next versions. The caller holds its lock. */
@@ -86,13 +93,18 @@ export async function appendRecords(
 ): Promise<Position> {
   await queries.query(`
     INSERT INTO records (workspace_id, id, version, body, losers)
-    SELECT $1, id, version, record, losers
-    FROM json_to_recordset($2) AS writes (id uuid, version bigint, record json, losers json)
+    SELECT $1, id, $2 + position, body, losers
+    FROM unnest($3::uuid[], string_to_array($4, chr(10)), string_to_array($5, chr(10)))
+      WITH ORDINALITY AS writes (id, body, losers, position)
     ON CONFLICT (workspace_id, id) DO UPDATE
     SET version = excluded.version, body = excluded.body, losers = excluded.losers
-  `, [head.id, JSON.stringify(writes.map((held, index) => {
-    return { id: held.record.id, version: head.version + index + 1, ...held };
-  }))]);
+  `, [
+    head.id,
+    head.version,
+    writes.map(held => held.record.id),
+    asJsonLines(writes.map(held => held.record)),
+    asJsonLines(writes.map(held => held.losers)),
+  ]);
 
   const next = { version: head.version + writes.length, mark: randomUUID() };
   await queries.query(`
