@@ -4,6 +4,7 @@ import process from 'node:process';
 import { startDemoHost } from './demo-host/demo-host';
 import { exitIfPortTaken, PORTS } from './ports';
 import { DATA_FOLDER, expoCommand, runTogether } from './processes';
+import { startDevServer } from './server/dev-server';
 
 const [hostname = ''] = process.argv.slice(2);
 const ownAddresses = Object.values(networkInterfaces())
@@ -21,10 +22,12 @@ await exitIfPortTaken(hostname);
 const folder = join(DATA_FOLDER, 'demo-host');
 const demoHost = await startDemoHost({ folder, hostname, port: PORTS.demoHost });
 const { port, username, password, hostKey } = demoHost;
+const server = await startDevServer(hostname, PORTS.server);
 
 console.log(`
   Development build  open http://${hostname}:${PORTS.app} in it
   Demo host          ${username}@${hostname}:${port}, password ${password}
+  Sync server        ${server.summary}
 
   The demo host is a real shell as your user. Ctrl-C stops everything.
 `);
@@ -33,6 +36,8 @@ process.env.REACT_NATIVE_PACKAGER_HOSTNAME = hostname;
 const reach = hostname === '127.0.0.1' ? '--localhost' : '--lan';
 const demoLogin = { hostname, port, username, hostKey };
 await runTogether(
-  [expoCommand('phone', `--dev-client ${reach}`, { demoLogin })],
-  () => demoHost.stop(),
+  [expoCommand('phone', `--dev-client ${reach}`, { demoLogin, serverUrl: server.url })],
+  async () => {
+    await Promise.all([demoHost.stop(), server.stop()]);
+  },
 );

@@ -3,6 +3,7 @@ import { startBridge } from './bridge/server';
 import { startDemoHost } from './demo-host/demo-host';
 import { exitIfPortTaken, PORTS } from './ports';
 import { DATA_FOLDER, expoCommand, runTogether } from './processes';
+import { startDevServer } from './server/dev-server';
 
 const hostname = '127.0.0.1';
 await exitIfPortTaken(hostname);
@@ -13,15 +14,19 @@ const { port, username, password, hostKey } = demoHost;
 const pageOrigin = `http://localhost:${PORTS.app}`;
 const demoLogin = { hostname, port, username, password, hostKey };
 const bridge = await startBridge({ pageOrigin, demoLogin });
+const server = await startDevServer(hostname, PORTS.server);
 
 console.log(`
   Phone preview  ${pageOrigin}  (the first load takes about a minute)
   Demo host      ${username}@${hostname}:${port}  (already in the app)
+  Sync server    ${server.summary}
 
   Ctrl-C stops everything.
 `);
 
 await runTogether(
-  [expoCommand('preview', '--web --localhost', { bridgeUrl: bridge.url })],
-  () => demoHost.stop(),
+  [expoCommand('preview', '--web --localhost', { bridgeUrl: bridge.url, serverUrl: server.url })],
+  async () => {
+    await Promise.all([demoHost.stop(), server.stop()]);
+  },
 );

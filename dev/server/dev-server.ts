@@ -7,11 +7,11 @@ import { grant } from '@shellhaul/server/accounts/sql';
 import { createLogger } from '@shellhaul/server/logger';
 import { startServer } from '@shellhaul/server/server';
 import { readSettings, settingsSchema } from '@shellhaul/server/settings';
-import { DEV_SERVER_PORT, TEST_ACCOUNT_EMAIL } from './address';
 import { createDevApp } from './dev-app';
 import { startMailCatcher } from './mail-catcher';
 import { createDatabaseIfMissing, DEV_DATABASE_URL } from './postgres';
 
+const TEST_ACCOUNT_EMAIL = 'dev@shellhaul.test';
 const TEST_SUBSCRIPTION_DAYS = 365;
 
 export interface DevServer {
@@ -49,17 +49,14 @@ async function startSeeded(url: URL, smtpUrl: string): Promise<RunningServer> {
 }
 
 /** Starts the server and its mail catcher. Without PostgreSQL it still resolves, and says why. */
-export async function startDevServer(
-  host: string = '127.0.0.1',
-  port: number = DEV_SERVER_PORT,
-): Promise<DevServer> {
+export async function startDevServer(host: string, port: number): Promise<DevServer> {
   const url = `http://${host}:${port}`;
   const mailCatcher = await startMailCatcher(printMail);
   try {
     const server = await startSeeded(new URL(url), mailCatcher.smtpUrl);
     return {
       url,
-      summary: `${url} (sign in as ${TEST_ACCOUNT_EMAIL}; the code is printed here)`,
+      summary: `${url}  (sign in as ${TEST_ACCOUNT_EMAIL}; the code is printed here)`,
       async stop() {
         await server.stop();
         await mailCatcher.stop();
