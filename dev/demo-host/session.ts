@@ -87,7 +87,7 @@ function runWithPipes({ session, channel, args, home }: Launch): void {
   session.on('signal', (_accept, _reject, { name }) => child.kill(`SIG${name}` as NodeJS.Signals));
 }
 
-/** Sends the exit code or signal and closes. `end` waits for standard output, but not for errors. */
+/** Sends the outcome and closes. `end` waits for standard output, but not for errors. */
 function finish(channel: ServerChannel, outcome: number | string): void {
   if (!channel.writable) {
     return;

@@ -42,7 +42,8 @@ export function toEntry(folder: string, name: string): FileEntry[] {
   return [{ filename: name, longname, attrs: toAttributes(stats) }];
 }
 
-export function change(path: string, { size, uid, gid, mode, atime, mtime }: Partial<Attributes>): void {
+export function change(path: string, changes: Partial<Attributes>): void {
+  const { size, uid, gid, mode, atime, mtime } = changes;
   if (size !== undefined) {
     fs.truncateSync(path, size);
   }

@@ -116,7 +116,8 @@ function authRulesFor(folder: string, login: LoginMethod = 'key'): string {
 function sudoersFor({ sudo, sudoers = [] }: AccountOptions): string {
   const lines = ['Defaults !fqdn, !lecture, !syslog, !mail_no_user, timestamp_timeout=0'];
   if (sudo) {
-    lines.push(`${TEST_ACCOUNT} ALL=(root) ${sudo === 'with-password' ? 'PASSWD' : 'NOPASSWD'}: ALL`);
+    const tag = sudo === 'with-password' ? 'PASSWD' : 'NOPASSWD';
+    lines.push(`${TEST_ACCOUNT} ALL=(root) ${tag}: ALL`);
   }
   return [...lines, ...sudoers].join('\n');
 }

@@ -12,7 +12,11 @@ export interface KeyFile {
 }
 
 /** `flags` go to ssh-keygen, and override the empty passphrase and comment. */
-export async function makeKeyFile(path: string, type: KeyType, ...flags: string[]): Promise<KeyFile> {
+export async function makeKeyFile(
+  path: string,
+  type: KeyType,
+  ...flags: string[]
+): Promise<KeyFile> {
   await rm(path, { force: true });
   const size = type === 'rsa' ? ['-b', '2048'] : [];
   await run('ssh-keygen', '-q', '-t', type, ...size, '-N', '', '-C', '', ...flags, '-f', path);

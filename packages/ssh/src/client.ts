@@ -36,7 +36,7 @@ export interface ConnectOptions {
   hostname: string;
   port: number;
   username: string;
-  /** How long the server may take. Time spent waiting on a callback does not count. */
+  /** How long the server may take over each step. Waiting on a callback does not count. */
   timeoutMs: number;
   /** How long an open connection may stay silent, keepalives included, before it is lost. */
   silenceLimitMs: number;
@@ -98,5 +98,6 @@ export interface Channel {
   /** Stops `onData`. The server stops sending once the channel's window is full. */
   pause: () => void;
   resume: () => void;
+  /** Drops output that is still to come. `onClose` follows when the server has closed too. */
   close: () => void;
 }

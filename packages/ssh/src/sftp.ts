@@ -24,7 +24,7 @@ export interface Sftp {
   mkdir: (path: string, mode?: number) => Promise<void>;
   rmdir: (path: string) => Promise<void>;
   unlink: (path: string) => Promise<void>;
-  /** Refuses a target that exists. */
+  /** Refuses a target that exists. It looks first, so it takes two round trips. */
   rename: (from: string, to: string) => Promise<void>;
 
   // OpenSSH's extensions. A server without one fails it as `unsupported`.

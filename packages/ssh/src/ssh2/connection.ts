@@ -74,7 +74,7 @@ function openSftp(link: Link, options: ConnectOptions, onClose: () => void): Pro
   });
 }
 
-async function openTunnel(link: Link, target: Address): Promise<Duplex> {
+function openTunnel(link: Link, target: Address): Promise<Duplex> {
   return link.request<Duplex>(
     reply => link.client.forwardOut('127.0.0.1', 0, target.hostname, target.port, reply),
     error => explainForwardingError(error, target),

@@ -82,8 +82,16 @@ export class Credentials {
     return this.offer('answer', await answerChallenge(challenge));
   }
 
+  /** For a server that answers the last step by hanging up. */
+  finalRejection(): SshFailure {
+    for (const credential of this.awaitingVerdict) {
+      this.rejections[credential] += 1;
+    }
+    return this.rejection();
+  }
+
   /** Says what the server turned down, and which `methods` it would take. */
-  rejection(methods: string[] = []): SshFailure {
+  private rejection(methods: string[] = []): SshFailure {
     const { hostname, username } = this.options;
     const rejected = (['key', 'password', 'answer'] as const)
       .filter(credential => this.rejections[credential] > 0)

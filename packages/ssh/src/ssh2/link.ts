@@ -17,7 +17,9 @@ export class Link extends Lifespan<CloseReason> {
 
   constructor(readonly client: PatchedClient, socket: Duplex, options: ConnectOptions) {
     super((reason) => {
-      client.end();
+      if (reason === 'closed-by-us') {
+        client.end();
+      }
       socket.destroy();
       options.onClose(reason);
     });

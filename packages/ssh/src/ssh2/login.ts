@@ -4,19 +4,18 @@ import type { AnyAuthMethod, KeyboardInteractiveAuthMethod, ParsedKey } from 'ss
 import type { ConnectOptions } from '../client';
 import type { LoginStep } from './credentials';
 import type { Ssh2Error } from './lifespan';
-import type { Heard } from './login-failures';
 import type { PatchedClient } from './patched';
 import type { OpenSocket } from './socket';
 import ssh2 from 'ssh2';
 import { algorithmsToOffer } from './algorithms';
 import { Credentials, loginCancelled } from './credentials';
 import { Link } from './link';
-import { explainBrokenLogin, hostKeyRejected, passwordExpired } from './login-failures';
+import { explainBrokenLogin, hostKeyRejected, isOtherProtocol, passwordExpired } from './login-failures';
 import { describePublicKey } from './public-key';
 import { socketFailure } from './socket';
 
-const SSH_GREETING = /SSH-(?:2\.0|1\.99)-/;
-const SSH_GREETING_CHARACTERS = 'SSH-1.99-'.length;
+/** Room for the lines that a server may send before its version. */
+const MAX_GREETING_BYTES = 16 * 1024;
 
 export function logIn(
   openSocket: OpenSocket,
@@ -35,7 +34,7 @@ class Login {
   private socket?: Duplex;
   private timer?: ReturnType<typeof setTimeout>;
   private trustedHostKey?: string;
-  private heard: Heard = 'nothing';
+  private greeting = '';
   private isOver = false;
 
   constructor(
@@ -84,20 +83,13 @@ class Login {
         this.waitForCaller(step, chosen => send(this.toAuthMethod(chosen)));
       },
     });
-    this.listenForGreeting(socket);
+    // Only now, when ssh2 has paused the socket, can a listener join without starting the flow.
+    socket.on('data', this.noteGreeting);
   }
 
-  private listenForGreeting(socket: Duplex): void {
-    let text = '';
-    const onData = (bytes: Buffer): void => {
-      text = text.slice(-SSH_GREETING_CHARACTERS) + bytes.toString('latin1');
-      this.heard = SSH_GREETING.test(text) ? 'ssh' : 'bytes';
-      if (this.heard === 'ssh') {
-        socket.off('data', onData);
-      }
-    };
-    socket.prependListener('data', onData);
-  }
+  private readonly noteGreeting = (bytes: Buffer): void => {
+    this.greeting += bytes.toString('latin1', 0, MAX_GREETING_BYTES - this.greeting.length);
+  };
 
   /** ssh2 asks again at every rekey. It waits for `verify` only when nothing is returned. */
   private verifyHostKey(key: Buffer, verify: (isTrusted: boolean) => void): boolean | undefined {
@@ -145,7 +137,7 @@ class Login {
   private startTimer(): void {
     clearTimeout(this.timer);
     this.timer = setTimeout(() => {
-      if (this.heard === 'bytes') {
+      if (isOtherProtocol(this.greeting)) {
         this.breakOff();
       } else {
         this.fail(socketFailure('timeout', this.options));
@@ -158,8 +150,8 @@ class Login {
   private breakOff(cause?: Ssh2Error): void {
     // OpenSSH hangs up with these words at its MaxAuthTries.
     const failure = cause?.message.includes('Too many authentication failures')
-      ? this.credentials.rejection()
-      : explainBrokenLogin(this.options, this.heard, cause);
+      ? this.credentials.finalRejection()
+      : explainBrokenLogin(this.options, this.greeting, cause);
     this.fail(failure);
   }
 
@@ -182,6 +174,7 @@ class Login {
   private finish(): void {
     this.isOver = true;
     clearTimeout(this.timer);
+    this.socket?.off('data', this.noteGreeting);
     this.options.signal?.removeEventListener('abort', this.cancel);
   }
 }

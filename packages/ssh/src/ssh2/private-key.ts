@@ -4,13 +4,17 @@ import ssh2 from 'ssh2';
 import { SshFailure } from '../failure';
 
 const ARMOURED_KEY = /-----BEGIN ([A-Z ]*PRIVATE KEY)-----([\s\S]*?)-----END \1-----/;
-const ENCRYPTION_HEADER = /(?:Proc-Type|DEK-Info): \S+/g;
+const ENCRYPTION_HEADER = /Proc-Type: 4,ENCRYPTED|DEK-Info: (?:AES[\w-]+,\w{32}|DES[\w-]+,\w{16})/g;
 const PUBLIC_KEY = /(?:ssh|ecdsa)-[\w@.-]{1,60}\s+AAAA|BEGIN [A-Z2 ]*PUBLIC KEY/;
 const MAX_KEY_CHARACTERS = 64 * 1024;
+/** 1.3.101.112, as DER writes it. */
+const ED25519_OBJECT_ID = '\x06\x03\x2B\x65\x70';
 
 const MAKE_ANOTHER = 'Generate a key here, or make one with: ssh-keygen -t ed25519';
 const UNSUPPORTED = {
   pkcs8: 'This key is in PKCS#8 format. Convert a copy of it with: ssh-keygen -p -f KEY_FILE',
+  pkcs8Ed25519: 'This ed25519 key is in PKCS#8 format, which many versions of ssh-keygen '
+    + `cannot convert. ${MAKE_ANOTHER}`,
   putty: 'This PuTTY key cannot be read as it is. '
     + 'Convert it with: puttygen KEY_FILE -O private-openssh -o NEW_FILE',
   sshCom: 'This key is in ssh.com format. '
@@ -30,11 +34,22 @@ export function parsePrivateKey(pasted: string, passphrase?: string): ParsedKey 
     ? tidyPuttyKey(pasted)
     : tidyArmouredKey(pasted);
   // A file that holds no key parses to undefined.
-  const key = ssh2.utils.parseKey(text, passphrase) as ParsedKey | Error | undefined;
+  const key = ssh2.utils.parseKey(text, passphrase || undefined) as ParsedKey | Error | undefined;
   if (!key || key instanceof Error) {
     throw parseFailure(key?.message ?? '', text);
   }
+  if (!halvesMatch(key)) {
+    throw damaged();
+  }
   return key;
+}
+
+/** A changed character can leave a key that parses, and that every server then rejects. */
+function halvesMatch(key: ParsedKey): boolean {
+  const sample = Buffer.from('sample');
+  const hash = key.type === 'ssh-rsa' ? 'sha256' : undefined;
+  const signature = key.sign(sample, hash) as Buffer | Error;
+  return !(signature instanceof Error) && key.verify(sample, signature, hash) === true;
 }
 
 function tidyPuttyKey(pasted: string): string {
@@ -42,7 +57,9 @@ function tidyPuttyKey(pasted: string): string {
   if (!pasted.includes('PuTTY-User-Key-File-2: ssh-rsa')) {
     throw unsupported('putty');
   }
-  return pasted.split(/[\r\n]/).map(line => line.trim()).filter(Boolean).join('\n');
+  const lines = pasted.split(/[\r\n]/).map(line => line.trim()).filter(Boolean);
+  // The space after the colon must stay, even before an empty comment.
+  return lines.join('\n').replace(/^Comment:$/m, 'Comment: ');
 }
 
 /** Lays the key out afresh, whatever mail, notes or a one-line field did to its white space. */
@@ -63,11 +80,11 @@ function tidyArmouredKey(pasted: string): string {
 }
 
 function refuseUnsupported(label: string, base64: string): void {
+  const content = Buffer.from(base64, 'base64').toString('latin1');
   if (label === 'PRIVATE KEY' || label === 'ENCRYPTED PRIVATE KEY') {
-    throw unsupported('pkcs8');
+    throw unsupported(content.includes(ED25519_OBJECT_ID) ? 'pkcs8Ed25519' : 'pkcs8');
   }
   // OpenSSH's format names its cipher and algorithm in the clear, so no passphrase is needed.
-  const content = Buffer.from(base64, 'base64').toString('latin1');
   if (label === 'DSA PRIVATE KEY' || content.includes('\u0007ssh-dss')) {
     throw unsupported('dsa');
   }
