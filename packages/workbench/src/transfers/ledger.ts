@@ -146,12 +146,8 @@ export class Ledger {
   }
 }
 
-function summarise(entries: TransferEntry[]): Pick<Transfer, 'totals' | 'note' | 'keptFile'> {
+function summarise(entries: TransferEntry[]): Pick<Transfer, 'totals' | 'keptFile'> {
   const only = entries.length === 1 ? entries[0] : undefined;
   const isKept = only?.kind === 'file' && only.state === 'done' && isInDownloads(only.devicePath);
-  return {
-    totals: sumUp(entries),
-    note: only?.note,
-    keptFile: isKept ? only.devicePath : undefined,
-  };
+  return { totals: sumUp(entries), keptFile: isKept ? only.devicePath : undefined };
 }

@@ -9,6 +9,7 @@ import { planDownload, planUpload } from './plan';
 type Changes = Map<number, Partial<TransferEntry>>;
 
 const PENDING = { state: 'pending', problem: undefined } as const;
+const SKIPPED = { state: 'skipped' } as const;
 
 /**
  * How the failed entries change for another attempt: all of them, or the one at `position`. Where
@@ -37,7 +38,7 @@ export async function planRetry(
     if (!planned) {
       return null;
     }
-    changes.set(entry.position, planned[0] ? renamed(entry, planned[0]) : { state: 'skipped' });
+    changes.set(entry.position, planned[0] ? renamed(entry, planned[0]) : SKIPPED);
   }
   return changes;
 }

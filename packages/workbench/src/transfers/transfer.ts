@@ -55,16 +55,16 @@ export const transferSchema = z.object({
   /** The name of the first thing that the user chose, and how many they chose. */
   firstName: z.string(),
   itemCount: z.int(),
-  /** A folder on the host, or the name of a picked one. Without it, files go to Downloads. */
-  destination: z.string().optional(),
+  /** The folder on the host that it comes from or goes to. */
+  remoteFolder: z.string(),
+  /** The name of the folder that a download goes to. Without one, it goes to Downloads. */
+  pickedFolder: z.string().optional(),
   /** Set for a run's artifact, which must be one file of at most this size. */
   maxBytes: z.number().optional(),
   createdAt: z.int(),
   state: z.enum(['pending', 'active', 'paused', 'done', 'failed', 'cancelled']),
   failure: z.string().optional(),
   totals: totalsSchema,
-  /** The note of its only file. */
-  note: z.string().optional(),
   /** Where its only file is, once that is whole in Downloads. */
   keptFile: devicePathSchema.optional(),
   /** Whether anything went to Downloads because the phone gave no access to a folder. */
@@ -105,7 +105,7 @@ export function sumUp(entries: readonly TransferEntry[]): Totals {
     if (state === 'failed' || state === 'skipped') {
       totals[state] += 1;
     }
-    if (kind === 'file') {
+    if (kind === 'file' && state !== 'skipped') {
       totals.files += 1;
       totals.doneFiles += state === 'done' ? 1 : 0;
       totals.bytes += size;

@@ -40,7 +40,7 @@ export interface DownloadRequest {
   ask: AskConflict;
 }
 
-type Heading = Pick<Transfer, 'hostId' | 'direction' | 'destination' | 'maxBytes' | 'wasRefused'>;
+type Heading = Pick<Transfer, 'hostId' | 'direction' | 'pickedFolder' | 'maxBytes' | 'wasRefused'>;
 
 /**
  * The stored queue of uploads and downloads. A method that starts one resolves to its id as soon
@@ -119,7 +119,7 @@ export class Transfers {
     return this.start(randomId(), entries, {
       hostId,
       direction: 'down',
-      destination: picked?.name,
+      pickedFolder: picked?.name,
       wasRefused: to === 'picked-folder' && !picked,
     });
   }
@@ -227,7 +227,7 @@ export class Transfers {
     if (!entries?.length) {
       return null;
     }
-    return this.start(id, entries, { hostId, direction: 'up', destination: folder });
+    return this.start(id, entries, { hostId, direction: 'up' });
   }
 
   private async start(id: string, entries: NewEntry[], heading: Heading): Promise<string> {
@@ -235,6 +235,7 @@ export class Transfers {
       ...heading,
       id,
       firstName: entries[0]!.label,
+      remoteFolder: parentOf(entries[0]!.remotePath),
       itemCount: entries.length,
       createdAt: Date.now(),
       state: 'pending',

@@ -1,0 +1,75 @@
+import type { Transfer, TransferEntry } from '@shellhaul/workbench/transfers/transfer';
+import type { ReactNode } from 'react';
+import type { Group } from '../../ui/card-list';
+import { useLocalSearchParams } from 'expo-router';
+import { useAtomValue } from 'jotai';
+import { useEffect, useMemo, useState } from 'react';
+import { useWorkbench } from '../../app-context';
+import { Button, ButtonRow } from '../../ui/button';
+import { GroupedList } from '../../ui/card-list';
+import { GoneScreen } from '../../ui/gone-screen';
+import { Screen } from '../../ui/screen';
+import { EntryRow } from './entry-row';
+import { TransferSummary } from './transfer-summary';
+import { useTransferActions } from './use-transfer-actions';
+
+const keyOf = (entry: TransferEntry): string => String(entry.position);
+
+export function TransferScreen(): ReactNode {
+  const { id } = useLocalSearchParams<{ id: string }>();
+  const transfer = useAtomValue(useWorkbench().transfers.one(id));
+  return transfer ? <TransferDetail transfer={transfer} /> : <GoneScreen noun="transfer" />;
+}
+
+function TransferDetail({ transfer }: { transfer: Transfer }): ReactNode {
+  const { main, save, verify, cancel, retryAlone } = useTransferActions(transfer);
+  const entries = useEntries(transfer);
+  const groups = useMemo(() => groupEntries(entries, transfer.state), [entries, transfer.state]);
+
+  const footer = (main ?? verify) && (
+    <ButtonRow>
+      {cancel && <Button grow variant="caution" label="Cancel" onPress={cancel.onPress} />}
+      {verify && <Button grow variant="secondary" {...verify} />}
+      {save && <Button grow variant="secondary" {...save} />}
+      {main && <Button grow {...main} />}
+    </ButtonRow>
+  );
+  return (
+    <Screen title={transfer.direction === 'up' ? 'Upload' : 'Download'} footer={footer}>
+      <GroupedList
+        groups={groups}
+        keyOf={keyOf}
+        extraData={transfer.state}
+        renderRow={entry => <EntryRow entry={entry} onRetry={retryAlone} />}
+        header={<TransferSummary transfer={transfer} />}
+      />
+    </Screen>
+  );
+}
+
+/** Read again each time that the transfer changes. */
+function useEntries(transfer: Transfer): TransferEntry[] {
+  const { transfers, lifetime } = useWorkbench();
+  const [entries, setEntries] = useState<TransferEntry[]>([]);
+  useEffect(() => {
+    lifetime.background(transfers.entries(transfer.id).then(setEntries));
+  }, [transfers, lifetime, transfer]);
+  return entries;
+}
+
+function groupEntries(entries: TransferEntry[], state: Transfer['state']): Group<TransferEntry>[] {
+  const shown = entries.filter(entry => entry.kind !== 'folder' || entry.state === 'failed');
+
+  function group(title: string, belongs: (entry: TransferEntry) => boolean): Group<TransferEntry> {
+    const items = shown.filter(belongs);
+    return { title: `${title} · ${items.length.toLocaleString('en-US')}`, items };
+  }
+
+  return [
+    group('Failed', entry => entry.state === 'failed'),
+    group('Different', entry => entry.verdict === 'different'),
+    group('Skipped', entry => entry.state === 'skipped'),
+    group(state === 'cancelled' ? 'Not transferred' : 'To go', entry => entry.state === 'pending'),
+    group('Arrived', entry => entry.state === 'done' && entry.verdict !== 'different'),
+  ];
+}
