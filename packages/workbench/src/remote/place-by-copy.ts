@@ -22,10 +22,7 @@ if [ "$new" -gt "$old" ]; then
   tail -c "+$((old + 1))" < "$source" >> "$target" || { cut_to "$old"; exit 1; }
 fi
 echo shellhaul:writing
-cat < "$source" 1<> "$target" || exit 1
-if [ "$new" -lt "$old" ]; then
-  cut_to "$new" || exit 1
-fi
+cat < "$source" 1<> "$target" && cut_to "$new" || exit 1
 rm -f -- "$source"
 echo shellhaul:copied
 `;

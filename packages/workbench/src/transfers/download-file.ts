@@ -45,8 +45,10 @@ export async function downloadFile(attempt: Attempt, entry: TransferEntry): Prom
   } catch (error) {
     throw await explainFailure(sftp, error, { action: 'read', path });
   }
-  stopIfAborted(attempt.signal);
-  await saveDownload(attempt, ledger.entries[entry.position]!, part);
+  await attempt.placeInTurn(() => {
+    stopIfAborted(attempt.signal);
+    return saveDownload(attempt, ledger.entries[entry.position]!, part);
+  });
 }
 
 /** Resolves to the entry as it stands now: where it stopped, or back at its first byte. */

@@ -4,6 +4,7 @@ import type { Ledger } from './ledger';
 import type { Transfer } from './transfer';
 import { describeError, isFailure } from '@shellhaul/model/failure';
 import { countOf } from '@shellhaul/model/wording';
+import pLimit from 'p-limit';
 import { Pacer } from '../remote/pacer';
 import { runAttempt } from './attempt';
 
@@ -27,6 +28,7 @@ interface Running {
 export class Queue {
   private readonly waiting = new Set<Ledger>();
   private readonly running = new Map<Ledger, Running>();
+  private readonly placeInTurn = pLimit(1);
   private isClosed = false;
 
   constructor(
@@ -105,6 +107,7 @@ export class Queue {
   private async attempt(ledger: Ledger, { stop: { signal }, pacer }: Running): Promise<Ending> {
     const { hostId } = ledger.transfer;
     const { deviceFiles } = this.core.services;
+    const { placeInTurn } = this;
     try {
       ledger.setActivity('connecting');
       const connection = await this.connections.connect(hostId);
@@ -113,7 +116,7 @@ export class Queue {
         return { state: 'failed', failure: OTHER_MACHINE };
       }
       this.core.lifetime.background(ledger.update({ route }));
-      await runAttempt({ ledger, connection, deviceFiles, pacer, signal });
+      await runAttempt({ ledger, connection, deviceFiles, pacer, signal, placeInTurn });
       return judge(ledger);
     } catch (error) {
       const failure = isFailure(error, 'connection-lost') ? DROPPED : describeError(error);

@@ -1,4 +1,5 @@
 import type { Sftp } from '@shellhaul/ssh/sftp';
+import type { LimitFunction } from 'p-limit';
 import type { HostConnection } from '../connections/host-connection';
 import type { Pacer } from '../remote/pacer';
 import type { DeviceFiles } from './device-files';
@@ -13,6 +14,8 @@ export interface Attempt {
   deviceFiles: DeviceFiles;
   pacer: Pacer;
   signal: AbortSignal;
+  /** Shared by all transfers, so that two downloads cannot both find one name free. */
+  placeInTurn: LimitFunction;
   /** The positions of the entries that an earlier attempt listed, which may be anything by now. */
   listedEarlier: ReadonlySet<number>;
   /** By the entry's position. */
