@@ -82,7 +82,7 @@ async function copyIn(files: MemoryFiles, file: File, path: DevicePath): Promise
   await files.writeWhole(path, new Uint8Array(await file.arrayBuffer()));
 }
 
-function choose(settings: Partial<HTMLInputElement>): Promise<File[]> {
+function choose(settings: { multiple?: true; webkitdirectory?: true }): Promise<File[]> {
   const input = Object.assign(document.createElement('input'), { type: 'file' }, settings);
   return new Promise((resolve) => {
     input.addEventListener('change', () => resolve([...input.files ?? []]));
