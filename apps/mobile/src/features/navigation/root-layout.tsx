@@ -11,9 +11,11 @@ import { DialogHost } from '../../ui/dialogs/dialog-host';
 import { usePalette, useScheme } from '../../ui/theme';
 import { ToastHost, useToast } from '../../ui/toast';
 import { ConnectionPrompts } from '../session/connection-prompts';
+import { useTransferToasts } from '../transfers/use-transfer-toasts';
 
 export function RootLayout(): ReactNode {
   const palette = usePalette();
+  useTransferToasts();
   return (
     <ThemeProvider value={useNavigationTheme()}>
       <GestureHandlerRootView style={{ flex: 1, backgroundColor: palette.page }}>
