@@ -1,3 +1,5 @@
+/* eslint-disable perfectionist/sort-imports -- Zod compiles only the schemas made after this. */
+import 'zod/compile';
 import process from 'node:process';
 import { createLogger } from './logger';
 import { runProgram, untilAskedToStop } from './run-program';
