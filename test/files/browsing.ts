@@ -61,8 +61,15 @@ export async function launchBrowser(login: ServerLogin): Promise<Browsing> {
   };
 }
 
-/** `here` is an empty folder of the test's own, and `show` opens it in the browser. */
-type Start = () => Promise<Browsing & { server: TestServer; here: Home; show: () => Promise<void> }>;
+interface BrowsingOnServer extends Browsing {
+  server: TestServer;
+  /** An empty folder of the test's own. */
+  here: Home;
+  /** Opens that folder in the browser. */
+  show: () => Promise<void>;
+}
+
+type Start = () => Promise<BrowsingOnServer>;
 
 /** Runs a suite on OpenSSH and on Dropbear, as an account that is not root. */
 export function describeOnEachServer(title: string, suite: (start: Start) => void): void {

@@ -1,6 +1,6 @@
-import { writeFile } from 'node:fs/promises';
 import { expect, it, onTestFinished } from 'vitest';
 import { launchBrowser } from '../../../../test/files/browsing';
+import { fillFolder } from '../../../../test/files/fill-folder';
 import { describeWith } from '../../../../test/servers/describe-with';
 import { startOpenSsh } from '../../../../test/servers/openssh';
 import { startRelay } from '../../../../test/servers/relay';
@@ -43,8 +43,7 @@ describeWith(['openssh'], 'browsing over a link that drops', () => {
 
   it('never passes off part of a folder as the whole', async () => {
     const server = await startServer();
-    await server.mkdir('many');
-    await Promise.all(Array.from({ length: 900 }, (_, n) => writeFile(server.path(`many/${n}`), '')));
+    fillFolder(server.path('many'), 900);
     const { relay, browser } = await browseThroughRelay(server);
     await browser.refresh();
 
@@ -56,8 +55,7 @@ describeWith(['openssh'], 'browsing over a link that drops', () => {
 
   it('says that a delete was cut short', async () => {
     const server = await startServer();
-    await server.mkdir('many');
-    await Promise.all(Array.from({ length: 400 }, (_, n) => writeFile(server.path(`many/${n}`), '')));
+    fillFolder(server.path('many'), 400);
     const { relay, browser, row } = await browseThroughRelay(server);
     await browser.refresh();
     const inventory = await browser.actions.count([row('many')]);

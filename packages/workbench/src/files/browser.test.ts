@@ -1,8 +1,9 @@
 import { Buffer } from 'node:buffer';
 import { execFileSync } from 'node:child_process';
-import { truncate, utimes, writeFile } from 'node:fs/promises';
+import { truncate, utimes } from 'node:fs/promises';
 import { expect, it } from 'vitest';
 import { describeOnEachServer, ODD_NAMES } from '../../../../test/files/browsing';
+import { fillFolder } from '../../../../test/files/fill-folder';
 import { ROOT } from '../../../../test/servers/home';
 import { ownerNames } from './entry';
 import { warningOf } from './file-words';
@@ -35,8 +36,7 @@ describeOnEachServer('listing a folder', (start) => {
 
   it('shows the first rows of a large folder before the rest arrive', async () => {
     const { workbench, browser, here, show, names } = await start();
-    const all = Array.from({ length: 1200 }, (_, index) => `file-${index}`);
-    await Promise.all(all.map(name => writeFile(here.path(name), '')));
+    const all = fillFolder(here.home, 1200);
     const counts = [];
     workbench.store.sub(browser.view.rows, () => counts.push(names().length));
 

@@ -95,7 +95,7 @@ export class Browser {
     }
   }
 
-  /** Opens a typed folder, or reveals a typed file. Where there is neither, it rejects and stays. */
+  /** Opens a typed folder, or reveals a typed file. Where there is neither, it rejects. */
   async goTo(typed: string): Promise<void> {
     const { path, isFolder } = await this.withSftp(async (sftp) => {
       const home = this.core.store.get(this.home) ?? await findHome(sftp);

@@ -47,7 +47,8 @@ function groupByFolder(items: WalkedEntry[]): Map<string, WalkedEntry[]> {
 async function requireSameKind(sftp: Sftp, path: string): Promise<void> {
   const now = await unlessMissing(sftp.lstat(path));
   if (now && now.kind !== 'folder') {
-    throw new Failure('not-a-folder', `${showName(path)} is no longer a folder, and was left alone.`);
+    const message = `${showName(path)} is no longer a folder, and was left alone.`;
+    throw new Failure('not-a-folder', message);
   }
 }
 

@@ -3,6 +3,7 @@ import { execFileSync } from 'node:child_process';
 import { readlink, writeFile } from 'node:fs/promises';
 import { describe, expect, it } from 'vitest';
 import { describeOnEachServer, ODD_NAMES } from '../../../../test/files/browsing';
+import { fillFolder } from '../../../../test/files/fill-folder';
 import { ROOT } from '../../../../test/servers/home';
 import { describeDeletion, warningOf } from './file-words';
 import { commonBits, toggleBit } from './mode';
@@ -283,7 +284,7 @@ describeOnEachServer('acting on files', (start) => {
 
     it('leaves the rest when it is stopped', async () => {
       const { workbench: { store }, browser: { actions }, here, show, rows } = await start();
-      await Promise.all(Array.from({ length: 400 }, (_, n) => writeFile(here.path(`${n}`), '')));
+      fillFolder(here.home, 400);
       await show();
       const inventory = await actions.count(rows());
       store.sub(actions.activity, () => {

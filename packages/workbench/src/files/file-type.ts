@@ -1,5 +1,6 @@
 /** What a file's name suggests that it holds. */
-export type FileType = 'picture' | 'archive' | 'binary' | 'code' | 'config' | 'log' | 'key' | 'text';
+export type FileType
+  = 'picture' | 'archive' | 'binary' | 'code' | 'config' | 'log' | 'key' | 'text';
 
 /** The formats that both iOS and Android draw. */
 const PICTURE_MIME_TYPES = new Map([

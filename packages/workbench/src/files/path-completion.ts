@@ -30,7 +30,11 @@ export function completionsOf(typed: string, entries: readonly Entry[]): Complet
     .filter(entry => start !== '' || !isHidden(entry));
   return sortEntries(fitting, { fileSort: 'name', fileSortDescending: false })
     .slice(0, MAX_COMPLETIONS)
-    .map(entry => ({ entry, text: folder + entry.name + (opensAs(entry) === 'folder' ? '/' : '') }));
+    .map(entry => ({ entry, text: folder + lastPart(entry) }));
+}
+
+function lastPart(entry: Entry): string {
+  return opensAs(entry) === 'folder' ? `${entry.name}/` : entry.name;
 }
 
 function split(typed: string): { folder: string; start: string } {
