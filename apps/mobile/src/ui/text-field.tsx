@@ -21,6 +21,8 @@ const KINDS = {
     ...UNCORRECTED,
     keyboardType: Platform.select({ ios: 'ascii-capable', android: 'visible-password' } as const),
   },
+  /** A file's name may be in any script, which the `code` keyboards cannot type. */
+  fileName: UNCORRECTED,
   secret: { ...UNCORRECTED, secureTextEntry: true },
   number: { inputMode: 'numeric' },
   email: { ...UNCORRECTED, inputMode: 'email', autoComplete: 'email' },
