@@ -17,6 +17,8 @@ type ChannelFailureKind
   = | 'channel-refused'
     /** The server opened the channel, but denied the shell, terminal or command. */
     | 'request-refused'
+    /** The server closed the channel without answering. A command may have started even so. */
+    | 'closed-early'
     | 'connection-lost';
 
 type SftpFailureKind

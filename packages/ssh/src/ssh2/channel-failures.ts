@@ -1,6 +1,7 @@
 import type { Ssh2Error } from './lifespan';
 import type { Address } from './socket';
 import { SshFailure } from '../failure';
+import { CLOSED_BEFORE_REPLY } from './patched';
 import { socketFailure, socketFailureKindOf } from './socket';
 
 /** A channel's open failure reason, from RFC 4254. */
@@ -10,6 +11,9 @@ export function explainSessionError(cause: Ssh2Error): SshFailure {
   if (cause.reason !== undefined) {
     return channelRefused(cause);
   }
+  if (cause.message === CLOSED_BEFORE_REPLY) {
+    return closedEarly(cause);
+  }
   const what = cause.message.includes('pseudo-terminal') ? 'open a terminal' : 'run commands';
   const message = `The server does not let this account ${what}.`;
   return new SshFailure('request-refused', message, { cause });
@@ -18,6 +22,9 @@ export function explainSessionError(cause: Ssh2Error): SshFailure {
 export function explainSftpStartError(cause: Ssh2Error): SshFailure {
   if (cause.reason !== undefined) {
     return channelRefused(cause);
+  }
+  if (cause.message === CLOSED_BEFORE_REPLY) {
+    return closedEarly(cause);
   }
   if (cause.level === 'sftp-protocol') {
     const message = 'The server printed text where SFTP should start. '
@@ -36,6 +43,11 @@ export function explainForwardingError(cause: Ssh2Error, target: Address): SshFa
   const message = `The jump host does not allow connections to ${target.hostname}. `
     + 'Check its AllowTcpForwarding and PermitOpen settings.';
   return new SshFailure('forwarding-refused', message, { cause });
+}
+
+function closedEarly(cause: Ssh2Error): SshFailure {
+  const message = 'The server closed the session without saying whether it had started.';
+  return new SshFailure('closed-early', message, { cause });
 }
 
 function channelRefused(cause: Ssh2Error): SshFailure {

@@ -5,6 +5,7 @@ import type { Sftp } from '../sftp';
 import type { Link } from './link';
 import type { PatchedSftp } from './patched';
 import type { Address, OpenSocket } from './socket';
+import { retryIfClosedEarly } from '../closed-early';
 import { attachChannel } from './channel';
 import { explainForwardingError, explainSessionError, explainSftpStartError } from './channel-failures';
 import { logIn } from './login';
@@ -17,13 +18,14 @@ export async function connect(
 ): Promise<SshConnection> {
   const link = await logIn(openSocket, options, keys);
   return {
-    shell: (size, listener) =>
-      openSession(link, listener, opened => link.client.shell(toPty(size), opened)),
+    shell: (size, listener) => retryIfClosedEarly(
+      () => openSession(link, listener, opened => link.client.shell(toPty(size), opened)),
+    ),
     exec: (command, listener, terminal) => {
       const pty = terminal && toPty(terminal);
       return openSession(link, listener, opened => link.client.exec(command, { pty }, opened));
     },
-    sftp: onClose => openSftp(link, options, onClose),
+    sftp: onClose => retryIfClosedEarly(() => openSftp(link, options, onClose)),
     jump: next => connect(target => openTunnel(link, target), next, keys),
     probe: timeoutMs => link.probe(timeoutMs),
     close: () => link.end('closed-by-us'),

@@ -97,6 +97,9 @@ function refuseUnsupported(label: string, base64: string): void {
 }
 
 function missingKeyFailure(pasted: string): SshFailure {
+  if (pasted.trim() === '') {
+    return new SshFailure('not-a-key', 'This is empty. Paste a private key, or pick its file.');
+  }
   if (pasted.includes('BEGIN SSH2 ENCRYPTED PRIVATE KEY')) {
     return unsupported('sshCom');
   }
