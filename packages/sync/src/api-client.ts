@@ -35,8 +35,8 @@ export class ApiClient {
     return this.call({ method: 'POST', path: '/auth/sign-out', answer: nothing });
   }
 
-  readAccount(): Promise<Account> {
-    return this.call({ method: 'GET', path: '/account', answer: accountSchema });
+  readAccount(signal?: AbortSignal): Promise<Account> {
+    return this.call({ method: 'GET', path: '/account', answer: accountSchema, signal });
   }
 
   deleteAccount(): Promise<void> {

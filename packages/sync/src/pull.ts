@@ -28,7 +28,8 @@ export function applyPage(draft: Draft, page: PullAnswer): void {
     }
   }
   for (const { id, reset } of page.workspaces) {
-    if (reset || draft.checkpoint.cursor === '') {
+    const isNew = !draft.checkpoint.workspaces.some(known => known.id === id);
+    if (reset || isNew || draft.checkpoint.cursor === '') {
       offerWorkspace(draft, id === personalId ? PERSONAL_WORKSPACE : id);
     }
   }

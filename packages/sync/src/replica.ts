@@ -4,7 +4,7 @@ import type { DataOf, LibraryRecord, LiveRecord, RecordRef, RecordType } from '@
 import type { Atom } from 'jotai/vanilla';
 import type { Tables } from './draft';
 import type { Waiting } from './push';
-import type { Changes, Checkpoint, Edit, HistoryEntry, RecordAddress, ReplicaStore } from './replica-store';
+import type { Changes, Checkpoint, Edit, HistoryEntry, QueueEntry, RecordAddress, ReplicaStore } from './replica-store';
 import type { AtomStore } from './rows';
 import { DEFAULT_PREFERENCES, PREFERENCES_ID } from '@shellhaul/model/preferences';
 import { atom } from 'jotai/vanilla';
@@ -137,6 +137,10 @@ export class Replica {
         }
       }
     });
+  }
+
+  queueEntry(address: RecordAddress): QueueEntry | undefined {
+    return this.tables.queue.get(address);
   }
 
   /** What is to be sent, oldest first. */
