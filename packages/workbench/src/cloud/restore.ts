@@ -15,7 +15,8 @@ import { PERSONAL_WORKSPACE } from '../library/library';
 export interface RestorePreview {
   createdAt: string;
   added: LiveRecord[];
-  changed: { current: LiveRecord; restored: LiveRecord }[];
+  /** As the backup has them. */
+  changed: LiveRecord[];
   /** On this phone and not in the backup. They are removed only if the user asks. */
   others: LiveRecord[];
   unchangedCount: number;
@@ -59,7 +60,7 @@ export class Restore {
   /** Its values become new edits, so they outrank tombstones and reach the other devices. */
   apply({ added, changed, others }: RestorePreview, { removeOthers = false } = {}): Promise<void> {
     const removals = removeOthers ? others.map(record => ({ ...record, data: null })) : [];
-    const edits = [...added, ...changed.map(({ restored }) => restored), ...removals];
+    const edits = [...added, ...changed, ...removals];
     return this.core.library.update((draft) => {
       edits.forEach(edit => applyEdit(draft, edit, 'restore'));
     });
@@ -88,8 +89,8 @@ export class Restore {
 
 function compare({ createdAt, records }: BackupDocument, library: LiveRecord[]): RestorePreview {
   const unmatched = new Map(library.map(record => [record.id, record]));
-  const added: RestorePreview['added'] = [];
-  const changed: RestorePreview['changed'] = [];
+  const added: LiveRecord[] = [];
+  const changed: LiveRecord[] = [];
   for (const record of records) {
     const restored = { ...record, workspaceId: PERSONAL_WORKSPACE };
     const current = unmatched.get(record.id);
@@ -97,7 +98,7 @@ function compare({ createdAt, records }: BackupDocument, library: LiveRecord[]):
     if (!current) {
       added.push(restored);
     } else if (!hasSameContent(current, restored)) {
-      changed.push({ current, restored });
+      changed.push(restored);
     }
   }
   const unchangedCount = records.length - added.length - changed.length;
