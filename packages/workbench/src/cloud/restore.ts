@@ -1,26 +1,13 @@
 import type { BackupDocument } from '@shellhaul/model/backup';
-import type { LiveRecord } from '@shellhaul/model/records';
 import type { Atom } from 'jotai/vanilla';
 import type { Core } from '../core';
 import type { Account } from './account';
+import type { RestoreOptions, RestorePreview } from './restore-preview';
 import type { Sync } from './sync';
 import { MAX_BACKUP_BYTES, readBackupFile } from '@shellhaul/model/backup';
-import { hasSameContent } from '@shellhaul/model/last-write';
-import { applyEdit } from '@shellhaul/sync/edits';
 import { atom } from 'jotai/vanilla';
 import { readLastRestore } from '../library/history-table';
-import { PERSONAL_WORKSPACE } from '../library/library';
-
-/** What restoring a backup would do to the library as it is now. */
-export interface RestorePreview {
-  createdAt: string;
-  added: LiveRecord[];
-  /** As the backup has them. */
-  changed: LiveRecord[];
-  /** On this phone and not in the backup. They are removed only if the user asks. */
-  others: LiveRecord[];
-  unchangedCount: number;
-}
+import { applyRestore, previewRestore } from './restore-preview';
 
 export interface LastRestore {
   restoredAt: number;
@@ -35,7 +22,7 @@ export class Restore {
   readonly preview: Atom<RestorePreview | null> = atom((get) => {
     const document = get(this.opened);
     get(this.core.library.revision);
-    return document && compare(document, this.core.library.personalRecords());
+    return document && previewRestore(this.core.library, document);
   });
 
   constructor(
@@ -57,13 +44,8 @@ export class Restore {
     return file !== null;
   }
 
-  /** Its values become new edits, so they outrank tombstones and reach the other devices. */
-  apply({ added, changed, others }: RestorePreview, { removeOthers = false } = {}): Promise<void> {
-    const removals = removeOthers ? others.map(record => ({ ...record, data: null })) : [];
-    const edits = [...added, ...changed, ...removals];
-    return this.core.library.update((draft) => {
-      edits.forEach(edit => applyEdit(draft, edit, 'restore'));
-    });
+  apply(preview: RestorePreview, options: RestoreOptions = {}): Promise<void> {
+    return applyRestore(this.core.library, preview, options);
   }
 
   /** The restore that `undo` would take back, if there is one. */
@@ -85,22 +67,4 @@ export class Restore {
     }
     store.set(this.opened, document);
   }
-}
-
-function compare({ createdAt, records }: BackupDocument, library: LiveRecord[]): RestorePreview {
-  const unmatched = new Map(library.map(record => [record.id, record]));
-  const added: LiveRecord[] = [];
-  const changed: LiveRecord[] = [];
-  for (const record of records) {
-    const restored = { ...record, workspaceId: PERSONAL_WORKSPACE };
-    const current = unmatched.get(record.id);
-    unmatched.delete(record.id);
-    if (!current) {
-      added.push(restored);
-    } else if (!hasSameContent(current, restored)) {
-      changed.push(restored);
-    }
-  }
-  const unchangedCount = records.length - added.length - changed.length;
-  return { createdAt, added, changed, others: [...unmatched.values()], unchangedCount };
 }

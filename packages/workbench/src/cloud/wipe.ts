@@ -4,6 +4,7 @@ import type { SecureStore } from '../storage/secure-store';
 import { z } from 'zod';
 import { openDatabase } from '../storage/database';
 import { clearFixedSecrets } from '../storage/secure-store';
+import { eraseAppStorage } from '../transfers/device-files';
 
 const namedRow = z.object({ name: z.string() });
 
@@ -17,7 +18,7 @@ export async function wipeDevice(services: WorkbenchServices): Promise<void> {
   try {
     // Secrets go first: they cannot be listed, so one whose row is gone would stay for ever.
     await deleteSecrets(database, services.secureStore);
-    await services.deviceFiles.eraseAll();
+    await eraseAppStorage(services.deviceFiles);
     await emptyTables(database);
   } finally {
     await database.close();
