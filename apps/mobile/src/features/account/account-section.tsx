@@ -1,5 +1,66 @@
 import type { ReactNode } from 'react';
+import { serverName } from '@shellhaul/workbench/cloud/server-address';
+import { router } from 'expo-router';
+import { useAtomValue } from 'jotai';
+import ArchiveRestore from 'lucide-react-native/icons/archive-restore';
+import CloudUpload from 'lucide-react-native/icons/cloud-upload';
+import LogIn from 'lucide-react-native/icons/log-in';
+import MonitorSmartphone from 'lucide-react-native/icons/monitor-smartphone';
+import UserRound from 'lucide-react-native/icons/user-round';
+import { useWorkbench } from '../../app-context';
+import { Section } from '../../ui/card';
+import { Row } from '../../ui/row';
+import { useBackUpNow } from '../backups/use-back-up-now';
+import { RecentlyDeletedRow, SyncStatusRow, SyncSwitchRow } from '../sync/sync-rows';
 
 export function AccountSection(): ReactNode {
-  return null;
+  const hasServices = useAtomValue(useWorkbench().account.hasServices);
+  const backUpNow = useBackUpNow();
+  return (
+    <>
+      <Section title="Account">
+        <AccountRow />
+        {hasServices && (
+          <Row
+            icon={MonitorSmartphone}
+            title="Trusted devices"
+            leadsOn
+            onPress={() => router.navigate('/account/devices')}
+          />
+        )}
+      </Section>
+      <Section title="Sync and backup">
+        <SyncSwitchRow />
+        <SyncStatusRow />
+        {hasServices && <Row icon={CloudUpload} title="Backup now" onPress={backUpNow} />}
+        <Row
+          icon={ArchiveRestore}
+          title="Backups and restore"
+          leadsOn
+          onPress={() => router.navigate('/backups')}
+        />
+        <RecentlyDeletedRow />
+      </Section>
+    </>
+  );
+}
+
+function AccountRow(): ReactNode {
+  const state = useAtomValue(useWorkbench().account.state);
+  if (state.kind === 'signed-in') {
+    const server = serverName(state.serverUrl);
+    return <Row icon={UserRound} title={state.profile.email} subtitle={server} />;
+  }
+  const hasEnded = state.kind === 'ended';
+  return (
+    <Row
+      icon={LogIn}
+      iconTone={hasEnded ? 'warn' : 'accent'}
+      title={hasEnded ? 'Sign in again' : 'Sign in'}
+      subtitle={hasEnded ? state.profile.email : 'For sync and backups. All else works without.'}
+      lines={2}
+      leadsOn
+      onPress={() => router.navigate('/account/sign-in')}
+    />
+  );
 }

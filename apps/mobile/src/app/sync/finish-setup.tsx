@@ -1,0 +1,1 @@
+export { FinishSetupScreen as default } from '../../features/sync/finish-setup-screen';

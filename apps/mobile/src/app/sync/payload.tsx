@@ -1,0 +1,1 @@
+export { PayloadScreen as default } from '../../features/sync/payload-screen';

@@ -1,0 +1,1 @@
+export { EarlierVersionsScreen as default } from '../../features/sync/history-screens';

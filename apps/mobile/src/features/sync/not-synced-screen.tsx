@@ -1,0 +1,91 @@
+import type { UncheckedRecord } from '@shellhaul/model/api/sync';
+import type { RefusedEdit } from '@shellhaul/sync/replica';
+import type { ReactNode } from 'react';
+import { recordKey } from '@shellhaul/model/records';
+import { recordName, unreadableName } from '@shellhaul/sync/record-words';
+import { discardRefused, retryRefused } from '@shellhaul/sync/refused-edits';
+import { useAtomValue } from 'jotai';
+import CircleCheck from 'lucide-react-native/icons/circle-check';
+import CircleQuestionMark from 'lucide-react-native/icons/circle-question-mark';
+import { useWorkbench } from '../../app-context';
+import { GroupedList } from '../../ui/card-list';
+import { useDialogs } from '../../ui/dialogs/dialogs';
+import { EmptyState } from '../../ui/empty-state';
+import { Row } from '../../ui/row';
+import { Screen } from '../../ui/screen';
+import { RECORD_ICONS } from './looks';
+
+type Item = RefusedEdit | { record: UncheckedRecord };
+
+function keyOf({ record }: Item): string {
+  return recordKey(record);
+}
+
+export function NotSyncedScreen(): ReactNode {
+  const { library } = useWorkbench();
+  const refused = useAtomValue(library.refused);
+  const unreadable = useAtomValue(library.unreadable).map(record => ({ record }));
+  return (
+    <Screen title="Not synced">
+      <GroupedList<Item>
+        groups={[
+          { title: 'Refused, and kept on this phone', items: refused },
+          { title: 'Made by a newer version', items: unreadable },
+        ]}
+        keyOf={keyOf}
+        renderRow={item => 'reason' in item ? <Refused {...item} /> : <Unreadable {...item} />}
+        empty={(
+          <EmptyState
+            icon={CircleCheck}
+            tone="ok"
+            title="Nothing is set aside"
+            message="A change that the server refuses shows here, and holds up no other."
+          />
+        )}
+      />
+    </Screen>
+  );
+}
+
+function Refused({ record, reason }: RefusedEdit): ReactNode {
+  const { library } = useWorkbench();
+  const dialogs = useDialogs();
+
+  async function discard(): Promise<void> {
+    const confirmed = await dialogs.confirm({
+      title: `Discard your change to ${recordName(record)}?`,
+      message: 'What the server holds comes back, if anything. Yours stays in the history.',
+      confirmLabel: 'Discard',
+      destructive: true,
+    });
+    if (confirmed) {
+      await discardRefused(library, record);
+    }
+  }
+
+  return (
+    <Row
+      icon={RECORD_ICONS[record.type]}
+      iconTone="warn"
+      title={recordName(record)}
+      subtitle={reason}
+      lines={0}
+      menu={[
+        { label: 'Try again', onPress: () => retryRefused(library, record) },
+        { label: 'Discard my change', destructive: true, onPress: discard },
+      ]}
+    />
+  );
+}
+
+function Unreadable({ record }: { record: UncheckedRecord }): ReactNode {
+  return (
+    <Row
+      icon={CircleQuestionMark}
+      iconTone="warn"
+      title={unreadableName(record)}
+      subtitle="Update Shellhaul to see it. It is safe on the server."
+      lines={2}
+    />
+  );
+}

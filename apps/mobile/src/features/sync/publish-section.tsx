@@ -1,0 +1,50 @@
+import type { KeyRecord } from '@shellhaul/workbench/keys/key-table';
+import type { ReactNode } from 'react';
+import { router } from 'expo-router';
+import { useAtomValue } from 'jotai';
+import { useWorkbench } from '../../app-context';
+import { Button } from '../../ui/button';
+import { Section } from '../../ui/card';
+import { Text } from '../../ui/text';
+import { useToast } from '../../ui/toast';
+
+export function PublishSection({ record }: { record: KeyRecord }): ReactNode {
+  const { account, library, publishedKeys, sync } = useWorkbench();
+  const isPublished = useAtomValue(library.all('publishedKey')).some(({ id }) => id === record.id);
+  const isSignedIn = useAtomValue(account.state).kind === 'signed-in';
+  const isSyncing = useAtomValue(sync.isAllowed);
+  const toast = useToast();
+
+  async function publish(): Promise<void> {
+    if (!isSignedIn) {
+      router.navigate('/account/sign-in');
+      return;
+    }
+    await publishedKeys.publish(record);
+    toast('Public key published');
+  }
+
+  async function unpublish(): Promise<void> {
+    await publishedKeys.unpublish(record);
+    toast('Public key unpublished');
+  }
+
+  const publishLabel = isSignedIn ? 'Publish' : 'Sign in to publish';
+  return (
+    <Section
+      padded
+      title={isPublished ? 'Published' : 'Not published'}
+      note={isPublished && !isSyncing ? 'Nothing is sent while sync is off.' : undefined}
+    >
+      <Text variant="detail">
+        A published key’s public half syncs, with the hosts that it was installed on. Its private
+        half stays on this phone.
+      </Text>
+      <Button
+        variant="secondary"
+        label={isPublished ? 'Unpublish' : publishLabel}
+        onPress={isPublished ? unpublish : publish}
+      />
+    </Section>
+  );
+}
