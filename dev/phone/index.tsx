@@ -2,6 +2,7 @@
 import '@shellhaul/mobile/src/platform/install-crypto';
 import type { PhoneSettings } from '../app-settings';
 import { AppWorkbench } from '@shellhaul/mobile/src/app-workbench';
+import { startBackgroundSync } from '@shellhaul/mobile/src/platform/background-sync';
 import { createPhoneServices } from '@shellhaul/mobile/src/platform/phone-services';
 import { Root } from '@shellhaul/mobile/src/root';
 import { registerRootComponent } from 'expo';
@@ -13,4 +14,5 @@ const workbench = new AppWorkbench(services);
 
 void workbench.get().then(opened => addSamples(opened, settings.demoLogin));
 
+startBackgroundSync(workbench);
 registerRootComponent(() => <Root services={services} workbench={workbench} />);

@@ -20,4 +20,7 @@ export const browserDocuments: Documents = {
     link.download = name;
     link.click();
   },
+
+  // A download leaves no copy with the page.
+  eraseShared: async () => {},
 };

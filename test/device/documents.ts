@@ -23,4 +23,8 @@ export class FakeDocuments implements Documents {
   async share(name: string, text: string): Promise<void> {
     this.shared.push({ name, text });
   }
+
+  async eraseShared(): Promise<void> {
+    this.shared.length = 0;
+  }
 }

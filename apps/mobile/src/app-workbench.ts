@@ -1,5 +1,7 @@
 import type { WorkbenchServices } from '@shellhaul/workbench/services';
 import type { Workbench } from '@shellhaul/workbench/workbench';
+import { describeError, Failure } from '@shellhaul/model/failure';
+import { wipeDevice } from '@shellhaul/workbench/cloud/wipe';
 import { openWorkbench } from '@shellhaul/workbench/workbench';
 
 /** A process has one workbench, shared by the screens and the background task. */
@@ -13,13 +15,24 @@ export class AppWorkbench {
     try {
       return await this.opening;
     } catch (error) {
-      this.forget();
+      this.opening = undefined;
       throw error;
     }
   }
 
-  /** Makes the next `get` open a new one. */
-  forget(): void {
-    this.opening = undefined;
+  /** Erases all that the app keeps. From now on, `get` gives a new and empty workbench. */
+  wipe(): void {
+    this.opening = this.reopenWiped(this.get());
+  }
+
+  private async reopenWiped(current: Promise<Workbench>): Promise<Workbench> {
+    try {
+      await (await current).close();
+      await wipeDevice(this.services);
+    } catch (cause) {
+      const message = `The wipe did not finish, so repeat it in Settings. ${describeError(cause)}`;
+      throw new Failure('wipe-failed', message, { cause });
+    }
+    return openWorkbench(this.services);
   }
 }

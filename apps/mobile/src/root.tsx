@@ -8,6 +8,7 @@ import DatabaseZap from 'lucide-react-native/icons/database-zap';
 import { useEffect, useState } from 'react';
 import { View } from 'react-native';
 import { AppProvider } from './app-context';
+import { WipeContext } from './features/account/use-wipe-phone';
 import { Button } from './ui/button';
 import { EmptyState } from './ui/empty-state';
 import '../global.css';
@@ -36,6 +37,11 @@ export function Root({ services, workbench }: RootProps): ReactNode {
     }
   }, [startup, workbench]);
 
+  function wipe(): void {
+    workbench.wipe();
+    setStartup({ kind: 'opening' });
+  }
+
   switch (startup.kind) {
     case 'opening':
       // The splash screen stays until something is drawn.
@@ -56,7 +62,9 @@ export function Root({ services, workbench }: RootProps): ReactNode {
     case 'open':
       return (
         <AppProvider services={services} workbench={startup.workbench}>
-          <ExpoRoot context={routes} />
+          <WipeContext value={wipe}>
+            <ExpoRoot context={routes} />
+          </WipeContext>
         </AppProvider>
       );
   }

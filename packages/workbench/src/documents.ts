@@ -12,6 +12,8 @@ export interface Documents {
   pick: (maxBytes: number) => Promise<PickedDocument | null>;
   /** Opens the share sheet. The system does not tell whether the user went through with it. */
   share: (name: string, text: string) => Promise<void>;
+  /** Deletes the copy that the last `share` left in the app's cache. */
+  eraseShared: () => Promise<void>;
 }
 
 export function checkDocumentSize(name: string, sizeBytes: number, maxBytes: number): void {

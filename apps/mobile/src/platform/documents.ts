@@ -25,10 +25,8 @@ async function pick(maxBytes: number): Promise<PickedDocument | null> {
 
 async function share(name: string, text: string): Promise<void> {
   // On Android the other app reads the file after the sheet has closed, so it stays until the next.
-  const folder = new Directory(Paths.cache, 'shared-document');
-  if (folder.exists) {
-    folder.delete();
-  }
+  await eraseShared();
+  const folder = sharedFolder();
   folder.create();
   const file = new File(folder.uri + encodeURIComponent(name));
   file.create();
@@ -36,4 +34,15 @@ async function share(name: string, text: string): Promise<void> {
   await shareAsync(file.uri);
 }
 
-export const documents: Documents = { pick, share };
+async function eraseShared(): Promise<void> {
+  const folder = sharedFolder();
+  if (folder.exists) {
+    folder.delete();
+  }
+}
+
+function sharedFolder(): Directory {
+  return new Directory(Paths.cache, 'shared-document');
+}
+
+export const documents: Documents = { pick, share, eraseShared };

@@ -19,6 +19,7 @@ export async function wipeDevice(services: WorkbenchServices): Promise<void> {
     // Secrets go first: they cannot be listed, so one whose row is gone would stay for ever.
     await deleteSecrets(database, services.secureStore);
     await eraseAppStorage(services.deviceFiles);
+    await services.documents.eraseShared();
     await emptyTables(database);
   } finally {
     await database.close();

@@ -37,6 +37,7 @@ export class Keys {
   static async open(core: Core): Promise<Keys> {
     const keys = new Keys(core);
     await keys.reload();
+    core.lifetime.onClose(() => keys.lockAll());
     return keys;
   }
 
@@ -105,6 +106,13 @@ export class Keys {
       await this.core.services.ssh.forgetKey(handle);
     }
     await this.reload();
+  }
+
+  // The SSH client outlives a workbench that is closed for a wipe.
+  private async lockAll(): Promise<void> {
+    for (const handle of this.handles.values()) {
+      await this.core.services.ssh.forgetKey(handle);
+    }
   }
 
   private require(id: string): KeyRecord {

@@ -17,6 +17,7 @@ import { Row } from '../../ui/row';
 import { ScrollScreen } from '../../ui/screen';
 import { formatDate } from '../../ui/time';
 import { useSortedHosts } from '../hosts/use-hosts';
+import { PublishSection } from '../sync/publish-section';
 import { useKeyActions } from './key-actions';
 import { KEY_TYPE_NAMES } from './key-type';
 
@@ -69,6 +70,7 @@ function KeyDetail({ record }: { record: KeyRecord }): ReactNode {
           ))}
         </Section>
       )}
+      <PublishSection record={record} />
     </ScrollScreen>
   );
 }

@@ -11,6 +11,7 @@ import { DialogHost } from '../../ui/dialogs/dialog-host';
 import { usePalette, useScheme } from '../../ui/theme';
 import { ToastHost, useToast } from '../../ui/toast';
 import { ConnectionPrompts } from '../session/connection-prompts';
+import { SyncAnnouncements } from '../sync/sync-announcements';
 import { useTransferToasts } from '../transfers/use-transfer-toasts';
 
 export function RootLayout(): ReactNode {
@@ -35,6 +36,7 @@ export function RootLayout(): ReactNode {
             </Stack>
             <ConnectionPrompts />
             <BackgroundProblems />
+            <SyncAnnouncements />
           </DialogHost>
         </KeyboardProvider>
       </GestureHandlerRootView>

@@ -4,6 +4,7 @@ import { Section } from '../../ui/card';
 import { ScrollArea, TabScreen } from '../../ui/screen';
 import { Text } from '../../ui/text';
 import { AccountSection } from '../account/account-section';
+import { LeavingSection } from '../account/leaving-section';
 import { FontSizeRow } from '../terminal/font-size-row';
 import { PreferencesSection } from './preferences-section';
 
@@ -16,6 +17,7 @@ export function SettingsScreen(): ReactNode {
           <FontSizeRow />
         </Section>
         <PreferencesSection />
+        <LeavingSection />
         <Text variant="detail" tone="faint" className="text-center">
           Shellhaul {Constants.expoConfig?.version}
         </Text>

@@ -13,13 +13,14 @@ export interface TextRequest
   message?: string;
   initial?: string;
   confirmLabel: string;
+  destructive?: boolean;
   /** Does the work. If it fails, the sheet stays open with the text, and the reason beside it. */
   submit?: (text: string) => unknown;
 }
 
 export function TextSheet(props: TextRequest & { onClose: (text?: string) => void }): ReactNode {
-  const { title, message, initial = '', confirmLabel, submit, onClose, ...field } = props;
-  const [text, setText] = useState(initial);
+  const { title, message, initial, confirmLabel, destructive, submit, onClose, ...field } = props;
+  const [text, setText] = useState(initial ?? '');
   const [error, setError] = useState<string>();
   const { attempt, busy } = useSingleAttempt();
 
@@ -35,7 +36,13 @@ export function TextSheet(props: TextRequest & { onClose: (text?: string) => voi
   const footer = (
     <ButtonRow>
       <Button grow variant="secondary" label="Cancel" onPress={() => onClose()} />
-      <Button grow label={confirmLabel} busy={busy} onPress={() => attempt(confirm)} />
+      <Button
+        grow
+        variant={destructive ? 'danger' : 'primary'}
+        label={confirmLabel}
+        busy={busy}
+        onPress={() => attempt(confirm)}
+      />
     </ButtonRow>
   );
   return (
