@@ -3,8 +3,11 @@ import type { Entry } from './entry';
 import { compareText } from '@shellhaul/model/name-order';
 import { filterByWords } from '@shellhaul/model/search';
 import { opensAs, seenThrough } from './entry';
+import { joinPath } from './remote-path';
 
 export type SortOrder = Pick<Preferences, 'fileSort' | 'fileSortDescending'>;
+
+export const A_TO_Z: SortOrder = { fileSort: 'name', fileSortDescending: false };
 
 type Comparison = (left: Entry, right: Entry) => number;
 
@@ -31,6 +34,13 @@ export function sortEntries(
   const others = entries.filter(entry => opensAs(entry) !== 'folder');
   // A folder's size says nothing about what it holds.
   return folders.sort(fileSort === 'size' ? byName : inOrder).concat(others.sort(inOrder));
+}
+
+/** The folders among `entries` that `moving` could be moved into. */
+export function moveTargets(entries: readonly Entry[], moving: readonly Entry[]): Entry[] {
+  const moved = new Set(moving.map(({ folder, id }) => joinPath(folder, id)));
+  const folders = entries.filter(entry => opensAs(entry) === 'folder');
+  return sortEntries(folders.filter(({ folder, id }) => !moved.has(joinPath(folder, id))), A_TO_Z);
 }
 
 /** Matches words anywhere in a name, or the whole name if `query` has a `*`, as `*.log` does. */

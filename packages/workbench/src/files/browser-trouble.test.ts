@@ -1,20 +1,12 @@
 import { expect, it, onTestFinished } from 'vitest';
 import { launchBrowser } from '../../../../test/files/browsing';
 import { fillFolder } from '../../../../test/files/fill-folder';
+import { openSshForTest, relayForTest } from '../../../../test/server-fixtures';
 import { describeWith } from '../../../../test/servers/describe-with';
-import { startOpenSsh } from '../../../../test/servers/openssh';
-import { startRelay } from '../../../../test/servers/relay';
-
-async function startServer(options) {
-  const server = await startOpenSsh(options);
-  onTestFinished(() => server.stop());
-  return server;
-}
 
 async function browseThroughRelay(server) {
-  const relay = await startRelay(server);
-  onTestFinished(() => relay.stop());
-  return { relay, ...await launchBrowser({ ...server, port: relay.port }) };
+  const relay = await relayForTest(server);
+  return { relay, ...await launchBrowser(relay) };
 }
 
 async function runsCommands({ connections }, hostId) {
@@ -24,7 +16,7 @@ async function runsCommands({ connections }, hostId) {
 
 describeWith(['openssh'], 'browsing over a link that drops', () => {
   it('keeps the rows, and reads them again once the link is back', async () => {
-    const server = await startServer();
+    const server = await openSshForTest();
     await server.writeFile('before', '');
     const { relay, browser, names } = await browseThroughRelay(server);
     await browser.refresh();
@@ -42,7 +34,7 @@ describeWith(['openssh'], 'browsing over a link that drops', () => {
   });
 
   it('never passes off part of a folder as the whole', async () => {
-    const server = await startServer();
+    const server = await openSshForTest();
     fillFolder(server.path('many'), 900);
     const { relay, browser } = await browseThroughRelay(server);
     await browser.refresh();
@@ -54,7 +46,7 @@ describeWith(['openssh'], 'browsing over a link that drops', () => {
   });
 
   it('says that a delete was cut short', async () => {
-    const server = await startServer();
+    const server = await openSshForTest();
     fillFolder(server.path('many'), 400);
     const { relay, browser, row } = await browseThroughRelay(server);
     await browser.refresh();
@@ -69,7 +61,8 @@ describeWith(['openssh'], 'browsing over a link that drops', () => {
 
 describeWith(['openssh', 'accounts'], 'browsing on an unusual host', () => {
   it('names a server without SFTP, and keeps the connection', async () => {
-    const { workbench, hostId, browser } = await launchBrowser(await startServer({ sftp: 'none' }));
+    const server = await openSshForTest({ sftp: 'none' });
+    const { workbench, hostId, browser } = await launchBrowser(server);
 
     await browser.refresh();
 
@@ -78,7 +71,7 @@ describeWith(['openssh', 'accounts'], 'browsing on an unusual host', () => {
   });
 
   it('names a login script that prints into SFTP, and keeps the connection', async () => {
-    const server = await startServer({ unprivileged: true, shell: 'bash' });
+    const server = await openSshForTest({ unprivileged: true, shell: 'bash' });
     await server.writeFile('.bashrc', 'echo Welcome to web-1');
     const { workbench, hostId, browser } = await launchBrowser(server);
 
@@ -90,7 +83,7 @@ describeWith(['openssh', 'accounts'], 'browsing on an unusual host', () => {
   });
 
   it('needs no shell to delete a tree', async () => {
-    const server = await startServer({ sftp: 'only' });
+    const server = await openSshForTest({ sftp: 'only' });
     await server.writeFile('app/logs/app.log', '');
     const { browser, row } = await launchBrowser(server);
     await browser.refresh();
@@ -101,7 +94,7 @@ describeWith(['openssh', 'accounts'], 'browsing on an unusual host', () => {
   });
 
   it('says that SFTP cannot move between disks, and keeps the file', async () => {
-    const server = await startServer({ unprivileged: true, diskBytes: 4_000_000 });
+    const server = await openSshForTest({ unprivileged: true, diskBytes: 4_000_000 });
     await server.writeFile('app.log', 'keep');
     await server.mkdir('../other-disk');
     const { browser, row } = await launchBrowser(server);

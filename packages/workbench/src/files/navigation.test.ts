@@ -1,18 +1,16 @@
-import { afterAll, beforeAll, expect, it } from 'vitest';
+import { beforeAll, expect, it } from 'vitest';
 import { addHost } from '../../../../test/connect';
 import { launchBrowser } from '../../../../test/files/browsing';
+import { openSshForSuite } from '../../../../test/server-fixtures';
 import { describeWith } from '../../../../test/servers/describe-with';
-import { startOpenSsh } from '../../../../test/servers/openssh';
 
 describeWith(['openssh'], 'moving between folders', () => {
-  let server;
+  const server = openSshForSuite();
   beforeAll(async () => {
-    server = await startOpenSsh();
     await server.writeFile('app/logs/app.log', '');
     await server.writeFile('app/.env', '');
     await server.mkdir('my site');
   });
-  afterAll(() => server.stop());
 
   it('starts at home', async () => {
     const { browser, names } = await launchBrowser(server);

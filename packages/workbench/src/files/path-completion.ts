@@ -1,5 +1,5 @@
 import type { Entry } from './entry';
-import { sortEntries } from './arrange';
+import { A_TO_Z, sortEntries } from './arrange';
 import { isHidden, opensAs } from './entry';
 import { isUtf8, nameProblem } from './remote-name';
 import { resolvePath } from './remote-path';
@@ -28,7 +28,7 @@ export function completionsOf(typed: string, entries: readonly Entry[]): Complet
   const fitting = entries
     .filter(({ name }) => name.toLowerCase().startsWith(lowerStart) && !nameProblem(name))
     .filter(entry => start !== '' || !isHidden(entry));
-  return sortEntries(fitting, { fileSort: 'name', fileSortDescending: false })
+  return sortEntries(fitting, A_TO_Z)
     .slice(0, MAX_COMPLETIONS)
     .map(entry => ({ entry, text: folder + lastPart(entry) }));
 }
