@@ -4,6 +4,8 @@ import type { Core } from '../core';
 import type { DraftEntry } from './drafts';
 import type { EditorLimits, EditorParts } from './editor-parts';
 import type { FileRef } from './snapshot';
+import { Failure } from '@shellhaul/model/failure';
+import { requireUtf8 } from '../files/remote-name';
 import { parentOf, resolvePath } from '../files/remote-path';
 import { Drafts } from './drafts';
 import { EDITOR_LIMITS } from './editor-parts';
@@ -42,16 +44,18 @@ export class Editor {
     return editor;
   }
 
-  /** Starts to load an absolute path. A file that is already being edited comes back as it is. */
+  /** Starts to load an absolute path. A file that is already open comes back as it is. */
   openFile(file: FileRef, { follow = false }: { follow?: boolean } = {}): OpenFile {
     this.files = this.files.filter(each => !each.isFinished);
-    const editing = follow ? undefined : this.findEditing(file);
-    if (editing) {
-      return editing;
+    const known = this.findOpen(file);
+    const opened = known ?? new OpenFile(this.parts, { hostId: file.hostId, path: file.path });
+    opened.enter();
+    if (!known) {
+      this.files.push(opened);
     }
-    const opened = new OpenFile(this.parts, { hostId: file.hostId, path: file.path });
-    this.files.push(opened);
-    void opened.load({ follow });
+    if (!known || (follow && known.document)) {
+      void opened.load({ follow });
+    }
     return opened;
   }
 
@@ -60,19 +64,26 @@ export class Editor {
   }
 
   async discardDraft(file: FileRef): Promise<void> {
-    await this.findEditing(file)?.document?.reset();
+    await this.findOpen(file)?.document?.reset();
     await this.parts.drafts.remove(file);
   }
 
   /** Makes a path that was typed for "Save as" absolute. A bare name stays beside `file`. */
-  async resolveBeside(file: FileRef, typed: string): Promise<string> {
-    const folder = parentOf(file.path);
+  async findFreePath(file: FileRef, typed: string): Promise<string> {
     const connection = await this.parts.connections.connect(file.hostId);
-    const home = await connection.withSftp('browse', sftp => sftp.realpath('.'));
-    return resolvePath(typed, { home, folder });
+    return connection.withSftp('browse', async (sftp) => {
+      const from = { home: await sftp.realpath('.'), folder: parentOf(file.path) };
+      const path = resolvePath(requireUtf8(typed.trim()), from);
+      // Any other obstacle is for the save to report, since sudo may get past it.
+      const [existing] = await Promise.allSettled([sftp.lstat(path)]);
+      if (existing.status === 'fulfilled') {
+        throw new Failure('name-taken', `${path} already exists. Choose another name.`);
+      }
+      return path;
+    });
   }
 
-  private findEditing(file: FileRef): OpenFile | undefined {
-    return this.files.find(each => each.document && isSameFile(each.file, file));
+  private findOpen(file: FileRef): OpenFile | undefined {
+    return this.files.find(each => isSameFile(each.file, file));
   }
 }

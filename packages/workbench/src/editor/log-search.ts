@@ -1,7 +1,7 @@
 import type { ByteRange } from '../remote/ranges';
 import type { Account } from './account';
 import { Buffer } from 'buffer';
-import { isFailure } from '@shellhaul/model/failure';
+import { Failure, isFailure } from '@shellhaul/model/failure';
 import { quote } from 'shlex';
 import { stopIfAborted } from '../remote/stop';
 import { lineAround, lineText } from './log-rows';
@@ -35,6 +35,9 @@ export async function searchLog(
   text: string,
   { signal, onProgress }: { signal: AbortSignal; onProgress: (found: SearchProgress) => void },
 ): Promise<void> {
+  if (!/^[^\n]+$/.test(text)) {
+    throw new Failure('not-one-line', 'Enter some text that stands on one line.');
+  }
   const size = await account.withFile(path, file => file.size());
   const isOnHost = await canGrep(account, path);
   const sliceBytes = isOnHost ? HOST_SLICE_BYTES : PHONE_SLICE_BYTES;

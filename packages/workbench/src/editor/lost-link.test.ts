@@ -85,6 +85,10 @@ describeWith(['openssh', 'dropbear', 'accounts'], 'a link cut at 100 points of s
         relay.cutAfter(Math.floor(traffic[direction] * percent / 100), direction);
         const outcome = await document.save(options);
         await relay.restore();
+        if (name !== 'SFTP only') {
+          // The command on the host goes on without the phone, and clears up when it is done.
+          await expect.poll(() => host.list(`${index}`)).toEqual(['page']);
+        }
         await expect.poll(() => host.readFile(page)).toBeOneOf([old, wanted]);
 
         if (outcome.kind !== 'saved') {

@@ -3,7 +3,7 @@ import type { EditorParts } from './editor-parts';
 import type { FileRef, Snapshot } from './snapshot';
 import type { AskPassword } from './sudo-shell';
 import type { Content, Encoding } from './text-format';
-import { describeError, isFailure } from '@shellhaul/model/failure';
+import { describeError, Failure, isFailure } from '@shellhaul/model/failure';
 import { atom } from 'jotai/vanilla';
 import { v4 as randomId } from 'uuid';
 import { requireUtf8 } from '../files/remote-name';
@@ -66,7 +66,7 @@ export class OpenFile {
 
   async leave(): Promise<void> {
     this.hasLeft = true;
-    this.releaseViewer();
+    release(this.get());
     await this.document?.storeDraft();
   }
 
@@ -92,7 +92,12 @@ export class OpenFile {
   /** Drops the edits for what the host holds now. If that cannot be read, they stay. */
   async reload(options: Pick<LoadOptions, 'sudo'> = {}): Promise<void> {
     const { document } = this;
-    const fresh = await this.read(options, document?.get().content.format.encoding ?? 'utf-8');
+    const dropped = document?.get().content;
+    const fresh = await this.read(options, dropped?.format.encoding ?? 'utf-8');
+    if (document?.get().content !== dropped) {
+      release(fresh);
+      throw new Failure('edited-meanwhile', 'You typed during the reload, so your text was kept.');
+    }
     if (document && fresh.kind === 'editing') {
       const { base, baseContent, canUndoSave } = fresh.document.get();
       await document.reset({ base, baseContent, canUndoSave });
@@ -175,18 +180,17 @@ export class OpenFile {
 
   private show(view: FileView): void {
     this.opened = this.file;
-    this.releaseViewer();
+    release(this.get());
     this.parts.core.store.set(this.current, view);
     if (this.hasLeft) {
-      this.releaseViewer();
+      release(view);
     }
   }
+}
 
-  private releaseViewer(): void {
-    const view = this.get();
-    if (view.kind === 'viewing') {
-      view.viewer.release();
-    }
+function release(view: FileView): void {
+  if (view.kind === 'viewing') {
+    view.viewer.release();
   }
 }
 

@@ -86,6 +86,10 @@ export class TextDocument {
     }
   }
 
+  noteCursor(cursor: number): void {
+    this.cursor = cursor;
+  }
+
   /** Never rejects: how it went is the result, and stays in `state`. */
   async save(options: SaveOptions = {}): Promise<SaveState> {
     if (this.get().save.kind !== 'saving') {

@@ -1,0 +1,39 @@
+import type { TextDocument } from '@shellhaul/workbench/editor/text-document';
+import type { ReactNode } from 'react';
+import type { Action } from '../../ui/action';
+import type { Saving } from './use-saving';
+import { useAtomValue } from 'jotai';
+import { Button } from '../../ui/button';
+import { Notice } from '../../ui/notice';
+import { Toolbar } from '../../ui/screen';
+
+const UNANSWERED = 'The connection was lost before the host confirmed it. Your text is safe on '
+  + 'this phone, and saving again does no harm.';
+
+/** Why the last save did not go through, and the way on. */
+export function SaveNotice(props: { document: TextDocument; saving: Saving }): ReactNode {
+  const { document, saving } = props;
+  const { save } = useAtomValue(document.state);
+
+  function notice(title: string, message: string, label: string, onPress: Action): ReactNode {
+    return (
+      <Toolbar>
+        <Notice tone="danger" title={title} message={message}>
+          <Button grow variant="plain" label="Dismiss" onPress={() => document.dismissSave()} />
+          <Button grow label={label} onPress={onPress} />
+        </Notice>
+      </Toolbar>
+    );
+  }
+
+  switch (save.kind) {
+    case 'denied':
+      return notice('Not saved', save.message, 'Save with sudo', saving.retryWithSudo);
+    case 'failed':
+      return notice('Not saved', save.message, 'Try again', saving.retry);
+    case 'unanswered':
+      return notice('This save may not have arrived', UNANSWERED, 'Save again', saving.retry);
+    default:
+      return null;
+  }
+}
