@@ -16,7 +16,7 @@ const BY_PATH = [
 ] as const;
 
 const BY_FIRST_LINE = [
-  ['Shell', /^#!.*\b(?:ba|da|a|z|k)?sh\b/],
+  ['Shell', /^#!.*\b(?:ba|da|[azk])?sh\b/],
   ['Python', /^#!.*\bpython/],
   ['JavaScript', /^#!.*\bnode\b/],
   ['XML', /^<\?xml/],
