@@ -30,7 +30,8 @@ export async function readAround(file: HostFile, offset: number): Promise<LogPag
     throw replaced();
   }
   const lines = splitPage(bytes, start);
-  const first = Math.max(lines.findLastIndex(line => line.offset <= offset) - MAX_PAGE_LINES / 2, 0);
+  const wanted = lines.findLastIndex(line => line.offset <= offset);
+  const first = Math.max(wanted - MAX_PAGE_LINES / 2, 0);
   return { size, window: windowOf(lines.slice(first, first + MAX_PAGE_LINES)) };
 }
 

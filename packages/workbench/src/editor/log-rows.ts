@@ -45,7 +45,7 @@ export function lineText(bytes: Uint8Array): string {
   return Anser.ansiToText(new TextDecoder().decode(bytes)).trimEnd();
 }
 
-/** The first index from `index` on that is not within a UTF-8 character, which has up to 4 bytes. */
+/** The first index from `index` on that is not within a UTF-8 character of up to 4 bytes. */
 function characterStart(bytes: Uint8Array, index: number): number {
   let start = Math.min(index, bytes.length);
   while (start < index + 3 && ((bytes[start] ?? 0) & 0xC0) === 0x80) {

@@ -227,7 +227,8 @@ describeWith(['openssh', 'dropbear', 'accounts'], 'the viewer on each kind of ho
     renameSync(host.path('auth.log'), host.path('auth.log.1'));
     await host.writeFile('auth.log', 'two\n', { owner: ROOT, mode: 0o600 });
 
-    await expect.poll(() => shown(shownAs(file, 'viewing').viewer)).toEqual(['one', ROTATED, 'two']);
+    const { viewer } = shownAs(file, 'viewing');
+    await expect.poll(() => shown(viewer)).toEqual(['one', ROTATED, 'two']);
     expect(sudo).toHaveBeenCalledOnce();
   });
 });

@@ -144,7 +144,7 @@ export class SudoShell {
 /** The shell's own input carries its commands, so a script's input is spelled out within one. */
 function printCommand(bytes: Uint8Array): string {
   const spelled = Buffer.from(bytes).toString('latin1').replaceAll(
-    /^-|[%'\\]|[^\n -~]/g,
+    /^-|[%'\\]|[^\n\x20-\x7E]/g,
     character => `\\${character.charCodeAt(0).toString(8).padStart(3, '0')}`,
   );
   return `printf '${spelled}'`;

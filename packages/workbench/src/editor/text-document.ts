@@ -77,7 +77,7 @@ export class TextDocument {
     return this.parts.core.store.get(this.current);
   }
 
-  /** An edit to an earlier revision crossed with a reload, which replaced the text that it is for. */
+  /** An edit to an earlier revision crossed with a reload, and its text is gone. */
   edit(revision: number, changes: TextChange[]): void {
     const { content, revision: currentRevision } = this.get();
     if (revision === currentRevision) {
@@ -145,7 +145,7 @@ export class TextDocument {
   }
 
   /** Drops the edits, for `version` if the file was read again. */
-  async reset(version?: Pick<DocumentState, 'base' | 'baseContent' | 'canUndoSave'>): Promise<void> {
+  async reset(version?: HostVersion): Promise<void> {
     const { baseContent, revision, save } = { ...this.get(), ...version };
     if (save.kind === 'saving') {
       throw new Failure('saving', 'This file is being saved. Try again in a moment.');
@@ -235,7 +235,7 @@ export class TextDocument {
       needsSudo: account.isRoot,
       canUndoSave: replacedAnother || (canUndoSave && !isNew),
     });
-    // The host has the text, so trouble with the phone's own storage must not read as a failed save.
+    // The host has the text, so trouble with the phone's storage must not read as a failed save.
     const filing = Promise.all([
       replacedAnother && lastSaves.record(file, digest, base.bytes),
       path !== file.path && drafts.remove(file),
@@ -254,6 +254,7 @@ export class TextDocument {
   }
 }
 
+type HostVersion = Pick<DocumentState, 'base' | 'baseContent' | 'canUndoSave'>;
 type Outgoing = Pick<SaveRequest, 'path' | 'bytes' | 'digest' | 'consent'>;
 
 /** For another version of an open file. Latin-1 holds any bytes, and gives the same ones back. */
