@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { router, useLocalSearchParams } from 'expo-router';
 import { PillSwitch } from '../../ui/pill-switch';
 import { TabScreen, Toolbar } from '../../ui/screen';
+import { DraftsNotice } from '../editor/drafts-notice';
 import { RunHistory } from '../runner/run-history';
 import { TransferList } from '../transfers/transfer-list';
 import { useLiveJobs } from './live-jobs';
@@ -14,6 +15,7 @@ export function JobsScreen(): ReactNode {
   return (
     <TabScreen title="Jobs">
       <Toolbar>
+        <DraftsNotice />
         <PillSwitch
           label="Kind of job"
           options={[
