@@ -1,9 +1,8 @@
-import { addHost, connectTo, nextPrompt, saveHost } from '../../../../test/connect';
+import { expect, it, vi } from 'vitest';
+import { connectTo } from '../../../../test/connect';
 import { launchOnNewDevice } from '../../../../test/device/launch';
-import { hostData } from '../../../../test/samples';
-import { describeWith } from '../../../../test/servers/describe-with';
 import { openSshForSuite, openSshForTest, relayForTest } from '../../../../test/server-fixtures';
-import { describe, expect, it, onTestFinished, vi } from 'vitest';
+import { describeWith } from '../../../../test/servers/describe-with';
 import { Connections } from './connections';
 import { CONNECTION_LIMITS } from './limits';
 

@@ -1,9 +1,8 @@
-import { addHost, connectTo, nextPrompt, saveHost } from '../../../../test/connect';
+import { expect, it } from 'vitest';
+import { addHost, nextPrompt, saveHost } from '../../../../test/connect';
 import { launchOnNewDevice } from '../../../../test/device/launch';
-import { hostData } from '../../../../test/samples';
+import { openSshForSuite, relayForTest } from '../../../../test/server-fixtures';
 import { describeWith } from '../../../../test/servers/describe-with';
-import { openSshForSuite, openSshForTest, relayForTest } from '../../../../test/server-fixtures';
-import { describe, expect, it, onTestFinished, vi } from 'vitest';
 import { Connections } from './connections';
 import { CONNECTION_LIMITS } from './limits';
 

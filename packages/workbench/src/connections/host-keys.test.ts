@@ -1,9 +1,8 @@
-import { addHost, connectTo, nextPrompt, saveHost } from '../../../../test/connect';
+import { expect, it } from 'vitest';
+import { connectTo, nextPrompt, saveHost } from '../../../../test/connect';
 import { launchOnNewDevice } from '../../../../test/device/launch';
-import { hostData } from '../../../../test/samples';
-import { describeWith } from '../../../../test/servers/describe-with';
 import { openSshForSuite, openSshForTest, relayForTest } from '../../../../test/server-fixtures';
-import { describe, expect, it, onTestFinished, vi } from 'vitest';
+import { describeWith } from '../../../../test/servers/describe-with';
 
 describeWith(['openssh'], 'host keys', () => {
   const server = openSshForSuite();

@@ -1,12 +1,11 @@
-import { addHost, connectTo, nextPrompt, saveHost } from '../../../../test/connect';
-import { launchOnNewDevice } from '../../../../test/device/launch';
-import { hostData } from '../../../../test/samples';
-import { describeWith } from '../../../../test/servers/describe-with';
-import { openSshForSuite, openSshForTest, relayForTest } from '../../../../test/server-fixtures';
-import { describe, expect, it, onTestFinished, vi } from 'vitest';
 import { execFileSync } from 'node:child_process';
 import { randomUUID } from 'node:crypto';
 import { generateEd25519Key } from '@shellhaul/ssh/generate-key';
+import { expect, it } from 'vitest';
+import { addHost, connectTo, nextPrompt } from '../../../../test/connect';
+import { launchOnNewDevice } from '../../../../test/device/launch';
+import { openSshForSuite, openSshForTest } from '../../../../test/server-fixtures';
+import { describeWith } from '../../../../test/servers/describe-with';
 
 describeWith(['openssh'], 'logging in by key', () => {
   const server = openSshForSuite();

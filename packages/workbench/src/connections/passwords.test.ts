@@ -1,9 +1,9 @@
-import { addHost, connectTo, nextPrompt, saveHost } from '../../../../test/connect';
+import { describe, expect, it } from 'vitest';
+import { nextPrompt, saveHost } from '../../../../test/connect';
 import { launchOnNewDevice } from '../../../../test/device/launch';
 import { hostData } from '../../../../test/samples';
+import { openSshForSuite, relayForTest } from '../../../../test/server-fixtures';
 import { describeWith } from '../../../../test/servers/describe-with';
-import { openSshForSuite, openSshForTest, relayForTest } from '../../../../test/server-fixtures';
-import { describe, expect, it, onTestFinished, vi } from 'vitest';
 
 describeWith(['openssh', 'accounts'], 'passwords', () => {
   const server = openSshForSuite({ login: 'password' });

@@ -1,10 +1,9 @@
-import { addHost, connectTo, nextPrompt, saveHost } from '../../../../test/connect';
-import { launchOnNewDevice } from '../../../../test/device/launch';
-import { hostData } from '../../../../test/samples';
-import { describeWith } from '../../../../test/servers/describe-with';
-import { openSshForSuite, openSshForTest, relayForTest } from '../../../../test/server-fixtures';
-import { describe, expect, it, onTestFinished, vi } from 'vitest';
 import { spawnSync } from 'node:child_process';
+import { expect, it } from 'vitest';
+import { connectTo } from '../../../../test/connect';
+import { launchOnNewDevice } from '../../../../test/device/launch';
+import { openSshForSuite, openSshForTest } from '../../../../test/server-fixtures';
+import { describeWith } from '../../../../test/servers/describe-with';
 import { Connections } from './connections';
 import { CONNECTION_LIMITS } from './limits';
 import { wrapScript } from './posix-script';

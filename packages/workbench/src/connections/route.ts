@@ -28,8 +28,8 @@ export function findRoute(library: Library, hostId: string): Route {
   const hops = jumpChain(host, id => library.get('host', id)).map(hop => hop.data);
   return {
     host,
-    machine: { address: addressOf(host.data), via: hops.slice(0, -1).map(addressOf).join(' → ') },
-    id: JSON.stringify(hops.map(hop => [hop.username, addressOf(hop)])),
+    machine: { address: machineAddress(host.data), via: hops.slice(0, -1).map(machineAddress).join(' → ') },
+    id: JSON.stringify(hops.map(hop => [hop.username, machineAddress(hop)])),
   };
 }
 
@@ -45,7 +45,7 @@ export function findRouteId(library: Library, hostId: string): string | undefine
   }
 }
 
-export function addressOf({ hostname, port }: { hostname: string; port: number }): string {
+export function machineAddress({ hostname, port }: { hostname: string; port: number }): string {
   const name = hostname.toLowerCase();
   return name.includes(':') ? `[${name}]:${port}` : `${name}:${port}`;
 }

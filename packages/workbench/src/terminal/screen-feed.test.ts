@@ -4,8 +4,9 @@ import { OutputLog } from './output-log';
 import { ScreenFeed } from './screen-feed';
 
 const numberedLines = count => Array.from({ length: count }, (_, at) => `líne ${at}\r\n`).join('');
-const textOf = writes =>
-  Buffer.concat(writes.map(write => Buffer.from(write.base64, 'base64'))).toString();
+function textOf(writes) {
+  return Buffer.concat(writes.map(write => Buffer.from(write.base64, 'base64'))).toString();
+}
 
 function createFeed() {
   const log = new OutputLog();

@@ -1,9 +1,8 @@
-import { addHost, connectTo, nextPrompt, saveHost } from '../../../../test/connect';
+import { describe, expect, it } from 'vitest';
+import { addHost } from '../../../../test/connect';
 import { launchOnNewDevice } from '../../../../test/device/launch';
-import { hostData } from '../../../../test/samples';
-import { describeWith } from '../../../../test/servers/describe-with';
 import { openSshForSuite, openSshForTest, relayForTest } from '../../../../test/server-fixtures';
-import { describe, expect, it, onTestFinished, vi } from 'vitest';
+import { describeWith } from '../../../../test/servers/describe-with';
 import { attachScreen } from '../../../../test/terminal-screen';
 
 async function addTerminal(server) {

@@ -1,7 +1,7 @@
 import type { PublicKey } from '@shellhaul/ssh/client';
 import type { Prompt } from '@shellhaul/workbench/connections/prompts';
 import type { ReactNode } from 'react';
-import { addressOf } from '@shellhaul/workbench/connections/route';
+import { machineAddress } from '@shellhaul/workbench/connections/route';
 import ShieldAlert from 'lucide-react-native/icons/shield-alert';
 import ShieldQuestionMark from 'lucide-react-native/icons/shield-question-mark';
 import { Button, ButtonRow } from '../../../ui/button';
@@ -20,7 +20,7 @@ export function HostKeySheet({ prompt }: { prompt: Prompt<'host-key'> }): ReactN
       <Button grow label="Accept" onPress={() => prompt.answer(true)} />
     </ButtonRow>
   );
-  const message = `This phone does not know ${addressOf(host.data)} yet. `
+  const message = `This phone does not know ${machineAddress(host.data)} yet. `
     + 'Accept its key only if the fingerprint is the server’s own.';
   return (
     <Sheet
