@@ -6,7 +6,9 @@ import { mapMethods } from './protocol';
 
 /** capnweb drops a callback when the call that brought it returns, unless it is duplicated. */
 function keep<Callback>(callback: Callback): Callback {
-  return (callback as { dup: () => Callback }).dup();
+  const stub = (callback as { dup: () => (...args: unknown[]) => unknown }).dup();
+  // A stub takes even `.bind` for a remote call, so the client gets a true function.
+  return ((...args: unknown[]) => stub(...args)) as Callback;
 }
 
 /** capnweb passes a plain object of functions, but no instance of a class. */
