@@ -2,15 +2,14 @@ import type { ServerLogin } from './connect';
 import type { OpenSshOptions } from './servers/openssh';
 import type { Relay } from './servers/relay';
 import type { TestServer } from './servers/test-server';
-import { afterAll, beforeAll, onTestFinished } from 'vitest';
+import { afterAll, beforeAll } from 'vitest';
+import { forThisTest } from './servers/for-this-test';
 import { startOpenSsh } from './servers/openssh';
 import { startRelay } from './servers/relay';
 
 /** A server that lasts until the end of the current test. */
-export async function openSshForTest(options?: OpenSshOptions): Promise<TestServer> {
-  const server = await startOpenSsh(options);
-  onTestFinished(() => server.stop());
-  return server;
+export function openSshForTest(options?: OpenSshOptions): Promise<TestServer> {
+  return forThisTest(startOpenSsh(options));
 }
 
 /** A server for all the tests of the current suite. Its fields are there once they run. */
@@ -25,7 +24,5 @@ export function openSshForSuite(options?: OpenSshOptions): TestServer {
 
 /** A relay to `server` that lasts until the end of the current test, with the server's login. */
 export async function relayForTest(server: ServerLogin): Promise<Relay & ServerLogin> {
-  const relay = await startRelay(server);
-  onTestFinished(() => relay.stop());
-  return { ...server, ...relay };
+  return { ...server, ...await forThisTest(startRelay(server)) };
 }

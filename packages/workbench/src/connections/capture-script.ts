@@ -43,6 +43,6 @@ function noShell(hostLabel: string, chatter: string): Failure {
 }
 
 function neverBegan(hostLabel: string): Failure {
-  const message = `${hostLabel} did not begin the command. A login script may be waiting for input.`;
+  const message = `${hostLabel} did not begin the command. A login script may want input.`;
   return new Failure('timeout', message);
 }

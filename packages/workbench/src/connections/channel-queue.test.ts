@@ -34,8 +34,9 @@ describeWith(['openssh'], 'a server that allows two sessions, with a shell in on
   it('browses during a transfer', async () => {
     const { connection } = await connect(server);
     await connection.shell(SIZE, UNHEARD);
+    const browse = () => connection.withSftp('browse', readHome);
 
-    const home = await connection.withSftp('transfer', () => connection.withSftp('browse', readHome));
+    const home = await connection.withSftp('transfer', browse);
 
     expect(home).toBe(server.home);
   });

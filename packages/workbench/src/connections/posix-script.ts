@@ -1,6 +1,7 @@
 import type { Channel, ChannelListener } from '@shellhaul/ssh/client';
 import type { ScriptArguments, ScriptListener } from './host-connection';
 import { Buffer } from 'buffer';
+import { retryIfClosedEarly } from '@shellhaul/ssh/closed-early';
 import { quote } from 'shlex';
 import { v4 as randomId } from 'uuid';
 
@@ -20,7 +21,7 @@ export async function startScript(
   const streams = { stdout: new ChatterFilter(marker), stderr: new ChatterFilter(marker) };
   let sendInput: (() => void) | undefined;
 
-  const channel = await exec(START_SH, {
+  const filtering: ChannelListener = {
     onData: (bytes, stream) => {
       const hadStarted = streams.stdout.passedMarker;
       const own = streams[stream].filter(bytes);
@@ -36,8 +37,9 @@ export async function startScript(
       started: streams.stdout.passedMarker,
       chatter: `${streams.stdout.chatter}${streams.stderr.chatter}`.trim(),
     }),
-  });
+  };
 
+  const channel = await retryIfClosedEarly(() => exec(START_SH, filtering));
   channel.write(new TextEncoder().encode(wrapScript(script, args, token)));
   if (input) {
     // sh reads ahead, so input that arrived with the script would be swallowed with it.

@@ -26,9 +26,10 @@ export function findRoute(library: Library, hostId: string): Route {
     throw new Failure('host-missing', 'This host was deleted.');
   }
   const hops = jumpChain(host, id => library.get('host', id)).map(hop => hop.data);
+  const via = hops.slice(0, -1).map(machineAddress).join(' → ');
   return {
     host,
-    machine: { address: machineAddress(host.data), via: hops.slice(0, -1).map(machineAddress).join(' → ') },
+    machine: { address: machineAddress(host.data), via },
     id: JSON.stringify(hops.map(hop => [hop.username, machineAddress(hop)])),
   };
 }

@@ -26,7 +26,11 @@ export function ConnectionBanner({ host }: { host: Host }): ReactNode {
       );
     case 'lost':
       return (
-        <SessionBanner tone="warn" message={state.message} action={{ label: 'Reconnect', onPress }} />
+        <SessionBanner
+          tone="warn"
+          message={state.message}
+          action={{ label: 'Reconnect', onPress }}
+        />
       );
     case 'failed':
       return (

@@ -52,7 +52,9 @@ function SessionHub({ host, tab }: { host: Host; tab: SessionTab }): ReactNode {
   const hideKeyboard = (): Promise<void> => KeyboardController.dismiss();
   const actions = (
     <>
-      {keyboardOpen && <IconButton icon={KeyboardOff} label="Hide keyboard" onPress={hideKeyboard} />}
+      {keyboardOpen && (
+        <IconButton icon={KeyboardOff} label="Hide keyboard" onPress={hideKeyboard} />
+      )}
       <SessionMenu host={host} />
     </>
   );

@@ -28,5 +28,6 @@ export function FontSizeRow(): ReactNode {
       />
     </View>
   );
-  return <Row icon={ALargeSmall} title="Font size" subtitle={`${points} points`} control={control} />;
+  const size = `${points} points`;
+  return <Row icon={ALargeSmall} title="Font size" subtitle={size} control={control} />;
 }

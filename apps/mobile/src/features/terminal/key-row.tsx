@@ -47,7 +47,8 @@ export function KeyRow({ input, enabled, onPressed, onPaste, onCompose }: KeyRow
       onPressed(false);
     };
     const icon = ARROW_ICONS[arrow];
-    return <Key repeats icon={icon} label={`Arrow ${arrow}`} disabled={!enabled} onPress={onPress} />;
+    const label = `Arrow ${arrow}`;
+    return <Key repeats icon={icon} label={label} disabled={!enabled} onPress={onPress} />;
   }
 
   return (

@@ -14,15 +14,16 @@ interface SelectionBarProps {
 /** Covers the keys while text is selected. A resized terminal would drop its selection. */
 export function SelectionBar({ text, onSelect, onCompose }: SelectionBarProps): ReactNode {
   const copy = useCopy();
+  const clear = (): void => onSelect('nothing');
 
   async function copySelection(): Promise<void> {
     await copy('Selection', text);
-    onSelect('nothing');
+    clear();
   }
 
   return (
     <View className="absolute inset-0 flex-row items-center gap-1 bg-page px-2">
-      <IconButton icon={X} tone="soft" label="Clear selection" onPress={() => onSelect('nothing')} />
+      <IconButton icon={X} tone="soft" label="Clear selection" onPress={clear} />
       <Button variant="plain" label="All" onPress={() => onSelect('all')} />
       <Button grow variant="secondary" label="Compose" onPress={onCompose} />
       <Button grow icon={Copy} label="Copy" onPress={copySelection} />

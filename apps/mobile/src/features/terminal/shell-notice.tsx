@@ -15,7 +15,7 @@ export function ShellNotice({ terminal }: { terminal: HostTerminal }): ReactNode
         />
       );
     case 'waiting-for-channel':
-      return <SessionBanner busy message="The shell opens when a run or a transfer has finished." />;
+      return <SessionBanner busy message="The shell opens when a run or a transfer ends." />;
     default:
       return null;
   }

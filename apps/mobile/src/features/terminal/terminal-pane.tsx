@@ -151,9 +151,6 @@ function useIsInFront(): boolean {
 function AboveKeyboard({ children }: { children: ReactNode }): ReactNode {
   const { bottom } = useSafeAreaInsets();
   const keyboardOpen = useKeyboardState(keyboard => keyboard.isVisible);
-  return (
-    <View className="border-t border-rule py-0.5" style={{ marginBottom: keyboardOpen ? 0 : bottom }}>
-      {children}
-    </View>
-  );
+  const marginBottom = keyboardOpen ? 0 : bottom;
+  return <View className="border-t border-rule py-0.5" style={{ marginBottom }}>{children}</View>;
 }

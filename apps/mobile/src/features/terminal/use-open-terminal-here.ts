@@ -10,7 +10,7 @@ export function useOpenTerminalHere(hostId: string): (path: string) => Promise<v
   function confirm(): Promise<boolean> {
     return dialogs.confirm({
       title: 'A program has the terminal',
-      message: 'The cd command will be typed into it. That suits a shell in tmux, but not an editor.',
+      message: 'The cd command will be typed into it. That suits a shell in tmux, not an editor.',
       confirmLabel: 'Type it',
     });
   }

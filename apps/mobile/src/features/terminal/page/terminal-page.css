@@ -20,8 +20,11 @@
   background-color: transparent;
 }
 
-/* iOS zooms in on a focused field whose text is any smaller. */
 .terminal-page .xterm-helper-textarea {
+  /* In a field with no size, Chromium leaves the caret before what a keyboard types. */
+  min-width: 4px;
+  min-height: 4px;
+  /* iOS zooms in on a focused field whose text is any smaller. */
   font-size: 16px;
   caret-color: transparent;
 }

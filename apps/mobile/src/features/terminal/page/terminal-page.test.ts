@@ -3,10 +3,12 @@ import { createRequire } from 'node:module';
 import { build } from 'vite';
 import { afterAll, describe, expect, it, onTestFinished } from 'vitest';
 import { launchChromium } from '../../../../../../test/browser/chromium';
+import { terminalText } from '../../../../../../test/browser/terminal-steps';
 
 const { resolve } = createRequire(import.meta.url);
 const lib = { entry: resolve('./terminal-page.ts'), name: 'bundle', formats: ['iife'] };
-const [bundle] = await build({ configFile: false, logLevel: 'error', build: { lib, write: false } });
+const inMemory = { lib, write: false };
+const [bundle] = await build({ configFile: false, logLevel: 'error', build: inMemory });
 const browser = await launchChromium();
 afterAll(() => browser.close());
 
@@ -37,7 +39,7 @@ async function openPage() {
     devTools,
     events,
     touch,
-    rows: () => page.locator('.xterm-rows > div').allTextContents(),
+    rows: async () => (await terminalText(page)).split('\n'),
     typed: async () => (await events('typed')).map(event => event.text).join(''),
     selected: async () => (await events('selected')).at(-1)?.text,
     async write(output, replayed = false) {
