@@ -36,7 +36,7 @@ const documentSchema = z.strictObject({
   format: z.literal(BACKUP_FORMAT),
   version: z.literal(BACKUP_VERSION),
   createdAt: timeField,
-  records: z.array(z.looseObject({})),
+  records: z.array(z.unknown()),
 });
 
 function damaged(cause: string): Failure<BackupFailureKind> {
@@ -47,7 +47,10 @@ function foreign(): Failure<BackupFailureKind> {
   return new Failure('backup-foreign', 'This is not a Shellhaul backup.');
 }
 
-function checkEntry(entry: object, index: number): BackupRecord {
+function checkEntry(entry: unknown, index: number): BackupRecord {
+  if (typeof entry !== 'object' || Array.isArray(entry)) {
+    throw damaged(`Record ${index + 1} is not an object`);
+  }
   const check = checkRecord({ ...entry, workspaceId: BACKUP_FORMAT });
   if (!check.ok) {
     throw damaged(`Record ${index + 1}: ${check.reason}`);

@@ -1,3 +1,5 @@
+import { once } from 'node:events';
+import { request } from 'node:http';
 import { deviceListSchema } from '@shellhaul/model/api/devices';
 import { afterAll, beforeAll, describe, expect, it } from 'vitest';
 import { ApiDevice, newSubscriber, secondPhone } from '../client';
@@ -53,6 +55,21 @@ describe.each(BOTH_SERVERS)('devices and accounts on %s', (_name, start) => {
 
     expect(await browser.send('GET /sync')).toMatchObject({ status: 401 });
     expect(await devicesOf(phone)).toMatchObject([{ id: phone.account.deviceId }]);
+  });
+
+  it('refuses a push whose device was revoked while it was being sent', async () => {
+    const phone = await newSubscriber(server);
+    const lost = await secondPhone(server, phone);
+    const headers = { 'Authorization': `Bearer ${lost.token}`, 'Content-Type': 'application/json' };
+    const push = request(`${server.url}/sync`, { method: 'POST', headers });
+    const answered = once(push, 'response');
+    await new Promise(resolve => push.write(' ', resolve));
+
+    await phone.ask(`DELETE /devices/${lost.account.deviceId}`);
+    push.end(JSON.stringify({ records: [lost.host()] }));
+
+    const [response] = await answered;
+    expect(response.resume().statusCode).toBe(401);
   });
 
   it('signs out only the device that asks', async () => {

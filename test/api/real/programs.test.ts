@@ -1,9 +1,10 @@
 import { execFile } from 'node:child_process';
 import process from 'node:process';
 import getPort from 'get-port';
-import { afterAll, beforeAll, describe, expect, it } from 'vitest';
+import { afterAll, beforeAll, describe, expect, it, onTestFinished } from 'vitest';
 import { newSubscriber } from '../client';
 import { startRealServer } from '../real-server';
+import { TestDatabase } from '../test-database';
 
 let server;
 beforeAll(async () => {
@@ -40,6 +41,16 @@ describe('npm start', () => {
       exitCode: 1,
       stderr: `Cannot use PostgreSQL at ${place} (${cause}): check DATABASE_URL.\n`,
     });
+  });
+
+  it('says in one sentence that it cannot migrate', async () => {
+    const readOnly = { PGOPTIONS: '-c default_transaction_read_only=on' };
+    const database = await TestDatabase.create();
+    onTestFinished(() => database.drop());
+
+    const { stderr } = await npmRun(['start'], { ...readOnly, DATABASE_URL: database.url });
+
+    expect(stderr).toMatch(/^Cannot bring the database up to date: .*read-only.*\n$/);
   });
 });
 

@@ -3,6 +3,8 @@ import { refusal } from '@shellhaul/model/api/errors';
 import pg from 'pg';
 import { connectionOptions } from './connection';
 
+/** Frees the pool of a connection that died without a word. */
+const QUERY_TIMEOUT_MS = 30_000;
 /** The SQLSTATEs that a retry can cure: a lost connection, deadlock, overload or shutdown. */
 const PASSING_TROUBLE = /^(?:08|25P03|40|53|55|57)/;
 
@@ -45,7 +47,11 @@ export class Database implements Queries {
   readonly query: Queries['query'];
 
   constructor(databaseUrl: string, logger: Logger) {
-    this.pool = new pg.Pool({ ...connectionOptions(databaseUrl), types: columnTypes() });
+    this.pool = new pg.Pool({
+      ...connectionOptions(databaseUrl),
+      query_timeout: QUERY_TIMEOUT_MS,
+      types: columnTypes(),
+    });
     this.query = queriesOn(this.pool).query;
 
     // An error event that nobody hears ends the process, and the pool hears only idle clients.

@@ -1,5 +1,6 @@
 import type { Logger } from 'pino';
 import { join } from 'node:path';
+import { Failure } from '@shellhaul/model/failure';
 import { runner } from 'node-pg-migrate';
 import { withConnection } from './connection';
 
@@ -15,5 +16,10 @@ export async function migrate(databaseUrl: string, logger: Logger): Promise<void
     singleTransaction: true,
     advisoryLockMode: 'wait',
     log: message => logger.debug(message),
+  }).catch((cause: Error) => {
+    // The library's message goes on with a stack trace.
+    const [reason] = cause.message.split('\n');
+    const message = `Cannot bring the database up to date: ${reason}.`;
+    throw new Failure('migration-failed', message, { cause });
   }));
 }

@@ -23,15 +23,19 @@ export function mountHandlers(app: Express, services: Services, handlers: Handle
   for (const route of OPEN_ROUTES) {
     const readBody = bodyReader(route);
     mount(app, route, async (request, response) => {
-      await readBody(request, response);
+      await readBody?.(request, response);
       await handlers[route](request, response);
     });
   }
   for (const route of GUARDED_ROUTES) {
     const readBody = bodyReader(route);
     mount(app, route, async (request, response) => {
-      const caller = await admit(services, route, request);
-      await readBody(request, response);
+      let caller = await admit(services, route, request);
+      if (readBody) {
+        await readBody(request, response);
+        // A body can take minutes to arrive, and the device may have been revoked meanwhile.
+        caller = await admit(services, route, request);
+      }
       await handlers[route](request, response, caller);
     });
   }

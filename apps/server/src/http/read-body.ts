@@ -6,6 +6,8 @@ import { refusal } from '@shellhaul/model/api/errors';
 import { bodyTooLarge, MAX_BODY_BYTES } from '@shellhaul/model/api/request';
 import express from 'express';
 
+type BodyReader = (request: Request, response: Response) => Promise<void>;
+
 function requireUtf8(_request: unknown, _response: unknown, bytes: Uint8Array): void {
   // The parser would put U+FFFD in the place of each bad byte, and so change the user's text.
   if (!isUtf8(bytes)) {
@@ -14,10 +16,10 @@ function requireUtf8(_request: unknown, _response: unknown, bytes: Uint8Array): 
 }
 
 /** Makes the function that fills `request.body`, if the route takes a body. */
-export function bodyReader(route: Route): (request: Request, response: Response) => Promise<void> {
+export function bodyReader(route: Route): BodyReader | undefined {
   const limit = MAX_BODY_BYTES[route];
   if (limit === undefined) {
-    return async () => {};
+    return undefined;
   }
   const parseJson = promisify(express.json({ limit, strict: false, verify: requireUtf8 }));
 
