@@ -1,4 +1,4 @@
-import { expect, it, onTestFinished } from 'vitest';
+import { expect, it } from 'vitest';
 import { launchBrowser } from '../../../../test/files/browsing';
 import { fillFolder } from '../../../../test/files/fill-folder';
 import { openSshForTest, relayForTest } from '../../../../test/server-fixtures';
