@@ -1,71 +1,85 @@
 const FIRST_WINDOW_BYTES = 256 * 1024;
 const MIN_WINDOW_BYTES = 32 * 1024;
 const MAX_WINDOW_BYTES = 12 * 1024 * 1024;
+/** Requests come in whole pieces, which on a slow link would leave much of the window unused. */
+const SLACK_BYTES = 16 * 1024;
 
 /** How long requests may queue on the link: this share of a round trip, or `MIN_QUEUE_MS`. */
 const QUEUE_SHARE = 0.25;
 const MIN_QUEUE_MS = 15;
 
-/** A delay that outlasts this many rounds of shrinking is not our queue: the route has changed. */
-const MAX_LATE_ROUNDS = 6;
+/** A rate this far above the recent best shows that the link has more to give. */
+const RISING_FACTOR = 1.15;
+const RISING_GAIN = 4;
+const ROUNDS_REMEMBERED = 6;
 
-/** A round lasts until the first answer to a request that was sent within it. */
-interface Round {
-  startedAt: number;
-  bytes: number;
-  fastestMs: number;
-  slowestMs: number;
+/** What held when a request was sent. */
+export interface Sending {
+  at: number;
+  /** Its own included. */
+  bytesInFlight: number;
+  latestRoundTripMs: number;
 }
 
 /**
  * How many bytes to keep in flight. Fewer than the link holds waste it. More only queue, and a
- * keystroke's echo waits behind them. So the window grows while answers stay prompt, and otherwise
- * settles a little above the measured rate times the lowest round trip.
+ * keystroke's echo waits behind them. So, as in TCP's BBR, the window is a little more than the
+ * best recent rate times the lowest round trip, and several times that while the rate still rises.
  */
 export class FlightWindow {
   bytes = FIRST_WINDOW_BYTES;
 
   private lowestMs = Infinity;
+  private latestMs = 0;
+  /** A round lasts until the first answer to a request that was sent within it. */
+  private round = { startedAt: 0, bestRate: 0, fastestMs: Infinity };
+  /** The best of each recent round, in bytes a millisecond. */
+  private recentRates: number[] = [];
+  private wasRising = true;
   private lateRounds = 0;
-  private round: Round | undefined;
 
-  noteAnswer(bytes: number, sentAt: number, answeredAt: number): void {
-    const round = this.round ??= startRound(sentAt);
-    round.bytes += bytes;
-    round.fastestMs = Math.min(round.fastestMs, answeredAt - sentAt);
-    round.slowestMs = Math.max(round.slowestMs, answeredAt - sentAt);
+  noteSending(bytesInFlight: number, at: number): Sending {
+    return { at, bytesInFlight, latestRoundTripMs: this.latestMs };
+  }
 
-    if (sentAt >= round.startedAt && answeredAt > round.startedAt) {
-      this.noteRoundTrip(round.fastestMs);
-      this.resize(round, round.bytes / (answeredAt - round.startedAt));
-      this.round = startRound(answeredAt);
+  noteRoundTrip(roundTripMs: number): void {
+    this.lowestMs = Math.min(this.lowestMs, roundTripMs);
+  }
+
+  noteAnswer(sending: Sending, at: number): void {
+    const { round } = this;
+    this.latestMs = at - sending.at;
+    this.noteRoundTrip(this.latestMs);
+    // Answers that waited for a busy thread arrive all at once. The longer time discounts that.
+    const rate = sending.bytesInFlight / Math.max(this.latestMs, sending.latestRoundTripMs, 1);
+    round.bestRate = Math.max(round.bestRate, rate);
+    round.fastestMs = Math.min(round.fastestMs, this.latestMs);
+
+    const recentRate = Math.max(0, ...this.recentRates);
+    const bestRate = Math.max(recentRate, round.bestRate);
+    if (sending.at >= round.startedAt) {
+      this.wasRising = round.bestRate > recentRate * RISING_FACTOR;
+      this.followRoute(bestRate);
+      this.recentRates = [...this.recentRates, round.bestRate].slice(-ROUNDS_REMEMBERED);
+      this.round = { startedAt: at, bestRate: 0, fastestMs: Infinity };
     }
+    this.resize(bestRate);
   }
 
-  private get queueMs(): number {
-    return Math.max(this.lowestMs * QUEUE_SHARE, MIN_QUEUE_MS);
-  }
-
-  private noteRoundTrip(fastestMs: number): void {
-    const isLate = fastestMs > this.lowestMs + this.queueMs;
+  /** A delay that the window does not explain, and that outlasts old rates, is a longer route. */
+  private followRoute(bestRate: number): void {
+    const isLate = this.round.fastestMs > this.bytes / bestRate;
     this.lateRounds = isLate ? this.lateRounds + 1 : 0;
-    if (fastestMs < this.lowestMs || this.lateRounds > MAX_LATE_ROUNDS) {
-      this.lowestMs = fastestMs;
+    if (this.lateRounds > 2 * ROUNDS_REMEMBERED) {
+      this.lowestMs = this.round.fastestMs;
       this.lateRounds = 0;
     }
   }
 
-  private resize(round: Round, bytesPerMs: number): void {
-    let wanted = bytesPerMs * (this.lowestMs + this.queueMs);
-    const queueRanEmpty = round.fastestMs < this.lowestMs + this.queueMs / 3;
-    if (queueRanEmpty) {
-      const nothingQueued = round.slowestMs < this.lowestMs + this.queueMs;
-      wanted = Math.max(this.bytes, wanted * (nothingQueued ? 4 : 2));
-    }
+  private resize(bestRate: number): void {
+    const queueMs = Math.max(this.lowestMs * QUEUE_SHARE, MIN_QUEUE_MS);
+    const steady = bestRate * (this.lowestMs + queueMs) + SLACK_BYTES;
+    const wanted = this.wasRising ? Math.max(steady * RISING_GAIN, this.bytes) : steady;
     this.bytes = Math.min(Math.max(wanted, MIN_WINDOW_BYTES), MAX_WINDOW_BYTES);
   }
-}
-
-function startRound(startedAt: number): Round {
-  return { startedAt, bytes: 0, fastestMs: Infinity, slowestMs: 0 };
 }

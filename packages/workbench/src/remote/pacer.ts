@@ -1,3 +1,4 @@
+import type { Sending } from './flight-window';
 import { isSshFailure } from '@shellhaul/ssh/failure';
 import { FlightWindow } from './flight-window';
 
@@ -5,10 +6,15 @@ const MAX_REQUESTS = 512;
 const REQUESTS_PER_WINDOW = 16;
 const REQUEST_STEP_BYTES = 8 * 1024;
 
+interface Turn {
+  /** How many requests are in flight, this one included. */
+  crowd: number;
+  sending: Sending;
+}
+
 interface Waiter {
   bytes: number;
-  /** `crowd` is how many requests are in flight, this one included. */
-  admit: (crowd: number) => void;
+  admit: (turn: Turn) => void;
 }
 
 /** Bounds the reads or writes in flight. Files that move together share one. */
@@ -34,10 +40,12 @@ export class Pacer {
    * a bare failure, so such a request is repeated among half as many, until it fails alone.
    */
   async send<Answer>(bytes: number, request: () => Promise<Answer>): Promise<Answer> {
-    let crowd = await this.takeTurn(bytes, 'last');
-    while (true) {
+    for (let tries = 1; ; tries++) {
+      const { crowd, sending } = await this.takeTurn(bytes, tries === 1 ? 'last' : 'first');
       try {
-        return await this.measure(bytes, request);
+        const answer = await request();
+        this.window.noteAnswer(sending, performance.now());
+        return answer;
       } catch (error) {
         if (!isSshFailure(error, 'sftp-failure')) {
           throw error;
@@ -52,18 +60,18 @@ export class Pacer {
         this.bytesInFlight -= bytes;
         this.admitWaiters();
       }
-      crowd = await this.takeTurn(bytes, 'first');
     }
   }
 
-  private async measure<Answer>(bytes: number, request: () => Promise<Answer>): Promise<Answer> {
+  /** Sends a small request at once and times it: it shows the link's delay better than data. */
+  async time<Answer>(request: () => Promise<Answer>): Promise<Answer> {
     const sentAt = performance.now();
     const answer = await request();
-    this.window.noteAnswer(bytes, sentAt, performance.now());
+    this.window.noteRoundTrip(performance.now() - sentAt);
     return answer;
   }
 
-  private takeTurn(bytes: number, place: 'first' | 'last'): Promise<number> {
+  private takeTurn(bytes: number, place: 'first' | 'last'): Promise<Turn> {
     return new Promise((admit) => {
       this.waiters.splice(place === 'first' ? 0 : this.waiters.length, 0, { bytes, admit });
       this.admitWaiters();
@@ -75,7 +83,8 @@ export class Pacer {
       const { bytes, admit } = this.waiters.shift()!;
       this.requestsInFlight += 1;
       this.bytesInFlight += bytes;
-      admit(this.requestsInFlight);
+      const sending = this.window.noteSending(this.bytesInFlight, performance.now());
+      admit({ crowd: this.requestsInFlight, sending });
     }
   }
 

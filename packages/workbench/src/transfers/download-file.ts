@@ -28,7 +28,7 @@ export async function downloadFile(attempt: Attempt, entry: TransferEntry): Prom
   const part = inside(WORK, ledger.transfer.id, `${entry.position}.part`);
   try {
     // What this attempt has just listed is no FIFO, so its stat and open share a round trip.
-    const stat = statRegularFile(sftp, path);
+    const stat = attempt.pacer.time(() => statRegularFile(sftp, path));
     void Promise.allSettled([stat]);
     if (attempt.listedEarlier.has(entry.position)) {
       await stat;

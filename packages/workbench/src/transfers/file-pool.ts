@@ -1,6 +1,6 @@
 import type { TransferEntry } from './transfer';
 
-const MAX_FILES_IN_FLIGHT = 64;
+const MAX_FILES_IN_FLIGHT = 128;
 /** Small files need company to fill the link. Large ones are better finished one after another. */
 const MAX_BYTES_IN_PROGRESS = 32 * 1024 * 1024;
 const MAX_TRIES = 3;

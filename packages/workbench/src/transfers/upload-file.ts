@@ -80,7 +80,8 @@ async function create(attempt: Attempt, upload: Upload): Promise<SftpHandle> {
   // Stored first, so that the file can be cleared away whatever happens next.
   attempt.ledger.updateEntry(entry.position, { temporaryPath: temporary, doneBytes: 0 });
   await attempt.ledger.save();
-  return attempt.sftp.open(temporary, 'create', original ? PRIVATE_MODE : NEW_FILE_MODE);
+  const mode = original ? PRIVATE_MODE : NEW_FILE_MODE;
+  return attempt.pacer.time(() => attempt.sftp.open(temporary, 'create', mode));
 }
 
 async function fill(
