@@ -53,7 +53,7 @@ export async function startRig(server: TestServer, options: RigOptions = {}): Pr
   await host.mkdir('.');
   onTestFinished(() => host.remove('.'));
   const rig = new Rig(device, workbench, relay, hostId, host);
-  await Promise.all([rig.phone, rig.downloads, rig.work].map(folder => folder.mkdir('.')));
+  await rig.phone.mkdir('.');
   return rig;
 }
 

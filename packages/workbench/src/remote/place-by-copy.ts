@@ -36,7 +36,8 @@ export async function replaceByCopy(
   temporary: string,
   target: string,
 ): Promise<void> {
-  checkCopyOver(await connection.capture(copyOverCommand(temporary, target)), temporary, target);
+  const result = await connection.captureScript(copyOverCommand(temporary, target));
+  checkCopyOver(result, temporary, target);
 }
 
 /** One simple command that never reads standard input, so `sudo -S` can go in front of it. */

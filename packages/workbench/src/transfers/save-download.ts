@@ -26,11 +26,10 @@ export async function saveDownload(
   } catch (error) {
     const wanted = await fallBackToDownloads(attempt, entry, error);
     const folder = folderOf(wanted);
-    await deviceFiles.makeFolder(folder);
     const name = await findFreeName(lastName(wanted), async (candidate) => {
       return await deviceFiles.stat(inside(folder, candidate)) !== null;
     });
-    await deviceFiles.moveFile(part, inside(folder, name));
+    await keep(deviceFiles, part, inside(folder, name));
     ledger.updateEntry(entry.position, { devicePath: inside(folder, name) });
   }
   await deviceFiles.remove(part);
@@ -39,12 +38,21 @@ export async function saveDownload(
 async function place(files: DeviceFiles, entry: TransferEntry, part: DevicePath): Promise<void> {
   const target = entry.devicePath;
   const existing = await files.stat(target);
-  if (!existing || (entry.overwrite && existing.kind === 'file')) {
-    await (isInDownloads(target) ? files.moveFile(part, target) : files.copyFile(part, target));
+  const isFree = !existing || (entry.overwrite && existing.kind === 'file');
+  if (isFree && isInDownloads(target)) {
+    await keep(files, part, target);
+  } else if (isFree) {
+    await files.copyFile(part, target);
   } else if (!await isPlacedAlready(files, entry, existing)) {
     const message = `${lastName(target)} already exists on this phone, and was left as it is.`;
     throw new Failure('name-taken', message);
   }
+}
+
+/** Downloads is not there before its first file, and the user can delete any folder in it. */
+async function keep(files: DeviceFiles, part: DevicePath, target: DevicePath): Promise<void> {
+  await files.makeFolder(folderOf(target));
+  await files.moveFile(part, target);
 }
 
 /** The app may have been closed between placing a file and recording that. */

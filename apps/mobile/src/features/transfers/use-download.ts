@@ -36,9 +36,9 @@ const TO_SHARE: Destination = {
 };
 
 /** The share sheet takes one file, so say when `paths` is a folder. */
-type Download = (paths: string[], options?: { isFolder?: boolean }) => Promise<void>;
+type Download = (paths: string[], options?: { isFolder?: boolean }) => Promise<boolean>;
 
-/** Asks where to, and about taken names. It resolves once the download is queued. */
+/** Asks where to, and about taken names. It resolves to whether a download was queued. */
 export function useDownload(hostId: string): Download {
   const { transfers, services } = useWorkbench();
   const dialogs = useDialogs();
@@ -62,8 +62,8 @@ export function useDownload(hostId: string): Download {
     if (to === 'share') {
       const id = await transfers.download({ hostId, paths, to: 'downloads', ask: keepBoth });
       attempt(() => shareWhenDone(id!));
-    } else if (to) {
-      await transfers.download({ hostId, paths, to, ask });
+      return true;
     }
+    return to !== undefined && await transfers.download({ hostId, paths, to, ask }) !== null;
   };
 }
