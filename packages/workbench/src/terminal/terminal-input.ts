@@ -12,10 +12,13 @@ const CLEAR_LINE = '\x05\x15';
 /** Turns keys, pastes and commands into what the program in the terminal expects. */
 export class TerminalInput {
   private readonly held = atom(NO_MODIFIERS);
+  private readonly entered = atom(0);
   private lineMayHoldText = false;
 
   /** Ctrl and Alt of the key row, which hold for the next key. */
   readonly modifiers: Atom<Modifiers> = this.held;
+  /** Rises with each command from outside the view, which then scrolls to it. */
+  readonly commandsEntered: Atom<number> = this.entered;
 
   constructor(
     private readonly store: Store,
@@ -51,6 +54,7 @@ export class TerminalInput {
     const command = encodeCommand(text, this.modes.bracketedPaste);
     const clearing = this.lineMayHoldText && !this.modes.fullScreen ? CLEAR_LINE : '';
     this.send(clearing + command);
+    this.store.set(this.entered, count => count + 1);
   }
 
   reset(): void {

@@ -22,7 +22,7 @@ export function SessionMenu({ host }: { host: Host }): ReactNode {
   const toast = useToast();
 
   function edit(): void {
-    router.push({ pathname: '/hosts/[id]/edit', params: { id: host.id } });
+    router.navigate({ pathname: '/hosts/[id]/edit', params: { id: host.id } });
   }
 
   function showFontSize(): Promise<void> {

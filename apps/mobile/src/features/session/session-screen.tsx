@@ -61,7 +61,13 @@ function SessionHub({ host, tab }: { host: Host; tab: SessionTab }): ReactNode {
 
   return (
     <Screen title={host.data.label} actions={actions}>
-      <Stack.Screen options={{ headerTitle: () => <SessionTitle host={host} /> }} />
+      <Stack.Screen
+        options={{
+          headerTitle: () => <SessionTitle host={host} />,
+          // iOS 26 takes any drag to the right for Back, and that is also how text is selected.
+          fullScreenGestureEnabled: false,
+        }}
+      />
       {!cramped && (
         <Toolbar>
           <PillSwitch label="Session" options={TABS} value={tab} onChange={switchTo} />

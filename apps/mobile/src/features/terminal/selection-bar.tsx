@@ -11,7 +11,7 @@ interface SelectionBarProps {
   onCompose: () => void;
 }
 
-/** Covers the keys while text is selected. A resized terminal would drop its selection. */
+/** Covers the keys while text is selected, so that the terminal does not move under the finger. */
 export function SelectionBar({ text, onSelect, onCompose }: SelectionBarProps): ReactNode {
   const copy = useCopy();
   const clear = (): void => onSelect('nothing');

@@ -1,24 +1,20 @@
 import type { Host } from '@shellhaul/model/records';
 import type { ReactNode } from 'react';
-import type { PageEvent } from './page/terminal-page';
-import type { TerminalHandle } from './terminal-view';
 import * as Clipboard from 'expo-clipboard';
-import { router, useIsFocused } from 'expo-router';
-import { useAtom, useAtomValue } from 'jotai';
-import { useEffect, useRef, useState } from 'react';
+import { router } from 'expo-router';
+import { useAtomValue } from 'jotai';
+import { useEffect, useState } from 'react';
 import { View } from 'react-native';
 import { useKeyboardState } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useServices, useWorkbench } from '../../app-context';
 import { useAttempt } from '../../ui/action';
-import { openDialogsAtom } from '../../ui/dialogs/open-dialogs';
 import { KeyRow } from './key-row';
 import { terminalBackground } from './page/terminal-theme';
 import { SelectionBar } from './selection-bar';
 import { ShellNotice } from './shell-notice';
 import { useAppearance } from './use-appearance';
-import { useOpenLink } from './use-open-link';
-import { usePaste } from './use-paste';
+import { useTerminalBridge } from './use-terminal-bridge';
 
 /** The page scrolls by itself, and the key row takes the place of iOS's bar above the keyboard. */
 const WEB_VIEW = {
@@ -46,67 +42,21 @@ function TerminalWithKeys(props: TerminalPaneProps & { onViewDied: () => void })
   const terminal = terminals.of(host.id);
   const shell = useAtomValue(terminal.state).kind;
   const connected = useAtomValue(connections.state(host.id)).kind === 'connected';
-  const [selection, setSelection] = useAtom(terminal.selection);
-  const [pageLoads, setPageLoads] = useState(0);
-  const viewRef = useRef<TerminalHandle>(null);
+  const selection = useAtomValue(terminal.selection);
+  const bridge = useTerminalBridge(terminal, host.data.label, visible);
   const appearance = useAppearance();
-  const inFront = useIsInFront() && visible;
   const attempt = useAttempt();
-  const paste = usePaste(terminal.input, host.data.label);
-  const openLink = useOpenLink();
-
-  useEffect(() => {
-    return pageLoads > 0 ? terminal.attach(write => viewRef.current?.write?.(write)) : undefined;
-  }, [terminal, pageLoads]);
 
   // The shell waits for the page, so that it starts at the right size.
-  const wantsShell = visible && connected && pageLoads > 0 && shell === 'idle';
+  const wantsShell = visible && connected && bridge.ready && shell === 'idle';
   useEffect(() => {
     if (wantsShell) {
       terminal.openForView();
     }
   }, [terminal, wantsShell]);
 
-  useEffect(() => {
-    if (!inFront) {
-      viewRef.current?.setFocus?.(false);
-    }
-  }, [inFront]);
-
-  function followInput(wantsKeyboard: boolean): void {
-    viewRef.current?.followInput?.();
-    if (wantsKeyboard) {
-      viewRef.current?.setFocus?.(true);
-    }
-  }
-
-  async function pasteAndFollow(text: string): Promise<void> {
-    await paste(text);
-    followInput(true);
-  }
-
   function compose(): void {
-    router.push({ pathname: '/composer', params: { hostId: host.id } });
-  }
-
-  function onEvent(event: PageEvent): void {
-    switch (event.kind) {
-      case 'ready':
-        terminal.resize(event.size);
-        return setPageLoads(count => count + 1);
-      case 'resized':
-        return terminal.resize(event.size);
-      case 'drawn':
-        return terminal.acknowledge(event.writeId);
-      case 'typed':
-        return terminal.input.type(event.text);
-      case 'pasted':
-        return attempt(() => pasteAndFollow(event.text));
-      case 'selected':
-        return setSelection(event.text);
-      case 'link-tapped':
-        return attempt(() => openLink(event.url));
-    }
+    router.navigate({ pathname: '/composer', params: { hostId: host.id } });
   }
 
   return (
@@ -115,8 +65,8 @@ function TerminalWithKeys(props: TerminalPaneProps & { onViewDied: () => void })
       <View className="flex-1" style={{ backgroundColor: terminalBackground(appearance.scheme) }}>
         <services.TerminalView
           {...appearance}
-          ref={viewRef}
-          onEvent={onEvent}
+          ref={bridge.viewRef}
+          onEvent={bridge.onEvent}
           dom={{ ...WEB_VIEW, onRenderProcessGone: onViewDied }}
         />
       </View>
@@ -125,27 +75,17 @@ function TerminalWithKeys(props: TerminalPaneProps & { onViewDied: () => void })
           <KeyRow
             input={terminal.input}
             enabled={shell === 'open'}
-            onPressed={followInput}
-            onPaste={() => attempt(async () => pasteAndFollow(await Clipboard.getStringAsync()))}
+            onPressed={bridge.followInput}
+            onPaste={() => attempt(async () => bridge.paste(await Clipboard.getStringAsync()))}
             onCompose={compose}
           />
         </View>
         {selection !== '' && (
-          <SelectionBar
-            text={selection}
-            onSelect={extent => viewRef.current?.select?.(extent)}
-            onCompose={compose}
-          />
+          <SelectionBar text={selection} onSelect={bridge.select} onCompose={compose} />
         )}
       </AboveKeyboard>
     </View>
   );
-}
-
-/** Behind another screen or a dialog, the terminal must not keep the keyboard. */
-function useIsInFront(): boolean {
-  const hasDialog = useAtomValue(openDialogsAtom).length > 0;
-  return useIsFocused() && !hasDialog;
 }
 
 function AboveKeyboard({ children }: { children: ReactNode }): ReactNode {

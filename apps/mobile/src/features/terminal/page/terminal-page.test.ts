@@ -211,6 +211,17 @@ describe('the terminal page', () => {
     await expect.poll(selected).toBe('/var/log/app.log for more');
   });
 
+  it('keeps a selection when the keyboard closes', async () => {
+    const { page, write, events, selected } = await openPage();
+    await write('for the Composer');
+    await page.evaluate(() => window.view.select('all'));
+
+    await page.setViewportSize({ width: 390, height: 700 });
+
+    await expect.poll(() => events('resized')).toHaveLength(1);
+    expect(await selected()).toBe('for the Composer');
+  });
+
   it('keeps the last line in view when the keyboard takes half the room', async () => {
     const { page, write, events, rows } = await openPage();
     await write(hundredLines);

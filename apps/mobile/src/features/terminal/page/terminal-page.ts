@@ -40,6 +40,7 @@ export class TerminalPage {
   private readonly stopGliding: () => void;
   private resizeTimer: ReturnType<typeof setTimeout> | undefined;
   private replaysPending = 0;
+  private reportedSelection = '';
 
   constructor(
     container: HTMLElement,
@@ -82,7 +83,7 @@ export class TerminalPage {
   setAppearance({ scheme, fontSize, screenReader }: Appearance): void {
     const theme = terminalTheme(scheme);
     this.terminal.options = { theme, fontSize, screenReaderMode: screenReader };
-    this.fitter.fit();
+    this.fit();
   }
 
   /** Does what a key press does to the view, for input that the app sent by itself. */
@@ -118,15 +119,35 @@ export class TerminalPage {
 
   private fitOnceSettled(): void {
     clearTimeout(this.resizeTimer);
-    this.resizeTimer = setTimeout(() => this.fitter.fit(), RESIZE_SETTLE_MS);
+    this.resizeTimer = setTimeout(() => this.fit(), RESIZE_SETTLE_MS);
+  }
+
+  /** xterm drops its selection on a new height, which the keyboard causes by merely closing. */
+  private fit(): void {
+    const { terminal } = this;
+    const columns = terminal.cols;
+    const selected = terminal.getSelectionPosition();
+    this.fitter.fit();
+    if (selected && terminal.cols === columns) {
+      const { start, end } = selected;
+      terminal.select(start.x, start.y, (end.y - start.y) * columns + end.x - start.x);
+    }
+  }
+
+  private reportSelection(): void {
+    const text = this.terminal.getSelection().trimEnd();
+    if (text !== this.reportedSelection) {
+      this.reportedSelection = text;
+      this.report({ kind: 'selected', text });
+    }
   }
 
   private listen(): void {
     const { report, terminal } = this;
     terminal.onResize(() => report({ kind: 'resized', size: this.size }));
-    terminal.onSelectionChange(() => {
-      report({ kind: 'selected', text: terminal.getSelection().trimEnd() });
-    });
+    terminal.onSelectionChange(() => queueMicrotask(() => this.reportSelection()));
+    // xterm says nothing when a selection that was cleared is made again.
+    terminal.element!.addEventListener('pointerup', () => this.reportSelection());
     terminal.onData((text) => {
       // xterm answers the questions in old output too, and the shell would take that for typing.
       const isStaleAnswer = this.replaysPending > 0 && text.startsWith('\x1B');
