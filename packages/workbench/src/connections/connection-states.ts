@@ -9,7 +9,8 @@ export type ConnectionState
     | { kind: 'connected'; crowded: boolean }
     /** It was connected, and the user did not end it. */
     | { kind: 'lost'; message: string }
-    | { kind: 'failed'; message: string };
+    /** `reason` is the kind of the failure. */
+    | { kind: 'failed'; message: string; reason?: string };
 
 export const DISCONNECTED: ConnectionState = { kind: 'disconnected' };
 

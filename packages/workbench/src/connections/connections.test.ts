@@ -46,7 +46,7 @@ describeWith(['openssh'], 'connections', () => {
     connections.startConnecting(hostId);
 
     const message = expect.stringMatching(/^web-1: .*refused/);
-    await expect.poll(state).toEqual({ kind: 'failed', message });
+    await expect.poll(state).toEqual({ kind: 'failed', reason: 'refused', message });
   });
 
   it('connects anew after a drop', async () => {

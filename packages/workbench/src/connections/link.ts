@@ -89,8 +89,8 @@ export class Link {
   private async open(): Promise<HostConnection> {
     const ssh = await this.logIn().catch((error: unknown) => {
       const failure = this.explain(error);
-      const { kind, message } = failure;
-      this.end(kind === 'cancelled' ? DISCONNECTED : { kind: 'failed', message }, failure);
+      const failed = { kind: 'failed', message: failure.message, reason: failure.kind } as const;
+      this.end(failure.kind === 'cancelled' ? DISCONNECTED : failed, failure);
       throw failure;
     });
     this.listener.onConnected();

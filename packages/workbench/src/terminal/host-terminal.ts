@@ -60,11 +60,6 @@ export class HostTerminal {
     await this.live.opening;
   }
 
-  /** As `open`, for a view that shows this terminal's state and its host's, and so any failure. */
-  openForView(): void {
-    void Promise.allSettled([this.open()]);
-  }
-
   close(): void {
     this.end({ kind: 'ended', message: 'You closed the shell.' });
   }

@@ -41,6 +41,13 @@ export class Terminals {
     return terminal;
   }
 
+  /** Opens a shell, but never starts a login. A failure shows in the terminal's state. */
+  openIfConnected(hostId: string): void {
+    if (this.core.store.get(this.connections.state(hostId)).kind === 'connected') {
+      void Promise.allSettled([this.of(hostId).open()]);
+    }
+  }
+
   /** Sends reviewed text and Enter, opening a shell if need be. If it rejects, nothing was sent. */
   sendText(hostId: string, text: string): Promise<void> {
     return this.of(hostId).sendCommand(text);

@@ -1,6 +1,7 @@
 import type { Host } from '@shellhaul/model/records';
 import type { ReactNode } from 'react';
 import { useAtomValue } from 'jotai';
+import { Platform } from 'react-native';
 import { useWorkbench } from '../../app-context';
 import { SessionBanner } from './session-banner';
 
@@ -34,7 +35,11 @@ export function ConnectionBanner({ host }: { host: Host }): ReactNode {
       );
     case 'failed':
       return (
-        <SessionBanner tone="danger" message={state.message} action={{ label: 'Retry', onPress }} />
+        <SessionBanner
+          tone="danger"
+          message={state.message + localNetworkHint(state.reason)}
+          action={{ label: 'Retry', onPress }}
+        />
       );
     case 'connected':
       return state.crowded && hasShell && (
@@ -46,4 +51,11 @@ export function ConnectionBanner({ host }: { host: Host }): ReactNode {
         />
       );
   }
+}
+
+/** To an app that iOS keeps off the local network, its hosts merely seem to be down. */
+function localNetworkHint(reason: string | undefined): string {
+  return Platform.OS === 'ios' && (reason === 'unreachable' || reason === 'timeout')
+    ? ' For a host on your own network, turn on Local Network for Shellhaul in the Settings app.'
+    : '';
 }

@@ -1,17 +1,18 @@
-import type { HostTerminal } from '@shellhaul/workbench/terminal/host-terminal';
 import type { ReactNode } from 'react';
 import { useAtomValue } from 'jotai';
+import { useWorkbench } from '../../app-context';
 import { SessionBanner } from '../session/session-banner';
 
 /** Says why a connected host has no shell. */
-export function ShellNotice({ terminal }: { terminal: HostTerminal }): ReactNode {
-  const state = useAtomValue(terminal.state);
+export function ShellNotice({ hostId }: { hostId: string }): ReactNode {
+  const { terminals } = useWorkbench();
+  const state = useAtomValue(terminals.of(hostId).state);
   switch (state.kind) {
     case 'ended':
       return (
         <SessionBanner
           message={state.message}
-          action={{ label: 'New shell', onPress: () => terminal.openForView() }}
+          action={{ label: 'New shell', onPress: () => terminals.openIfConnected(hostId) }}
         />
       );
     case 'waiting-for-channel':

@@ -51,9 +51,9 @@ function TerminalWithKeys(props: TerminalPaneProps & { onViewDied: () => void })
   const wantsShell = visible && connected && bridge.ready && shell === 'idle';
   useEffect(() => {
     if (wantsShell) {
-      terminal.openForView();
+      terminals.openIfConnected(host.id);
     }
-  }, [terminal, wantsShell]);
+  }, [terminals, host.id, wantsShell]);
 
   function compose(): void {
     router.navigate({ pathname: '/composer', params: { hostId: host.id } });
@@ -61,7 +61,7 @@ function TerminalWithKeys(props: TerminalPaneProps & { onViewDied: () => void })
 
   return (
     <View className="flex-1">
-      {connected && <ShellNotice terminal={terminal} />}
+      {connected && <ShellNotice hostId={host.id} />}
       <View className="flex-1" style={{ backgroundColor: terminalBackground(appearance.scheme) }}>
         <services.TerminalView
           {...appearance}
