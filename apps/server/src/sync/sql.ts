@@ -49,6 +49,8 @@ export async function readSpan(
   queries: Queries,
   span: Span,
 ): Promise<{ recordsJson: string; sent: Span }> {
+  // With a limit that it cannot see, PostgreSQL follows the index. With a plain one, it takes a
+  // newly filled workspace for a small one, and sorts all of it for every page.
   const [page] = await queries.query<{ bodies: string | null; upTo: number | null }>(`
     SELECT string_agg(body, ',' ORDER BY version) AS bodies, max(version) AS "upTo"
     FROM (
@@ -56,7 +58,7 @@ export async function readSpan(
       FROM records
       WHERE workspace_id = $1 AND version > $2 AND version <= $3
       ORDER BY version
-      LIMIT $4
+      LIMIT (SELECT $4::integer)
     ) AS candidates
     WHERE bytes_so_far - octet_length(body) < $5
   `, [span.workspaceId, span.after, span.upTo, MAX_PAGE_RECORDS, PAGE_BYTES]);
