@@ -35,6 +35,7 @@ export class ActiveRun {
   private readonly output: HeldOutput;
   private readonly inTurn = pLimit(1);
   private savedUpTo: number | undefined;
+  private heardAt: number | undefined;
 
   constructor(readonly parts: RunnerParts, private readonly initial: Run) {
     this.output = parts.outputs.hold(initial.id);
@@ -80,10 +81,16 @@ export class ActiveRun {
   }
 
   markStarted(hostStartedSeconds: number): void {
-    this.parts.core.lifetime.background(this.save({ hostStartedSeconds, heardAt: Date.now() }));
+    this.markHeard();
+    this.parts.core.lifetime.background(this.save({ hostStartedSeconds, heardAt: this.heardAt }));
+  }
+
+  markHeard(): void {
+    this.heardAt = Date.now();
   }
 
   append(bytes: Uint8Array, offset?: number): void {
+    this.markHeard();
     this.tail.append(bytes, offset);
     this.output.announce();
   }
@@ -94,11 +101,11 @@ export class ActiveRun {
     }
   }
 
-  /** Stores how far a run that is in contact has come, in case the app is killed. */
+  /** Stores how far the run has come, in case the app is killed. */
   async checkpoint(): Promise<void> {
-    const { state, wait } = this.run;
-    if (state === 'running' && (wait === undefined || wait.kind === 'answer')) {
-      await Promise.all([this.save({ heardAt: Date.now() }), this.saveOutput()]);
+    const { heardAt } = this;
+    if (heardAt !== undefined && heardAt !== this.run.heardAt) {
+      await Promise.all([this.save({ heardAt }), this.saveOutput()]);
     }
   }
 

@@ -1,10 +1,9 @@
 import type { RunOptions } from '@shellhaul/model/saved-command';
-import type { TestServer } from '../../../../test/servers/test-server';
 import { truncate, utimes } from 'node:fs/promises';
-import { afterAll, beforeAll, it } from 'vitest';
+import { it } from 'vitest';
 import { RunnerPhone } from '../../../../test/runner';
+import { openSshForSuite } from '../../../../test/server-fixtures';
 import { describeWith } from '../../../../test/servers/describe-with';
-import { startOpenSsh } from '../../../../test/servers/openssh';
 import { MAX_ARTIFACT_BYTES } from './run-limits';
 
 async function runAndLook(phone: RunnerPhone, text: string, options: RunOptions) {
@@ -12,12 +11,7 @@ async function runAndLook(phone: RunnerPhone, text: string, options: RunOptions)
 }
 
 describeWith(['openssh'], 'an artifact', () => {
-  let server: TestServer;
-
-  beforeAll(async () => {
-    server = await startOpenSsh();
-  });
-  afterAll(() => server.stop());
+  const server = openSshForSuite();
 
   it.concurrent('is available, with its size, after the run that made it', async (test) => {
     const phone = await RunnerPhone.launch(test, server);
@@ -63,6 +57,19 @@ describeWith(['openssh'], 'an artifact', () => {
     const { artifact } = await runAndLook(phone, 'true', { artifactPath: 'stale' });
 
     test.expect(artifact).toMatchObject({ state: 'available', olderThanRun: true });
+  });
+
+  it.concurrent('is looked for on reconnect when the link drops as the run ends', async (test) => {
+    const phone = await RunnerPhone.launch(test, server);
+    const { connections, store } = phone.workbench;
+    const runId = await phone.start('touch late', { artifactPath: 'late' });
+    await phone.until(runId, run => run.ending);
+    phone.relay.cut();
+    await test.expect.poll(() => store.get(connections.state(phone.hostId)).kind).toBe('lost');
+
+    await connections.connect(phone.hostId);
+
+    await test.expect.poll(() => phone.run(runId)?.artifact.state).toBe('available');
   });
 
   it.concurrent('is retrieved through the transfer queue, and only when asked', async (test) => {

@@ -3,7 +3,7 @@ import type { HostConnection } from '../connections/host-connection';
 import type { Transfers } from '../transfers/transfers';
 import type { RunnerParts } from './active-run';
 import type { Artifact, Run } from './run';
-import { Failure, isFailure } from '@shellhaul/model/failure';
+import { describeError, Failure, isFailure } from '@shellhaul/model/failure';
 import { isSshFailure } from '@shellhaul/ssh/failure';
 import { findRouteId } from '../connections/route';
 import { resolvePath } from '../files/remote-path';
@@ -12,34 +12,23 @@ import { MAX_ARTIFACT_BYTES } from './run-limits';
 /** File times can trail the clock by a moment, and both are cut to whole seconds. */
 const CLOCK_SLACK_SECONDS = 1;
 
-/** Whether a run has succeeded with an artifact that has not been looked for. */
-export function awaitsArtifactCheck(run: Run): boolean {
-  const isDeclared = run.options.artifactPath !== undefined;
-  return isDeclared && run.state === 'succeeded' && run.artifact.state === 'none';
+function awaitsCheck({ options, state, artifact }: Run): boolean {
+  const isUnchecked = artifact.state === 'none' && artifact.problem === undefined;
+  return options.artifactPath !== undefined && state === 'succeeded' && isUnchecked;
 }
 
 /** Looks for the files that runs declare, and fetches one when the user asks. */
 export class Artifacts {
-  constructor(private readonly parts: RunnerParts, private readonly transfers: Transfers) {
-    transfers.onEnded((transfer) => {
-      parts.core.lifetime.background(this.noteIfRetrieved(transfer.id));
-    });
-  }
+  private readonly checking = new Set<string>();
 
-  /** Looks without troubling the user. If it cannot, the run's screen offers `check`. */
-  async checkAfterRun(runId: string): Promise<void> {
-    const run = this.parts.log.get(runId);
-    if (!run || !awaitsArtifactCheck(run)) {
-      return;
-    }
-    try {
-      await this.look(run, await this.parts.connections.connectQuietly(run.hostId));
-    } catch (error) {
-      if (!isFailure(error)) {
-        throw error;
-      }
-      await this.parts.log.save(runId, { artifact: { state: 'none', problem: error.message } });
-    }
+  constructor(private readonly parts: RunnerParts, private readonly transfers: Transfers) {
+    const { core: { lifetime, store }, connections, log } = parts;
+    const stops = [
+      store.sub(log.all, () => this.checkWhereDue()),
+      store.sub(connections.states, () => this.checkWhereDue()),
+      transfers.onEnded(transfer => lifetime.background(this.noteIfRetrieved(transfer.id))),
+    ];
+    lifetime.onClose(() => stops.forEach(stop => stop()));
   }
 
   async check(runId: string): Promise<void> {
@@ -57,6 +46,33 @@ export class Artifacts {
     const transferId = await this.transfers.retrieve(request);
     await this.parts.log.save(runId, { artifact: { ...artifact, transferId } });
     await this.noteIfRetrieved(transferId);
+  }
+
+  /** A check that a lost connection cuts short is made when the host is next connected. */
+  private checkWhereDue(): void {
+    const { core: { lifetime, store }, log } = this.parts;
+    for (const run of store.get(log.all)) {
+      if (awaitsCheck(run) && this.isConnected(run) && !this.checking.has(run.id)) {
+        this.checking.add(run.id);
+        lifetime.background(this.checkUnasked(run).finally(() => this.checking.delete(run.id)));
+      }
+    }
+  }
+
+  private async checkUnasked(run: Run): Promise<void> {
+    try {
+      this.requireSameHost(run.id);
+      await this.look(run, await this.parts.connections.connectQuietly(run.hostId));
+    } catch (error) {
+      if (!isFailure(error, 'connection-lost') && this.isConnected(run)) {
+        const problem = describeError(error);
+        await this.parts.log.save(run.id, { artifact: { state: 'none', problem } });
+      }
+    }
+  }
+
+  private isConnected({ hostId }: Run): boolean {
+    return this.parts.core.store.get(this.parts.connections.state(hostId)).kind === 'connected';
   }
 
   private async look(run: Run, connection: HostConnection): Promise<void> {

@@ -11,7 +11,7 @@ import { readableText } from './output/output-text';
 import { isLive } from './run';
 import { statusOf } from './run-wording';
 
-const EXCERPT_BYTES = 2000;
+const EXCERPT_BYTES = 400;
 const EXCERPT_LINES = 6;
 const MOST_URGENT_FIRST: RunState[]
   = ['failed', 'running', 'connecting', 'queued', 'cancelled', 'succeeded'];

@@ -42,7 +42,7 @@ async function start(active: ActiveRun, command: Command): Promise<void> {
 
 async function startBestWay(active: ActiveRun, command: Command): Promise<void> {
   if (active.run.options.needsTerminal) {
-    return runInTerminal(active, command);
+    return keepingAwake(active, () => runInTerminal(active, command));
   }
   const result = await runSupervised(active, command);
   if (result === 'finished') {
@@ -51,7 +51,20 @@ async function startBestWay(active: ActiveRun, command: Command): Promise<void> 
   if (active.run.cancelRequested) {
     return active.finish({ kind: 'cancelled', confirmed: true });
   }
-  return result === 'no-sh' ? runBare(active, command) : runPlain(active, command);
+  const runUnsupervised = result === 'no-sh' ? runBare : runPlain;
+  return keepingAwake(active, () => runUnsupervised(active, command));
+}
+
+/** A phone that locks itself loses its connection, and with it a run that has no supervisor. */
+async function keepingAwake(active: ActiveRun, work: () => Promise<void>): Promise<void> {
+  const { lifetime, services: { keepAwake } } = active.parts.core;
+  const tag = `run-${active.run.id}`;
+  lifetime.background(keepAwake.hold(tag));
+  try {
+    await work();
+  } finally {
+    lifetime.background(keepAwake.release(tag));
+  }
 }
 
 function commandOf({ run: { options }, parts }: ActiveRun, text: string): Command {

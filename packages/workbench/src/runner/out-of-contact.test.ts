@@ -1,17 +1,11 @@
-import type { TestServer } from '../../../../test/servers/test-server';
-import { afterAll, beforeAll, it } from 'vitest';
+import { it } from 'vitest';
 import { RunnerPhone, RUNS_FOLDER, waitForFile } from '../../../../test/runner';
+import { openSshForSuite } from '../../../../test/server-fixtures';
 import { describeWith } from '../../../../test/servers/describe-with';
-import { startOpenSsh } from '../../../../test/servers/openssh';
 import { statusOf } from './run-wording';
 
 describeWith(['openssh'], 'a run that is out of contact', () => {
-  let server: TestServer;
-
-  beforeAll(async () => {
-    server = await startOpenSsh();
-  });
-  afterAll(() => server.stop());
+  const server = openSshForSuite();
 
   it.concurrent('stays running, and says since when', async (test) => {
     const phone = await RunnerPhone.launch(test, server);
@@ -22,6 +16,22 @@ describeWith(['openssh'], 'a run that is out of contact', () => {
     const run = await phone.until(runId, each => each.wait);
     test.expect(run.state).toBe('running');
     test.expect(statusOf(run).label).toMatch(/^Out of contact since .*\d\d:\d\d$/);
+  });
+
+  it.concurrent('is sent no more output until the phone has answered', async (test) => {
+    const phone = await RunnerPhone.launch(test, server);
+    const burst = 'seq 9000; sleep 0.5';
+    const runId = await phone.startOnHost(
+      `${waitForFile('stalled')}; for n in $(seq 12); do ${burst}; done`,
+    );
+    phone.relay.goSilent();
+    await server.writeFile('stalled', '');
+    await test.expect.poll(() => server.exists(`${RUNS_FOLDER}/${runId}/drained`)).toBe(true);
+
+    await phone.relay.restore();
+    const { droppedBytes, output } = await phone.ended(runId);
+
+    test.expect(phone.relay.traffic().down).toBeLessThan(0.9 * (droppedBytes + output.length));
   });
 
   it.concurrent('reattaches as soon as the network returns', async (test) => {

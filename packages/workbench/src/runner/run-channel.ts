@@ -1,6 +1,7 @@
 import type { Channel, ChannelEnd, TerminalSize } from '@shellhaul/ssh/client';
 import type { HostConnection, WaitOptions } from '../connections/host-connection';
 import type { HostReport } from './host-report';
+import { retryIfClosedEarly } from '@shellhaul/ssh/closed-early';
 import { v4 as randomId } from 'uuid';
 import { deferred } from './deferred';
 import { MessageReader } from './message-reader';
@@ -13,6 +14,7 @@ export interface RunChannelListener {
   /** The script has been read, so what is sent from now on is no longer taken for part of it. */
   onGreeting?: () => void;
   onStarted?: (hostSeconds: number) => void;
+  onPing?: () => void;
   onOutput?: (bytes: Uint8Array, offset: number) => void;
   /** Whatever else arrives after the greeting. */
   onText?: (bytes: Uint8Array) => void;
@@ -46,10 +48,10 @@ export class RunChannel {
     command: string,
     options: WaitOptions & { terminal?: TerminalSize },
   ): Promise<void> {
-    this.channel = await connection.exec(command, {
+    this.channel = await retryIfClosedEarly(() => connection.exec(command, {
       onData: (bytes, stream) => this.receive(bytes, stream),
       onClose: end => this.end(end),
-    }, options);
+    }, options));
     if (!this.isOpen) {
       this.channel.close();
     }
@@ -116,6 +118,10 @@ export class RunChannel {
       case 'started':
         this.listener.onStarted?.(Number(first) || 0);
         this.start.resolve();
+        break;
+      case 'ping':
+        this.send('pong\n');
+        this.listener.onPing?.();
         break;
       case 'signal':
         this.report.signal = /^[A-Z]\w+$/.test(first) ? first : undefined;

@@ -1,18 +1,12 @@
-import type { TestServer } from '../../../../test/servers/test-server';
-import { afterAll, beforeAll, describe, it } from 'vitest';
+import { describe, it } from 'vitest';
 import { addHost } from '../../../../test/connect';
 import { RunnerPhone, runRequest, waitForFile } from '../../../../test/runner';
+import { openSshForSuite } from '../../../../test/server-fixtures';
 import { describeWith } from '../../../../test/servers/describe-with';
-import { startOpenSsh } from '../../../../test/servers/openssh';
 import { runsToRetry } from './batch-results';
 
 describeWith(['openssh'], 'runs that wait their turn', () => {
-  let server: TestServer;
-
-  beforeAll(async () => {
-    server = await startOpenSsh();
-  });
-  afterAll(() => server.stop());
+  const server = openSshForSuite();
 
   /** Takes the host's three slots. Resolves to a function that frees the first. */
   async function fillSlots(phone: RunnerPhone) {

@@ -133,12 +133,13 @@ export function formatMoment(time: number): string {
   return moment.format(moment.isSame(dayjs(), 'year') ? 'D MMM HH:mm' : 'D MMM YYYY');
 }
 
-/** "0.4 s", "42 s", "3 min 5 s", "1 h 20 min". Nothing for a run that was never sent. */
-export function durationOf(run: Run, now: number): string | undefined {
-  if (run.startedAt === undefined) {
+/** "0.4 s", "42 s", "3 min 5 s", "1 h 20 min". A live run has one only given `now`. */
+export function durationOf(run: Run, now?: number): string | undefined {
+  const until = run.endedAt ?? now;
+  if (run.startedAt === undefined || until === undefined) {
     return undefined;
   }
-  const exact = Math.max((run.endedAt ?? now) - run.startedAt, 0) / 1000;
+  const exact = Math.max(until - run.startedAt, 0) / 1000;
   const seconds = Math.floor(exact);
   const minutes = Math.floor(seconds / 60);
   if (minutes >= 60) {

@@ -1,18 +1,14 @@
-import type { TestServer } from '../../../../test/servers/test-server';
 import { spawnSync } from 'node:child_process';
-import { afterAll, beforeAll, describe, it } from 'vitest';
+import { beforeAll, describe, it } from 'vitest';
 import { RunnerPhone, runRequest, RUNS_FOLDER, waitForFile } from '../../../../test/runner';
+import { openSshForSuite } from '../../../../test/server-fixtures';
 import { describeWith } from '../../../../test/servers/describe-with';
-import { startOpenSsh } from '../../../../test/servers/openssh';
+import { newsBetween } from './run-news';
 
 describeWith(['openssh'], 'the Runner', () => {
-  let server: TestServer;
+  const server = openSshForSuite();
 
-  beforeAll(async () => {
-    server = await startOpenSsh();
-    await server.writeFile('.profile', 'export FROM_PROFILE=yes; cd /\n');
-  });
-  afterAll(() => server.stop());
+  beforeAll(() => server.writeFile('.profile', 'export FROM_PROFILE=yes; cd /\n'));
 
   describe.concurrent('a command', () => {
     it('succeeds with both of its streams, in order', async (test) => {
@@ -153,6 +149,17 @@ describeWith(['openssh'], 'the Runner', () => {
       const runId = await phone.start('read answer', { needsTerminal: true });
 
       await test.expect.poll(() => phone.run(runId)?.wait).toEqual({ kind: 'answer', prompt: '' });
+    });
+
+    it('is news to a user on another screen when it asks', async (test) => {
+      const phone = await RunnerPhone.launch(test, server);
+      const runId = await phone.start('printf "Sure? "; read answer', { needsTerminal: true });
+      const before = phone.workbench.store.get(phone.runner.byId);
+
+      await phone.until(runId, run => run.wait?.kind === 'answer');
+
+      const news = newsBetween(before, phone.workbench.store.get(phone.runner.byId));
+      test.expect(news?.text).toBe('web-1 · Waiting for an answer');
     });
 
     it('is cancelled with its background jobs', async (test) => {

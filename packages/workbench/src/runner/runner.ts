@@ -49,9 +49,7 @@ export class Runner {
     this.byId = parts.log.byId;
     this.liveCount = atom(get => get(parts.log.live).length);
     this.artifacts = new Artifacts(parts, transfers);
-    this.scheduler = new Scheduler(parts, (runId) => {
-      parts.core.lifetime.background(this.artifacts.checkAfterRun(runId));
-    });
+    this.scheduler = new Scheduler(parts);
   }
 
   static async open(

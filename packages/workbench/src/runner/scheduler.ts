@@ -17,10 +17,7 @@ export class Scheduler {
   private leftAt: number | undefined;
   private closed = false;
 
-  constructor(
-    private readonly parts: RunnerParts,
-    private readonly onEnded: (runId: string) => void,
-  ) {
+  constructor(private readonly parts: RunnerParts) {
     this.inherited = this.live;
     for (const run of this.inherited) {
       parts.log.show(run.id, { wait: { kind: run.state === 'running' ? 'contact' : 'tap' } });
@@ -51,6 +48,7 @@ export class Scheduler {
   /** Takes a run out of the queue, or off its channel, for good. */
   release(runId: string): void {
     if (this.parts.log.get(runId)?.state === 'queued') {
+      // It must not start while its ending is being stored.
       this.parts.log.show(runId, { wait: { kind: 'tap' } });
     }
     this.secretTexts.delete(runId);
@@ -67,7 +65,6 @@ export class Scheduler {
     await driveRun(active, text);
     if (!active.isReleased) {
       this.release(run.id);
-      this.onEnded(run.id);
       this.advance();
     }
   }

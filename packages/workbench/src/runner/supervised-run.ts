@@ -110,6 +110,7 @@ async function follow(active: ActiveRun, command: Command | undefined): Promise<
       }
     },
     onStarted: hostSeconds => active.markStarted(hostSeconds),
+    onPing: () => active.markHeard(),
     onOutput: (bytes, offset) => active.append(bytes, offset),
   });
   active.controls = { release: () => channel.close() };

@@ -2,6 +2,7 @@ import type { TestServer } from '../../../../test/servers/test-server';
 import { readFileSync } from 'node:fs';
 import { stat } from 'node:fs/promises';
 import process from 'node:process';
+import pLimit from 'p-limit';
 import { afterAll, beforeAll, describe, it, vi } from 'vitest';
 import { QUICK_TIMING, RunnerPhone, RUNS_FOLDER, waitForFile } from '../../../../test/runner';
 import { describeWith } from '../../../../test/servers/describe-with';
@@ -25,6 +26,15 @@ async function makeBashTheOnlyShell(server: TestServer) {
     await server.symlink(pathOfProgram(tool), `bin/${tool}`);
   }
   await server.writeFile('.bashrc', 'PATH=$HOME/bin\n');
+}
+
+// Dropbear turns away a sixth login that is under way from one address.
+const fewAtOnce = pLimit(4);
+
+async function connectPhone(...settings: Parameters<typeof RunnerPhone.launch>) {
+  const phone = await RunnerPhone.launch(...settings);
+  await fewAtOnce(() => phone.workbench.connections.connect(phone.hostId));
+  return phone;
 }
 
 function isAlive(pid: string) {
@@ -57,7 +67,7 @@ describeWith(['openssh', 'dropbear', 'accounts'], 'a supervised run', () => {
     afterAll(() => server.stop());
 
     it('keeps its exact output and exit code through several drops', async (test) => {
-      const phone = await RunnerPhone.launch(test, server);
+      const phone = await connectPhone(test, server);
       const runId = await phone.start(`echo ran >>drops-count
         for step in 1 2 3; do seq 5000; echo "é$step"; ${waitForFile('drop-$step')}; done; exit 7`);
 
@@ -76,7 +86,7 @@ describeWith(['openssh', 'dropbear', 'accounts'], 'a supervised run', () => {
     });
 
     it('is not run again by a start that arrives after clean-up', async (test) => {
-      const phone = await RunnerPhone.launch(test, server);
+      const phone = await connectPhone(test, server);
       const { id } = await phone.runToEnd('echo ran >>late-count');
       await test.expect.poll(() => server.exists(`${RUNS_FOLDER}/${id}/supervisor`)).toBe(false);
       const connection = await phone.workbench.connections.connect(phone.hostId);
@@ -88,7 +98,7 @@ describeWith(['openssh', 'dropbear', 'accounts'], 'a supervised run', () => {
     });
 
     it('is cancelled though it ignores TERM, sparing the run beside it', async (test) => {
-      const phone = await RunnerPhone.launch(test, server);
+      const phone = await connectPhone(test, server);
       const beside = await phone.startOnHost(waitForFile('spared'));
       const stubborn = await phone.start(
         `trap '' TERM; sh -c 'echo $$ >stubborn-pid; echo ready; exec sleep 60' | cat`,
@@ -105,7 +115,7 @@ describeWith(['openssh', 'dropbear', 'accounts'], 'a supervised run', () => {
     });
 
     it('times out with no phone connected', async (test) => {
-      const phone = await RunnerPhone.launch(test, server, { secondsPerMinute: 2 });
+      const phone = await connectPhone(test, server, { secondsPerMinute: 2 });
       const text = 'echo $$ >slow-pid; exec sleep 60';
       const runId = await phone.startOnHost(text, { timeoutMinutes: 1, loginShell: false });
 
@@ -117,7 +127,7 @@ describeWith(['openssh', 'dropbear', 'accounts'], 'a supervised run', () => {
     });
 
     it('reads as lost when its group is killed from outside', async (test) => {
-      const phone = await RunnerPhone.launch(test, server, { lostAfterSeconds: 3 });
+      const phone = await connectPhone(test, server, { lostAfterSeconds: 3 });
       const runId = await phone.start('cut -d" " -f5 /proc/$$/stat >group; echo ready; sleep 60');
       await phone.untilShown(runId, 'ready');
       const group = Number(await server.readFile('group'));
@@ -129,7 +139,7 @@ describeWith(['openssh', 'dropbear', 'accounts'], 'a supervised run', () => {
     });
 
     it('stays bounded on the host, the link and the phone in a flood', async (test) => {
-      const phone = await RunnerPhone.launch(test, server);
+      const phone = await connectPhone(test, server);
       const runId = await phone.start(
         `yes 'a line of a flood' | head -c 50000000; echo flooded; ${waitForFile('measured')}`,
       );
@@ -147,7 +157,7 @@ describeWith(['openssh', 'dropbear', 'accounts'], 'a supervised run', () => {
     });
 
     it('leaves a daemon that it started running, and able to print', async (test) => {
-      const phone = await RunnerPhone.launch(test, server);
+      const phone = await connectPhone(test, server);
 
       const { id, state } = await phone.runToEnd(
         `(${waitForFile('wake-daemon')}; seq 100000 && touch daemon-lived) &`,
@@ -160,7 +170,7 @@ describeWith(['openssh', 'dropbear', 'accounts'], 'a supervised run', () => {
     });
 
     it('runs nothing when its script is cut short', async (test) => {
-      const phone = await RunnerPhone.launch(test, server);
+      const phone = await connectPhone(test, server);
       const connection = await phone.workbench.connections.connect(phone.hostId);
       const script = startScript('cut-short', 'touch cut-ran');
 

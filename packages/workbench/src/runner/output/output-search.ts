@@ -77,11 +77,12 @@ function markBlock(block: OutputBlock, matches: OutputMatch[], current?: OutputM
   return { ...block, spans: [...spans, ...sliceSpans(block.spans, done, block.text.length)] };
 }
 
-function sliceBlock({ key, text, spans }: MarkedBlock, start: number, end: number): MarkedBlock {
+function sliceBlock(block: MarkedBlock, start: number, end: number): MarkedBlock {
   return {
-    key: start === 0 ? key : `${key}+${start}`,
-    text: text.slice(start, end),
-    spans: sliceSpans(spans, start, end),
+    ...block,
+    key: start === 0 ? block.key : `${block.key}+${start}`,
+    text: block.text.slice(start, end),
+    spans: sliceSpans(block.spans, start, end),
   };
 }
 

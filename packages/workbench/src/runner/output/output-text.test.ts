@@ -34,9 +34,9 @@ describe('output as it is shown', () => {
   });
 
   it('keeps a colour across lines until it is reset', () => {
-    expect(blocksOf('\x1B[1;31mone\ntwo\x1B[0m three')[0]!.spans).toEqual([
+    expect(blocksOf('\x1B[1;31mone\ntwo\x1B[0m three\n')[0]!.spans).toEqual([
       { text: 'one\ntwo', hue: 'red', emphasis: 'bold' },
-      { text: ' three' },
+      { text: ' three\n' },
     ]);
   });
 

@@ -12,10 +12,14 @@ export interface OutputBlock {
   key: string;
   text: string;
   spans: Span[];
+  /** About how wide its widest line is. */
+  columns: number;
 }
 
 const BLOCK_LINES = 32;
 const BLOCK_CHARACTERS = 2000;
+const TAB_STOP = ' '.repeat(8);
+const MAYBE_WIDE = /[\u2E80-\uD7FF]/g;
 
 /** Whole short lines in bulk, or else as much of one line as a block holds. */
 const PIECES = /(?:[^\n]{0,200}\n){1,32}|[^\n]{1,2000}\n?/gu;
@@ -109,10 +113,11 @@ export class OutputText {
   private finishLine(): void {
     this.line.forEach(span => addSpan(this.lines, span));
     this.clearLine();
-    const block = this.blockOf(this.lines);
-    if (block.text.length < BLOCK_CHARACTERS && block.text.split('\n').length <= BLOCK_LINES) {
+    const text = textOf(this.lines);
+    if (text.length < BLOCK_CHARACTERS && text.split('\n').length <= BLOCK_LINES) {
       return;
     }
+    const block = this.blockOf(this.lines);
     this.lines = [];
     this.blocksMade++;
     this.fullBlocks.push(block);
@@ -123,7 +128,10 @@ export class OutputText {
   }
 
   private blockOf(spans: Span[]): OutputBlock {
-    return { key: String(this.blocksMade), text: textOf(spans), spans };
+    const text = textOf(spans);
+    const lines = text.replaceAll('\t', TAB_STOP).replace(MAYBE_WIDE, '..').split('\n');
+    const columns = Math.max(...lines.map(line => line.length));
+    return { key: String(this.blocksMade), text, spans, columns };
   }
 }
 

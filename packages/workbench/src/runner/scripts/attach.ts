@@ -56,6 +56,7 @@ clean_up() {
 serve_requests() {
   while read -r request; do
     case $request in
+      pong) rm -f "unanswered.$$" ;;
       cancel) true >cancel ;;
       clean-up) clean_up ;;
     esac

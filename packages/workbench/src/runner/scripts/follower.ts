@@ -37,7 +37,7 @@ send_output() {
   send_part "$newest" "$total"
 }`;
 
-/** `follow` reports a run from its folder until it ends. It changes nothing there. */
+/** `follow` reports a run from its folder until it ends. */
 export const FOLLOW = `${SEND_OUTPUT}
 
 # Quick at first, for short commands. The clock counts the hundredths of a second spent here, so a
@@ -60,6 +60,16 @@ shows_life() {
     last_beat=$beat beat_at=$clock
   fi
   [ $((clock - beat_at)) -lt $((lost_after_seconds * 100)) ]
+}
+
+# Output waits for the phone's answer, so that little is ever queued on a slow link. A quiet run
+# pings too, which tells the phone how recently it was in contact.
+ping_when_due() {
+  if [ $((offset - ping_offset)) -ge 32768 ] || [ $((clock - ping_at)) -ge 1000 ]; then
+    ping_offset=$offset ping_at=$clock
+    true >"unanswered.$$"
+    say ping
+  fi
 }
 
 is_drained() {
@@ -99,14 +109,17 @@ report_outcome() {
 
 follow() {
   trap 'say gone' EXIT
-  clock=0 send_at=0 beat_at=0 beat='' last_beat=''
+  clock=0 send_at=0 ping_at=0 ping_offset=$offset beat_at=0 beat='' last_beat=''
   until has_outcome; do
     if ! shows_life; then
       send_output
       say end lost 0 0
       exit
     fi
-    [ "$clock" -lt "$send_at" ] || send_output
+    if [ "$clock" -ge "$send_at" ] && [ ! -e "unanswered.$$" ]; then
+      send_output
+      ping_when_due
+    fi
     nap
   done
   report_outcome
