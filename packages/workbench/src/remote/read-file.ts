@@ -30,8 +30,13 @@ export async function readWholeFile(
   return withReadHandle(sftp, path, async (handle) => {
     const chunks: Uint8Array[] = [];
     const keep = (bytes: Uint8Array): void => void chunks.push(bytes);
+    // Asking alongside whether anything follows the reported size saves a round trip.
+    const beyond = Promise.allSettled([sftp.read(handle, attributes.size, 1)]);
     const start = await readRange(sftp, handle, { start: 0, end: attributes.size }, keep, flow);
-    checkSize(await readInTurn(sftp, handle, { start, end: maxBytes + 1 }, keep, flow));
+    const [next] = await beyond;
+    if (next.status === 'rejected' || next.value.length > 0) {
+      checkSize(await readInTurn(sftp, handle, { start, end: maxBytes + 1 }, keep, flow));
+    }
     return { bytes: joinChunks(chunks), attributes };
   });
 }

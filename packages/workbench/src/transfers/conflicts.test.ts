@@ -1,15 +1,14 @@
 import { randomBytes } from 'node:crypto';
 import { expect, it, vi } from 'vitest';
 import { describeWith } from '../../../../test/servers/describe-with';
-import { startOpenSsh } from '../../../../test/servers/openssh';
+import { openSshForSuite } from '../../../../test/server-fixtures';
 import { answering, MB, startRig } from '../../../../test/transfers/rig';
-import { shareServer } from '../../../../test/transfers/servers';
 
 describeWith(['openssh'], 'a taken name', () => {
-  const server = shareServer(startOpenSsh);
+  const server = openSshForSuite();
 
   async function rigWithTaken(...names) {
-    const rig = await startRig(server());
+    const rig = await startRig(server);
     for (const name of names) {
       await rig.host.writeFile(name, 'old');
       await rig.phone.writeFile(name, 'newer');
@@ -85,7 +84,7 @@ describeWith(['openssh'], 'a taken name', () => {
   });
 
   it('keeps two picked files of one name apart', async () => {
-    const rig = await startRig(server());
+    const rig = await startRig(server);
     await rig.phone.writeFile('may/report.csv', 'may');
     await rig.phone.writeFile('june/report.csv', 'june');
 
@@ -95,7 +94,7 @@ describeWith(['openssh'], 'a taken name', () => {
   });
 
   it('spares a file that appears during an upload, and asks about it on Retry', async () => {
-    const rig = await startRig(server());
+    const rig = await startRig(server);
     await rig.phone.writeFile('dump.bin', randomBytes(MB));
     rig.relay.cutAfter(MB / 2, 'up');
     const { id } = await rig.upload(['dump.bin']);
@@ -110,7 +109,7 @@ describeWith(['openssh'], 'a taken name', () => {
   });
 
   it('spares a file that appears on the phone during a download', async () => {
-    const rig = await startRig(server());
+    const rig = await startRig(server);
     await rig.host.writeFile('dump.bin', randomBytes(MB));
     rig.relay.cutAfter(MB / 2, 'down');
     const { id } = await rig.download(['dump.bin']);
@@ -123,7 +122,7 @@ describeWith(['openssh'], 'a taken name', () => {
   });
 
   it('gives a name to only one of two downloads that finish together', async () => {
-    const rig = await startRig(server());
+    const rig = await startRig(server);
     await rig.host.writeFile('may/report.csv', 'may');
     await rig.host.writeFile('june/report.csv', 'june');
 

@@ -83,7 +83,7 @@ async function moveThroughCuts(rig, { source, target, points, start }) {
 
 onOpenSshAndDropbear('a link that is cut at seeded points', (server) => {
   it('damages and loses no uploaded file', { timeout: 180_000 }, async () => {
-    const rig = await startRig(server());
+    const rig = await startRig(server);
 
     await moveThroughCuts(rig, {
       source: rig.phone,
@@ -94,7 +94,7 @@ onOpenSshAndDropbear('a link that is cut at seeded points', (server) => {
   });
 
   it('damages and loses no downloaded file', { timeout: 180_000 }, async () => {
-    const rig = await startRig(server());
+    const rig = await startRig(server);
 
     await moveThroughCuts(rig, {
       source: rig.host,

@@ -25,7 +25,7 @@ function rewrite(path, bytes) {
 
 onOpenSshAndDropbear('downloading', (server) => {
   it('brings a large file byte for byte', async () => {
-    const rig = await startRig(server());
+    const rig = await startRig(server);
     const bytes = randomBytes(3 * MB + 1);
     await rig.host.writeFile('dump.bin', bytes);
 
@@ -36,7 +36,7 @@ onOpenSshAndDropbear('downloading', (server) => {
   });
 
   it('brings a whole folder, with its empty files and folders', async () => {
-    const rig = await startRig(server());
+    const rig = await startRig(server);
     await rig.host.writeFile('site/css/main.css', 'body {}');
     await rig.host.writeFile('site/.keep', '');
     await rig.host.mkdir('site/cache');
@@ -48,7 +48,7 @@ onOpenSshAndDropbear('downloading', (server) => {
   });
 
   it('brings a link to a file as that file', async () => {
-    const rig = await startRig(server());
+    const rig = await startRig(server);
     await rig.host.writeFile('available/shop.conf', 'listen 80;');
     await rig.host.symlink('../available/shop.conf', 'enabled/shop.conf');
 
@@ -58,7 +58,7 @@ onOpenSshAndDropbear('downloading', (server) => {
   });
 
   it('skips and lists what a phone cannot hold', async () => {
-    const rig = await startRig(server());
+    const rig = await startRig(server);
     await rig.host.symlink('.', 'run/loop');
     await rig.host.symlink('nowhere', 'run/dangling');
     execFileSync('mkfifo', [rig.host.path('run/pipe')]);
@@ -75,7 +75,7 @@ onOpenSshAndDropbear('downloading', (server) => {
   });
 
   it('refuses a FIFO without blocking the files beside it', async () => {
-    const rig = await startRig(server());
+    const rig = await startRig(server);
     execFileSync('mkfifo', [rig.host.path('pipe')]);
     await rig.host.writeFile('notes.txt', 'hello');
 
@@ -86,7 +86,7 @@ onOpenSshAndDropbear('downloading', (server) => {
   });
 
   it('keeps apart names that a phone would refuse or confuse', async () => {
-    const rig = await startRig(server());
+    const rig = await startRig(server);
     const names = ['Makefile', 'makefile', 'a:b', 'a?b', '..\\up', 'two\nlines', '-[x] 🫖'];
     for (const name of names) {
       await rig.host.writeFile(`odd/${name}`, name);
@@ -103,7 +103,7 @@ onOpenSshAndDropbear('downloading', (server) => {
   });
 
   it('is not done while a name that is not UTF-8 is left behind', async () => {
-    const rig = await startRig(server());
+    const rig = await startRig(server);
     await rig.host.writeFile('old/plain.txt', 'plain');
     writeFileSync(Buffer.from(`${rig.host.path('old')}/caf\xE9`, 'latin1'), 'latin');
 
@@ -117,7 +117,7 @@ onOpenSshAndDropbear('downloading', (server) => {
   });
 
   it('reads a file in /proc to its end, though it reports no size', async () => {
-    const rig = await startRig(server());
+    const rig = await startRig(server);
 
     await rig.download(['/proc/version']);
 
@@ -127,7 +127,7 @@ onOpenSshAndDropbear('downloading', (server) => {
   it('takes a growing log up to its size at the start', async () => {
     let log;
     const quirk = afterFirstRead(() => appendFileSync(log, 'one more line\n'));
-    const rig = await startRig(server(), { quirk });
+    const rig = await startRig(server, { quirk });
     log = rig.host.path('app.log');
     const start = randomBytes(MB);
     await rig.host.writeFile('app.log', start);
@@ -141,7 +141,7 @@ onOpenSshAndDropbear('downloading', (server) => {
   it('starts again when the file is rewritten under it', async () => {
     let path;
     const newer = randomBytes(MB);
-    const rig = await startRig(server(), { quirk: afterFirstRead(() => rewrite(path, newer)) });
+    const rig = await startRig(server, { quirk: afterFirstRead(() => rewrite(path, newer)) });
     path = rig.host.path('shop.db');
     await rig.host.writeFile('shop.db', randomBytes(MB));
 
@@ -152,7 +152,7 @@ onOpenSshAndDropbear('downloading', (server) => {
 
   it('starts again when the file is cut short under it', async () => {
     let log;
-    const rig = await startRig(server(), { quirk: afterFirstRead(() => truncateSync(log, 3)) });
+    const rig = await startRig(server, { quirk: afterFirstRead(() => truncateSync(log, 3)) });
     log = rig.host.path('app.log');
     await rig.host.writeFile('app.log', 'x'.repeat(MB));
 
@@ -162,7 +162,7 @@ onOpenSshAndDropbear('downloading', (server) => {
   });
 
   it('continues after a drop and a restart, without fetching the start again', async () => {
-    const rig = await startRig(server());
+    const rig = await startRig(server);
     const bytes = randomBytes(4 * MB);
     await rig.host.writeFile('dump.bin', bytes);
     rig.relay.cutAfter(3 * MB, 'down');
@@ -176,7 +176,7 @@ onOpenSshAndDropbear('downloading', (server) => {
   });
 
   it('continues a log that only grew since the drop', async () => {
-    const rig = await startRig(server());
+    const rig = await startRig(server);
     const start = randomBytes(2 * MB);
     await rig.host.writeFile('app.log', start);
     rig.relay.cutAfter(1.5 * MB, 'down');
@@ -189,7 +189,7 @@ onOpenSshAndDropbear('downloading', (server) => {
   });
 
   it('starts again, and says why, when the file changed since the drop', async () => {
-    const rig = await startRig(server());
+    const rig = await startRig(server);
     await rig.host.writeFile('dump.bin', randomBytes(2 * MB));
     rig.relay.cutAfter(1.5 * MB, 'down');
     const { id } = await rig.download(['dump.bin']);

@@ -1,12 +1,11 @@
 import { expect, it } from 'vitest';
 import { describeWith } from '../../../../test/servers/describe-with';
-import { startOpenSsh } from '../../../../test/servers/openssh';
+import { openSshForSuite } from '../../../../test/server-fixtures';
 import { neverAsked, startRig } from '../../../../test/transfers/rig';
-import { shareServer } from '../../../../test/transfers/servers';
 import { DOWNLOADS, inside } from './device-files';
 
 describeWith(['openssh'], 'where downloads go', () => {
-  const server = shareServer(startOpenSsh);
+  const server = openSshForSuite();
 
   async function retrieve(rig, name, maxBytes) {
     const path = rig.host.path(name);
@@ -15,7 +14,7 @@ describeWith(['openssh'], 'where downloads go', () => {
   }
 
   it('saves to the picked folder, and keeps no copy', async () => {
-    const rig = await startRig(server());
+    const rig = await startRig(server);
     await rig.host.writeFile('logs/app.log', 'line');
     rig.device.deviceFiles.willPick(rig.phone.home);
 
@@ -27,7 +26,7 @@ describeWith(['openssh'], 'where downloads go', () => {
   });
 
   it('keeps the file in app storage when no folder is granted', async () => {
-    const rig = await startRig(server());
+    const rig = await startRig(server);
     await rig.host.writeFile('app.log', 'line');
 
     const transfer = await rig.downloadToPickedFolder(['app.log']);
@@ -37,7 +36,7 @@ describeWith(['openssh'], 'where downloads go', () => {
   });
 
   it('keeps files in app storage, beside older ones, when the picked folder refuses', async () => {
-    const rig = await startRig(server());
+    const rig = await startRig(server);
     await rig.downloads.writeFile('logs/app.log', 'older');
     rig.device.deviceFiles.willPick(rig.phone.home);
     const { id } = await rig.downloadToPickedFolder(['logs']);
@@ -57,7 +56,7 @@ describeWith(['openssh'], 'where downloads go', () => {
         return entries && entries.map(entry => ({ ...entry, name: '../escaped' }));
       },
     });
-    const rig = await startRig(server(), { quirk });
+    const rig = await startRig(server, { quirk });
     await rig.host.writeFile('logs/app.log', 'line');
     await rig.host.writeFile('escaped', 'outside');
 
@@ -68,7 +67,7 @@ describeWith(['openssh'], 'where downloads go', () => {
   });
 
   it('shares a kept file after a restart', async () => {
-    const rig = await startRig(server());
+    const rig = await startRig(server);
     await rig.host.writeFile('app.log', 'line');
     const { id } = await rig.download(['app.log']);
     await rig.restartApp();
@@ -79,7 +78,7 @@ describeWith(['openssh'], 'where downloads go', () => {
   });
 
   it('copies a kept folder to one that is picked later', async () => {
-    const rig = await startRig(server());
+    const rig = await startRig(server);
     await rig.downloads.writeFile('logs/2026/app.log', 'line');
     rig.device.deviceFiles.willPick(rig.phone.home);
 
@@ -89,7 +88,7 @@ describeWith(['openssh'], 'where downloads go', () => {
   });
 
   it('retrieves an artifact beside the one from the last run', async () => {
-    const rig = await startRig(server());
+    const rig = await startRig(server);
     await rig.host.writeFile('out.tgz', '12345');
     await rig.downloads.writeFile('out.tgz', 'older');
 
@@ -99,14 +98,14 @@ describeWith(['openssh'], 'where downloads go', () => {
   });
 
   it('refuses an artifact that is over its limit', async () => {
-    const rig = await startRig(server());
+    const rig = await startRig(server);
     await rig.host.writeFile('out.tgz', '123456');
 
     expect((await retrieve(rig, 'out.tgz', 5)).failure).toBe('out.tgz is over the limit of 5 B.');
   });
 
   it('stops at the limit in a file that reports no size', async () => {
-    const rig = await startRig(server());
+    const rig = await startRig(server);
 
     expect((await retrieve(rig, '/proc/version', 5)).failure).toContain('over the limit');
   });

@@ -4,21 +4,20 @@ import { SshFailure } from '@shellhaul/ssh/failure';
 import { expect, it } from 'vitest';
 import { describeWith } from '../../../../test/servers/describe-with';
 import { ROOT } from '../../../../test/servers/home';
-import { startOpenSsh } from '../../../../test/servers/openssh';
+import { openSshForSuite } from '../../../../test/server-fixtures';
 import { answering, digestOf, MB, neverAsked, startRig } from '../../../../test/transfers/rig';
-import { shareServer } from '../../../../test/transfers/servers';
 
 describeWith(['openssh', 'accounts'], 'when a transfer goes wrong', () => {
-  const server = shareServer(() => startOpenSsh({ unprivileged: true, diskBytes: 4 * MB }));
+  const server = openSshForSuite({ unprivileged: true, diskBytes: 4 * MB });
 
   it('names a file that has vanished', async () => {
-    const rig = await startRig(server());
+    const rig = await startRig(server);
 
     expect((await rig.download(['gone.txt'])).failure).toContain('gone.txt does not exist');
   });
 
   it('brings the rest of a folder, and lists what it may not read', async () => {
-    const rig = await startRig(server());
+    const rig = await startRig(server);
     await rig.host.writeFile('etc/hosts', 'public');
     await rig.host.writeFile('etc/shadow', 'secret', { mode: 0o600, owner: ROOT });
 
@@ -29,7 +28,7 @@ describeWith(['openssh', 'accounts'], 'when a transfer goes wrong', () => {
   });
 
   it('retries one failure alone', async () => {
-    const rig = await startRig(server());
+    const rig = await startRig(server);
     const { id } = await rig.download(['a', 'b']);
     await rig.host.writeFile('a', 'a');
     await rig.host.writeFile('b', 'b');
@@ -41,7 +40,7 @@ describeWith(['openssh', 'accounts'], 'when a transfer goes wrong', () => {
   });
 
   it('lists a folder on Retry that it could not enter before', async () => {
-    const rig = await startRig(server());
+    const rig = await startRig(server);
     await rig.host.mkdir('etc/ssl', { mode: 0o700, owner: ROOT });
     await rig.host.writeFile('etc/ssl/cert.pem', 'cert');
     const { id } = await rig.download(['etc']);
@@ -53,7 +52,7 @@ describeWith(['openssh', 'accounts'], 'when a transfer goes wrong', () => {
   });
 
   it('gives one reason for a whole folder that it may not create', async () => {
-    const rig = await startRig(server());
+    const rig = await startRig(server);
     await rig.phone.writeFile('site/css/main.css', 'body {}');
     chmodSync(rig.host.home, 0o555);
 
@@ -61,7 +60,7 @@ describeWith(['openssh', 'accounts'], 'when a transfer goes wrong', () => {
   });
 
   it('names a full disk on the host, keeps the old file, and gives the space back', async () => {
-    const rig = await startRig(server());
+    const rig = await startRig(server);
     await rig.host.writeFile('dump.bin', 'old');
     await rig.phone.writeFile('dump.bin', randomBytes(6 * MB));
 
@@ -73,7 +72,7 @@ describeWith(['openssh', 'accounts'], 'when a transfer goes wrong', () => {
   });
 
   it('refuses a download that the phone has no room for, before fetching any of it', async () => {
-    const rig = await startRig(server());
+    const rig = await startRig(server);
     await rig.host.writeFile('dump.bin', randomBytes(2 * MB));
     rig.device.deviceFiles.roomBytes = MB;
 
@@ -86,7 +85,7 @@ describeWith(['openssh', 'accounts'], 'when a transfer goes wrong', () => {
   it('names a phone that fills up part-way, and continues once it has room', async () => {
     let fillUp = () => {};
     const quirk = real => ({ open: (...request) => real.open(...request).finally(fillUp) });
-    const rig = await startRig(server(), { quirk });
+    const rig = await startRig(server, { quirk });
     const bytes = randomBytes(2 * MB);
     await rig.host.writeFile('dump.bin', bytes);
     fillUp = () => Object.assign(rig.device.deviceFiles, { roomBytes: MB });
@@ -101,7 +100,7 @@ describeWith(['openssh', 'accounts'], 'when a transfer goes wrong', () => {
   });
 
   it('keeps the owner of a file that belongs to someone else', async () => {
-    const rig = await startRig(server());
+    const rig = await startRig(server);
     await rig.host.writeFile('shared.conf', 'a longer old text', { mode: 0o666, owner: ROOT });
     await rig.phone.writeFile('shared.conf', 'new');
 
@@ -127,7 +126,7 @@ describeWith(['openssh', 'accounts'], 'when a transfer goes wrong', () => {
         return real.close(handle);
       },
     });
-    const rig = await startRig(server(), { quirk });
+    const rig = await startRig(server, { quirk });
     const names = Array.from({ length: 80 }, (_, index) => `${index}.txt`);
     await Promise.all(names.map(name => rig.phone.writeFile(name, name)));
 
@@ -136,10 +135,10 @@ describeWith(['openssh', 'accounts'], 'when a transfer goes wrong', () => {
 });
 
 describeWith(['openssh', 'accounts'], 'a server that allows one session at a time', () => {
-  const server = shareServer(() => startOpenSsh({ unprivileged: true, config: ['MaxSessions 1'] }));
+  const server = openSshForSuite({ unprivileged: true, config: ['MaxSessions 1'] });
 
   it('still replaces a file that needs a command', async () => {
-    const rig = await startRig(server());
+    const rig = await startRig(server);
     await rig.host.writeFile('shared.conf', 'old', { mode: 0o666, owner: ROOT });
     await rig.phone.writeFile('shared.conf', 'newer');
 
@@ -150,10 +149,10 @@ describeWith(['openssh', 'accounts'], 'a server that allows one session at a tim
 });
 
 describeWith(['openssh', 'accounts'], 'an SFTP-only account', () => {
-  const server = shareServer(() => startOpenSsh({ sftp: 'only' }));
+  const server = openSshForSuite({ sftp: 'only' });
 
   it('replaces its own file', async () => {
-    const rig = await startRig(server());
+    const rig = await startRig(server);
     await rig.host.writeFile('index.html', 'old');
     await rig.phone.writeFile('index.html', 'new');
 
@@ -163,7 +162,7 @@ describeWith(['openssh', 'accounts'], 'an SFTP-only account', () => {
   });
 
   it('leaves a file alone whose owner it would change', async () => {
-    const rig = await startRig(server());
+    const rig = await startRig(server);
     await rig.host.writeFile('shared.conf', 'old', { mode: 0o666, owner: ROOT });
     await rig.phone.writeFile('shared.conf', 'new');
 
@@ -175,7 +174,7 @@ describeWith(['openssh', 'accounts'], 'an SFTP-only account', () => {
   });
 
   it('says that it cannot verify', async () => {
-    const rig = await startRig(server());
+    const rig = await startRig(server);
     await rig.host.writeFile('index.html', 'hello');
     const { id } = await rig.download(['index.html']);
 
@@ -184,10 +183,10 @@ describeWith(['openssh', 'accounts'], 'an SFTP-only account', () => {
 });
 
 describeWith(['openssh'], 'a server without SFTP', () => {
-  const server = shareServer(() => startOpenSsh({ sftp: 'none' }));
+  const server = openSshForSuite({ sftp: 'none' });
 
   it('is named as the cause, and stays connected for the terminal', async () => {
-    const rig = await startRig(server());
+    const rig = await startRig(server);
     const { store, connections } = rig.workbench;
 
     expect((await rig.download(['notes.txt'])).failure).toContain('SFTP');

@@ -1,16 +1,15 @@
 import { randomBytes } from 'node:crypto';
 import { expect, it, vi } from 'vitest';
 import { describeWith } from '../../../../test/servers/describe-with';
-import { startOpenSsh } from '../../../../test/servers/openssh';
+import { openSshForSuite } from '../../../../test/server-fixtures';
 import { digestOf, MB, startRig } from '../../../../test/transfers/rig';
-import { shareServer } from '../../../../test/transfers/servers';
 
 describeWith(['openssh'], 'the queue', () => {
-  const server = shareServer(startOpenSsh);
+  const server = openSshForSuite();
 
   /** Downloads that stay where they are until the relay is restored. */
   async function startStalled(count) {
-    const rig = await startRig(server());
+    const rig = await startRig(server);
     rig.relay.goSilent();
     const ids = [];
     for (let index = 0; index < count; index++) {
@@ -59,7 +58,7 @@ describeWith(['openssh'], 'the queue', () => {
   });
 
   it('shows progress and speed while a file moves', async () => {
-    const rig = await startRig(server(), { bytesPerSecond: MB / 5 });
+    const rig = await startRig(server, { bytesPerSecond: MB / 5 });
     await rig.host.writeFile('dump.bin', randomBytes(8 * MB));
 
     const id = await rig.startDownload(['dump.bin']);
@@ -71,7 +70,7 @@ describeWith(['openssh'], 'the queue', () => {
   it('pauses part-way, stays paused over a restart, and resumes', async () => {
     const onWrite = vi.fn();
     const quirk = real => ({ write: (...request) => real.write(...request).then(onWrite) });
-    const rig = await startRig(server(), { quirk });
+    const rig = await startRig(server, { quirk });
     const bytes = randomBytes(4 * MB);
     await rig.phone.writeFile('dump.bin', bytes);
     const id = await rig.startUpload(['dump.bin']);
@@ -96,7 +95,7 @@ describeWith(['openssh'], 'the queue', () => {
   });
 
   it('leaves no part on the phone when a download is cancelled', async () => {
-    const rig = await startRig(server());
+    const rig = await startRig(server);
     await rig.host.writeFile('dump.bin', randomBytes(MB));
     rig.relay.cutAfter(MB / 2, 'down');
     const { id } = await rig.download(['dump.bin']);
@@ -108,7 +107,7 @@ describeWith(['openssh'], 'the queue', () => {
   });
 
   it('clears an upload that was cancelled offline from the host at the next login', async () => {
-    const rig = await startRig(server());
+    const rig = await startRig(server);
     await rig.phone.writeFile('dump.bin', randomBytes(MB));
     rig.relay.cutAfter(MB / 2, 'up');
     const { id } = await rig.upload(['dump.bin']);
@@ -125,7 +124,7 @@ describeWith(['openssh'], 'the queue', () => {
   it('does not continue on another machine after the host is edited', async () => {
     const { rig, ids: [id] } = await startStalled(1);
     const { library } = rig.workbench;
-    const edited = { ...library.get('host', rig.hostId).data, port: server().port };
+    const edited = { ...library.get('host', rig.hostId).data, port: server.port };
     await expect.poll(() => rig.shown(id).route).toBeDefined();
     await library.save('host', edited, { id: rig.hostId });
     await rig.transfers.whenStopped(id);
@@ -134,7 +133,7 @@ describeWith(['openssh'], 'the queue', () => {
   });
 
   it('clears only finished transfers from the list, for good', async () => {
-    const rig = await startRig(server());
+    const rig = await startRig(server);
     await rig.host.writeFile('notes.txt', 'hello');
     await rig.download(['notes.txt']);
     const failed = await rig.download(['missing.txt']);
@@ -146,7 +145,7 @@ describeWith(['openssh'], 'the queue', () => {
   });
 
   it('tells which folders an upload changed', async () => {
-    const rig = await startRig(server());
+    const rig = await startRig(server);
     const listener = vi.fn();
     rig.transfers.onUploaded(listener);
     await rig.phone.writeFile('site/index.html', 'hello');
