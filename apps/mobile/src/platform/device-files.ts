@@ -107,5 +107,6 @@ function attributesOf(item: Item): DeviceAttributes {
     // A folder's time comes only from info(), which also adds up the size of all that is below.
     return { kind: 'folder', size: 0, modifiedMs: 0 };
   }
-  return { kind: 'file', size: item.size, modifiedMs: item.lastModified ?? 0 };
+  // Whatever its type says, the size too is null for a file that cannot be read.
+  return { kind: 'file', size: item.size ?? 0, modifiedMs: item.lastModified ?? 0 };
 }

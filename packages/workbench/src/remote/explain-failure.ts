@@ -2,6 +2,7 @@ import type { DiskSpace, Sftp } from '@shellhaul/ssh/sftp';
 import { Failure } from '@shellhaul/model/failure';
 import { isSshFailure } from '@shellhaul/ssh/failure';
 import posix from 'path-browserify';
+import { showName } from '../files/remote-name';
 
 /** File systems refuse writes a little before their last block is gone. */
 const NEARLY_FULL_BYTES = 1024 * 1024;
@@ -32,18 +33,18 @@ export async function explainFailure(
 ): Promise<unknown> {
   if (isSshFailure(error, 'not-found')) {
     const missing = action === 'create' ? posix.dirname(path) : path;
-    const message = `${missing} does not exist. It may have been moved or deleted.`;
+    const message = `${showName(missing)} does not exist. It may have been moved or deleted.`;
     return new Failure('not-found', message, { cause: error });
   }
   if (isSshFailure(error, 'permission-denied')) {
-    const message = `Permission denied: this account may not ${VERBS[action]} ${path}.`;
+    const message = `Permission denied: this account may not ${VERBS[action]} ${showName(path)}.`;
     return new Failure('permission-denied', message, { cause: error });
   }
   if (!isSshFailure(error, 'sftp-failure')) {
     return error;
   }
   const found = action === 'read' ? undefined : await findCause(sftp, { action, path });
-  const message = `The host could not ${VERBS[action]} ${path}, and gave no reason.`;
+  const message = `The host could not ${VERBS[action]} ${showName(path)}, and gave no reason.`;
   return found ?? new Failure('sftp-failure', message, { cause: error });
 }
 
@@ -55,13 +56,13 @@ export function diskFull(): Failure {
 async function findCause(sftp: Sftp, { action, path }: Attempt): Promise<Failure | undefined> {
   const [existing, disk] = await Promise.allSettled([sftp.lstat(path), diskOf(sftp, path)]);
   if (action === 'create' && existing.status === 'fulfilled') {
-    return new Failure('name-taken', `${path} already exists, and was left as it is.`);
+    return new Failure('name-taken', `${showName(path)} already exists, and was left as it is.`);
   }
   if (disk.status === 'rejected') {
     return undefined;
   }
   if (disk.value.readOnly) {
-    return new Failure('read-only', `${path} is on a read-only file system.`);
+    return new Failure('read-only', `${showName(path)} is on a read-only file system.`);
   }
   // File systems such as /proc have no size at all.
   if (disk.value.totalBytes > 0 && disk.value.availableBytes < NEARLY_FULL_BYTES) {

@@ -6,7 +6,7 @@ const SLACK_BYTES = 16 * 1024;
 
 /** How long requests may queue on the link: this share of a round trip, or `MIN_QUEUE_MS`. */
 const QUEUE_SHARE = 0.25;
-const MIN_QUEUE_MS = 15;
+const MIN_QUEUE_MS = 20;
 
 /** A rate this far above the recent best shows that the link has more to give. */
 const RISING_FACTOR = 1.15;

@@ -1,6 +1,7 @@
 import type { FileAttributes, FileKind, Sftp, SftpHandle } from '@shellhaul/ssh/sftp';
 import { Failure } from '@shellhaul/model/failure';
 import { isSshFailure } from '@shellhaul/ssh/failure';
+import { showName } from '../files/remote-name';
 
 export const KIND_NAMES: Record<FileKind, string> = {
   file: 'a file',
@@ -18,7 +19,7 @@ export async function statRegularFile(sftp: Sftp, path: string): Promise<FileAtt
 
 export function requireRegularFile(path: string, attributes: FileAttributes): FileAttributes {
   if (attributes.kind !== 'file') {
-    const message = `${path} is ${KIND_NAMES[attributes.kind]}, not a regular file.`;
+    const message = `${showName(path)} is ${KIND_NAMES[attributes.kind]}, not a regular file.`;
     throw new Failure('not-a-file', message);
   }
   return attributes;

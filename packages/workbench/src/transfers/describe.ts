@@ -26,26 +26,26 @@ export function progressOf({ state, totals }: Transfer): number {
   return totals.bytes === 0 ? 0 : totals.doneBytes / totals.bytes;
 }
 
-/** One line on how far it has come, such as "12 MB of 64 MB · 2.5 MB/s · 21 s left". */
+/** One line on how far it has come, such as "Paused · 12 MB of 64 MB". */
 export function statusOf(transfer: Transfer): string {
   const { activity, state, totals } = transfer;
   if (activity && activity.kind !== 'moving') {
     return ACTIVITY_WORDS[activity.kind];
   }
-  const skipped = totals.skipped > 0 && countOf(totals.skipped, 'skipped', 'skipped');
   switch (state) {
     case 'pending':
       return 'Queued';
     case 'active':
-      return joinParts(filesSoFar(totals), bytesSoFar(totals), paceOf(transfer)) || 'Starting…';
+      return joinParts(filesSoFar(totals), bytesSoFar(totals)) || 'Starting…';
     case 'paused':
-      return joinParts('Paused', filesSoFar(totals), bytesSoFar(totals));
+      return joinParts('Paused', filesSoFar(totals) || bytesSoFar(totals));
     case 'failed':
-      return joinParts('Failed', filesSoFar(totals), bytesSoFar(totals), skipped);
+      return joinParts('Failed', filesSoFar(totals) || bytesSoFar(totals));
     case 'cancelled':
       return joinParts('Cancelled', totals.doneFiles > 0 && filesSoFar(totals));
     case 'done': {
       const files = totals.files !== 1 && countOf(totals.files, 'file');
+      const skipped = totals.skipped > 0 && countOf(totals.skipped, 'skipped', 'skipped');
       return joinParts('Done', files, prettyBytes(totals.bytes), skipped);
     }
   }

@@ -14,13 +14,15 @@ export interface Download extends DeviceEntry {
 export class Downloads {
   constructor(private readonly deviceFiles: DeviceFiles) {}
 
-  /** Folders by name, then files with the newest first. */
+  /** Folders, then files, by name. In Downloads itself the newest file comes first. */
   async list(folder: DevicePath): Promise<Download[]> {
     const entries = await this.deviceFiles.stat(folder) ? await this.deviceFiles.list(folder) : [];
-    const folders = sortByName(entries.filter(each => each.kind === 'folder'), each => each.name);
-    const files = entries
-      .filter(each => each.kind === 'file')
-      .sort((left, right) => right.modifiedMs - left.modifiedMs);
+    const byName = sortByName(entries, entry => entry.name);
+    const folders = byName.filter(entry => entry.kind === 'folder');
+    const files = byName.filter(entry => entry.kind === 'file');
+    if (folder.names.length === 0) {
+      files.sort((left, right) => right.modifiedMs - left.modifiedMs);
+    }
     return [...folders, ...files].map(entry => ({ ...entry, path: inside(folder, entry.name) }));
   }
 

@@ -146,8 +146,12 @@ export class Ledger {
   }
 }
 
-function summarise(entries: TransferEntry[]): Pick<Transfer, 'totals' | 'keptFile'> {
+function summarise(entries: TransferEntry[]): Partial<StoredTransfer> {
   const only = entries.length === 1 ? entries[0] : undefined;
   const isKept = only?.kind === 'file' && only.state === 'done' && isInDownloads(only.devicePath);
-  return { totals: sumUp(entries), keptFile: isKept ? only.devicePath : undefined };
+  return {
+    totals: sumUp(entries),
+    keptFile: isKept ? only.devicePath : undefined,
+    hasLeftovers: entries.some(entry => entry.temporaryPath !== undefined),
+  };
 }

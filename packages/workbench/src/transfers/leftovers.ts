@@ -33,13 +33,18 @@ export class Leftovers {
     return leftovers;
   }
 
-  async clear({ transfer: { id, hostId }, entries }: Ledger): Promise<void> {
-    // After an interrupted copy, the temporary file is the only whole one on the host.
-    const found = entries.flatMap(({ temporaryPath: path, problem }) => {
-      return path && problem?.kind !== 'copy-interrupted' ? [{ hostId, path }] : [];
-    });
-    if (found.length > 0) {
+  async clear(ledger: Ledger): Promise<void> {
+    const { id, hostId, hasLeftovers } = ledger.transfer;
+    if (hasLeftovers) {
+      await ledger.load();
+      const unfinished = ledger.entries.filter(entry => entry.temporaryPath !== undefined);
+      // After an interrupted copy, the temporary file is the only whole one on the host.
+      const found = unfinished
+        .filter(entry => entry.problem?.kind !== 'copy-interrupted')
+        .map(entry => ({ hostId, path: entry.temporaryPath! }));
       await this.onHosts.set([...this.onHosts.get(), ...found]);
+      unfinished.forEach(entry => ledger.updateEntry(entry.position, { temporaryPath: undefined }));
+      await ledger.update({});
       this.sweepHosts();
     }
     await this.core.services.deviceFiles.remove(inside(WORK, id));

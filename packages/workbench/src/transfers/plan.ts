@@ -65,7 +65,8 @@ export async function planDownload(
   }));
   const settled = await settleNames(arrivals, phoneFolder(ends.deviceFiles, folder), ends.ask);
   return settled && settled.map(({ name, path, overwrite }) => {
-    return { label: name, remotePath: path, devicePath: inside(folder, name), overwrite };
+    const note = name === nameOf(path) ? undefined : `Named “${nameOf(path)}” on the host.`;
+    return { label: name, remotePath: path, devicePath: inside(folder, name), overwrite, note };
   });
 }
 

@@ -121,6 +121,23 @@ describeWith(['openssh'], 'the queue', () => {
     await expect.poll(() => rig.host.list()).toEqual([]);
   });
 
+  it('clears an upload too that was cancelled on a silent link just before a restart', async () => {
+    const onWrite = vi.fn();
+    const quirk = real => ({ write: (...request) => real.write(...request).then(onWrite) });
+    const rig = await startRig(server, { quirk });
+    onWrite.mockImplementationOnce(rig.relay.goSilent);
+    await rig.phone.writeFile('dump.bin', randomBytes(4 * MB));
+    const id = await rig.startUpload(['dump.bin']);
+    await expect.poll(() => rig.shown(id).totals.doneBytes).toBeGreaterThan(0);
+    await rig.transfers.cancel(id);
+    await rig.restartApp();
+    await rig.relay.restore();
+
+    await rig.workbench.connections.connect(rig.hostId);
+
+    await expect.poll(() => rig.host.list()).toEqual([]);
+  });
+
   it('does not continue on another machine after the host is edited', async () => {
     const { rig, ids: [id] } = await startStalled(1);
     const { library } = rig.workbench;

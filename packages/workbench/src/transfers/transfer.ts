@@ -67,6 +67,8 @@ export const transferSchema = z.object({
   totals: totalsSchema,
   /** Where its only file is, once that is whole in Downloads. */
   keptFile: devicePathSchema.optional(),
+  /** Whether an entry has a temporary file on the host that nothing else will clear away. */
+  hasLeftovers: z.boolean().optional(),
   /** Whether anything went to Downloads because the phone gave no access to a folder. */
   wasRefused: z.boolean().optional(),
   verdicts: z.object({ same: z.int(), different: z.int(), unchecked: z.int() }).optional(),

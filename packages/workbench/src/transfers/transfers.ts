@@ -138,7 +138,7 @@ export class Transfers {
     }
   }
 
-  /** Continues a paused or failed transfer. With `position`, other failures are left as they are. */
+  /** Continues a paused or failed transfer. With `position`, other failures stay as they are. */
   async retry(id: string, ask: AskConflict, position?: number): Promise<void> {
     const ledger = await this.load(id);
     const changes = await planRetry(this.ends(ledger.transfer.hostId, ask), ledger, position);
@@ -162,7 +162,10 @@ export class Transfers {
     try {
       await verifyEntries(await this.connections.connect(ledger.transfer.hostId), ledger);
     } finally {
-      ledger.setActivity(undefined);
+      // A Retry may have begun meanwhile.
+      if (!isLive(ledger.transfer)) {
+        ledger.setActivity(undefined);
+      }
     }
   }
 
@@ -263,8 +266,12 @@ export class Transfers {
       const transfer: StoredTransfer = isLive(stored)
         ? { ...stored, state: 'failed', failure: INTERRUPTED }
         : stored;
-      this.track(transfer);
+      const ledger = this.track(transfer);
       this.board.show(transfer);
+      // The app was closed while a cancelled upload still waited on a silent link.
+      if (isFinished(transfer) && transfer.hasLeftovers) {
+        await this.leftovers.clear(ledger);
+      }
     }
     this.core.lifetime.background(this.leftovers.clearWorkExcept((id) => {
       const transfer = this.ledgers.get(id)?.transfer;

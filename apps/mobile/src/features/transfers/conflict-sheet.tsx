@@ -1,5 +1,6 @@
 import type { AskConflict, Conflict, ConflictAnswer, Facts } from '@shellhaul/workbench/transfers/conflicts';
 import type { ReactNode } from 'react';
+import { countOf } from '@shellhaul/model/wording';
 import { showName } from '@shellhaul/workbench/files/remote-name';
 import { KIND_NAMES } from '@shellhaul/workbench/remote/regular-file';
 import Files from 'lucide-react-native/icons/files';
@@ -67,7 +68,8 @@ function ConflictSheet({ conflict, place, onClose }: ConflictSheetProps): ReactN
       {remaining > 0 && (
         <Card>
           <ToggleRow
-            title={`Do this for all ${remaining + 1} taken names`}
+            title="Do this for all"
+            subtitle={countOf(remaining, 'more name is taken', 'more names are taken')}
             value={forAll}
             onChange={setForAll}
           />

@@ -1,12 +1,13 @@
 import type { Transfer } from '@shellhaul/workbench/transfers/transfer';
 import type { ReactNode } from 'react';
 import type { Tone } from '../../ui/theme';
-import { progressOf, titleOf } from '@shellhaul/workbench/transfers/describe';
+import { paceOf, progressOf, statusOf, titleOf } from '@shellhaul/workbench/transfers/describe';
 import { isFinished } from '@shellhaul/workbench/transfers/transfer';
 import Download from 'lucide-react-native/icons/download';
 import Upload from 'lucide-react-native/icons/upload';
 import { View } from 'react-native';
 import { ProgressBar } from '../../ui/progress-bar';
+import { Text } from '../../ui/text';
 
 export const DIRECTION_ICONS = { up: Upload, down: Download };
 
@@ -32,5 +33,17 @@ export function TransferProgress({ transfer }: { transfer: Transfer }): ReactNod
         tone={STATE_TONES[transfer.state]}
       />
     </View>
+  );
+}
+
+/** The bar, with how far it has come and how fast it goes below it. */
+export function TransferStatus({ transfer }: { transfer: Transfer }): ReactNode {
+  const pace = paceOf(transfer);
+  return (
+    <>
+      <TransferProgress transfer={transfer} />
+      <Text variant="detail">{statusOf(transfer)}</Text>
+      {pace !== undefined && <Text variant="detail">{pace}</Text>}
+    </>
   );
 }

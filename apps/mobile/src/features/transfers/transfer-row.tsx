@@ -1,12 +1,12 @@
 import type { Transfer } from '@shellhaul/workbench/transfers/transfer';
 import type { ReactNode } from 'react';
-import { describeVerdicts, statusOf, titleOf } from '@shellhaul/workbench/transfers/describe';
+import { describeVerdicts, titleOf } from '@shellhaul/workbench/transfers/describe';
 import { router } from 'expo-router';
 import { memo } from 'react';
 import { IconButton } from '../../ui/button';
 import { Row } from '../../ui/row';
 import { Text } from '../../ui/text';
-import { DIRECTION_ICONS, STATE_TONES, TransferProgress } from './transfer-progress';
+import { DIRECTION_ICONS, STATE_TONES, TransferStatus } from './transfer-progress';
 import { useHostLabel } from './use-host-label';
 import { useTransferActions } from './use-transfer-actions';
 import { verdictTone } from './verdict-tone';
@@ -22,8 +22,7 @@ export const TransferRow = memo(({ transfer }: { transfer: Transfer }): ReactNod
       <Text variant="detail" tone="faint" numberOfLines={1}>
         {direction === 'up' ? `To ${host}` : `From ${host}`}
       </Text>
-      <TransferProgress transfer={transfer} />
-      <Text variant="detail">{statusOf(transfer)}</Text>
+      <TransferStatus transfer={transfer} />
       {failure !== undefined && (
         <Text variant="detail" tone="danger" numberOfLines={3}>{failure}</Text>
       )}

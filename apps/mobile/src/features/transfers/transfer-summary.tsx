@@ -1,7 +1,7 @@
 import type { Transfer } from '@shellhaul/workbench/transfers/transfer';
 import type { ReactNode } from 'react';
 import { showName } from '@shellhaul/workbench/files/remote-name';
-import { describeVerdicts, KEPT_IN_APP, statusOf, titleOf } from '@shellhaul/workbench/transfers/describe';
+import { describeVerdicts, KEPT_IN_APP, titleOf } from '@shellhaul/workbench/transfers/describe';
 import { router } from 'expo-router';
 import { View } from 'react-native';
 import { Card } from '../../ui/card';
@@ -10,7 +10,7 @@ import { Notice } from '../../ui/notice';
 import { Row } from '../../ui/row';
 import { Text } from '../../ui/text';
 import { formatDateTime } from '../../ui/time';
-import { DIRECTION_ICONS, STATE_TONES, TransferProgress } from './transfer-progress';
+import { DIRECTION_ICONS, STATE_TONES, TransferStatus } from './transfer-progress';
 import { useHostLabel } from './use-host-label';
 import { verdictTone } from './verdict-tone';
 
@@ -23,8 +23,7 @@ export function TransferSummary({ transfer }: { transfer: Transfer }): ReactNode
           <Tile icon={DIRECTION_ICONS[direction]} tone={STATE_TONES[state]} size={44} />
           <View className="flex-1">
             <Text variant="heading">{titleOf(transfer)}</Text>
-            <TransferProgress transfer={transfer} />
-            <Text variant="detail">{statusOf(transfer)}</Text>
+            <TransferStatus transfer={transfer} />
           </View>
         </View>
       </Card>

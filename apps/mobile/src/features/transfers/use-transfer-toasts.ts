@@ -12,7 +12,8 @@ export function useTransferToasts(): void {
   useEffect(() => transfers.onEnded((transfer) => {
     const { id, state, direction, keptFile, wasRefused, totals } = transfer;
     const details = { label: 'Details', onPress: () => router.navigate(`/transfers/${id}`) };
-    const share = keptFile && { label: 'Share', onPress: () => transfers.downloads.share(keptFile) };
+    const { downloads } = transfers;
+    const share = keptFile && { label: 'Share', onPress: () => downloads.share(keptFile) };
     const noun = direction === 'up' ? 'Upload' : 'Download';
     const done = `${direction === 'up' ? 'Uploaded' : 'Downloaded'} ${titleOf(transfer)}`;
 
