@@ -12,11 +12,15 @@ export function openSshForTest(options?: OpenSshOptions): Promise<TestServer> {
   return forThisTest(startOpenSsh(options));
 }
 
-/** A server for all the tests of the current suite. Its fields are there once they run. */
 export function openSshForSuite(options?: OpenSshOptions): TestServer {
+  return serverForSuite(() => startOpenSsh(options));
+}
+
+/** A server for all the tests of the current suite. Its fields are there once they run. */
+export function serverForSuite(start: () => Promise<TestServer>): TestServer {
   const server = {} as TestServer;
   beforeAll(async () => {
-    Object.assign(server, await startOpenSsh(options));
+    Object.assign(server, await start());
   });
   afterAll(() => server.stop());
   return server;
