@@ -1,7 +1,8 @@
-import type { Channel, ChannelEnd } from '@shellhaul/ssh/client';
+import type { Channel, ChannelEnd, ChannelListener } from '@shellhaul/ssh/client';
 import type { CommandResult, HostConnection } from '../connections/host-connection';
 import { Buffer } from 'buffer';
 import { Failure } from '@shellhaul/model/failure';
+import { retryIfClosedEarly } from '@shellhaul/ssh/closed-early';
 import pLimit from 'p-limit';
 import { v4 as randomId } from 'uuid';
 import { inPosixShell } from '../remote/posix-shell';
@@ -67,7 +68,7 @@ export class SudoShell {
   private async logIn(connection: HostConnection, askPassword: AskPassword): Promise<void> {
     const prompt = randomId();
     const command = `LC_ALL=C exec sudo -S -p ${prompt} sh -c 'printf ${this.mark}; exec sh'`;
-    this.channel = await connection.exec(inPosixShell(command), {
+    const listener: ChannelListener = {
       onData: (bytes, stream) => {
         this.unread[stream] += Buffer.from(bytes).toString('latin1');
         this.wake?.();
@@ -76,7 +77,8 @@ export class SudoShell {
         this.end = end;
         this.wake?.();
       },
-    });
+    };
+    this.channel = await retryIfClosedEarly(() => connection.exec(inPosixShell(command), listener));
 
     let attempt = 0;
     while (this.take('stdout', this.mark) === null) {
