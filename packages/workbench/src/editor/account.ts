@@ -7,6 +7,10 @@ import { Pacer } from '../remote/pacer';
 import { readBytes, readWholeFile } from '../remote/read-file';
 import { statRegularFile, withReadHandle } from '../remote/regular-file';
 import { MAX_EDITABLE_BYTES, snapshotOf } from './snapshot';
+import { withSpelledInput } from './spelled-input';
+
+/** Input that follows its script costs a round trip, so a little goes within the script. */
+const MAX_SPELLED_BYTES = 8 * 1024;
 
 type RunOptions = Pick<CaptureOptions, 'input' | 'signal'>;
 
@@ -42,7 +46,9 @@ export function loginAccount(connection: HostConnection): Account {
   return {
     isRoot: false,
     connection,
-    run: (script, options) => connection.captureScript(script, options),
+    run: (script, { input, signal } = {}) => input && input.length <= MAX_SPELLED_BYTES
+      ? connection.captureScript(withSpelledInput(script, input), { signal })
+      : connection.captureScript(script, { input, signal }),
     readWhole: path => reading(path, async (sftp) => {
       const { bytes, attributes } = await readWholeFile(sftp, path, MAX_EDITABLE_BYTES);
       return snapshotOf(bytes, attributes);

@@ -1,15 +1,13 @@
-import type { ByteRange } from '../remote/ranges';
 import type { Account } from './account';
 import { Buffer } from 'buffer';
 import { Failure, isFailure } from '@shellhaul/model/failure';
 import { quote } from 'shlex';
 import { stopIfAborted } from '../remote/stop';
 import { lineAround, lineText } from './log-rows';
-import { rangeCommand } from './root-account';
 
 export const MAX_MATCHES = 200;
-const HOST_SLICE_BYTES = 128 * 1024 * 1024;
-const PHONE_SLICE_BYTES = 1024 * 1024;
+const BLOCK_BYTES = 1024 * 1024;
+const HOST_SLICE_BLOCKS = 256;
 /** How much of its line is shown on each side of a match. */
 const EXCERPT_BYTES = 160;
 
@@ -40,21 +38,22 @@ export async function searchLog(
   }
   const size = await account.withFile(path, file => file.size());
   const isOnHost = await canGrep(account, path);
-  const sliceBytes = isOnHost ? HOST_SLICE_BYTES : PHONE_SLICE_BYTES;
+  const sliceBytes = isOnHost ? HOST_SLICE_BLOCKS * BLOCK_BYTES : BLOCK_BYTES;
   let matches: Match[] = [];
 
-  for (let end = size; end > 0 && matches.length < MAX_MATCHES; end -= sliceBytes) {
-    // A match that starts in this slice may end in the one after it.
-    const slice = { start: Math.max(end - sliceBytes, 0), end: end + Buffer.byteLength(text) - 1 };
+  let start = Math.floor(size / sliceBytes) * sliceBytes;
+  for (; start >= 0 && matches.length < MAX_MATCHES; start -= sliceBytes) {
+    // Both look a little past the slice, where a match that starts within it may end.
     const found = isOnHost
-      ? await grepSlice(account, path, text, slice, signal)
-      : await scanSlice(account, path, text, slice);
-    const offsets = found.toReversed()
-      .slice(0, MAX_MATCHES - matches.length)
-      .map(index => slice.start + index);
+      ? await grepSlice(account, path, text, start, signal)
+      : await scanSlice(account, path, text, start);
+    const offsets = found.filter(place => place < sliceBytes)
+      .map(place => start + place)
+      .reverse()
+      .slice(0, MAX_MATCHES - matches.length);
     matches = [...matches, ...await excerptsAt(account, path, offsets)];
     stopIfAborted(signal);
-    onProgress({ matches, share: 1 - slice.start / size });
+    onProgress({ matches, share: start === 0 ? 1 : 1 - start / size });
   }
 }
 
@@ -96,10 +95,11 @@ async function grepSlice(
   account: Account,
   path: string,
   text: string,
-  slice: ByteRange,
+  start: number,
   signal: AbortSignal,
 ): Promise<number[]> {
-  const script = `${rangeCommand(path, slice)} | ${grepCommand(text)} | tail -n ${MAX_MATCHES}`;
+  const slice = `bs=${BLOCK_BYTES} skip=${start / BLOCK_BYTES} count=${HOST_SLICE_BLOCKS + 1}`;
+  const script = `dd ${slice} < ${quote(path)} | ${grepCommand(text)} | tail -n ${MAX_MATCHES}`;
   const { stdout } = await account.run(script, { signal });
   const found = new TextDecoder().decode(stdout).match(/^\d+/gm) ?? [];
   return found.map(Number);
@@ -109,9 +109,10 @@ async function scanSlice(
   account: Account,
   path: string,
   text: string,
-  slice: ByteRange,
+  start: number,
 ): Promise<number[]> {
-  const bytes = await account.withFile(path, file => file.read(slice));
+  const end = start + BLOCK_BYTES + Buffer.byteLength(text);
+  const bytes = await account.withFile(path, file => file.read({ start, end }));
   // As Latin-1 each byte is one character, so a place in the text is an offset in the file.
   return placesOf(Buffer.from(text).toString('latin1'), Buffer.from(bytes).toString('latin1'));
 }

@@ -200,7 +200,7 @@ describeWith(['openssh', 'dropbear', 'accounts'], 'the viewer on each kind of ho
   });
 
   it('finds a match that lies across two slices once', async () => {
-    const content = `${LARGE_LOG}needle${'\n'.repeat(1024 ** 2 - 3)}`;
+    const content = `${'\n'.repeat(1024 ** 2 - 3)}needle\n${LARGE_LOG}`;
     const { viewer } = await viewing(content, { starting: startOpenSsh({ sftp: 'only' }) });
 
     await viewer.search('needle');

@@ -57,8 +57,7 @@ export async function withAccount<Result>(
   }
 }
 
-/** Prints a range of a file. */
-export function rangeCommand(path: string, { start, end }: ByteRange): string {
+function rangeCommand(path: string, { start, end }: ByteRange): string {
   return `tail -c +${start + 1} < ${quote(path)} | head -c ${Math.max(end - start, 0)}`;
 }
 

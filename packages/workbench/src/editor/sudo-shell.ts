@@ -6,6 +6,7 @@ import { retryIfClosedEarly } from '@shellhaul/ssh/closed-early';
 import pLimit from 'p-limit';
 import { v4 as randomId } from 'uuid';
 import { inPosixShell } from '../remote/posix-shell';
+import { withSpelledInput } from './spelled-input';
 
 /** `attempt` counts from 1, and rises each time that sudo rejects a password. `null` declines. */
 export type AskPassword = (attempt: number) => Promise<string | null>;
@@ -41,11 +42,10 @@ export class SudoShell {
   }
 
   /** Scripts are sent at once and answered in order. */
-  run(script: string, input: Uint8Array = new Uint8Array()): Promise<CommandResult> {
+  run(script: string, input?: Uint8Array): Promise<CommandResult> {
     // One compound command, so that a link that drops half-way through it runs nothing.
     this.send(`{
-      ${printCommand(input)} 2> /dev/null | (${script}
-      )
+      ${withSpelledInput(script, input)}
       printf '%0${STATUS_DIGITS}d${this.mark}' $?
       printf ${this.mark} >&2
     }`);
@@ -141,15 +141,6 @@ export class SudoShell {
     const said = Buffer.from(this.unread.stderr, 'latin1').toString().trim();
     return new Failure('sudo-refused', explainRefusal(said));
   }
-}
-
-/** The shell's own input carries its commands, so a script's input is spelled out within one. */
-function printCommand(bytes: Uint8Array): string {
-  const spelled = Buffer.from(bytes).toString('latin1').replaceAll(
-    /^-|[%'\\]|[^\n\x20-\x7E]/g,
-    character => `\\${character.charCodeAt(0).toString(8).padStart(3, '0')}`,
-  );
-  return `printf '${spelled}'`;
 }
 
 function explainRefusal(said: string): string {

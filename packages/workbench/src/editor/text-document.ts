@@ -191,7 +191,7 @@ export class TextDocument {
     });
   }
 
-  /** The save is stored as unanswered before it is sent, since the app may not outlive it. */
+  /** The save is stored as unanswered while it is sent, since the app may not outlive it. */
   private async attempt(
     write: typeof replaceFile,
     account: Account,
@@ -200,7 +200,7 @@ export class TextDocument {
     const { base, unanswered } = this.get();
     const id = randomId();
     this.update({ unanswered: [...unanswered, { id, digest: outgoing.digest }] });
-    await this.keeper.storeNow();
+    void this.keeper.storeNow();
     try {
       const abandonedIds = unanswered.map(each => each.id);
       const result = await write(account, { ...outgoing, id, base, abandonedIds });
