@@ -1,0 +1,1 @@
+export { EditCommandScreen as default } from '../../features/commands/command-editor';

@@ -1,0 +1,1 @@
+export { CommandsScreen as default } from '../../features/commands/commands-screen';

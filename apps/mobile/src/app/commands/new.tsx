@@ -1,0 +1,1 @@
+export { NewCommandScreen as default } from '../../features/commands/command-editor';

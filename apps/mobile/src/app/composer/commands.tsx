@@ -1,0 +1,1 @@
+export { CommandPickerScreen as default } from '../../features/composer/command-picker-screen';

@@ -1,0 +1,1 @@
+export { HostPickerScreen as default } from '../../features/composer/host-picker-screen';

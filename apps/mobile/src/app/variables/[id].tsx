@@ -1,0 +1,1 @@
+export { EditVariableScreen as default } from '../../features/variables/variable-editor';

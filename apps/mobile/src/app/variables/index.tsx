@@ -1,0 +1,1 @@
+export { VariablesScreen as default } from '../../features/variables/variables-screen';

@@ -1,0 +1,1 @@
+export { NewVariableScreen as default } from '../../features/variables/variable-editor';

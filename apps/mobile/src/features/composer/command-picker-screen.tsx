@@ -1,0 +1,17 @@
+import type { SavedCommand } from '@shellhaul/model/records';
+import type { ReactNode } from 'react';
+import { useWorkbench } from '../../app-context';
+import { goBack } from '../../ui/leaving';
+import { Screen } from '../../ui/screen';
+import { CommandList } from '../commands/command-list';
+
+export function CommandPickerScreen(): ReactNode {
+  const { composer } = useWorkbench();
+
+  async function pick(command: SavedCommand): Promise<void> {
+    await composer.pick(command);
+    goBack();
+  }
+
+  return <Screen title="Saved commands"><CommandList onPress={pick} /></Screen>;
+}

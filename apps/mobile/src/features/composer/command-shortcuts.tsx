@@ -1,0 +1,47 @@
+import type { SavedCommand } from '@shellhaul/model/records';
+import type { ReactNode } from 'react';
+import { recordKey } from '@shellhaul/model/records';
+import { router } from 'expo-router';
+import BookMarked from 'lucide-react-native/icons/book-marked';
+import Pin from 'lucide-react-native/icons/pin';
+import { Keyboard } from 'react-native';
+import { useWorkbench } from '../../app-context';
+import { Chip, ChipRow } from '../../ui/chip';
+import { useSortedCommands } from '../commands/use-commands';
+
+/** The picker lists every pinned command first, so the rest are one tap further. */
+const MAX_PINNED_CHIPS = 20;
+
+/** The way to the saved commands, and the pinned workflows, which go straight to review. */
+export function CommandShortcuts(): ReactNode {
+  const { composer } = useWorkbench();
+  const commands = useSortedCommands();
+  const pinned = commands.slice(0, MAX_PINNED_CHIPS).filter(command => command.data.pinned);
+
+  async function review(command: SavedCommand): Promise<void> {
+    Keyboard.dismiss();
+    await composer.pick(command);
+    router.navigate('/composer/review');
+  }
+
+  return (
+    <ChipRow>
+      <Chip
+        icon={BookMarked}
+        label="Saved"
+        spokenLabel="Saved commands"
+        onPress={() => router.navigate('/composer/commands')}
+      />
+      {pinned.map(command => (
+        <Chip
+          key={recordKey(command)}
+          icon={Pin}
+          tone="ink"
+          label={command.data.title}
+          spokenLabel={`Review ${command.data.title}`}
+          onPress={() => review(command)}
+        />
+      ))}
+    </ChipRow>
+  );
+}

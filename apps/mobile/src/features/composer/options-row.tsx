@@ -1,0 +1,73 @@
+import type { RunOptions } from '@shellhaul/model/saved-command';
+import type { ReactNode } from 'react';
+import { optionsToForm, runOptionsFormSchema } from '@shellhaul/model/command-form';
+import { DEFAULT_RUN_OPTIONS } from '@shellhaul/workbench/runner/run-options';
+import { useAtomValue } from 'jotai';
+import SlidersHorizontal from 'lucide-react-native/icons/sliders-horizontal';
+import { useState } from 'react';
+import { useWorkbench } from '../../app-context';
+import { Button, ButtonRow } from '../../ui/button';
+import { useDialogs } from '../../ui/dialogs/dialogs';
+import { Sheet } from '../../ui/dialogs/sheet';
+import { Row } from '../../ui/row';
+import { RunOptionsFields } from '../commands/run-options-fields';
+
+/** Sums up the draft's run options, and opens their form. */
+export function OptionsRow(): ReactNode {
+  const { drafts } = useWorkbench().composer;
+  const { options } = useAtomValue(drafts.current);
+  const dialogs = useDialogs();
+
+  async function edit(): Promise<void> {
+    const edited = await dialogs.show<RunOptions>(
+      close => <OptionsSheet initial={options} onClose={close} />,
+      { closesOnBackdrop: false },
+    );
+    if (edited) {
+      drafts.edit({ options: edited });
+    }
+  }
+
+  return (
+    <Row
+      icon={SlidersHorizontal}
+      title="Run options"
+      subtitle={describeOptions(options)}
+      lines={3}
+      leadsOn
+      onPress={edit}
+    />
+  );
+}
+
+interface OptionsSheetProps {
+  initial: RunOptions;
+  onClose: (options?: RunOptions) => void;
+}
+
+function OptionsSheet({ initial, onClose }: OptionsSheetProps): ReactNode {
+  const [form, setForm] = useState(() => optionsToForm(initial));
+  const { data: options } = runOptionsFormSchema.safeParse(form);
+  const footer = (
+    <ButtonRow>
+      <Button grow variant="secondary" label="Cancel" onPress={() => onClose()} />
+      <Button grow label="Done" disabled={!options} onPress={() => onClose(options)} />
+    </ButtonRow>
+  );
+  return (
+    <Sheet title="Run options" message="For the Runner. The terminal ignores them." footer={footer}>
+      <RunOptionsFields value={form} onChange={setForm} />
+    </Sheet>
+  );
+}
+
+function describeOptions(given: RunOptions): string {
+  const options = { ...DEFAULT_RUN_OPTIONS, ...given };
+  return [
+    `${options.timeoutMinutes} min timeout`,
+    options.workingFolder && `in ${options.workingFolder}`,
+    options.artifactPath && `artifact ${options.artifactPath}`,
+    !options.loginShell && 'no login shell',
+    options.needsTerminal && 'needs a terminal',
+  ].filter(Boolean).join(' · ');
+}

@@ -1,0 +1,74 @@
+import type { ReactNode } from 'react';
+import { isBlank } from '@shellhaul/workbench/composer/draft';
+import { groupAlike } from '@shellhaul/workbench/composer/review';
+import { router } from 'expo-router';
+import PenLine from 'lucide-react-native/icons/pen-line';
+import { Button, IconButton } from '../../ui/button';
+import { Section } from '../../ui/card';
+import { CodeBlock } from '../../ui/code-block';
+import { EmptyState } from '../../ui/empty-state';
+import { Notice } from '../../ui/notice';
+import { ScrollScreen } from '../../ui/screen';
+import { DisplacedNotice } from './displaced-notice';
+import { DraftGate } from './draft-gate';
+import { HostRows } from './host-rows';
+import { OptionsRow } from './options-row';
+import { ReviewActions } from './review-actions';
+import { ReviewNotes } from './review-notes';
+import { TargetCard } from './target-card';
+import { useHeldReview } from './use-held-review';
+import { VariableChips } from './variable-chips';
+
+export function ReviewScreen(): ReactNode {
+  return <DraftGate title="Review"><ReviewOfDraft /></DraftGate>;
+}
+
+/** Goes back to the Composer, or opens it in place of a review that something else led to. */
+function showDraft(): void {
+  router.dismissTo('/composer');
+}
+
+function ReviewOfDraft(): ReactNode {
+  const { review, isOutdated, update } = useHeldReview();
+  const { source, targets, variables } = review;
+  if (isBlank(source)) {
+    return <NothingToReview />;
+  }
+
+  return (
+    <ScrollScreen
+      title="Review"
+      actions={<IconButton icon={PenLine} label="Edit command" onPress={showDraft} />}
+      footer={<ReviewActions review={review} />}
+    >
+      {isOutdated && (
+        <Notice
+          tone="warn"
+          title="A variable or host has changed"
+          message="This review still shows what was there when you opened it."
+        >
+          <Button variant="secondary" label="Update review" onPress={update} />
+        </Notice>
+      )}
+      {targets.length === 0 && <Section padded><CodeBlock>{source.body}</CodeBlock></Section>}
+      {groupAlike(targets).map(alike => <TargetCard key={alike[0]!.hostId} targets={alike} />)}
+      {variables.length > 0 && <Section padded><VariableChips variables={variables} /></Section>}
+      <Section>
+        <HostRows />
+        <OptionsRow />
+      </Section>
+      <ReviewNotes review={review} />
+      <DisplacedNotice onRestored={showDraft} />
+    </ScrollScreen>
+  );
+}
+
+function NothingToReview(): ReactNode {
+  return (
+    <ScrollScreen title="Review">
+      <EmptyState icon={PenLine} title="Nothing to review" message="Write a command first.">
+        <Button label="Open the Composer" onPress={showDraft} />
+      </EmptyState>
+    </ScrollScreen>
+  );
+}

@@ -1,0 +1,99 @@
+import type { Host } from '@shellhaul/model/records';
+import type { TextRange } from '@shellhaul/workbench/composer/insertion';
+import type { Workbench } from '@shellhaul/workbench/workbench';
+import type { Choice } from '../../ui/dialogs/choice-sheet';
+import { previewOf } from '@shellhaul/model/command-list';
+import { sortByName } from '@shellhaul/model/name-order';
+import { parseOrFail } from '@shellhaul/model/parse';
+import { escapePlaceholders, placeholderOf } from '@shellhaul/model/placeholders';
+import { variableNameField } from '@shellhaul/model/variable';
+import { pathsAsWords, spacedAt } from '@shellhaul/workbench/composer/insertion';
+import { showName } from '@shellhaul/workbench/files/remote-name';
+import Folder from 'lucide-react-native/icons/folder';
+import SquareTerminal from 'lucide-react-native/icons/square-terminal';
+import { useWorkbench } from '../../app-context';
+import { useDialogs } from '../../ui/dialogs/dialogs';
+
+interface Cursor {
+  get: () => TextRange;
+  set: (range: TextRange) => void;
+}
+
+interface Insertions {
+  insertContext: () => Promise<void>;
+  insertVariable: () => Promise<void>;
+}
+
+export function useInsertions(cursor: Cursor): Insertions {
+  const workbench = useWorkbench();
+  const { composer, library, store } = workbench;
+  const dialogs = useDialogs();
+
+  function insert(text: string): void {
+    const range = cursor.get();
+    composer.insert(text, range);
+    cursor.set({ start: range.start + text.length, end: range.start + text.length });
+  }
+
+  async function insertContext(): Promise<void> {
+    const hosts = store.get(composer.hosts);
+    if (hosts.length === 0) {
+      const message = 'Context is the folder that a host shows in Files, or the text that is '
+        + 'selected in its terminal.';
+      return dialogs.tell('Choose a host first', message);
+    }
+    const choices = hosts.flatMap(host => contextOf(workbench, host, cursor.get()));
+    const text = await dialogs.choose({ title: 'Insert context', choices });
+    if (text !== undefined) {
+      insert(text);
+    }
+  }
+
+  async function insertVariable(): Promise<void> {
+    const names = new Set(store.get(library.all('variable')).map(({ data }) => data.name));
+    const saved = sortByName(names, name => name).map(name => ({ value: name, label: name }));
+    const choices = [{ value: '', label: 'Another name…' }, ...saved];
+    const name = names.size > 0 ? await dialogs.choose({ title: 'Insert a variable', choices }) : '';
+    if (name === '') {
+      await askForName();
+    } else if (name !== undefined) {
+      insert(placeholderOf(name));
+    }
+  }
+
+  async function askForName(): Promise<void> {
+    await dialogs.askText({
+      title: 'Insert a variable',
+      label: 'Name',
+      kind: 'code',
+      placeholder: 'LINES',
+      confirmLabel: 'Insert',
+      submit: name => insert(placeholderOf(parseOrFail(variableNameField, name.toUpperCase()))),
+    });
+  }
+
+  return { insertContext, insertVariable };
+}
+
+/** Each choice's value is the text to insert at `range`. */
+function contextOf(workbench: Workbench, host: Host, range: TextRange): Choice<string>[] {
+  const { composer, files, store, terminals } = workbench;
+  const folder = files.currentFolder(host.id);
+  const selection = store.get(terminals.selection(host.id));
+  return [
+    {
+      icon: Folder,
+      label: `Current folder on ${host.data.label}`,
+      detail: folder ? showName(folder) : 'Open a folder in Files first',
+      value: folder ? spacedAt(composer.drafts.get().body, range, pathsAsWords([folder])) : '',
+      disabled: !folder,
+    },
+    {
+      icon: SquareTerminal,
+      label: `Terminal selection on ${host.data.label}`,
+      detail: selection ? previewOf(selection) : 'Select text in the terminal first',
+      value: escapePlaceholders(selection),
+      disabled: !selection,
+    },
+  ];
+}

@@ -1,0 +1,43 @@
+import { commandOfDraft, saveDraftAs, updateFromDraft } from '@shellhaul/workbench/composer/save-draft';
+import { useWorkbench } from '../../app-context';
+import { useDialogs } from '../../ui/dialogs/dialogs';
+import { useToast } from '../../ui/toast';
+
+export function useSaveDraft(): () => Promise<void> {
+  const workbench = useWorkbench();
+  const dialogs = useDialogs();
+  const toast = useToast();
+
+  async function saveAsNew(): Promise<void> {
+    const title = await dialogs.askText({
+      title: 'Save to the Library',
+      label: 'Title',
+      hint: 'Saved commands can sync, so write a variable in place of a secret.',
+      confirmLabel: 'Save command',
+      submit: text => saveDraftAs(workbench, text),
+    });
+    if (title !== undefined) {
+      toast('Command saved');
+    }
+  }
+
+  return async () => {
+    const command = commandOfDraft(workbench);
+    if (!command) {
+      return saveAsNew();
+    }
+    const choice = await dialogs.choose({
+      title: 'Save to the Library',
+      choices: [
+        { value: 'update', label: `Update ${command.data.title}` },
+        { value: 'new', label: 'Save as a new command' },
+      ],
+    });
+    if (choice === 'new') {
+      await saveAsNew();
+    } else if (choice === 'update') {
+      await updateFromDraft(workbench, command);
+      toast('Command updated');
+    }
+  };
+}

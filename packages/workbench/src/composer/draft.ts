@@ -1,0 +1,65 @@
+import type { RunSource } from '../runner/run-request';
+import { optionsOf } from '@shellhaul/model/command-form';
+import { MAX_COMMAND_CHARACTERS, runOptionsSchema } from '@shellhaul/model/saved-command';
+import { countOf } from '@shellhaul/model/wording';
+import { z } from 'zod';
+import { runOrderSchema, runSourceSchema } from '../runner/run-request';
+
+const oneTimeValueSchema = z.object({
+  name: z.string(),
+  value: z.string(),
+  isSecret: z.boolean(),
+  /** False when it was given for the hosts that had no value: the others then keep their own. */
+  overridesSaved: z.boolean(),
+});
+
+export const draftSchema = z.object({
+  body: z.string(),
+  options: runOptionsSchema,
+  hostIds: z.array(z.string()),
+  order: runOrderSchema,
+  oneTimeValues: z.array(oneTimeValueSchema),
+  /** What it started as, when that was a saved command or an earlier run. */
+  origin: runSourceSchema.optional(),
+  /** The saved command that Save offers to update. */
+  command: z.object({ id: z.string(), workspaceId: z.string() }).optional(),
+});
+
+export type OneTimeValue = z.infer<typeof oneTimeValueSchema>;
+export type Draft = z.infer<typeof draftSchema>;
+
+export const EMPTY_DRAFT: Draft = {
+  body: '',
+  options: {},
+  hostIds: [],
+  order: 'together',
+  oneTimeValues: [],
+};
+
+export function isBlank({ body }: Pick<Draft, 'body'>): boolean {
+  return body.trim() === '';
+}
+
+/** Whether it holds anything that is in neither a saved command nor a run. */
+export function holdsOwnWork(draft: Draft): boolean {
+  const contentOf = ({ body, options }: RunSource): string =>
+    JSON.stringify([body, optionsOf(options)]);
+  return !isBlank(draft) && (!draft.origin || contentOf(draft) !== contentOf(draft.origin));
+}
+
+export function lengthProblem(body: string): string | undefined {
+  if (body.length <= MAX_COMMAND_CHARACTERS) {
+    return undefined;
+  }
+  return `A command holds at most ${countOf(MAX_COMMAND_CHARACTERS, 'character')}, and this `
+    + `comes to ${body.length.toLocaleString('en-US')}.`;
+}
+
+export function withoutSecrets(draft: Draft): Draft {
+  return { ...draft, oneTimeValues: draft.oneTimeValues.filter(value => !value.isSecret) };
+}
+
+/** A rewritten command loses its title, which would mislead in the history of runs. */
+export function sourceOf({ body, options, origin }: Draft): RunSource {
+  return { title: body === origin?.body ? origin.title : undefined, body, options };
+}
