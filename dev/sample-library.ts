@@ -2,6 +2,7 @@ import type { PublicKey } from '@shellhaul/ssh/client';
 import type { Workbench } from '@shellhaul/workbench/workbench';
 import { openLocalValue } from '@shellhaul/workbench/storage/local-value';
 import { z } from 'zod';
+import { sampleCommands } from './sample-commands';
 
 const DEMO_HOST_ID = '0de30000-0000-4000-8000-000000000001';
 const TEMPLATE_ID = '0de30000-0000-4000-8000-000000000002';
@@ -39,5 +40,6 @@ export async function addSamples(workbench: Workbench, login: DemoLogin): Promis
     { name: 'Web server', port: 22, username: 'deploy', tags: ['web'], notes: '' },
     { id: TEMPLATE_ID },
   );
+  await library.write(sampleCommands(DEMO_HOST_ID));
   await added.set(demoHost);
 }

@@ -42,7 +42,7 @@ export function DraftMenu(): ReactNode {
     <MenuButton
       label="Draft menu"
       items={[
-        { label: 'Copy draft', disabled: isEmpty, onPress: () => copy(body, 'Draft') },
+        { label: 'Copy draft', disabled: isEmpty, onPress: () => copy('Draft', body) },
         { label: 'Clear draft', disabled: isEmpty, onPress: () => drafts.replace({}) },
         { label: 'Earlier drafts', disabled: hasNoEarlier, onPress: chooseEarlier },
         {
