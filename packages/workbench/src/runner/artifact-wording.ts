@@ -26,7 +26,8 @@ export function artifactStatusOf(run: Run): ArtifactStatus {
     return { label, warning: artifact.reason };
   }
   const modified = formatMoment(artifact.modifiedSeconds * 1000);
-  const warnings = [artifact.olderThanRun && OLDER, artifact.size > MAX_ARTIFACT_BYTES && TOO_LARGE];
+  const isTooLarge = artifact.size > MAX_ARTIFACT_BYTES;
+  const warnings = [artifact.olderThanRun && OLDER, isTooLarge && TOO_LARGE];
   return {
     label,
     detail: `${prettyBytes(artifact.size)} · modified ${modified}`,

@@ -7,35 +7,35 @@ import { statusOf } from './run-wording';
 describeWith(['openssh'], 'a run that is out of contact', () => {
   const server = openSshForSuite();
 
-  it.concurrent('stays running, and says since when', async (test) => {
-    const phone = await RunnerPhone.launch(test, server);
+  it.concurrent('stays running, and says since when', async (t) => {
+    const phone = await RunnerPhone.launch(t, server);
     const runId = await phone.startOnHost(waitForFile('never'));
 
     phone.loseSignal();
 
     const run = await phone.until(runId, each => each.wait);
-    test.expect(run.state).toBe('running');
-    test.expect(statusOf(run).label).toMatch(/^Out of contact since .*\d\d:\d\d$/);
+    t.expect(run.state).toBe('running');
+    t.expect(statusOf(run).label).toMatch(/^Out of contact since .*\d\d:\d\d$/);
   });
 
-  it.concurrent('is sent no more output until the phone has answered', async (test) => {
-    const phone = await RunnerPhone.launch(test, server);
+  it.concurrent('is sent no more output until the phone has answered', async (t) => {
+    const phone = await RunnerPhone.launch(t, server);
     const burst = 'seq 9000; sleep 0.5';
     const runId = await phone.startOnHost(
       `${waitForFile('stalled')}; for n in $(seq 12); do ${burst}; done`,
     );
     phone.relay.goSilent();
     await server.writeFile('stalled', '');
-    await test.expect.poll(() => server.exists(`${RUNS_FOLDER}/${runId}/drained`)).toBe(true);
+    await t.expect.poll(() => server.exists(`${RUNS_FOLDER}/${runId}/drained`)).toBe(true);
 
     await phone.relay.restore();
     const { droppedBytes, output } = await phone.ended(runId);
 
-    test.expect(phone.relay.traffic().down).toBeLessThan(0.9 * (droppedBytes + output.length));
+    t.expect(phone.relay.traffic().down).toBeLessThan(0.9 * (droppedBytes + output.length));
   });
 
-  it.concurrent('reattaches as soon as the network returns', async (test) => {
-    const phone = await RunnerPhone.launch(test, server, { firstRetryMs: 3_600_000 });
+  it.concurrent('reattaches as soon as the network returns', async (t) => {
+    const phone = await RunnerPhone.launch(t, server, { firstRetryMs: 3_600_000 });
     const runId = await phone.startOnHost(`${waitForFile('network')}; echo done`);
     phone.device.online.set(false);
     phone.relay.cut();
@@ -44,11 +44,11 @@ describeWith(['openssh'], 'a run that is out of contact', () => {
 
     phone.device.online.set(true);
 
-    test.expect(await phone.ended(runId)).toMatchObject({ state: 'succeeded', output: 'done\n' });
+    t.expect(await phone.ended(runId)).toMatchObject({ state: 'succeeded', output: 'done\n' });
   });
 
-  it.concurrent('has its whole output and exit code after the app was closed', async (test) => {
-    const phone = await RunnerPhone.launch(test, server);
+  it.concurrent('has its whole output and exit code after the app was closed', async (t) => {
+    const phone = await RunnerPhone.launch(t, server);
     const runId = await phone.start(`echo before; ${waitForFile('closed')}; echo after; exit 7`);
     await phone.untilShown(runId, 'before');
 
@@ -56,25 +56,25 @@ describeWith(['openssh'], 'a run that is out of contact', () => {
     await server.writeFile('closed', '');
     await phone.restart();
 
-    test.expect(await phone.ended(runId))
+    t.expect(await phone.ended(runId))
       .toMatchObject({ ending: { code: 7 }, output: 'before\nafter\n' });
   });
 
-  it.concurrent('is left alone while the app is opened in the background', async (test) => {
-    const phone = await RunnerPhone.launch(test, server);
+  it.concurrent('is left alone while the app is opened in the background', async (t) => {
+    const phone = await RunnerPhone.launch(t, server);
     const runId = await phone.startOnHost(waitForFile('background'));
     phone.device.foreground.set(false);
 
     await phone.restart();
     await server.writeFile('background', '');
 
-    test.expect(phone.workbench.store.get(phone.workbench.connections.states).size).toBe(0);
+    t.expect(phone.workbench.store.get(phone.workbench.connections.states).size).toBe(0);
     phone.device.foreground.set(true);
-    test.expect((await phone.ended(runId)).state).toBe('succeeded');
+    t.expect((await phone.ended(runId)).state).toBe('succeeded');
   });
 
-  it.concurrent('keeps a Cancel over a restart, and delivers it on reconnect', async (test) => {
-    const phone = await RunnerPhone.launch(test, server);
+  it.concurrent('keeps a Cancel over a restart, and delivers it on reconnect', async (t) => {
+    const phone = await RunnerPhone.launch(t, server);
     const runId = await phone.startOnHost(waitForFile('never'));
     phone.loseSignal();
 
@@ -82,35 +82,35 @@ describeWith(['openssh'], 'a run that is out of contact', () => {
     await phone.restart();
     await phone.relay.restore();
 
-    test.expect((await phone.ended(runId)).ending).toEqual({ kind: 'cancelled', confirmed: true });
+    t.expect((await phone.ended(runId)).ending).toEqual({ kind: 'cancelled', confirmed: true });
   });
 
-  it.concurrent('keeps its true outcome when a Cancel arrives too late', async (test) => {
-    const phone = await RunnerPhone.launch(test, server);
+  it.concurrent('keeps its true outcome when a Cancel arrives too late', async (t) => {
+    const phone = await RunnerPhone.launch(t, server);
     const runId = await phone.startOnHost(waitForFile('too-late'));
     phone.loseSignal();
     await phone.runner.cancel([runId]);
 
     await server.writeFile('too-late', '');
-    await test.expect.poll(() => server.exists(`${RUNS_FOLDER}/${runId}/drained`)).toBe(true);
+    await t.expect.poll(() => server.exists(`${RUNS_FOLDER}/${runId}/drained`)).toBe(true);
     await phone.relay.restore();
 
-    test.expect((await phone.ended(runId)).state).toBe('succeeded');
+    t.expect((await phone.ended(runId)).state).toBe('succeeded');
   });
 
-  it.concurrent('runs once when the link drops in the middle of its start', async (test) => {
-    const phone = await RunnerPhone.launch(test, server);
+  it.concurrent('runs once when the link drops in the middle of its start', async (t) => {
+    const phone = await RunnerPhone.launch(t, server);
     await phone.workbench.connections.connect(phone.hostId);
     phone.relay.cutAfter(4000, 'up');
 
     const { state } = await phone.runToEnd('echo ran >>start-count');
 
-    test.expect([state, phone.relay.traffic().connections]).toEqual(['succeeded', 2]);
-    test.expect(await server.readFile('start-count')).toBe('ran\n');
+    t.expect([state, phone.relay.traffic().connections]).toEqual(['succeeded', 2]);
+    t.expect(await server.readFile('start-count')).toBe('ran\n');
   });
 
-  it.concurrent('is not started by a restart when its start never arrived', async (test) => {
-    const phone = await RunnerPhone.launch(test, server, { firstRetryMs: 3_600_000 });
+  it.concurrent('is not started by a restart when its start never arrived', async (t) => {
+    const phone = await RunnerPhone.launch(t, server, { firstRetryMs: 3_600_000 });
     await phone.workbench.connections.connect(phone.hostId);
     phone.relay.cutAfter(4000, 'up');
     const runId = await phone.start('touch unasked');
@@ -118,12 +118,12 @@ describeWith(['openssh'], 'a run that is out of contact', () => {
 
     await phone.restart();
 
-    test.expect((await phone.ended(runId)).ending).toMatchObject({ kind: 'not-started' });
-    test.expect(await server.exists('unasked')).toBe(false);
+    t.expect((await phone.ended(runId)).ending).toMatchObject({ kind: 'not-started' });
+    t.expect(await server.exists('unasked')).toBe(false);
   });
 
-  it.concurrent('is lost when the host no longer has its folder', async (test) => {
-    const phone = await RunnerPhone.launch(test, server);
+  it.concurrent('is lost when the host no longer has its folder', async (t) => {
+    const phone = await RunnerPhone.launch(t, server);
     const runId = await phone.start(`echo ready; ${waitForFile('never')}`);
     await phone.untilShown(runId, 'ready');
     phone.loseSignal();
@@ -131,17 +131,17 @@ describeWith(['openssh'], 'a run that is out of contact', () => {
     await server.remove(`${RUNS_FOLDER}/${runId}`);
     await phone.relay.restore();
 
-    test.expect((await phone.ended(runId)).ending).toEqual({ kind: 'lost' });
+    t.expect((await phone.ended(runId)).ending).toEqual({ kind: 'lost' });
   });
 
-  it.concurrent('gives up its slot when the user stops watching', async (test) => {
-    const phone = await RunnerPhone.launch(test, server);
+  it.concurrent('gives up its slot when the user stops watching', async (t) => {
+    const phone = await RunnerPhone.launch(t, server);
     const runId = await phone.startOnHost(waitForFile('never'));
     phone.loseSignal();
 
     await phone.runner.stopWatching(runId);
 
-    test.expect(phone.run(runId)).toMatchObject({ state: 'failed', ending: { kind: 'unknown' } });
-    test.expect(phone.workbench.store.get(phone.runner.liveCount)).toBe(0);
+    t.expect(phone.run(runId)).toMatchObject({ state: 'failed', ending: { kind: 'unknown' } });
+    t.expect(phone.workbench.store.get(phone.runner.liveCount)).toBe(0);
   });
 });

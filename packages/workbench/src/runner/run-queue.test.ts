@@ -1,3 +1,4 @@
+import type { RunOrder } from './run-request';
 import { describe, it } from 'vitest';
 import { addHost } from '../../../../test/connect';
 import { RunnerPhone, runRequest, waitForFile } from '../../../../test/runner';
@@ -21,8 +22,8 @@ describeWith(['openssh'], 'runs that wait their turn', () => {
   }
 
   describe.concurrent('on a host with three runs under way', () => {
-    it('start in order as slots come free', async (test) => {
-      const phone = await RunnerPhone.launch(test, server);
+    it('start in order as slots come free', async (t) => {
+      const phone = await RunnerPhone.launch(t, server);
       const freeSlot = await fillSlots(phone);
       const fourth = await phone.start(waitForFile('never'));
       await phone.start('true');
@@ -30,46 +31,46 @@ describeWith(['openssh'], 'runs that wait their turn', () => {
       await freeSlot();
       await phone.until(fourth, run => run.state === 'running');
 
-      test.expect(phone.runs.map(run => run.state))
+      t.expect(phone.runs.map(run => run.state))
         .toEqual(['succeeded', 'running', 'running', 'running', 'queued']);
     });
 
-    it('are announced in review', async (test) => {
-      const phone = await RunnerPhone.launch(test, server);
+    it('are announced in review', async (t) => {
+      const phone = await RunnerPhone.launch(t, server);
       await fillSlots(phone);
 
       const notes = phone.runner.notesBefore(runRequest([phone.hostId], 'true'));
 
-      test.expect(notes).toMatchObject([{ kind: 'queued' }]);
+      t.expect(notes).toMatchObject([{ kind: 'queued' }]);
     });
 
-    it('never start once cancelled', async (test) => {
-      const phone = await RunnerPhone.launch(test, server);
+    it('never start once cancelled', async (t) => {
+      const phone = await RunnerPhone.launch(t, server);
       const freeSlot = await fillSlots(phone);
       const runId = await phone.start('true');
 
       await phone.runner.cancel([runId]);
       await freeSlot();
 
-      test.expect(phone.run(runId)?.state).toBe('cancelled');
-      test.expect(phone.run(runId)?.startedAt).toBeUndefined();
+      t.expect(phone.run(runId)?.state).toBe('cancelled');
+      t.expect(phone.run(runId)?.startedAt).toBeUndefined();
     });
 
-    it('advance only while the app is open', async (test) => {
-      const phone = await RunnerPhone.launch(test, server);
+    it('advance only while the app is open', async (t) => {
+      const phone = await RunnerPhone.launch(t, server);
       const freeSlot = await fillSlots(phone);
       const runId = await phone.start('true');
 
       phone.device.foreground.set(false);
       await freeSlot();
 
-      test.expect(phone.run(runId)?.state).toBe('queued');
+      t.expect(phone.run(runId)?.state).toBe('queued');
       phone.device.foreground.set(true);
-      test.expect((await phone.ended(runId)).state).toBe('succeeded');
+      t.expect((await phone.ended(runId)).state).toBe('succeeded');
     });
 
-    it('wait for a tap after a long absence', async (test) => {
-      const phone = await RunnerPhone.launch(test, server, { awayMs: 1 });
+    it('wait for a tap after a long absence', async (t) => {
+      const phone = await RunnerPhone.launch(t, server, { awayMs: 1 });
       const freeSlot = await fillSlots(phone);
       const runId = await phone.start('true');
 
@@ -77,24 +78,24 @@ describeWith(['openssh'], 'runs that wait their turn', () => {
       await freeSlot();
       phone.device.foreground.set(true);
 
-      test.expect(phone.run(runId)).toMatchObject({ state: 'queued', wait: { kind: 'tap' } });
+      t.expect(phone.run(runId)).toMatchObject({ state: 'queued', wait: { kind: 'tap' } });
     });
 
-    it('wait for a tap after a restart, and start on it', async (test) => {
-      const phone = await RunnerPhone.launch(test, server);
+    it('wait for a tap after a restart, and start on it', async (t) => {
+      const phone = await RunnerPhone.launch(t, server);
       const freeSlot = await fillSlots(phone);
       const runId = await phone.start('true');
 
       await phone.restart();
       await freeSlot();
 
-      test.expect(phone.run(runId)).toMatchObject({ state: 'queued', wait: { kind: 'tap' } });
+      t.expect(phone.run(runId)).toMatchObject({ state: 'queued', wait: { kind: 'tap' } });
       phone.runner.resume([runId]);
-      test.expect((await phone.ended(runId)).state).toBe('succeeded');
+      t.expect((await phone.ended(runId)).state).toBe('succeeded');
     });
 
-    it('never send a placeholder for a secret that a restart forgot', async (test) => {
-      const phone = await RunnerPhone.launch(test, server);
+    it('never send a placeholder for a secret that a restart forgot', async (t) => {
+      const phone = await RunnerPhone.launch(t, server);
       const request = runRequest([phone.hostId], 'login {{TOKEN}}');
       request.targets[0]!.text = 'login hunter2';
       phone.device.foreground.set(false);
@@ -105,12 +106,12 @@ describeWith(['openssh'], 'runs that wait their turn', () => {
       phone.device.foreground.set(true);
       phone.runner.resume([runId]);
 
-      test.expect((await phone.ended(runId)).ending).toMatchObject({ kind: 'not-started' });
-      test.expect(phone.relay.traffic().connections).toBe(0);
+      t.expect((await phone.ended(runId)).ending).toMatchObject({ kind: 'not-started' });
+      t.expect(phone.relay.traffic().connections).toBe(0);
     });
 
-    it('do not follow their host to another address', async (test) => {
-      const phone = await RunnerPhone.launch(test, server);
+    it('do not follow their host to another address', async (t) => {
+      const phone = await RunnerPhone.launch(t, server);
       const { library } = phone.workbench;
       phone.device.foreground.set(false);
       const runId = await phone.start('echo ran');
@@ -119,14 +120,14 @@ describeWith(['openssh'], 'runs that wait their turn', () => {
       await library.save('host', moved, { id: phone.hostId });
       phone.device.foreground.set(true);
 
-      test.expect(await phone.ended(runId))
+      t.expect(await phone.ended(runId))
         .toMatchObject({ ending: { kind: 'not-started' }, output: '' });
     });
   });
 
   describe.concurrent('on several hosts', () => {
     /** Starts each text on a host of its own. The hosts are labelled a, b, c and so on. */
-    async function runEach(phone: RunnerPhone, order: 'together' | 'one-at-a-time', texts: string[]) {
+    async function runEach(phone: RunnerPhone, order: RunOrder, texts: string[]) {
       const request = runRequest([], 'a draft', {}, order);
       for (const [index, text] of texts.entries()) {
         const hostId = await addHost(phone.workbench, server, { label: 'abcd'[index] });
@@ -136,37 +137,38 @@ describeWith(['openssh'], 'runs that wait their turn', () => {
       return Promise.all(phone.runs.map(run => phone.ended(run.id)));
     }
 
-    it('are grouped by outcome and output, the failures first', async (test) => {
-      const phone = await RunnerPhone.launch(test, server);
+    it('are grouped by outcome and output, the failures first', async (t) => {
+      const phone = await RunnerPhone.launch(t, server);
       const { store } = phone.workbench;
+      const texts = ['echo 1', 'echo 2', 'echo 1', 'echo 1; false'];
 
-      const runs = await runEach(phone, 'together', ['echo 1', 'echo 2', 'echo 1', 'echo 1; false']);
+      const runs = await runEach(phone, 'together', texts);
 
       const results = phone.runner.results(runs[0]!.batch!.id);
       const rows = () => store.get(results)?.groups.map(group =>
         [group.runs[0].state, group.excerpt, ...group.runs.map(run => run.hostLabel)]);
-      await test.expect.poll(rows).toEqual([
+      await t.expect.poll(rows).toEqual([
         ['failed', '1', 'd'],
         ['succeeded', '2', 'b'],
         ['succeeded', '1', 'a', 'c'],
       ]);
     });
 
-    it('stop at the first failure when they go one at a time', async (test) => {
-      const phone = await RunnerPhone.launch(test, server);
+    it('stop at the first failure when they go one at a time', async (t) => {
+      const phone = await RunnerPhone.launch(t, server);
 
       const runs = await runEach(phone, 'one-at-a-time', ['true', 'false', 'touch third-ran']);
 
-      test.expect(runs.map(run => run.state)).toEqual(['succeeded', 'failed', 'cancelled']);
-      test.expect(await server.exists('third-ran')).toBe(false);
+      t.expect(runs.map(run => run.state)).toEqual(['succeeded', 'failed', 'cancelled']);
+      t.expect(await server.exists('third-ran')).toBe(false);
     });
 
-    it('are retried on the hosts that failed or were skipped', async (test) => {
-      const phone = await RunnerPhone.launch(test, server);
+    it('are retried on the hosts that failed or were skipped', async (t) => {
+      const phone = await RunnerPhone.launch(t, server);
 
       const runs = await runEach(phone, 'one-at-a-time', ['true', 'false', 'true']);
 
-      test.expect(runsToRetry(runs).map(run => run.hostLabel)).toEqual(['b', 'c']);
+      t.expect(runsToRetry(runs).map(run => run.hostLabel)).toEqual(['b', 'c']);
     });
   });
 });

@@ -11,10 +11,10 @@ const WANTS_TERMINAL = new RegExp([
   'no tty present',
   'must have a tty',
   'must be run from a terminal',
-  'not a (tty|terminal)',
+  'not a (?:tty|terminal)',
   '/dev/tty',
   'EOF when reading',
-  '[[(]y(es)?/no?[\\])]',
+  '[[(]y(?:es)?/no?[\\])]',
 ].join('|'), 'i');
 
 /** Where a run stands: a few words for a list, and a sentence or two where more is to be said. */

@@ -66,8 +66,8 @@ describeWith(['openssh', 'dropbear', 'accounts'], 'a supervised run', () => {
     });
     afterAll(() => server.stop());
 
-    it('keeps its exact output and exit code through several drops', async (test) => {
-      const phone = await connectPhone(test, server);
+    it('keeps its exact output and exit code through several drops', async (t) => {
+      const phone = await connectPhone(t, server);
       const runId = await phone.start(`echo ran >>drops-count
         for step in 1 2 3; do seq 5000; echo "é$step"; ${waitForFile('drop-$step')}; done; exit 7`);
 
@@ -78,27 +78,27 @@ describeWith(['openssh', 'dropbear', 'accounts'], 'a supervised run', () => {
       }
 
       const numbers = Array.from({ length: 5000 }, (_, index) => `${index + 1}\n`).join('');
-      test.expect(await phone.ended(runId)).toMatchObject({
+      t.expect(await phone.ended(runId)).toMatchObject({
         ending: { kind: 'exit', code: 7 },
         output: `${numbers}é1\n${numbers}é2\n${numbers}é3\n`,
       });
-      test.expect(await server.readFile('drops-count')).toBe('ran\n');
+      t.expect(await server.readFile('drops-count')).toBe('ran\n');
     });
 
-    it('is not run again by a start that arrives after clean-up', async (test) => {
-      const phone = await connectPhone(test, server);
+    it('is not run again by a start that arrives after clean-up', async (t) => {
+      const phone = await connectPhone(t, server);
       const { id } = await phone.runToEnd('echo ran >>late-count');
-      await test.expect.poll(() => server.exists(`${RUNS_FOLDER}/${id}/supervisor`)).toBe(false);
+      await t.expect.poll(() => server.exists(`${RUNS_FOLDER}/${id}/supervisor`)).toBe(false);
       const connection = await phone.workbench.connections.connect(phone.hostId);
 
       await connection.capture(START_SH, { input: startScript(id, 'echo ran >>late-count') });
 
-      test.expect(await server.exists(`${RUNS_FOLDER}/${id}/supervisor`)).toBe(false);
-      test.expect(await server.readFile('late-count')).toBe('ran\n');
+      t.expect(await server.exists(`${RUNS_FOLDER}/${id}/supervisor`)).toBe(false);
+      t.expect(await server.readFile('late-count')).toBe('ran\n');
     });
 
-    it('is cancelled though it ignores TERM, sparing the run beside it', async (test) => {
-      const phone = await connectPhone(test, server);
+    it('is cancelled though it ignores TERM, sparing the run beside it', async (t) => {
+      const phone = await connectPhone(t, server);
       const beside = await phone.startOnHost(waitForFile('spared'));
       const stubborn = await phone.start(
         `trap '' TERM; sh -c 'echo $$ >stubborn-pid; echo ready; exec sleep 60' | cat`,
@@ -108,38 +108,38 @@ describeWith(['openssh', 'dropbear', 'accounts'], 'a supervised run', () => {
       await phone.runner.cancel([stubborn]);
 
       const { ending } = await phone.ended(stubborn);
-      test.expect(ending).toEqual({ kind: 'cancelled', confirmed: true });
-      test.expect(isAlive(await server.readFile('stubborn-pid'))).toBe(false);
+      t.expect(ending).toEqual({ kind: 'cancelled', confirmed: true });
+      t.expect(isAlive(await server.readFile('stubborn-pid'))).toBe(false);
       await server.writeFile('spared', '');
-      test.expect((await phone.ended(beside)).state).toBe('succeeded');
+      t.expect((await phone.ended(beside)).state).toBe('succeeded');
     });
 
-    it('times out with no phone connected', async (test) => {
-      const phone = await connectPhone(test, server, { secondsPerMinute: 2 });
+    it('times out with no phone connected', async (t) => {
+      const phone = await connectPhone(t, server, { secondsPerMinute: 2 });
       const text = 'echo $$ >slow-pid; exec sleep 60';
       const runId = await phone.startOnHost(text, { timeoutMinutes: 1, loginShell: false });
 
       await phone.device.quit();
-      await test.expect.poll(async () => isAlive(await server.readFile('slow-pid'))).toBe(false);
+      await t.expect.poll(async () => isAlive(await server.readFile('slow-pid'))).toBe(false);
 
       await phone.restart();
-      test.expect((await phone.ended(runId)).ending).toEqual({ kind: 'timeout', confirmed: true });
+      t.expect((await phone.ended(runId)).ending).toEqual({ kind: 'timeout', confirmed: true });
     });
 
-    it('reads as lost when its group is killed from outside', async (test) => {
-      const phone = await connectPhone(test, server, { lostAfterSeconds: 3 });
+    it('reads as lost when its group is killed from outside', async (t) => {
+      const phone = await connectPhone(t, server, { lostAfterSeconds: 3 });
       const runId = await phone.start('cut -d" " -f5 /proc/$$/stat >group; echo ready; sleep 60');
       await phone.untilShown(runId, 'ready');
       const group = Number(await server.readFile('group'));
-      test.expect(readFileSync(`/proc/${group}/cmdline`, 'utf8')).toContain(`${runId}/supervisor`);
+      t.expect(readFileSync(`/proc/${group}/cmdline`, 'utf8')).toContain(`${runId}/supervisor`);
 
       process.kill(-group, 'SIGKILL');
 
-      test.expect((await phone.ended(runId)).ending).toEqual({ kind: 'lost' });
+      t.expect((await phone.ended(runId)).ending).toEqual({ kind: 'lost' });
     });
 
-    it('stays bounded on the host, the link and the phone in a flood', async (test) => {
-      const phone = await connectPhone(test, server);
+    it('stays bounded on the host, the link and the phone in a flood', async (t) => {
+      const phone = await connectPhone(t, server);
       const runId = await phone.start(
         `yes 'a line of a flood' | head -c 50000000; echo flooded; ${waitForFile('measured')}`,
       );
@@ -151,26 +151,26 @@ describeWith(['openssh', 'dropbear', 'accounts'], 'a supervised run', () => {
       await server.writeFile('measured', '');
       const { output, droppedBytes } = await phone.ended(runId);
 
-      test.expect(files.reduce((sum, file) => sum + file.size, 0)).toBeLessThan(9_000_000);
-      test.expect(phone.relay.traffic().down).toBeLessThan(8_000_000);
-      test.expect([output.length, droppedBytes]).toEqual([TAIL_BYTES, 50_000_008 - TAIL_BYTES]);
+      t.expect(files.reduce((sum, file) => sum + file.size, 0)).toBeLessThan(9_000_000);
+      t.expect(phone.relay.traffic().down).toBeLessThan(8_000_000);
+      t.expect([output.length, droppedBytes]).toEqual([TAIL_BYTES, 50_000_008 - TAIL_BYTES]);
     });
 
-    it('leaves a daemon that it started running, and able to print', async (test) => {
-      const phone = await connectPhone(test, server);
+    it('leaves a daemon that it started running, and able to print', async (t) => {
+      const phone = await connectPhone(t, server);
 
       const { id, state } = await phone.runToEnd(
         `(${waitForFile('wake-daemon')}; seq 100000 && touch daemon-lived) &`,
       );
-      await test.expect.poll(() => server.exists(`${RUNS_FOLDER}/${id}/supervisor`)).toBe(false);
+      await t.expect.poll(() => server.exists(`${RUNS_FOLDER}/${id}/supervisor`)).toBe(false);
       await server.writeFile('wake-daemon', '');
 
-      test.expect(state).toBe('succeeded');
-      await test.expect.poll(() => server.exists('daemon-lived')).toBe(true);
+      t.expect(state).toBe('succeeded');
+      await t.expect.poll(() => server.exists('daemon-lived')).toBe(true);
     });
 
-    it('runs nothing when its script is cut short', async (test) => {
-      const phone = await connectPhone(test, server);
+    it('runs nothing when its script is cut short', async (t) => {
+      const phone = await connectPhone(t, server);
       const connection = await phone.workbench.connections.connect(phone.hostId);
       const script = startScript('cut-short', 'touch cut-ran');
 
@@ -178,8 +178,8 @@ describeWith(['openssh', 'dropbear', 'accounts'], 'a supervised run', () => {
         await connection.capture(START_SH, { input: script.subarray(0, length) });
       }
 
-      test.expect(await server.exists(`${RUNS_FOLDER}/cut-short`)).toBe(false);
-      test.expect(await server.exists('cut-ran')).toBe(false);
+      t.expect(await server.exists(`${RUNS_FOLDER}/cut-short`)).toBe(false);
+      t.expect(await server.exists('cut-ran')).toBe(false);
     });
   });
 });

@@ -16,7 +16,7 @@ start_next_part() {
 # dd passes each read on at once, where head and split would hold it back.
 record() {
   previous=none start=0 size=0
-  while dd bs=65536 count=64 >>"part.$start"; do
+  while dd bs=16384 count=256 >>"part.$start"; do
     grown=$(($(wc -c <"part.$start") + 0))
     [ "$grown" -gt "$size" ] || return 0
     size=$grown
