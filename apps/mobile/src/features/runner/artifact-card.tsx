@@ -1,0 +1,50 @@
+import type { Run } from '@shellhaul/workbench/runner/run';
+import type { ReactNode } from 'react';
+import { showName } from '@shellhaul/workbench/files/remote-name';
+import { artifactStatusOf } from '@shellhaul/workbench/runner/artifact-wording';
+import Package from 'lucide-react-native/icons/package';
+import RefreshCw from 'lucide-react-native/icons/refresh-cw';
+import { useWorkbench } from '../../app-context';
+import { IconButton } from '../../ui/button';
+import { Card } from '../../ui/card';
+import { Row } from '../../ui/row';
+import { Text } from '../../ui/text';
+import { TransferCard } from '../transfers/transfer-card';
+
+const TONES = { none: 'soft', available: 'accent', retrieved: 'ok', missing: 'warn' } as const;
+
+export function ArtifactCard({ run }: { run: Run }): ReactNode {
+  const { artifacts } = useWorkbench().runner;
+  const { artifact, options } = run;
+  if (options.artifactPath === undefined) {
+    return null;
+  }
+
+  const { label, detail, warning } = artifactStatusOf(run);
+  const path = artifact.state === 'none' ? options.artifactPath : artifact.path;
+  const transferId = 'transferId' in artifact ? artifact.transferId : undefined;
+  const subtitle = (
+    <>
+      <Text mono selectable variant="detail">{showName(path)}</Text>
+      {detail !== undefined && <Text variant="detail" tone="faint">{detail}</Text>}
+      {warning !== undefined && <Text variant="detail" tone="warn">{warning}</Text>}
+    </>
+  );
+  const lookAgain = run.state === 'succeeded' && (
+    <IconButton icon={RefreshCw} label="Look again" onPress={() => artifacts.check(run.id)} />
+  );
+  return (
+    <>
+      <Card>
+        <Row
+          title={label}
+          subtitle={subtitle}
+          icon={Package}
+          iconTone={TONES[artifact.state]}
+          control={lookAgain}
+        />
+      </Card>
+      {transferId !== undefined && <TransferCard id={transferId} />}
+    </>
+  );
+}

@@ -1,0 +1,41 @@
+import type { ResultGroup } from '@shellhaul/workbench/runner/batch-results';
+import type { ReactNode } from 'react';
+import { countOf } from '@shellhaul/model/wording';
+import { statusOf } from '@shellhaul/workbench/runner/run-wording';
+import { router } from 'expo-router';
+import Server from 'lucide-react-native/icons/server';
+import { View } from 'react-native';
+import { Chip } from '../../ui/chip';
+import { CodeBlock } from '../../ui/code-block';
+import { Tile } from '../../ui/icon';
+import { Text } from '../../ui/text';
+import { routeOfRun } from './routes';
+import { lookOf } from './run-look';
+
+export function ResultGroupRow({ group: { runs, excerpt } }: { group: ResultGroup }): ReactNode {
+  const { icon, tone } = lookOf(runs[0]);
+  const { label, detail } = statusOf(runs[0]);
+  const sharesDetail = detail !== undefined && runs.every(run => statusOf(run).detail === detail);
+  return (
+    <View className="gap-2 border-t border-rule px-4 pb-2 pt-3">
+      <View className="flex-row items-center gap-3">
+        <Tile icon={icon} tone={tone} size={30} />
+        <Text role="heading" className="flex-1 font-semibold">{label}</Text>
+        <Text variant="detail" tone="faint">{countOf(runs.length, 'host')}</Text>
+      </View>
+      {sharesDetail && <Text variant="detail">{detail}</Text>}
+      {excerpt !== '' && <CodeBlock>{excerpt}</CodeBlock>}
+      <View className="flex-row flex-wrap gap-x-2">
+        {runs.map(run => (
+          <Chip
+            key={run.id}
+            label={run.hostLabel}
+            spokenLabel={`Open the run on ${run.hostLabel}`}
+            icon={Server}
+            onPress={() => router.push(routeOfRun(run.id))}
+          />
+        ))}
+      </View>
+    </View>
+  );
+}

@@ -1,0 +1,64 @@
+import type { Run } from '@shellhaul/workbench/runner/run';
+import type { ReactNode } from 'react';
+import type { MenuItem } from '../../ui/menu';
+import { isLive } from '@shellhaul/workbench/runner/run';
+import { durationOf, formatMoment, statusOf, titleOf } from '@shellhaul/workbench/runner/run-wording';
+import { router } from 'expo-router';
+import { useCopy } from '../../ui/copy';
+import { Row } from '../../ui/row';
+import { Text } from '../../ui/text';
+import { routeOfBatch, routeOfRun } from './routes';
+import { lookOf } from './run-look';
+import { useRunActions } from './use-run-actions';
+
+export function RunRow({ run, showsHost }: { run: Run; showsHost: boolean }): ReactNode {
+  const { icon, tone } = lookOf(run);
+  const menu = useRunMenu(run);
+  const { state: artifactState } = run.artifact;
+  const facts = [
+    showsHost && run.hostLabel,
+    formatMoment(run.startedAt ?? run.createdAt),
+    durationOf(run),
+  ];
+
+  const subtitle = (
+    <>
+      <Text variant="detail" tone={tone} numberOfLines={1}>
+        {statusOf(run).label}
+        {artifactState !== 'none' && (
+          <Text variant="detail" tone={artifactState === 'missing' ? 'warn' : 'soft'}>
+            {` · artifact ${artifactState}`}
+          </Text>
+        )}
+      </Text>
+      <Text variant="detail" tone="faint" numberOfLines={1}>
+        {facts.filter(Boolean).join(' · ')}
+      </Text>
+    </>
+  );
+  return (
+    <Row
+      title={titleOf(run)}
+      mono={run.source.title === undefined ? 'title' : undefined}
+      subtitle={subtitle}
+      icon={icon}
+      iconTone={tone}
+      menu={menu}
+      onPress={() => router.push(routeOfRun(run.id))}
+    />
+  );
+}
+
+function useRunMenu(run: Run): MenuItem[] {
+  const { runAgain, cancel, remove } = useRunActions();
+  const copy = useCopy();
+  const results = run.batch && routeOfBatch(run.batch.id);
+  return [
+    { label: 'Run again', onPress: () => runAgain([run]) },
+    { label: 'Copy command', onPress: () => copy('Command', run.commandText) },
+    ...results ? [{ label: 'Show all hosts', onPress: () => router.push(results) }] : [],
+    isLive(run)
+      ? { label: 'Cancel run', destructive: true, onPress: () => cancel([run]) }
+      : { label: 'Delete', destructive: true, onPress: () => remove([run]) },
+  ];
+}
