@@ -13,7 +13,7 @@ describeWith(['openssh'], 'a run that creates its artifact', () => {
     const { page } = await openPhone();
     await openHub(page, server);
 
-    await startRun(page, `seq 50000 >numbers; tar -czf ${artifact} numbers`, artifact);
+    await startRun(page, 'seq 50000 >data; tar -czf out.tgz data', { 'Artifact path': artifact });
     await expect.poll(() => shownText(page)).toMatch(/Succeeded.*Artifact available/s);
     await tap(page, 'Retrieve artifact');
     await expect.poll(() => shownText(page)).toContain('Artifact retrieved');

@@ -11,7 +11,7 @@ describeWith(['openssh'], 'a run that does not create its artifact', () => {
     const { page } = await openPhone();
     await openHub(page, server);
 
-    await startRun(page, 'seq 50000 >numbers', server.path('out.tgz'));
+    await startRun(page, 'seq 50000 >data', { 'Artifact path': server.path('out.tgz') });
 
     await expect.poll(() => shownText(page)).toMatch(/Succeeded.*Artifact missing/s);
     expect(await button(page, 'Retrieve artifact').count()).toBe(0);

@@ -1,16 +1,15 @@
 import type { Page } from 'playwright-core';
-import { fill, tap, tapTab } from './steps';
+import { reviewCommand } from './composer-steps';
+import { tap, tapTab } from './steps';
 
 /** From a host's hub, through the Composer and review, to the new run's screen. */
-export async function startRun(page: Page, command: string, artifactPath?: string): Promise<void> {
+export async function startRun(
+  page: Page,
+  command: string,
+  options?: Record<string, string>,
+): Promise<void> {
   await tapTab(page, 'Runner');
   await tap(page, 'New run');
-  await fill(page, { Command: command });
-  if (artifactPath !== undefined) {
-    await tap(page, /^Run options/);
-    await fill(page, { 'Artifact path': artifactPath });
-    await tap(page, 'Done');
-  }
-  await tap(page, 'Review');
+  await reviewCommand(page, command, options);
   await tap(page, 'Run in Runner');
 }
