@@ -10,6 +10,7 @@ import { useWorkbench } from '../../app-context';
 import { DialogHost } from '../../ui/dialogs/dialog-host';
 import { usePalette, useScheme } from '../../ui/theme';
 import { ToastHost, useToast } from '../../ui/toast';
+import { RunToasts } from '../runner/run-toasts';
 import { ConnectionPrompts } from '../session/connection-prompts';
 import { SyncAnnouncements } from '../sync/sync-announcements';
 import { useTransferToasts } from '../transfers/use-transfer-toasts';
@@ -37,6 +38,7 @@ export function RootLayout(): ReactNode {
             <ConnectionPrompts />
             <BackgroundProblems />
             <SyncAnnouncements />
+            <RunToasts />
           </DialogHost>
         </KeyboardProvider>
       </GestureHandlerRootView>
