@@ -65,9 +65,10 @@ describeWith(['openssh', 'accounts'], 'a login with a password and a code', () =
     await tap(page, 'Accept');
 
     for (const password of ['mistyped', server.password]) {
+      const code = await server.issueCode();
       await fill(page, { Password: password });
       await tap(page, 'Log in');
-      await fill(page, { 'Verification code': await server.issueCode() });
+      await fill(page, { 'Verification code': code });
       await tap(page, 'Continue');
     }
 
