@@ -20,7 +20,6 @@ export type TerminalState
   /** There is no shell, and one may be opened without asking: none yet, or the link was lost. */
   = | { kind: 'idle' }
     | { kind: 'opening' }
-    | { kind: 'waiting-for-channel' }
     | { kind: 'open' }
     | { kind: 'ended'; message: string };
 
@@ -49,7 +48,10 @@ export class HostTerminal {
     return this.live !== undefined && this.log.tracker.fullScreen;
   }
 
-  /** Opens a shell unless there is one. */
+  /**
+   * Opens a shell unless there is one. It waits only briefly for a free channel, or a reviewed
+   * command could run long after the user had given up on it.
+   */
   async open(): Promise<void> {
     const connection = await this.connect();
     if (!this.live) {
@@ -98,7 +100,6 @@ export class HostTerminal {
 
   private createShell(prompt: FirstPrompt): Shell {
     return new Shell(this.size, {
-      onWaiting: () => this.store.set(this.current, { kind: 'waiting-for-channel' }),
       onOutput: (bytes) => {
         this.show(bytes);
         prompt.hear(bytes, this.log.tracker.bracketedPaste);

@@ -3,7 +3,6 @@ import type { HostConnection } from '../connections/host-connection';
 import { Failure } from '@shellhaul/model/failure';
 
 interface ShellListener {
-  onWaiting: () => void;
   onOutput: (bytes: Uint8Array) => void;
   onEnd: (end: ChannelEnd) => void;
 }
@@ -34,7 +33,7 @@ export class Shell {
           listener.onEnd(end);
         }
       },
-    }, { signal, onWaiting: listener.onWaiting });
+    }, { signal });
 
     if (signal.aborted) {
       channel.close();

@@ -122,6 +122,19 @@ describeWith(['openssh', 'accounts'], 'a terminal in any shell', () => {
   });
 });
 
+describeWith(['openssh', 'accounts'], 'an account that has only SFTP', () => {
+  it('still gets its files after its shell was turned away', async () => {
+    const server = await openSshForTest({ sftp: 'only' });
+    const { connections, terminals, hostId, state } = await addTerminal(server);
+    const connection = await connections.connect(hostId);
+
+    terminals.openIfConnected(hostId);
+    await expect.poll(state).toMatchObject({ kind: 'ended' });
+
+    expect(await connection.withSftp('browse', sftp => sftp.realpath('.'))).toBe(server.home);
+  });
+});
+
 describe('the font size', () => {
   it('survives a restart', async () => {
     const { device, workbench } = await launchOnNewDevice();

@@ -5,19 +5,19 @@ import { SessionBanner } from '../session/session-banner';
 
 /** Says why a connected host has no shell. */
 export function ShellNotice({ hostId }: { hostId: string }): ReactNode {
-  const { terminals } = useWorkbench();
-  const state = useAtomValue(terminals.of(hostId).state);
-  switch (state.kind) {
-    case 'ended':
-      return (
-        <SessionBanner
-          message={state.message}
-          action={{ label: 'New shell', onPress: () => terminals.openIfConnected(hostId) }}
-        />
-      );
-    case 'waiting-for-channel':
-      return <SessionBanner busy message="The shell opens when a run or a transfer ends." />;
-    default:
-      return null;
+  const { connections, terminals } = useWorkbench();
+  const connection = useAtomValue(connections.state(hostId));
+  const shell = useAtomValue(terminals.of(hostId).state);
+
+  if (connection.kind !== 'connected') {
+    return null;
   }
+  if (shell.kind === 'ended') {
+    const action = { label: 'New shell', onPress: () => terminals.openIfConnected(hostId) };
+    return <SessionBanner message={shell.message} action={action} />;
+  }
+  if (shell.kind === 'opening' && connection.crowded) {
+    return <SessionBanner busy message="Waiting for the server to allow another session…" />;
+  }
+  return null;
 }

@@ -61,7 +61,7 @@ function TerminalWithKeys(props: TerminalPaneProps & { onViewDied: () => void })
 
   return (
     <View className="flex-1">
-      {connected && <ShellNotice hostId={host.id} />}
+      <ShellNotice hostId={host.id} />
       <View className="flex-1" style={{ backgroundColor: terminalBackground(appearance.scheme) }}>
         <services.TerminalView
           {...appearance}
