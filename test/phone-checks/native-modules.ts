@@ -1,0 +1,27 @@
+import assert from 'node:assert/strict';
+import { runInApp } from './app-project';
+
+const CODEGEN = '../../node_modules/react-native/scripts/generate-codegen-artifacts.js';
+const SSH_NEEDS = [
+  'react-native-nitro-modules',
+  'react-native-quick-base64',
+  'react-native-quick-crypto',
+  'react-native-tcp-socket',
+];
+
+export function checkNativeModules(folder: string): void {
+  runInApp('npx', 'expo', 'install', '--check');
+
+  // `verify` exits 0 even when it finds duplicates.
+  const verdict = JSON.parse(runInApp('npx', 'expo-modules-autolinking', 'verify', '--json'));
+  assert.deepEqual(verdict.duplicates, [], 'Each native module is installed once');
+
+  for (const platform of ['ios', 'android']) {
+    const args = ['expo-modules-autolinking', 'react-native-config', '--json', '-p', platform];
+    const { dependencies } = JSON.parse(runInApp('npx', ...args));
+    for (const name of SSH_NEEDS) {
+      assert(name in dependencies, `${name} is linked on ${platform}`);
+    }
+    runInApp('node', CODEGEN, '-p', '.', '-t', platform, '-o', folder);
+  }
+}

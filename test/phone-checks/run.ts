@@ -1,0 +1,23 @@
+import { mkdtempSync, rmSync } from 'node:fs';
+import { tmpdir } from 'node:os';
+import { join } from 'node:path';
+import { checkBundles } from './bundles';
+import { checkNativeModules } from './native-modules';
+import { checkNativeProjects } from './native-projects';
+
+// What can be checked of the phone app without Xcode or the Android SDK.
+const CHECKS = {
+  'native-modules': checkNativeModules,
+  'native-projects': checkNativeProjects,
+  'bundles': checkBundles,
+};
+
+const scratch = mkdtempSync(join(tmpdir(), 'shellhaul-phone-'));
+try {
+  for (const [name, check] of Object.entries(CHECKS)) {
+    check(join(scratch, name));
+    console.log(`ok  ${name}`);
+  }
+} finally {
+  rmSync(scratch, { recursive: true, force: true });
+}
