@@ -5,7 +5,7 @@ const REQUEST_BYTES = 8192;
 
 /**
  * Downloads in simulated time over a link with one queue. `linkAt` gives the link at each moment.
- * Resolves to the share of the link that was used, and the longest wait in its queue, from `fromMs`.
+ * Gives the share of the link that was used, and the longest wait in its queue, from `fromMs`.
  */
 function simulate(linkAt, fromMs, toMs, { busyMsEachSecond = 0 } = {}) {
   const window = new FlightWindow();

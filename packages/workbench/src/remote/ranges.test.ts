@@ -10,7 +10,7 @@ const HANDLE = new Uint8Array();
 const SIZE = 1_000_000;
 const WHOLE = { start: 0, end: SIZE };
 
-/** One file on a server that answers out of order, which OpenSSH never does, and may have limits. */
+/** One file on a server that answers out of order, as OpenSSH never does, and may have limits. */
 function quirkyServer(file, { maxAnswerBytes = Infinity, maxRequests = Infinity } = {}) {
   const server = { requests: 0, inFlight: 0 };
 

@@ -154,7 +154,9 @@ async function runPipeline<Result>(
     }
   } finally {
     // OpenSSH gives a closed handle to the next file, so no request may outlive this call.
-    ended.abort();
-    await Promise.all(moving.map(each => each.outcome));
+    if (moving.length > 0) {
+      ended.abort();
+      await Promise.all(moving.map(each => each.outcome));
+    }
   }
 }

@@ -1,7 +1,7 @@
 import { randomBytes } from 'node:crypto';
 import { expect, it, vi } from 'vitest';
-import { describeWith } from '../../../../test/servers/describe-with';
 import { openSshForSuite } from '../../../../test/server-fixtures';
+import { describeWith } from '../../../../test/servers/describe-with';
 import { answering, MB, startRig } from '../../../../test/transfers/rig';
 
 describeWith(['openssh'], 'a taken name', () => {

@@ -1,6 +1,6 @@
 import { expect, it } from 'vitest';
-import { describeWith } from '../../../../test/servers/describe-with';
 import { openSshForSuite } from '../../../../test/server-fixtures';
+import { describeWith } from '../../../../test/servers/describe-with';
 import { neverAsked, startRig } from '../../../../test/transfers/rig';
 import { DOWNLOADS, inside } from './device-files';
 

@@ -2,9 +2,9 @@ import { randomBytes } from 'node:crypto';
 import { chmodSync, statSync } from 'node:fs';
 import { SshFailure } from '@shellhaul/ssh/failure';
 import { expect, it } from 'vitest';
+import { openSshForSuite } from '../../../../test/server-fixtures';
 import { describeWith } from '../../../../test/servers/describe-with';
 import { ROOT } from '../../../../test/servers/home';
-import { openSshForSuite } from '../../../../test/server-fixtures';
 import { answering, digestOf, MB, neverAsked, startRig } from '../../../../test/transfers/rig';
 
 describeWith(['openssh', 'accounts'], 'when a transfer goes wrong', () => {

@@ -32,7 +32,6 @@ export async function saveDownload(
     await keep(deviceFiles, part, inside(folder, name));
     ledger.updateEntry(entry.position, { devicePath: inside(folder, name) });
   }
-  await deviceFiles.remove(part);
 }
 
 async function place(files: DeviceFiles, entry: TransferEntry, part: DevicePath): Promise<void> {
@@ -43,6 +42,7 @@ async function place(files: DeviceFiles, entry: TransferEntry, part: DevicePath)
     await keep(files, part, target);
   } else if (isFree) {
     await files.copyFile(part, target);
+    await files.remove(part);
   } else if (!await isPlacedAlready(files, entry, existing)) {
     const message = `${lastName(target)} already exists on this phone, and was left as it is.`;
     throw new Failure('name-taken', message);
