@@ -4,6 +4,7 @@ import { join } from 'node:path';
 import { checkBundles } from './bundles';
 import { checkNativeModules } from './native-modules';
 import { checkNativeProjects } from './native-projects';
+import { checkTerminalPage } from './terminal-page';
 
 // What can be checked of the phone app without Xcode or the Android SDK.
 const CHECKS = {
@@ -18,6 +19,8 @@ try {
     check(join(scratch, name));
     console.log(`ok  ${name}`);
   }
+  await checkTerminalPage(join(scratch, 'bundles'));
+  console.log('ok  terminal-page');
 } finally {
   rmSync(scratch, { recursive: true, force: true });
 }

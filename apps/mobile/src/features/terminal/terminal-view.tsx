@@ -7,6 +7,7 @@ import type { Appearance, PageEvent } from './page/terminal-page';
 import { useDOMImperativeHandle } from 'expo/dom';
 import { useEffect, useEffectEvent, useRef } from 'react';
 import { TerminalPage } from './page/terminal-page';
+import { terminalBackground } from './page/terminal-theme';
 import '@xterm/xterm/css/xterm.css';
 import './page/terminal-page.css';
 
@@ -56,5 +57,9 @@ export default function TerminalView(props: TerminalViewProps): ReactNode {
     pageRef.current?.setAppearance({ scheme, fontSize, screenReader });
   }, [scheme, fontSize, screenReader]);
 
-  return <div ref={containerRef} className="terminal-page" />;
+  return (
+    <div style={{ position: 'absolute', inset: 0, background: terminalBackground(scheme) }}>
+      <div ref={containerRef} className="terminal-page" />
+    </div>
+  );
 }
