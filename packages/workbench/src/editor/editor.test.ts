@@ -108,6 +108,15 @@ function describeEditing(start: () => Promise<TestServer>) {
       expect((await open('left')).document?.get().content.text).toBe('new');
     });
 
+    it('keeps the edits while the same file is followed as a log', async () => {
+      await host.writeFile('both', 'old');
+      await edited('both');
+
+      await openLoaded(workbench, { hostId, path: host.path('both') }, { follow: true });
+
+      expect((await open('both')).document?.get().content.text).toBe('new');
+    });
+
     it('reads a file afresh if it was left without edits', async () => {
       await host.writeFile('afresh', 'first');
       await (await open('afresh')).leave();
@@ -279,6 +288,16 @@ function describeEditing(start: () => Promise<TestServer>) {
 
       expect(document.get().content.text).toBe('theirs\n');
       expect(workbench.store.get(document.isDirty)).toBe(false);
+    });
+
+    it('does not take the place of what is typed during Reload', async () => {
+      const document = await inConflict('hasty');
+
+      const reloading = (await open('hasty')).reload();
+      typeOver(document, 'new', 'newer');
+
+      await expect(reloading).rejects.toMatchObject({ kind: 'edited-meanwhile' });
+      expect(document.get().content.text).toBe('newer\n');
     });
 
     it('stays beside the edits after Save as, which are no more readable than it', async () => {

@@ -35,7 +35,7 @@ export class Editor {
 
     // Off the screen, the app may be ended at any moment, and its timers stop.
     const stopWatching = core.services.foreground.subscribe(() => {
-      editor.files.forEach(each => void each.document?.storeDraft());
+      editor.files.forEach(each => void each.storeDraft());
     });
     core.lifetime.onClose(async () => {
       stopWatching();
@@ -44,7 +44,7 @@ export class Editor {
     return editor;
   }
 
-  /** Starts to load an absolute path. A file that is already open comes back as it is. */
+  /** Starts to load an absolute path. A file that is already open keeps its edits. */
   openFile(file: FileRef, { follow = false }: { follow?: boolean } = {}): OpenFile {
     this.files = this.files.filter(each => !each.isFinished);
     const known = this.findOpen(file);
@@ -53,7 +53,7 @@ export class Editor {
     if (!known) {
       this.files.push(opened);
     }
-    if (!known || (follow && known.document)) {
+    if (!known || known.get().kind === (follow ? 'editing' : 'viewing')) {
       void opened.load({ follow });
     }
     return opened;
@@ -64,7 +64,7 @@ export class Editor {
   }
 
   async discardDraft(file: FileRef): Promise<void> {
-    await this.findOpen(file)?.document?.reset();
+    await this.findOpen(file)?.unsaved?.reset();
     await this.parts.drafts.remove(file);
   }
 

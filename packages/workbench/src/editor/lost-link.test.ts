@@ -14,6 +14,17 @@ const SEED = 3;
 const CUTS_PER_HOST = 25;
 const CUTS_TIMEOUT_MS = 240_000;
 
+describeWith(['openssh'], 'a read that is cut short', () => {
+  it('gives no page to edit', async () => {
+    const { host, relay, open } = await phoneOn(startOpenSsh());
+    await host.writeFile('page', 'x'.repeat(1_000_000));
+
+    relay.cutAfter(500_000, 'down');
+
+    expect((await open('page')).get().kind).toBe('failed');
+  });
+});
+
 describeWith(['openssh'], 'a save whose answer was lost', () => {
   /** The host has "new", but the phone has not heard so. */
   async function afterLostAnswer() {

@@ -34,6 +34,7 @@ export class OpenFile {
 
   private readonly current = atom<FileView>({ kind: 'loading' });
   private lastOptions: LoadOptions = {};
+  private lastDocument: TextDocument | undefined;
   private hasLeft = false;
 
   readonly view: Atom<FileView> = this.current;
@@ -50,10 +51,14 @@ export class OpenFile {
     return view.kind === 'editing' ? view.document : undefined;
   }
 
-  /** Its screen is gone, and nothing in it is unsaved. */
+  /** Its document if that has unsaved edits, which it keeps while the viewer is shown too. */
+  get unsaved(): TextDocument | undefined {
+    const document = this.lastDocument;
+    return document && this.parts.core.store.get(document.isDirty) ? document : undefined;
+  }
+
   get isFinished(): boolean {
-    const { document } = this;
-    return this.hasLeft && !(document && this.parts.core.store.get(document.isDirty));
+    return this.hasLeft && !this.unsaved;
   }
 
   get(): FileView {
@@ -67,16 +72,18 @@ export class OpenFile {
   async leave(): Promise<void> {
     this.hasLeft = true;
     release(this.get());
-    await this.document?.storeDraft();
+    await this.storeDraft();
+  }
+
+  async storeDraft(): Promise<void> {
+    await this.lastDocument?.storeDraft();
   }
 
   /** Shows the file's draft if it has one, and otherwise reads it. Never rejects. */
   async load(options: LoadOptions = {}): Promise<void> {
     this.lastOptions = options;
-    const storing = this.document?.storeDraft();
     this.show({ kind: 'loading' });
     try {
-      await storing;
       const restored = options.follow ? null : await this.restore();
       this.show(restored ?? await this.read(options, 'utf-8'));
     } catch (error) {
@@ -117,7 +124,11 @@ export class OpenFile {
   }
 
   private async restore(): Promise<FileView | null> {
-    const { file, parts } = this;
+    const { file, parts, unsaved } = this;
+    if (unsaved) {
+      return { kind: 'editing', document: unsaved };
+    }
+    await this.storeDraft();
     const stored = await parts.drafts.read(file);
     if (!stored) {
       return null;
@@ -182,6 +193,7 @@ export class OpenFile {
     this.opened = this.file;
     release(this.get());
     this.parts.core.store.set(this.current, view);
+    this.lastDocument = this.document ?? this.lastDocument;
     if (this.hasLeft) {
       release(view);
     }

@@ -70,6 +70,6 @@ describe('encodings', () => {
   it('describes a format in words', () => {
     const { format } = decodeContent(utf8('\uFEFFa\r\nb\n'), 'utf-8')!;
 
-    expect(describeFormat(format)).toBe('UTF-8 with BOM · mixed line ends');
+    expect(describeFormat(format)).toBe('UTF-8 with BOM · LF + CRLF');
   });
 });

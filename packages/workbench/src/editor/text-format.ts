@@ -55,7 +55,7 @@ export function encodeContent({ text, format }: Content): Uint8Array {
 /** Such as "UTF-8 with BOM · CRLF". */
 export function describeFormat({ encoding, hasBom, lineEnds }: TextFormat): string {
   const name = encoding === 'utf-8' ? 'UTF-8' : 'Latin-1';
-  const ends = lineEnds === 'mixed' ? 'mixed line ends' : lineEnds.toUpperCase();
+  const ends = lineEnds === 'mixed' ? 'LF + CRLF' : lineEnds.toUpperCase();
   return `${name}${hasBom ? ' with BOM' : ''} · ${ends}`;
 }
 

@@ -40,7 +40,7 @@ function Line({ row }: { row: DifferenceRow }): ReactNode {
   }
   const { sign, spoken, tone, ground } = SIDES[row.kind];
   const ellipsis = row.text.length > MAX_LINE_CHARACTERS ? '…' : '';
-  const text = row.text.slice(0, MAX_LINE_CHARACTERS).replaceAll('\r', '␍') + ellipsis;
+  const text = row.text.slice(0, MAX_LINE_CHARACTERS).replaceAll('\r', '^M') + ellipsis;
   return (
     <View
       accessible

@@ -36,7 +36,7 @@ export function EditBar({ document, draftFrom, status, page, saving }: EditBarPr
       return save.kind === 'saved' ? 'Saved' : 'No edits';
     }
     const isAsRestored = draftFrom !== undefined && !status?.canUndo;
-    return isAsRestored ? `Edited ${timeAgo(draftFrom, now)}` : 'Unsaved edits';
+    return isAsRestored ? `Edited ${timeAgo(draftFrom, now)}` : 'Unsaved';
   }
 
   return (

@@ -3,7 +3,7 @@ import type { LogViewer } from '@shellhaul/workbench/editor/log-viewer';
 import type { ReactNode } from 'react';
 import type { Tone } from '../../../ui/theme';
 import { useAtomValue } from 'jotai';
-import ArrowDownToLine from 'lucide-react-native/icons/arrow-down-to-line';
+import ChevronsDown from 'lucide-react-native/icons/chevrons-down';
 import Pause from 'lucide-react-native/icons/pause';
 import Play from 'lucide-react-native/icons/play';
 import prettyBytes from 'pretty-bytes';
@@ -30,7 +30,7 @@ export function FollowBar({ viewer }: { viewer: LogViewer }): ReactNode {
         <Text variant="detail" tone="faint">{prettyBytes(size)}</Text>
       </View>
       <IconButton
-        icon={ArrowDownToLine}
+        icon={ChevronsDown}
         label="Go to end"
         onPress={() => follow === 'off' ? viewer.goTo(null) : void viewer.follow()}
       />

@@ -17,7 +17,6 @@ import {
   EditorView,
   highlightActiveLine,
   highlightActiveLineGutter,
-  highlightSpecialChars,
   keymap,
   lineNumbers,
 } from '@codemirror/view';
@@ -25,7 +24,9 @@ import { indentOf } from '@shellhaul/workbench/editor/language';
 import { countMatches, find, finding } from './finding';
 import { LANGUAGES } from './languages';
 import { exactLineEnds } from './line-ends';
+import { specialCharacters } from './special-characters';
 import { editorTheme } from './theme';
+import { wrapping } from './wrapping';
 
 const COMMANDS: Record<PageCommand, Command> = {
   undo: commands.undo,
@@ -167,7 +168,7 @@ function basics(): Extension {
     lineNumbers(),
     highlightActiveLine(),
     highlightActiveLineGutter(),
-    highlightSpecialChars(),
+    specialCharacters(),
     bracketMatching(),
     commands.history(),
     finding(),
@@ -195,7 +196,7 @@ function rulesFor({ language, text, hasMixedLineEnds }: PageDocument): Extension
 }
 
 function looksOf({ scheme, fontSize, wrap }: Appearance): Extension {
-  return [editorTheme(scheme, fontSize), wrap ? EditorView.lineWrapping : []];
+  return [editorTheme(scheme, fontSize), wrap ? wrapping() : []];
 }
 
 function insert(view: EditorView, text: string): void {

@@ -1,0 +1,75 @@
+import type { EditorViewProps } from './page/bridge';
+import { expect, it } from '@jest/globals';
+import { act, screen } from '@testing-library/react-native';
+import { router } from 'expo-router';
+import { View } from 'react-native';
+import { addHost } from '../../../../../test/connect';
+import { openLoaded } from '../../../../../test/editor';
+import { launchApp, press } from '../../../../../test/screens/render-app';
+
+const PATH = '/etc/app.conf';
+
+async function showFile(content: string | Uint8Array, mode = 0o644) {
+  const { device, workbench, show } = await launchApp();
+  device.EditorView = ({ ref: _ref, ...props }) => <View testID="web-view" {...props} />;
+  const host = device.ssh.addHost({});
+  host.disk.writeFile(PATH, content, { mode });
+  const file = await openLoaded(workbench, { hostId: await addHost(workbench, host), path: PATH });
+  await show(`/editor/${file.id}`);
+  return workbench;
+}
+
+async function webView() {
+  return (await screen.findByTestId('web-view')).props as EditorViewProps;
+}
+
+async function typeAtStart(insert: string) {
+  const { onEdit, revision } = await webView();
+  await act(async () => onEdit(revision, [{ from: 0, to: 0, insert }]));
+}
+
+it('gives the edits to the web view that replaces one that died', async () => {
+  await showFile('workers = 2');
+  await typeAtStart('# ');
+  const dead = screen.getByTestId('web-view');
+
+  await act(async () => dead.props.dom.onRenderProcessGone());
+
+  expect(screen.getByTestId('web-view') === dead).toBe(false);
+  expect(await (await webView()).load()).toMatchObject({ text: '# workers = 2' });
+});
+
+it('sends the web view no props for a keystroke', async () => {
+  await showFile('workers = 2');
+  const { load } = await webView();
+
+  await typeAtStart('# ');
+
+  expect((await webView()).load).toBe(load);
+});
+
+it('asks before leaving unsaved edits, and discards them on request', async () => {
+  const { editor, store } = await showFile('workers = 2');
+  await typeAtStart('# ');
+
+  await act(async () => router.back());
+  await press('Discard edits');
+
+  await screen.findByRole('heading', { name: 'Hosts' });
+  expect(store.get(editor.drafts)).toEqual([]);
+});
+
+it('shows a file that is not UTF-8 only once Latin-1 is chosen', async () => {
+  await showFile(Uint8Array.of(0xE9));
+  expect(screen.queryByTestId('web-view')).toBeNull();
+
+  await press('Open as Latin-1');
+
+  expect(await (await webView()).load()).toMatchObject({ text: 'é' });
+});
+
+it('offers sudo for a file that may not be read', async () => {
+  await showFile('secret', 0);
+
+  expect(await screen.findByRole('button', { name: 'Open with sudo' })).toBeTruthy();
+});
