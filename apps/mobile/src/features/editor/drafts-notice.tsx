@@ -15,8 +15,8 @@ export function DraftsNotice({ hostId }: { hostId?: string }): ReactNode {
   const all = useAtomValue(useWorkbench().editor.drafts);
   const open = useOpenInEditor();
   const drafts = hostId === undefined ? all : all.filter(draft => draft.hostId === hostId);
-  const [newest] = drafts;
-  if (!newest) {
+  const [first] = drafts;
+  if (!first) {
     return null;
   }
   return (
@@ -27,7 +27,7 @@ export function DraftsNotice({ hostId }: { hostId?: string }): ReactNode {
         iconTone="warn"
         title="Unsaved edits"
         subtitle={listNames(drafts.map(draft => showName(nameOf(draft.path))))}
-        onPress={() => drafts.length > 1 ? router.push('/editor') : open(newest.hostId, newest.path)}
+        onPress={() => drafts.length > 1 ? router.push('/editor') : open(first.hostId, first.path)}
       />
     </Card>
   );

@@ -32,7 +32,7 @@ export const EditorKeys = memo(({ page }: { page: () => PageHandle | null }): Re
     {ARROWS.map(([way, icon]) => (
       <Key key={way} repeats icon={icon} label={`Arrow ${way}`} onPress={() => page()?.run(way)} />
     ))}
-    {SYMBOLS.map(symbol => <Key key={symbol} cap={symbol} onPress={() => page()?.insert(symbol)} />)}
+    {SYMBOLS.map(cap => <Key key={cap} cap={cap} onPress={() => page()?.insert(cap)} />)}
     <Key icon={ArrowLeftToLine} label="Outdent" onPress={() => page()?.run('outdent')} />
   </ScrollView>
 ));

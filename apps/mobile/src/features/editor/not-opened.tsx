@@ -60,7 +60,7 @@ export function NotOpened({ file, view }: NotOpenedProps): ReactNode {
       );
     case 'failed':
       return (
-        <EmptyState icon={FileX} tone="danger" title="This file did not open" message={view.message}>
+        <EmptyState icon={FileX} tone="danger" title="The file did not open" message={view.message}>
           <Button label="Try again" onPress={() => file.retry()} />
         </EmptyState>
       );

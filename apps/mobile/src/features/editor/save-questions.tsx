@@ -73,7 +73,7 @@ export function saveQuestions(dialogs: Dialogs, names: FileNames): SaveQuestions
       title: `“${name}” has unsaved edits`,
       choices: [
         { value: 'save', label: saveLabel, detail: `Write them to ${host}`, icon: Save },
-        { value: 'keep', label: 'Keep for later', detail: 'Find them under Jobs', icon: Smartphone },
+        { value: 'keep', label: 'Keep for later', detail: 'Listed under Jobs', icon: Smartphone },
         { value: 'discard', label: 'Discard edits', icon: Trash, destructive: true },
       ] as const,
     }),

@@ -75,7 +75,9 @@ export function LogScreen({ file, viewer }: { file: OpenFile; viewer: LogViewer 
   const footers: Record<Mode, ReactNode> = {
     reading: <FollowBar viewer={viewer} />,
     searching: <SearchBar viewer={viewer} query={query} onChange={setQuery} />,
-    context: <Button variant="secondary" label="All matches" onPress={() => setMode('searching')} />,
+    context: (
+      <Button variant="secondary" label="All matches" onPress={() => setMode('searching')} />
+    ),
   };
 
   function content(): ReactNode {
