@@ -4,7 +4,7 @@ import { countOf } from '@shellhaul/model/wording';
 import { isSshFailure } from '@shellhaul/ssh/failure';
 import { stopIfAborted } from '../remote/stop';
 
-export const MAX_FOLDER_ENTRIES = 250_000;
+const MAX_FOLDER_ENTRIES = 250_000;
 
 // OpenSSH answers a request with at most 100 entries, or about 12 KB. Most folders are small, so
 // the first round of requests is too, and each round after it is larger.

@@ -2,13 +2,14 @@ import type { Atom } from 'jotai/vanilla';
 import type { Store } from '../core';
 import type { WithSftp } from './sftp-loan';
 import type { WalkedEntry, WalkResult } from './walk-tree';
+import { sortByName } from '@shellhaul/model/name-order';
 import { atom } from 'jotai/vanilla';
 import { explainFailure } from '../remote/explain-failure';
 import { matchNames } from './arrange';
 import { walkTree } from './walk-tree';
 
-export const MAX_MATCHES = 1000;
-export const MAX_ENTRIES_SEARCHED = 500_000;
+const MAX_MATCHES = 1000;
+const MAX_ENTRIES_SEARCHED = 500_000;
 const ENTRIES_PER_REPORT = 500;
 
 /** The kernel's own trees are huge and hold nobody's files. A search can still start in one. */
@@ -56,7 +57,7 @@ export class NameSearch {
     };
 
     const onEntries = (entries: WalkedEntry[]): void => {
-      const found = matchNames(entries, query);
+      const found = sortByName(matchNames(entries, query), entry => entry.name);
       const isTooMany = findings.matches.length + found.length > MAX_MATCHES;
       findings.entriesSeen += entries.length;
       if (found.length > 0) {

@@ -2,7 +2,7 @@ import { Failure } from '@shellhaul/model/failure';
 import { joinPath } from './remote-path';
 
 const REPLACEMENT_CHARACTER = '\uFFFD';
-const FIRST_CONTROL_PICTURE = 0x2400;
+const SYMBOLS: Record<string, string> = { '\n': '↵', '\t': '⇥' };
 
 /** Controls, line breaks, and the invisible marks that let one name pass for another. */
 const UNSEEN = /[\p{Cc}\u061C\u200B\u200E\u200F\u2028-\u202E\u2060\u2066-\u2069\uFEFF]/gu;
@@ -14,11 +14,8 @@ export function showName(name: string): string {
 }
 
 function spellOut(character: string): string {
-  const code = character.charCodeAt(0);
-  if (character < ' ') {
-    return String.fromCharCode(FIRST_CONTROL_PICTURE + code);
-  }
-  return `‹U+${code.toString(16).toUpperCase().padStart(4, '0')}›`;
+  const code = character.charCodeAt(0).toString(16).toUpperCase().padStart(4, '0');
+  return SYMBOLS[character] ?? `‹U+${code}›`;
 }
 
 /**

@@ -23,7 +23,10 @@ export function FolderTools({ hostId }: { hostId: string }): ReactNode {
   const canGoBack = useAtomValue(browser.canGoBack);
 
   function goTo(): Promise<void> {
-    return dialogs.show(close => <GoToSheet browser={browser} onClose={close} />);
+    return dialogs.show(
+      close => <GoToSheet browser={browser} onClose={close} />,
+      { closesOnBackdrop: false },
+    );
   }
 
   function search(): void {

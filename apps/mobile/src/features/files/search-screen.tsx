@@ -39,6 +39,7 @@ function SearchBelow({ browser, root }: { browser: Browser; root: string }): Rea
   const home = useAtomValue(browser.home);
   const [query, setQuery] = useState(search?.query ?? '');
   const now = useNow();
+  const place = root === home ? 'your home folder' : showName(abbreviateHome(root, home));
   const isBlank = query.trim() === '';
 
   useEffect(() => () => browser.search.stop(), [browser]);
@@ -77,7 +78,7 @@ function SearchBelow({ browser, root }: { browser: Browser; root: string }): Rea
           <MatchRow match={match} home={home} now={now} onPress={() => show(match)} />
         )}
         header={search ? <SearchStatus search={search} /> : undefined}
-        empty={<NoResults search={search} place={showName(abbreviateHome(root, home))} />}
+        empty={<NoResults search={search} place={place} />}
       />
     </Screen>
   );

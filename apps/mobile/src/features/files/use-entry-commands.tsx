@@ -45,8 +45,9 @@ export function useEntryCommands(hostId: string): EntryCommands {
 
   async function download(entries: Entry[]): Promise<void> {
     const isFolder = entries.some(entry => opensAs(entry) === 'folder');
-    await downloadPaths(entries.map(pathOf), { isFolder });
-    browser.view.endSelection();
+    if (await downloadPaths(entries.map(pathOf), { isFolder })) {
+      browser.view.endSelection();
+    }
   }
 
   function copyPaths(entries: Entry[]): Promise<void> {

@@ -5,7 +5,7 @@ import type { RefObject } from 'react';
 import type { NativeScrollEvent, NativeSyntheticEvent } from 'react-native';
 import { isWithin, ROOT } from '@shellhaul/workbench/files/remote-path';
 import { useAtomValue } from 'jotai';
-import { useEffect, useMemo, useRef } from 'react';
+import { useEffect, useLayoutEffect, useMemo, useRef } from 'react';
 
 interface ScrollMemory {
   listRef: RefObject<FlashListRef<Entry> | null>;
@@ -25,7 +25,8 @@ export function useScrollMemory({ listing, view }: Browser): ScrollMemory {
   const scrolledToRef = useRef<string>(undefined);
   const markedIndex = useMemo(() => rows.findIndex(row => row.name === marked), [rows, marked]);
 
-  useEffect(() => {
+  // Before the list can report where the new rows have pushed it.
+  useLayoutEffect(() => {
     const kept = new Map([...offsetsRef.current].filter(([above]) => isWithin(folder, above)));
     const offset = kept.get(folder) ?? 0;
     offsetsRef.current = kept;
