@@ -19,6 +19,7 @@ export function selectionMenu(entries: Entry[], commands: EntryCommands): MenuIt
   const copyLabel = entries.length === 1 ? 'Copy path' : 'Copy paths';
   const items = [
     { label: copyLabel, onPress: () => commands.copyPaths(entries) },
+    { label: 'Use in Composer', onPress: () => commands.compose(entries) },
   ];
   // A link has no permissions of its own.
   const withMode = entries.filter(entry => entry.kind !== 'link');

@@ -4,6 +4,7 @@ import { useWorkbench } from '../../app-context';
 import { useCopy } from '../../ui/copy';
 import { useDialogs } from '../../ui/dialogs/dialogs';
 import { feelSelection } from '../../ui/haptics';
+import { useComposeWithPaths } from '../composer/use-compose-with-paths';
 import { useOpenInEditor } from '../editor/use-open-in-editor';
 import { useOpenTerminalHere } from '../terminal/use-open-terminal-here';
 import { useDownload } from '../transfers/use-download';
@@ -28,6 +29,7 @@ export interface EntryCommands {
   toggle: OnOne;
   rename: OnOne;
   copyPaths: OnSome;
+  compose: OnSome;
   download: OnSome;
   move: OnSome;
   changeMode: OnSome;
@@ -41,6 +43,7 @@ export function useEntryCommands(hostId: string): EntryCommands {
   const copy = useCopy();
   const openInEditor = useOpenInEditor();
   const openTerminalHere = useOpenTerminalHere(hostId);
+  const composeWithPaths = useComposeWithPaths(hostId);
   const downloadPaths = useDownload(hostId);
 
   async function download(entries: Entry[]): Promise<void> {
@@ -88,6 +91,7 @@ export function useEntryCommands(hostId: string): EntryCommands {
     edit: entry => openInEditor(hostId, pathOf(entry)),
     follow: entry => openInEditor(hostId, pathOf(entry), { follow: true }),
     openTerminal: entry => openTerminalHere(pathOf(entry)),
+    compose: entries => composeWithPaths(entries.map(pathOf)),
     toggle: (entry) => {
       feelSelection();
       browser.view.toggle(entry);

@@ -2,6 +2,7 @@ import type { MenuItem } from '../../ui/menu';
 import { useCopy } from '../../ui/copy';
 import { useDialogs } from '../../ui/dialogs/dialogs';
 import { useToast } from '../../ui/toast';
+import { useComposeWithPaths } from '../composer/use-compose-with-paths';
 import { useOpenInEditor } from '../editor/use-open-in-editor';
 import { useOpenTerminalHere } from '../terminal/use-open-terminal-here';
 import { useUpload } from '../transfers/use-upload';
@@ -41,12 +42,14 @@ export function useAddMenu(hostId: string): MenuOfFolder {
 export function useFolderMenu(hostId: string): MenuOfFolder {
   const browser = useBrowser(hostId);
   const copy = useCopy();
+  const composeWithPaths = useComposeWithPaths(hostId);
   const openTerminalHere = useOpenTerminalHere(hostId);
 
   return folder => [
     { label: 'Select', onPress: () => browser.view.select([]) },
     { label: 'Copy path', onPress: () => copy('Path', folder) },
     { label: 'Open terminal here', onPress: () => openTerminalHere(folder) },
+    { label: 'Use in Composer', onPress: () => composeWithPaths([folder]) },
     { label: 'Refresh', onPress: () => browser.refresh() },
   ];
 }
