@@ -45,7 +45,8 @@ export function toDiskSpace(disk: Statvfs): DiskSpace {
   return {
     totalBytes: disk.f_blocks * disk.f_frsize,
     availableBytes: disk.f_bavail * disk.f_frsize,
-    availableInodes: disk.f_favail,
+    // btrfs has no fixed number of inodes, and reports none at all.
+    availableInodes: disk.f_files === 0 ? Infinity : disk.f_favail,
     readOnly: (disk.f_flag & READ_ONLY_FLAG) !== 0,
   };
 }
