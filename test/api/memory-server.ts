@@ -54,11 +54,6 @@ export class MemoryServer implements TestServer {
     return this.store.addDevice(this.store.ensureUser(email), { kind: 'phone', name });
   }
 
-  async addBrowser({ account }: VerifyAnswer): Promise<VerifyAnswer> {
-    const browser = { kind: 'browser', name: 'Test browser', pairedBy: account.deviceId } as const;
-    return this.store.addDevice(this.store.ensureUser(account.email), browser);
-  }
-
   async dump(): Promise<string> {
     return JSON.stringify(this.store.tables);
   }

@@ -9,7 +9,6 @@ import { ensureUser, grant } from '@shellhaul/server/accounts/sql';
 import { Database } from '@shellhaul/server/database/database';
 import { findCaller } from '@shellhaul/server/devices/admit';
 import { addPhone } from '@shellhaul/server/devices/sql';
-import { hashToken, newToken } from '@shellhaul/server/devices/token';
 import { pino } from 'pino';
 import { startMailCatcher } from '../../dev/server/mail-catcher';
 import { startAsChild, startInThisProcess } from './server-instance';
@@ -93,16 +92,6 @@ export class RealServer implements TestServer {
       const { account } = await findCaller(queries, token, this.now());
       return { token, account };
     });
-  }
-
-  async addBrowser(phone: VerifyAnswer): Promise<VerifyAnswer> {
-    const token = newToken();
-    await this.backDoor.query(`
-      INSERT INTO devices (user_id, kind, name, paired_by, token_hash, created_at, last_seen_at)
-      VALUES ($1, 'browser', 'Test browser', $2, $3, $4, $4)
-    `, [phone.account.userId, phone.account.deviceId, hashToken(token), this.now()]);
-    const { account } = await findCaller(this.backDoor, token, this.now());
-    return { token, account };
   }
 
   dump(): Promise<string> {

@@ -11,8 +11,6 @@ export interface TestServer {
   grant: (email: string, changes: Partial<Entitlement>) => Promise<void>;
   /** Signs a new phone in without a code. */
   addPhone: (email: string, name?: string) => Promise<VerifyAnswer>;
-  /** Trusts a browser as if `phone` had paired it. */
-  addBrowser: (phone: VerifyAnswer) => Promise<VerifyAnswer>;
   /** All that the database holds, as text. */
   dump: () => Promise<string>;
   /** Rolls the database back to a dump. */

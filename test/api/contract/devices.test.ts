@@ -2,7 +2,8 @@ import { once } from 'node:events';
 import { request } from 'node:http';
 import { deviceListSchema } from '@shellhaul/model/api/devices';
 import { afterAll, beforeAll, describe, expect, it } from 'vitest';
-import { ApiDevice, newSubscriber, secondPhone } from '../client';
+import { newSubscriber, secondPhone } from '../client';
+import { pairedBrowser } from '../pairing';
 import { BOTH_SERVERS } from './both-servers';
 
 describe.each(BOTH_SERVERS)('devices and accounts on %s', (_name, start) => {
@@ -48,7 +49,7 @@ describe.each(BOTH_SERVERS)('devices and accounts on %s', (_name, start) => {
 
   it('revokes the browsers that a phone paired along with it', async () => {
     const lost = await newSubscriber(server);
-    const browser = new ApiDevice(server.url, await server.addBrowser(lost));
+    const browser = await pairedBrowser(lost);
     const phone = await secondPhone(server, lost);
 
     await phone.ask(`DELETE /devices/${lost.account.deviceId}`);

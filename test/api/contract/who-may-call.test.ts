@@ -3,58 +3,63 @@ import { createBackup } from '@shellhaul/model/backup';
 import { createApp } from '@shellhaul/server/app';
 import { afterAll, beforeAll, beforeEach, describe, expect, it, onTestFinished } from 'vitest';
 import { newSubscriber, secondPhone, send, stamp } from '../client';
+import { ApiBrowser, pairedBrowser } from '../pairing';
 import { startRealServer } from '../real-server';
 import { requestCode, verifyBody } from '../sign-in';
 import { LAPSED } from '../test-server';
 import { BOTH_SERVERS } from './both-servers';
 
-/** How each kind of caller gets its token, given the phone of the user whose things are named. */
+/** What each kind of caller shows, given the phone of the user whose things are named. */
 const CALLERS = {
   async owner(_server, owner) {
-    return owner.token;
+    return { token: owner.token };
   },
   async stranger() {
-    return undefined;
+    return {};
   },
   async guesser() {
-    return 'not-a-token';
+    return { token: 'not-a-token' };
   },
   async other(server) {
     const other = await newSubscriber(server);
-    return other.token;
+    return { token: other.token };
   },
   async revoked(server, owner) {
     const revoked = await secondPhone(server, owner);
     await owner.ask(`DELETE /devices/${revoked.account.deviceId}`);
-    return revoked.token;
+    return { token: revoked.token };
   },
   async expired(server, owner) {
     await server.grant(owner.account.email, { ...LAPSED, core: true });
-    return owner.token;
+    return { token: owner.token };
   },
-  async browser(server, owner) {
-    const browser = await server.addBrowser(owner);
-    return browser.token;
+  async browser(_server, owner) {
+    const { headers } = await pairedBrowser(owner);
+    return { headers };
   },
 };
 
 /* eslint-disable style/no-multi-spaces, style/key-spacing */
 const STATUSES = {
-  //                      owner stranger guesser other revoked expired browser
-  'GET /health':         [200,  200,     200,    200,  200,    200,    200],
-  'POST /auth/code':     [204,  204,     204,    204,  204,    204,    204],
-  'POST /auth/verify':   [200,  200,     200,    200,  200,    200,    200],
-  'POST /auth/sign-out': [204,  401,     401,    204,  401,    204,    204],
-  'GET /account':        [200,  401,     401,    200,  401,    200,    403],
-  'DELETE /account':     [204,  401,     401,    204,  401,    204,    403],
-  'GET /devices':        [200,  401,     401,    200,  401,    403,    403],
-  'PATCH /devices/:id':  [204,  401,     401,    404,  401,    403,    403],
-  'DELETE /devices/:id': [204,  401,     401,    404,  401,    403,    403],
-  'GET /sync':           [200,  401,     401,    200,  401,    403,    200],
-  'POST /sync':          [200,  401,     401,    200,  401,    403,    200],
-  'POST /backups':       [201,  401,     401,    201,  401,    403,    403],
-  'GET /backups':        [200,  401,     401,    200,  401,    403,    403],
-  'GET /backups/:id':    [200,  401,     401,    404,  401,    403,    403],
+  //                        owner stranger guesser other revoked expired browser
+  'GET /health':           [200,  200,     200,    200,  200,    200,    200],
+  'POST /auth/code':       [204,  204,     204,    204,  204,    204,    204],
+  'POST /auth/verify':     [200,  200,     200,    200,  200,    200,    200],
+  'POST /auth/sign-out':   [204,  401,     401,    204,  401,    204,    204],
+  'GET /account':          [200,  401,     401,    200,  401,    200,    403],
+  'DELETE /account':       [204,  401,     401,    204,  401,    204,    403],
+  'GET /devices':          [200,  401,     401,    200,  401,    403,    403],
+  'PATCH /devices/:id':    [204,  401,     401,    404,  401,    403,    403],
+  'DELETE /devices/:id':   [204,  401,     401,    404,  401,    403,    403],
+  'POST /pairing':         [201,  201,     201,    201,  201,    201,    403],
+  'GET /pairing':          [200,  200,     200,    200,  200,    200,    200],
+  'POST /pairing/look-up': [200,  401,     401,    200,  401,    403,    403],
+  'POST /pairing/confirm': [204,  401,     401,    204,  401,    403,    403],
+  'GET /sync':             [200,  401,     401,    200,  401,    403,    200],
+  'POST /sync':            [200,  401,     401,    200,  401,    403,    200],
+  'POST /backups':         [201,  401,     401,    201,  401,    403,    403],
+  'GET /backups':          [200,  401,     401,    200,  401,    403,    403],
+  'GET /backups/:id':      [200,  401,     401,    404,  401,    403,    403],
 };
 /* eslint-enable style/no-multi-spaces, style/key-spacing */
 
@@ -89,17 +94,19 @@ describe.each(BOTH_SERVERS)('on %s', (_name, start) => {
   afterAll(() => server.stop());
 
   /** Sends a well-formed request that names the owner's things wherever the route names any. */
-  async function call(route, token) {
+  async function call(route, proof) {
     const { email, deviceId } = owner.account;
     const bodies = {
       'POST /auth/code': () => ({ email }),
       'POST /auth/verify': async () => verifyBody(email, await requestCode(server, email)),
       'PATCH /devices/:id': () => ({ name: 'Renamed' }),
+      'POST /pairing/look-up': () => new ApiBrowser(server.url).askForCode(),
+      'POST /pairing/confirm': () => new ApiBrowser(server.url).askForCode(),
       'POST /sync': () => ({ records: [{ ...owner.host(), id: host.id, updatedAt: stamp(1) }] }),
       'POST /backups': () => createBackup([], stamp(0)),
     };
     const line = route.replace(':id', route.includes('/backups/') ? backup.id : deviceId);
-    return send(server.url, line, { token, body: await bodies[route]?.() });
+    return send(server.url, line, { ...proof, body: await bodies[route]?.() });
   }
 
   describe.each(Object.entries(STATUSES))('%s', (route, statuses) => {

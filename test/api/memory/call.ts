@@ -6,6 +6,9 @@ export interface Call {
   params: { id?: string };
   query: Record<string, string>;
   body: unknown;
+  /** The token in a browser's cookie. */
+  cookie?: string;
+  userAgent?: string;
   signal: AbortSignal | undefined;
   /** Finds who is asking, and refuses them unless they may call this route now. */
   admit: () => Caller;
@@ -14,6 +17,7 @@ export interface Call {
 export interface Answer {
   status: number;
   body?: unknown;
+  cookie?: string;
 }
 
 export const NO_CONTENT: Answer = { status: 204 };

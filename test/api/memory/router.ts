@@ -9,6 +9,7 @@ import { bodyTooLarge, MAX_BODY_BYTES } from '@shellhaul/model/api/request';
 import { deleteAccount, readAccount } from './account';
 import { listBackups, readBackup, storeBackup } from './backups';
 import { listDevices, renameDevice, revokeDevice } from './devices';
+import { confirmPairing, lookUpPairing, offerPairing, readPairing } from './pairing';
 import { sendCode, signOut, verifyCode } from './sign-in';
 import { pull, push } from './sync';
 
@@ -22,6 +23,10 @@ const HANDLERS: Record<Route, (call: Call) => Answer | Promise<Answer>> = {
   'GET /devices': listDevices,
   'PATCH /devices/:id': renameDevice,
   'DELETE /devices/:id': revokeDevice,
+  'POST /pairing': offerPairing,
+  'GET /pairing': readPairing,
+  'POST /pairing/look-up': lookUpPairing,
+  'POST /pairing/confirm': confirmPairing,
   'GET /sync': pull,
   'POST /sync': push,
   'POST /backups': storeBackup,
@@ -29,7 +34,7 @@ const HANDLERS: Record<Route, (call: Call) => Answer | Promise<Answer>> = {
   'GET /backups/:id': readBackup,
 };
 
-export interface RawRequest {
+export interface RawRequest extends Pick<Call, 'cookie' | 'userAgent'> {
   method: string;
   /** The path and query, such as `/sync?wait=1`. */
   url: string;
@@ -62,7 +67,8 @@ function dispatch(store: MemoryStore, request: RawRequest): Answer | Promise<Ans
   }
 
   function admit(): Caller {
-    const { user, device } = store.findCaller(request.authorization?.replace(/^Bearer /, ''));
+    const token = request.authorization?.replace(/^Bearer /, '') ?? request.cookie;
+    const { user, device } = store.findCaller(token);
     device.lastSeenAt = store.now().toISOString();
     const caller = { deviceKind: device.kind, account: user.account };
     requirePermission(route as GuardedRoute, caller, store.now().getTime());
@@ -75,6 +81,8 @@ function dispatch(store: MemoryStore, request: RawRequest): Answer | Promise<Ans
     params: { id },
     query: Object.fromEntries(new URLSearchParams(query)),
     body: readBody(route, request.text),
+    cookie: request.cookie,
+    userAgent: request.userAgent,
     signal: request.signal,
   });
 }
@@ -83,10 +91,10 @@ function dispatch(store: MemoryStore, request: RawRequest): Answer | Promise<Ans
 export async function answer(
   store: MemoryStore,
   request: RawRequest,
-): Promise<{ status: number; text: string }> {
+): Promise<{ status: number; text: string; cookie?: string }> {
   try {
-    const { status, body } = await dispatch(store, request);
-    return { status, text: JSON.stringify(body) ?? '' };
+    const { status, body, cookie } = await dispatch(store, request);
+    return { status, text: JSON.stringify(body) ?? '', cookie };
   } catch (error) {
     if (!isRefusal(error)) {
       throw error;

@@ -1,6 +1,7 @@
 import type { Account } from '@shellhaul/model/api/account';
 import type { BackupSummary } from '@shellhaul/model/api/backups';
 import type { Device } from '@shellhaul/model/api/devices';
+import type { AskingBrowser } from '@shellhaul/model/api/pairing';
 import type { Held } from '@shellhaul/model/api/settle-push';
 import type { VerifyAnswer } from '@shellhaul/model/api/sign-in';
 import type { BackupDocument } from '@shellhaul/model/backup';
@@ -33,6 +34,13 @@ export interface StoredCode {
   expiresAtMs: number;
 }
 
+export interface StoredPairing {
+  id: string;
+  token: string;
+  code: string;
+  browser: AskingBrowser;
+}
+
 export interface Caller {
   user: StoredUser;
   device: StoredDevice;
@@ -44,6 +52,8 @@ export class MemoryStore {
   tables: { users: StoredUser[]; codes: StoredCode[] } = { users: [], codes: [] };
   /** The newest code that was "mailed" to each address. */
   readonly inbox = new Map<string, string>();
+  /** The browsers that show a code, by the token in their cookie. */
+  readonly pairings = new Map<string, StoredPairing>();
   /** Emits `change` to wake the long polls. */
   readonly events = new EventEmitter().setMaxListeners(0);
 
@@ -72,9 +82,9 @@ export class MemoryStore {
   addDevice(
     user: StoredUser,
     fields: Pick<StoredDevice, 'name' | 'kind' | 'publicIdentityKey' | 'pairedBy'>,
+    token: string = randomUUID(),
   ): VerifyAnswer {
     const createdAt = this.now().toISOString();
-    const token = randomUUID();
     const device = { ...fields, id: randomUUID(), token, createdAt, lastSeenAt: createdAt };
     user.devices.push(device);
     return { token, account: this.accountOf({ user, device }) };

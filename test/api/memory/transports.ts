@@ -29,13 +29,18 @@ export function httpListener(store: MemoryStore): RequestListener {
   return async (request, response) => {
     const closed = new AbortController();
     response.once('close', () => closed.abort());
-    const { status, text } = await answer(store, {
+    const { status, text, cookie } = await answer(store, {
       method: request.method!,
       url: request.url!,
       authorization: request.headers.authorization,
+      cookie: /shellhaul=([^;]+)/.exec(request.headers.cookie ?? '')?.[1],
+      userAgent: request.headers['user-agent'],
       text: await readText(request),
       signal: closed.signal,
     });
+    if (cookie) {
+      response.setHeader('Set-Cookie', `shellhaul=${cookie}; HttpOnly`);
+    }
     response.writeHead(status, JSON_HEADERS).end(text);
   };
 }

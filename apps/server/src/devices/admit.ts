@@ -7,6 +7,7 @@ import type { Queries } from '../database/database';
 import type { Services } from '../services';
 import { signedOut } from '@shellhaul/model/api/errors';
 import { requirePermission } from '@shellhaul/model/api/permissions';
+import { readBrowserToken } from './browser-cookie';
 import { markSeen } from './sql';
 import { hashToken } from './token';
 
@@ -50,7 +51,8 @@ export async function admit(
   route: GuardedRoute,
   request: Request,
 ): Promise<Caller> {
-  const token = /^Bearer (\S+)$/i.exec(request.get('Authorization') ?? '')?.[1];
+  const token = /^Bearer (\S+)$/i.exec(request.get('Authorization') ?? '')?.[1]
+    ?? readBrowserToken(request, services.settings);
   if (token === undefined) {
     throw signedOut();
   }

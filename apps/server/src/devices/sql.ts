@@ -1,5 +1,6 @@
 import type { Device } from '@shellhaul/model/api/devices';
 import type { Queries } from '../database/database';
+import { lockUser } from '../accounts/sql';
 import { announceToUser } from '../sync/change-feed';
 import { hashToken, newToken } from './token';
 
@@ -64,6 +65,8 @@ export async function revokeDevice(
   { userId, deviceId }: DeviceRef,
   now: Date,
 ): Promise<boolean> {
+  // Pairing takes the same lock, so the update sees a browser that is being added.
+  await lockUser(queries, userId);
   const revoked = await queries.query(`
     UPDATE devices SET revoked_at = $3
     WHERE user_id = $1 AND $2 IN (id, paired_by) AND revoked_at IS NULL

@@ -50,3 +50,8 @@ export function clientOf({ ip = '' }: Pick<Request, 'ip'>): string {
   }
   return ipaddr.process(ip).toByteArray().slice(0, IPV6_NETWORK_BYTES).join('.');
 }
+
+/** The client's address as people know it, with no IPv6 wrapper around an IPv4 one. */
+export function networkAddressOf({ ip = '' }: Pick<Request, 'ip'>): string {
+  return ipaddr.isValid(ip) ? ipaddr.process(ip).toString() : 'an unknown address';
+}

@@ -9,7 +9,13 @@ interface Permission {
 }
 
 /** The routes that anyone may call. */
-export const OPEN_ROUTES = ['GET /health', 'POST /auth/code', 'POST /auth/verify'] as const;
+export const OPEN_ROUTES = [
+  'GET /health',
+  'POST /auth/code',
+  'POST /auth/verify',
+  'POST /pairing',
+  'GET /pairing',
+] as const;
 
 /** Who may call each of the others. A server serves no route that is not named in this file. */
 const PERMISSIONS = {
@@ -19,6 +25,8 @@ const PERMISSIONS = {
   'GET /devices': { devices: ['phone'], needsSubscription: true },
   'PATCH /devices/:id': { devices: ['phone'], needsSubscription: true },
   'DELETE /devices/:id': { devices: ['phone'], needsSubscription: true },
+  'POST /pairing/look-up': { devices: ['phone'], needsSubscription: true },
+  'POST /pairing/confirm': { devices: ['phone'], needsSubscription: true },
   'GET /sync': { devices: ['phone', 'browser'], needsSubscription: true },
   'POST /sync': { devices: ['phone', 'browser'], needsSubscription: true },
   'POST /backups': { devices: ['phone'], needsSubscription: true },

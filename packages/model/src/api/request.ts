@@ -15,6 +15,8 @@ export const MAX_BODY_BYTES: Partial<Record<Route, number>> = {
   'POST /auth/code': MAX_FORM_BYTES,
   'POST /auth/verify': MAX_FORM_BYTES,
   'PATCH /devices/:id': MAX_FORM_BYTES,
+  'POST /pairing/look-up': MAX_FORM_BYTES,
+  'POST /pairing/confirm': MAX_FORM_BYTES,
   'POST /sync': MAX_PUSH_BYTES,
   'POST /backups': MAX_BACKUP_BYTES,
 };
