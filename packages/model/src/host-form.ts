@@ -86,8 +86,17 @@ export function fieldsFromAddress(text: string, hosts: Host[]): Partial<HostForm
 
 /** The label for a copy of something called `label`. */
 export function labelOfCopy(label: string): string {
-  const suffix = ' copy';
+  return labelWithSuffix(label, ' copy');
+}
+
+export function labelWithSuffix(label: string, suffix: string): string {
   return label.slice(0, MAX_LABEL_CHARACTERS - suffix.length) + suffix;
+}
+
+/** Empty text is the usual port. Text that is not digits gives a number that no schema takes. */
+export function portFromText(text: string): number {
+  const port = text.trim() || String(DEFAULT_SSH_PORT);
+  return /^\d+$/.test(port) ? Number(port) : Number.NaN;
 }
 
 function findHost(destination: string, hosts: Host[]): Host | undefined {
@@ -106,9 +115,8 @@ function sharedToForm(data: Partial<Pick<HostData, SharedField>>): Record<Shared
 }
 
 function sharedFromForm(form: Record<SharedField, string>): Pick<HostData, SharedField> {
-  const port = form.port.trim() || String(DEFAULT_SSH_PORT);
   return {
-    port: /^\d+$/.test(port) ? Number(port) : Number.NaN,
+    port: portFromText(form.port),
     username: form.username,
     tags: form.tags.split(',').filter(tag => tag.trim() !== ''),
   };
