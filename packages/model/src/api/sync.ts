@@ -1,6 +1,7 @@
 import type { LibraryRecord } from '../records';
 import { z } from 'zod';
 import { idField, timeField } from '../fields';
+import { roleField } from '../roles';
 
 export const MAX_PUSH_RECORDS = 500;
 export const MAX_PUSH_BYTES = 10 * 1024 * 1024;
@@ -25,7 +26,7 @@ export const workspaceSchema = z.object({
   id: idField,
   name: z.string(),
   kind: z.enum(['personal', 'pro']),
-  role: z.enum(['owner', 'admin', 'member']),
+  role: roleField,
 });
 
 /** The query of `GET /sync`. */

@@ -1,0 +1,28 @@
+import type { Workspace } from '@shellhaul/model/api/sync';
+import type { DataOf } from '@shellhaul/model/records';
+import type { Edit } from './replica-store';
+import { isManager } from '@shellhaul/model/roles';
+import { v4 as randomId } from 'uuid';
+import { PERSONAL_WORKSPACE } from './workspace-ids';
+
+/** What a team's library holds. */
+export type Shareable
+  = | { type: 'savedCommand'; data: DataOf<'savedCommand'> }
+    | { type: 'hostTemplate'; data: DataOf<'hostTemplate'> };
+
+/** The team that a record belongs to. `workspaces` are those of the replica's checkpoint. */
+export function teamOf(workspaces: Workspace[], workspaceId: string): Workspace | undefined {
+  return workspaces.find(({ id, kind }) => kind === 'pro' && id === workspaceId);
+}
+
+/** Whether the user may change the commands and templates there, as of the last sync. */
+export function mayEditIn(workspaces: Workspace[], workspaceId: string): boolean {
+  return workspaceId === PERSONAL_WORKSPACE || isManager(teamOf(workspaces, workspaceId)?.role);
+}
+
+/** The edit that makes a new record with this content in a workspace. */
+export function copyInto(workspaceId: string, { type, data }: Shareable): Edit {
+  const shared = workspaceId !== PERSONAL_WORKSPACE;
+  const content = type === 'savedCommand' ? { ...data, shared } : data;
+  return { type, id: randomId(), workspaceId, data: content };
+}
