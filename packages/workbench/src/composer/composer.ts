@@ -10,7 +10,7 @@ import { optionsOf } from '@shellhaul/model/command-form';
 import { Failure } from '@shellhaul/model/failure';
 import { atom } from 'jotai/vanilla';
 import { findRouteId } from '../connections/route';
-import { lengthProblem } from './draft';
+import { aimedAt, lengthProblem } from './draft';
 import { DraftValues } from './draft-values';
 import { Drafts } from './drafts';
 import { endOf, pathsAsWords, spacedAt } from './insertion';
@@ -50,12 +50,9 @@ export class Composer {
     return new Composer(core, terminals, runner, await Drafts.open(core));
   }
 
-  /** Aims the draft at one host. Values that were given once for other hosts do not follow. */
   async composeFor(hostId: string): Promise<void> {
     await this.drafts.load();
-    const { hostIds, oneTimeValues } = this.drafts.get();
-    const wasElsewhere = hostIds.length > 0 && !hostIds.includes(hostId);
-    this.drafts.edit({ hostIds: [hostId], oneTimeValues: wasElsewhere ? [] : oneTimeValues });
+    this.drafts.edit(aimedAt(this.drafts.get(), [hostId]));
   }
 
   async composeWithPaths(hostId: string, paths: string[]): Promise<void> {

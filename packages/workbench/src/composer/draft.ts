@@ -42,9 +42,18 @@ export function isBlank({ body }: Pick<Draft, 'body'>): boolean {
 
 /** Whether it holds anything that is in neither a saved command nor a run. */
 export function holdsOwnWork(draft: Draft): boolean {
-  const contentOf = ({ body, options }: RunSource): string =>
-    JSON.stringify([body, optionsOf(options)]);
-  return !isBlank(draft) && (!draft.origin || contentOf(draft) !== contentOf(draft.origin));
+  return !isBlank(draft) && !(draft.origin && isSameCommand(draft, draft.origin));
+}
+
+export function isSameCommand(left: RunSource, right: RunSource): boolean {
+  return left.body === right.body
+    && JSON.stringify(optionsOf(left.options)) === JSON.stringify(optionsOf(right.options));
+}
+
+/** Moves a draft to `hostIds`. Values that were given once for other hosts do not follow. */
+export function aimedAt(draft: Draft, hostIds: string[]): Draft {
+  const keepsValues = draft.hostIds.length === 0 || hostIds.every(id => draft.hostIds.includes(id));
+  return { ...draft, hostIds, oneTimeValues: keepsValues ? draft.oneTimeValues : [] };
 }
 
 export function lengthProblem(body: string): string | undefined {

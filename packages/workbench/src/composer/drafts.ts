@@ -2,7 +2,7 @@ import type { Atom } from 'jotai/vanilla';
 import type { Core } from '../core';
 import type { Draft } from './draft';
 import { atom } from 'jotai/vanilla';
-import { EMPTY_DRAFT, holdsOwnWork, withoutSecrets } from './draft';
+import { aimedAt, EMPTY_DRAFT, holdsOwnWork, isSameCommand, withoutSecrets } from './draft';
 import { DraftStore } from './draft-store';
 
 export const MAX_EARLIER_DRAFTS = 30;
@@ -23,7 +23,7 @@ export class Drafts {
   readonly current: Atom<Draft> = atom(get => get(this.shelf).current);
   /** What was replaced, cleared or sent, newest first. */
   readonly earlier: Atom<Draft[]> = atom(get => get(this.shelf).earlier);
-  /** What Undo would bring back. */
+  /** What Undo would bring back. It is offered until the user changes the text or the hosts. */
   readonly displaced: Atom<Draft | undefined> = atom(get => get(this.shelf).displaced);
 
   private constructor(private readonly core: Core, private readonly storage: DraftStore) {}
@@ -49,11 +49,9 @@ export class Drafts {
 
   edit(changes: Partial<Draft>): void {
     const { current, earlier, displaced } = this.core.store.get(this.shelf);
-    this.keep({
-      current: { ...current, ...changes },
-      earlier,
-      displaced: changes.body === undefined ? displaced : undefined,
-    });
+    const next = { ...current, ...changes };
+    const hasMovedOn = next.body !== current.body || next.hostIds.join() !== current.hostIds.join();
+    this.keep({ current: next, earlier, displaced: hasMovedOn ? undefined : displaced });
   }
 
   /** Starts another draft, by default for the same hosts. The user's own work is set aside. */
@@ -67,11 +65,11 @@ export class Drafts {
     });
   }
 
-  /** Swaps the draft for one of `earlier`. The chosen hosts stay. */
-  bringBack(draft: Draft): void {
+  /** Swaps the draft for one of `earlier`, by default with the hosts that it had. */
+  bringBack(draft: Draft, hostIds: string[] = draft.hostIds): void {
     const { current, earlier } = this.core.store.get(this.shelf);
     this.keep({
-      current: { ...draft, hostIds: current.hostIds, order: current.order },
+      current: aimedAt(draft, hostIds),
       earlier: withDraft(earlier.filter(each => each !== draft), current),
     });
   }
@@ -105,6 +103,6 @@ function withDraft(earlier: Draft[], draft: Draft): Draft[] {
   if (!holdsOwnWork(draft)) {
     return earlier;
   }
-  const others = earlier.filter(each => each.body !== draft.body);
+  const others = earlier.filter(each => !isSameCommand(each, draft));
   return [withoutSecrets(draft), ...others].slice(0, MAX_EARLIER_DRAFTS);
 }

@@ -9,7 +9,7 @@ import { MenuButton } from '../../ui/menu';
 export function DraftMenu(): ReactNode {
   const { drafts } = useWorkbench().composer;
   const earlier = useAtomValue(drafts.earlier);
-  const { body } = useAtomValue(drafts.current);
+  const { body, hostIds } = useAtomValue(drafts.current);
   const dialogs = useDialogs();
   const copy = useCopy();
 
@@ -20,7 +20,7 @@ export function DraftMenu(): ReactNode {
       choices: earlier.map(draft => ({ value: draft, label: previewOf(draft.body) })),
     });
     if (chosen) {
-      drafts.bringBack(chosen);
+      drafts.bringBack(chosen, hostIds);
     }
   }
 

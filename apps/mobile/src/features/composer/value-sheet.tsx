@@ -31,8 +31,8 @@ export function ValueSheet({ variable, onClose }: ValueSheetProps): ReactNode {
   const hosts = lacking.length > 0 ? lacking : chosen;
 
   const once = drafts.get().oneTimeValues.find(each => each.name === name);
-  const shared = variable.state === 'same' ? variable.value.text : '';
-  const [text, setText] = useState(once?.value ?? shared);
+  const initial = once?.value ?? (variable.state === 'same' ? variable.value.text : '');
+  const [text, setText] = useState(initial);
   const [isSecret, setIsSecret] = useState(once?.isSecret ?? false);
   const [keeping, setKeeping] = useState<Keeping>('once');
   const [error, setError] = useState<string>();
@@ -62,7 +62,7 @@ export function ValueSheet({ variable, onClose }: ValueSheetProps): ReactNode {
         autoFocus
         label="Value"
         kind={isSecret ? 'secret' : 'code'}
-        multiline={!isSecret && text.includes('\n')}
+        multiline={!isSecret && initial.includes('\n')}
         hint={hintFor(keeping, hosts)}
         error={error}
         value={text}
