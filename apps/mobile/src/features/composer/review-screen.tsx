@@ -35,6 +35,8 @@ function ReviewOfDraft(): ReactNode {
     return <NothingToReview />;
   }
 
+  const lacksValues = variables.some(variable => variable.state === 'missing');
+  const chips = <Section padded><VariableChips variables={variables} /></Section>;
   return (
     <ScrollScreen
       title="Review"
@@ -50,14 +52,15 @@ function ReviewOfDraft(): ReactNode {
           <Button variant="secondary" label="Update review" onPress={update} />
         </Notice>
       )}
+      {lacksValues && chips}
       {targets.length === 0 && <Section padded><CodeBlock>{source.body}</CodeBlock></Section>}
       {groupAlike(targets).map(alike => <TargetCard key={alike[0]!.hostId} targets={alike} />)}
-      {variables.length > 0 && <Section padded><VariableChips variables={variables} /></Section>}
+      {!lacksValues && variables.length > 0 && chips}
+      <ReviewNotes review={review} />
       <Section>
         <HostRows />
         <OptionsRow />
       </Section>
-      <ReviewNotes review={review} />
       <DisplacedNotice onRestored={showDraft} />
     </ScrollScreen>
   );

@@ -12,11 +12,9 @@ import { View } from 'react-native';
 import { useWorkbench } from '../../app-context';
 import { Button, IconButton } from '../../ui/button';
 import { Card } from '../../ui/card';
-import { CodeBlock } from '../../ui/code-block';
 import { Notice } from '../../ui/notice';
 import { Text } from '../../ui/text';
-
-const MASK = '••••••';
+import { ResolvedText } from './resolved-text';
 
 /** The resolved text of one host, or of several that all get the same. */
 export function TargetCard({ targets }: { targets: ReviewedTarget[] }): ReactNode {
@@ -44,24 +42,13 @@ export function TargetCard({ targets }: { targets: ReviewedTarget[] }): ReactNod
           )}
         </View>
         <View className="gap-2">
-          <CodeBlock>{pieces.map((piece, place) => show(piece, place, showsSecrets))}</CodeBlock>
+          <ResolvedText pieces={pieces} showsSecrets={showsSecrets} />
           <PathLine label="Runner’s folder" path={options.workingFolder} />
           <PathLine label="Artifact" path={options.artifactPath} />
         </View>
         <Warnings pieces={pieces} />
       </Card>
     </View>
-  );
-}
-
-function show(piece: ReviewedPiece, place: number, showsSecrets: boolean): ReactNode {
-  if (piece.name === undefined) {
-    return spellOutUnseen(piece.text);
-  }
-  return (
-    <Text key={place} mono variant="detail" tone="accent" className="font-semibold">
-      {piece.isSecret && !showsSecrets ? MASK : spellOutUnseen(piece.text)}
-    </Text>
   );
 }
 

@@ -37,12 +37,12 @@ export function useInsertions(cursor: Cursor): Insertions {
 
   async function insertContext(): Promise<void> {
     const hosts = store.get(composer.hosts);
-    if (hosts.length === 0) {
-      const message = 'Context is the folder that a host shows in Files, or the text that is '
-        + 'selected in its terminal.';
-      return dialogs.tell('Choose a host first', message);
-    }
     const choices = hosts.flatMap(host => contextOf(workbench, host, cursor.get()));
+    if (choices.length === 0) {
+      const message = 'Open a folder in the host’s Files, or select text in its terminal. Either '
+        + 'can then be inserted here.';
+      return dialogs.tell(hosts.length > 0 ? 'No context yet' : 'Choose a host first', message);
+    }
     const text = await dialogs.choose({ title: 'Insert context', choices });
     if (text !== undefined) {
       insert(text);
@@ -52,8 +52,11 @@ export function useInsertions(cursor: Cursor): Insertions {
   async function insertVariable(): Promise<void> {
     const names = new Set(store.get(library.all('variable')).map(({ data }) => data.name));
     const saved = sortByName(names, name => name).map(name => ({ value: name, label: name }));
+    if (saved.length === 0) {
+      return askForName();
+    }
     const choices = [{ value: '', label: 'Another name…' }, ...saved];
-    const name = names.size > 0 ? await dialogs.choose({ title: 'Insert a variable', choices }) : '';
+    const name = await dialogs.choose({ title: 'Insert a variable', choices });
     if (name === '') {
       await askForName();
     } else if (name !== undefined) {
@@ -80,20 +83,22 @@ function contextOf(workbench: Workbench, host: Host, range: TextRange): Choice<s
   const { composer, files, store, terminals } = workbench;
   const folder = files.currentFolder(host.id);
   const selection = store.get(terminals.selection(host.id));
-  return [
-    {
+  const choices: Choice<string>[] = [];
+  if (folder !== undefined) {
+    choices.push({
       icon: Folder,
       label: `Current folder on ${host.data.label}`,
-      detail: folder ? showName(folder) : 'Open a folder in Files first',
-      value: folder ? spacedAt(composer.drafts.get().body, range, pathsAsWords([folder])) : '',
-      disabled: !folder,
-    },
-    {
+      detail: showName(folder),
+      value: spacedAt(composer.drafts.get().body, range, pathsAsWords([folder])),
+    });
+  }
+  if (selection !== '') {
+    choices.push({
       icon: SquareTerminal,
       label: `Terminal selection on ${host.data.label}`,
-      detail: selection ? previewOf(selection) : 'Select text in the terminal first',
+      detail: previewOf(selection),
       value: escapePlaceholders(selection),
-      disabled: !selection,
-    },
-  ];
+    });
+  }
+  return choices;
 }
