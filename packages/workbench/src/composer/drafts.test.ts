@@ -11,7 +11,8 @@ async function draftsAfterRestart(device) {
 
 describe('a restart', () => {
   it('keeps the draft with its options, hosts and plain one-time values', async () => {
-    const { composer, device } = await compose({ body: 'ls {{A}}', options: { timeoutMinutes: 5 } });
+    const options = { timeoutMinutes: 5 };
+    const { composer, device } = await compose({ body: 'ls {{A}}', options });
     composer.values.giveOnce('A', '/srv');
 
     const { current } = await draftsAfterRestart(device);
