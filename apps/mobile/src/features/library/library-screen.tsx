@@ -27,7 +27,7 @@ export function LibraryScreen(): ReactNode {
           <Row
             icon={PenLine}
             title="Composer"
-            subtitle="Write a command for any hosts"
+            subtitle="For one host or many"
             leadsOn
             onPress={() => router.navigate('/composer')}
           />
