@@ -64,7 +64,7 @@ export function createDeviceFiles(): DeviceFiles {
     },
     copyFile: async (from, to) => {
       refuseFolder(to);
-      await foldersOf(to).receive(fileAt(from), to);
+      await foldersOf(to).receive(from, to);
     },
     freeBytes: async () => Paths.availableDiskSpace,
   };

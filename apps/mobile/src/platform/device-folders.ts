@@ -10,5 +10,5 @@ export interface DeviceFolders {
   list: (folder: Directory) => Map<string, Item>;
   make: (folder: DevicePath) => void;
   /** Copies a file in from app storage, in place of any file of that name. */
-  receive: (source: File, to: DevicePath) => Promise<void>;
+  receive: (from: DevicePath, to: DevicePath) => Promise<void>;
 }

@@ -45,10 +45,10 @@ function make(folder: DevicePath): void {
 }
 
 /** Copies under another name first, so that nothing incomplete has the final one. */
-async function receive(source: File, to: DevicePath): Promise<void> {
+async function receive(from: DevicePath, to: DevicePath): Promise<void> {
   const temporary = inside(folderOf(to), `.shellhaul-${crypto.randomUUID()}.part`);
   try {
-    await source.copy(fileAt(temporary));
+    await fileAt(from).copy(fileAt(temporary));
     await fileAt(temporary).move(fileAt(to), { overwrite: true });
   } finally {
     find(temporary)?.delete();

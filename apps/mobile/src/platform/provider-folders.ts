@@ -1,7 +1,8 @@
 import type { DevicePath } from '@shellhaul/workbench/transfers/device-files';
+import type { File } from 'expo-file-system';
 import type { DeviceFolders, Item } from './device-folders';
-import { folderOf, inside, lastName } from '@shellhaul/workbench/transfers/device-files';
-import { Directory, File } from 'expo-file-system';
+import { folderOf, inside, isInDownloads, lastName } from '@shellhaul/workbench/transfers/device-files';
+import { Directory } from 'expo-file-system';
 import { fileAt, makeScratchFolder, plainFolders } from './plain-folders';
 
 /** The phone's own storage and memory cards. Its URIs end in the name; others' need not. */
@@ -55,13 +56,14 @@ export class ProviderFolders implements DeviceFolders {
   }
 
   /** expo-file-system cannot rename here, so a copy that fails part-way is deleted instead. */
-  async receive(source: File, to: DevicePath): Promise<void> {
+  async receive(from: DevicePath, to: DevicePath): Promise<void> {
+    const source = fileAt(from);
     const folder = this.make(folderOf(to));
     this.find(to)?.delete();
     if (source.size <= MAX_DIRECT_WRITE_BYTES) {
       this.writeDirectly(source, folder, lastName(to));
     } else {
-      await this.copyNatively(source, folder, to);
+      await underName(from, lastName(to), named => this.copyNatively(named, folder, to));
     }
   }
 
@@ -77,29 +79,44 @@ export class ProviderFolders implements DeviceFolders {
     this.list(folder).set(name, file);
   }
 
-  /** A copy into such a folder takes the source's name, so the source borrows the right one. */
   private async copyNatively(source: File, folder: Directory, to: DevicePath): Promise<void> {
     if (this.findAfresh(folder, to)) {
       throw new Error('Another file has taken the name.');
     }
-    const scratch = makeScratchFolder();
-    const home = new File(source.uri);
-    await source.move(fileAt(inside(scratch, lastName(to))));
     try {
       await source.copy(folder);
       this.listings.delete(folder.uri);
     } catch (error) {
       this.findAfresh(folder, to)?.delete();
       throw error;
-    } finally {
-      await source.move(home);
-      plainFolders.find(scratch)?.delete();
     }
   }
 
   private findAfresh(folder: Directory, path: DevicePath): Item | undefined {
     this.listings.delete(folder.uri);
     return this.find(path);
+  }
+}
+
+/**
+ * Lends a file under another name, because a native copy keeps its source's. A part is moved there
+ * and back, which takes no room. A kept download is copied, so that a crash cannot lose it.
+ */
+async function underName(
+  path: DevicePath,
+  name: string,
+  work: (named: File) => Promise<void>,
+): Promise<void> {
+  const scratch = makeScratchFolder();
+  const named = fileAt(inside(scratch, name));
+  try {
+    await (isInDownloads(path) ? fileAt(path).copy(named) : fileAt(path).move(named));
+    await work(named);
+  } finally {
+    if (!fileAt(path).exists) {
+      await named.move(fileAt(path));
+    }
+    plainFolders.find(scratch)?.delete();
   }
 }
 

@@ -124,6 +124,14 @@ onOpenSshAndDropbear('downloading', (server) => {
     expect(await rig.downloads.readFile('version')).toMatch(/^Linux version.*\n$/);
   });
 
+  it('reads a file in /sys, though it holds less than it reports', async () => {
+    const rig = await startRig(server);
+
+    await rig.download(['/sys/class/net/lo/mtu']);
+
+    expect(await rig.downloads.readFile('mtu')).toMatch(/^\d+\n$/);
+  });
+
   it('takes a growing log up to its size at the start', async () => {
     let log;
     const quirk = afterFirstRead(() => appendFileSync(log, 'one more line\n'));

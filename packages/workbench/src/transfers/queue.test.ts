@@ -48,6 +48,18 @@ describeWith(['openssh'], 'the queue', () => {
     expect(rig.relay.traffic().connections).toBe(1);
   });
 
+  it('fails on a link that has gone silent, and can then be retried', async () => {
+    const { rig, ids: [id] } = await startStalled(1);
+    // A change of network makes the app probe the link, which is quicker than its keepalives.
+    rig.device.online.set(false);
+
+    const { failure } = await rig.transfers.whenStopped(id);
+    await rig.relay.restore();
+
+    expect(failure).toContain('The connection was lost');
+    expect((await rig.retry(id)).state).toBe('done');
+  });
+
   it('resumes nothing by itself after a restart', async () => {
     const { rig, ids } = await startStalled(1);
 
