@@ -1,6 +1,6 @@
 import type { RunOrder } from './run-request';
 import { describe, it } from 'vitest';
-import { addHost } from '../../../../test/connect';
+import { addHost, nextPrompt, saveHost } from '../../../../test/connect';
 import { RunnerPhone, runRequest, waitForFile } from '../../../../test/runner';
 import { openSshForSuite } from '../../../../test/server-fixtures';
 import { describeWith } from '../../../../test/servers/describe-with';
@@ -152,6 +152,24 @@ describeWith(['openssh'], 'runs that wait their turn', () => {
         ['succeeded', '2', 'b'],
         ['succeeded', '1', 'a', 'c'],
       ]);
+    });
+
+    it('ask for their host keys in turn, and a refusal fails only its own host', async (t) => {
+      const phone = await RunnerPhone.launch(t, server);
+      const { workbench } = phone;
+      const hostIds = [
+        await saveHost(workbench, server, { label: 'a' }),
+        await saveHost(workbench, { ...server, port: phone.relay.port }, { label: 'b' }),
+      ];
+      await phone.runner.start(runRequest(hostIds, 'true'));
+
+      for (const _ of hostIds) {
+        const prompt = await nextPrompt(workbench, 'host-key');
+        await prompt.answer(prompt.host.data.label === 'a');
+      }
+
+      const runs = await Promise.all(phone.runs.map(run => phone.ended(run.id)));
+      t.expect(runs.map(run => run.ending?.kind)).toEqual(['exit', 'not-connected']);
     });
 
     it('stop at the first failure when they go one at a time', async (t) => {

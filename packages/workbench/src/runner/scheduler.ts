@@ -35,6 +35,7 @@ export class Scheduler {
 
   /** Starts whatever may start. Queued runs advance only while the app is on the screen. */
   advance(): void {
+    this.forgetSpentSecrets();
     if (this.closed || !this.parts.core.services.foreground.get()) {
       return;
     }
@@ -51,7 +52,6 @@ export class Scheduler {
       // It must not start while its ending is being stored.
       this.parts.log.show(runId, { wait: { kind: 'tap' } });
     }
-    this.secretTexts.delete(runId);
     this.deactivate(runId);
   }
 
@@ -72,6 +72,14 @@ export class Scheduler {
   private async failWithoutSecret(run: Run): Promise<void> {
     await this.parts.log.end(run.id, { kind: 'not-started', message: SECRET_NOT_KEPT });
     this.advance();
+  }
+
+  private forgetSpentSecrets(): void {
+    for (const runId of this.secretTexts.keys()) {
+      if (this.parts.log.get(runId)?.ending) {
+        this.secretTexts.delete(runId);
+      }
+    }
   }
 
   private deactivate(runId: string): void {
