@@ -165,7 +165,7 @@ describeWith(['openssh'], 'runs that wait their turn', () => {
 
       for (const _ of hostIds) {
         const prompt = await nextPrompt(workbench, 'host-key');
-        await prompt.answer(prompt.host.data.label === 'a');
+        await (prompt.host.data.label === 'a' ? prompt.answer(true) : prompt.decline());
       }
 
       const runs = await Promise.all(phone.runs.map(run => phone.ended(run.id)));
