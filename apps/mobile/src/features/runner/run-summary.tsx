@@ -27,8 +27,8 @@ export function RunSummary(props: { run: Run; wantsTerminal: boolean }): ReactNo
           {run.endedAt === undefined ? <LiveFacts run={run} /> : <Facts run={run} />}
         </View>
       </View>
-      <RunCommand run={run} />
       <StatusNotice run={run} />
+      <RunCommand run={run} />
       {wantsTerminal && <TerminalHint run={run} />}
       <ArtifactCard run={run} />
     </ScrollView>
