@@ -14,6 +14,7 @@ import { logRequests } from './http/log-requests';
 import { pairingRoutes } from './pairing/routes';
 import { signInRoutes } from './sign-in/routes';
 import { syncRoutes } from './sync/routes';
+import { teamRoutes } from './teams/routes';
 import { securityHeaders } from './web-editor/security-headers';
 import { serveWebEditor } from './web-editor/serve';
 
@@ -37,6 +38,7 @@ export function createApp(services: Services): Express {
     ...pairingRoutes(services),
     ...syncRoutes(services),
     ...backupRoutes(services),
+    ...teamRoutes(services),
   });
 
   app.use(serveWebEditor);

@@ -1,12 +1,17 @@
 import type { LibraryRecord } from './records';
+import { PROVISION_FIELDS } from './published-key';
 
 type Content = Pick<LibraryRecord, 'data'>;
 type Write = Pick<LibraryRecord, 'data' | 'updatedAt'>;
 
 /** The same text for the same fields in any order. A tombstone's is empty. */
 function contentText({ data }: Content): string {
-  // No record's data nests an object, so one list of names covers every field.
-  return data ? JSON.stringify(data, Object.keys(data).sort()) : '';
+  if (!data) {
+    return '';
+  }
+  // The list of names holds at every depth, and only a published key nests objects.
+  const nested = 'provisionedOn' in data ? PROVISION_FIELDS : [];
+  return JSON.stringify(data, [...Object.keys(data), ...nested].sort());
 }
 
 /** Whether both hold the same data or both are tombstones, whatever their stamps. */

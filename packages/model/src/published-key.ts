@@ -11,6 +11,8 @@ const provisionSchema = hostSchema
   .pick({ hostname: true, port: true, username: true })
   .extend({ hostId: idField });
 
+export const PROVISION_FIELDS = Object.keys(provisionSchema.shape);
+
 export const publishedKeySchema = z.strictObject({
   userId: idField,
   label: requiredLineField('Label').optional(),

@@ -1,4 +1,4 @@
-import { GUARDED_ROUTES } from '@shellhaul/model/api/permissions';
+import { GUARDED_ROUTES, TEAM_ROUTES } from '@shellhaul/model/api/permissions';
 import { createBackup } from '@shellhaul/model/backup';
 import { createApp } from '@shellhaul/server/app';
 import { afterAll, beforeAll, beforeEach, describe, expect, it, onTestFinished } from 'vitest';
@@ -75,7 +75,8 @@ it('has a row for every route that the server serves', async () => {
     return handle.stack ? routesOf(handle) : [];
   });
 
-  expect(routesOf(app.router).sort()).toEqual(Object.keys(STATUSES).sort());
+  // The rows of the team routes, by role, are in test/teams/who-may-call.test.ts.
+  expect(routesOf(app.router).sort()).toEqual([...Object.keys(STATUSES), ...TEAM_ROUTES].sort());
 });
 
 describe.each(BOTH_SERVERS)('on %s', (_name, start) => {
@@ -119,7 +120,9 @@ describe.each(BOTH_SERVERS)('on %s', (_name, start) => {
     });
   });
 
-  it.each(GUARDED_ROUTES)('%s lets another user neither see nor change anything', async (route) => {
+  const guarded = GUARDED_ROUTES.filter(route => route in STATUSES);
+
+  it.each(guarded)('%s lets another user neither see nor change anything', async (route) => {
     await owner.push([host]);
     const { email, deviceId } = owner.account;
 

@@ -1,4 +1,4 @@
-import type { GuardedRoute, Route } from '@shellhaul/model/api/permissions';
+import type { GuardedRoute, Route, TeamRoute } from '@shellhaul/model/api/permissions';
 import type { Answer, Call } from './call';
 import type { Caller, MemoryStore } from './store';
 import { Buffer } from 'node:buffer';
@@ -13,7 +13,10 @@ import { confirmPairing, lookUpPairing, offerPairing, readPairing } from './pair
 import { sendCode, signOut, verifyCode } from './sign-in';
 import { pull, push } from './sync';
 
-const HANDLERS: Record<Route, (call: Call) => Answer | Promise<Answer>> = {
+/** Teams are the real server's alone. */
+type ServedRoute = Exclude<Route, TeamRoute>;
+
+const HANDLERS: Record<ServedRoute, (call: Call) => Answer | Promise<Answer>> = {
   'GET /health': () => ({ status: 200, body: { status: 'ok' } }),
   'POST /auth/code': sendCode,
   'POST /auth/verify': verifyCode,
@@ -61,7 +64,7 @@ function readBody(route: Route, text: string): unknown {
 function dispatch(store: MemoryStore, request: RawRequest): Answer | Promise<Answer> {
   const [path = '', query] = request.url.split('?');
   const [, collection, id] = /^(\/devices|\/backups)\/([^/]+)$/.exec(path) ?? [];
-  const route = `${request.method.toUpperCase()} ${id ? `${collection}/:id` : path}` as Route;
+  const route = `${request.method.toUpperCase()} ${id ? `${collection}/:id` : path}` as ServedRoute;
   if (!(route in HANDLERS)) {
     throw notFound('route');
   }

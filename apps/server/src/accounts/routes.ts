@@ -1,9 +1,9 @@
 import type { Handlers } from '../http/handlers';
 import type { Services } from '../services';
-import { deleteAccount } from './sql';
+import { deleteAccount } from './delete-account';
 
 export function accountRoutes(
-  { database }: Services,
+  { database, now }: Services,
 ): Handlers<'GET /account' | 'DELETE /account'> {
   return {
     'GET /account': async (_request, response, { account }) => {
@@ -11,7 +11,7 @@ export function accountRoutes(
     },
 
     'DELETE /account': async (_request, response, { account }) => {
-      await deleteAccount(database, account.userId);
+      await deleteAccount(database, account, now());
       response.sendStatus(204);
     },
   };

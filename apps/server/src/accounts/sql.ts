@@ -63,14 +63,3 @@ export function grant(
     return entitlement!;
   });
 }
-
-/** Removes the user at once, and with them their devices, records and backups. */
-export function deleteAccount(database: Database, userId: string): Promise<void> {
-  return database.transaction(async (queries) => {
-    await queries.query(`
-      DELETE FROM sign_in_codes WHERE email = (SELECT email FROM users WHERE id = $1)
-    `, [userId]);
-    await queries.query('DELETE FROM users WHERE id = $1', [userId]);
-    await announceToUser(queries, userId);
-  });
-}

@@ -1,12 +1,13 @@
 import type { Database } from '../database/database';
 import type { Services } from '../services';
-import { purgeExpiredRows, purgeLapsedAccounts } from './sql';
+import { purgeExpiredRows, purgeLapsedAccounts, purgeLapsedTeams } from './sql';
 
 const PURGE_EVERY_MS = 60 * 60 * 1000;
 
 /** Deletes all that has outlived its time. Several processes may run it at once. */
 export async function purge(database: Database, now: Date): Promise<void> {
   await purgeLapsedAccounts(database, now);
+  await purgeLapsedTeams(database, now);
   await purgeExpiredRows(database, now);
 }
 

@@ -1,18 +1,38 @@
 import type { Database, Queries } from '../database/database';
 import { CLOUD_RETENTION_DAYS, DAY_MS } from '@shellhaul/model/access';
 import { lockUser } from '../accounts/sql';
+import { resetCursors } from '../sync/sql';
 
 /** A device that stays away for longer gets a reset, which costs it one full sync. */
 const MARK_RETENTION_DAYS = 180;
 
-/** The accounts whose services ended before $1 and that still have something to purge. */
+/**
+ * The accounts that still have something to purge, and whose services ended before $1, as did
+ * those of the owners of their teams.
+ */
 const LAPSED_ACCOUNTS = `
   SELECT id, personal_workspace_id AS "workspaceId"
   FROM accounts
-  WHERE greatest(services_end_at, lent_seat_until) < $1 AND (
+  WHERE $1 > (
+    SELECT max(payer.services_end_at)
+    FROM memberships
+    JOIN workspaces ON workspaces.id = workspace_id
+    JOIN entitlements payer ON payer.user_id = owner_id
+    WHERE memberships.user_id = accounts.id
+  ) AND (
     EXISTS (SELECT FROM records WHERE workspace_id = personal_workspace_id)
     OR EXISTS (SELECT FROM backups WHERE user_id = accounts.id)
   )
+`;
+
+/** The teams that still have activity, and whose members' services all ended before $1. */
+const LAPSED_TEAMS = `
+  SELECT id FROM workspaces
+  WHERE kind = 'pro' AND EXISTS (SELECT FROM audit_events WHERE workspace_id = workspaces.id)
+    AND $1 > (
+      SELECT max(services_end_at) FROM memberships JOIN entitlements USING (user_id)
+      WHERE workspace_id = workspaces.id
+    )
 `;
 
 interface LapsedAccount {
@@ -24,13 +44,14 @@ function daysBefore(now: Date, days: number): Date {
   return new Date(now.getTime() - days * DAY_MS);
 }
 
-async function purgeAccount(queries: Queries, { id, workspaceId }: LapsedAccount): Promise<void> {
-  // No cursor knows the new mark, so after a renewal each device offers its library again.
-  await queries.query(`
-    UPDATE workspaces SET version = 0, mark = gen_random_uuid() WHERE id = $1
-  `, [workspaceId]);
-  await queries.query('DELETE FROM earlier_marks WHERE workspace_id = $1', [workspaceId]);
+/** After a renewal, each device offers its copy again. */
+async function purgeRecords(queries: Queries, workspaceId: string): Promise<void> {
+  await resetCursors(queries, workspaceId);
   await queries.query('DELETE FROM records WHERE workspace_id = $1', [workspaceId]);
+}
+
+async function purgeAccount(queries: Queries, { id, workspaceId }: LapsedAccount): Promise<void> {
+  await purgeRecords(queries, workspaceId);
   await queries.query('DELETE FROM backups WHERE user_id = $1', [id]);
 }
 
@@ -47,6 +68,19 @@ export async function purgeLapsedAccounts(database: Database, now: Date): Promis
       }
     });
   }
+}
+
+/** Deletes the records and activity of teams that nobody has paid for. Their members stay. */
+export function purgeLapsedTeams(database: Database, now: Date): Promise<void> {
+  return database.transaction(async (queries) => {
+    const teams = await queries.query<{ id: string }>(`
+      ${LAPSED_TEAMS} ORDER BY id FOR NO KEY UPDATE
+    `, [daysBefore(now, CLOUD_RETENTION_DAYS)]);
+    for (const { id } of teams) {
+      await purgeRecords(queries, id);
+      await queries.query('DELETE FROM audit_events WHERE workspace_id = $1', [id]);
+    }
+  });
 }
 
 export async function purgeExpiredRows(queries: Queries, now: Date): Promise<void> {

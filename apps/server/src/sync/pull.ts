@@ -1,6 +1,7 @@
 import type { PullAnswer } from '@shellhaul/model/api/sync';
 import type { Queries } from '../database/database';
 import { decodeCursor, describePage, nextSpan } from '@shellhaul/model/api/cursor';
+import { isManager } from '@shellhaul/model/roles';
 import { readHeads, readSpan } from './sql';
 
 export interface Page extends Omit<PullAnswer, 'records' | 'serverTime'> {
@@ -15,7 +16,8 @@ export async function readPage(queries: Queries, userId: string, since: string):
   const cursor = decodeCursor(since);
   const heads = await readHeads(queries, userId, cursor);
   const span = nextSpan(cursor, heads);
-  const found = span && await readSpan(queries, span);
+  const { role } = heads.find(head => head.id === span?.workspaceId) ?? {};
+  const found = span && await readSpan(queries, span, isManager(role) ? undefined : userId);
   return { ...describePage(cursor, heads, found?.sent), recordsJson: found?.recordsJson ?? '[]' };
 }
 

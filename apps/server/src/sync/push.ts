@@ -1,10 +1,13 @@
 import type { Cursor } from '@shellhaul/model/api/cursor';
 import type { Conflict } from '@shellhaul/model/api/settle-push';
 import type { PushAnswer, PushRequest } from '@shellhaul/model/api/sync';
+import type { Actor } from '../activity/sql';
 import type { Database } from '../database/database';
 import { cursorAfterPush, decodeCursor } from '@shellhaul/model/api/cursor';
 import { screenPush, settlePush } from '@shellhaul/model/api/settle-push';
 import { idField } from '@shellhaul/model/fields';
+import { logEvents } from '../activity/sql';
+import { PushRules } from '../teams/push-rules';
 import { announceToMembers } from './change-feed';
 import { appendRecords, lockWorkspaces, readHeads, readHeld } from './sql';
 
@@ -16,18 +19,20 @@ function workspaceIdsOf({ records }: PushRequest): string[] {
 /** Stores what wins of a push, all in one transaction. */
 export function applyPush(
   database: Database,
-  userId: string,
+  actor: Actor,
   push: PushRequest,
   now: Date,
 ): Promise<Pick<PushAnswer, 'rejected' | 'cursor'> & { conflicts: Conflict[] }> {
   const cursor = decodeCursor(push.cursor);
 
   return database.transaction(async (queries) => {
-    await lockWorkspaces(queries, userId, workspaceIdsOf(push));
-    const heads = await readHeads(queries, userId, cursor);
+    await lockWorkspaces(queries, actor.userId, workspaceIdsOf(push));
+    const heads = await readHeads(queries, actor.userId, cursor);
     const { offers, rejected } = screenPush(push.records, heads);
     const stored = await readHeld(queries, offers.map(offer => offer.record));
-    const settlement = settlePush(offers, stored, now.getTime());
+    const teamRules = new PushRules(actor, heads.filter(head => head.kind === 'pro'), stored);
+    const permitted = teamRules.screen(offers);
+    const settlement = settlePush(permitted.offers, stored, now.getTime());
 
     const moved: Cursor = new Map();
     for (const head of heads) {
@@ -35,11 +40,14 @@ export function applyPush(
       if (writes.length > 0) {
         moved.set(head.id, await appendRecords(queries, head, writes, now));
         await announceToMembers(queries, head.id);
+        if (head.kind === 'pro') {
+          await logEvents({ queries, teamId: head.id, actor, now }, teamRules.eventsOf(writes));
+        }
       }
     }
     return {
-      rejected: [...rejected, ...settlement.rejected],
-      conflicts: settlement.conflicts,
+      rejected: [...rejected, ...permitted.rejected, ...settlement.rejected],
+      conflicts: settlement.conflicts.filter(conflict => teamRules.mayBeTold(conflict)),
       cursor: cursorAfterPush(cursor, heads, moved),
     };
   });

@@ -35,9 +35,9 @@ export function syncRoutes(services: Services): Handlers<'GET /sync' | 'POST /sy
       response.type('json').send(pageAsJson(page, now()));
     },
 
-    'POST /sync': async (request, response, { account: { userId } }) => {
+    'POST /sync': async (request, response, { account }) => {
       const push = parseRequest(pushRequestSchema, request.body);
-      const outcome = await applyPush(database, userId, push, now());
+      const outcome = await applyPush(database, account, push, now());
       response.json({ ...outcome, serverTime: now() });
     },
   };

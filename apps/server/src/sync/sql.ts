@@ -44,10 +44,14 @@ export async function readHeads(
   return heads;
 }
 
-/** The first page of a span, as a JSON array, and the part of the span that it covers. */
+/**
+ * The first page of a span, as a JSON array, and the part of the span that it covers. With
+ * `onlyKeysOf`, the keys that other users published are left out.
+ */
 export async function readSpan(
   queries: Queries,
   span: Span,
+  onlyKeysOf: string | undefined,
 ): Promise<{ recordsJson: string; sent: Span }> {
   // With a limit that it cannot see, PostgreSQL follows the index. With a plain one, it takes a
   // newly filled workspace for a small one, and sorts all of it for every page.
@@ -57,11 +61,12 @@ export async function readSpan(
       SELECT body, version, sum(octet_length(body)) OVER (ORDER BY version) AS bytes_so_far
       FROM records
       WHERE workspace_id = $1 AND version > $2 AND version <= $3
+        AND ($6::text IS NULL OR coalesce(body::json #>> '{data,userId}', $6) = $6)
       ORDER BY version
       LIMIT (SELECT $4::integer)
     ) AS candidates
     WHERE bytes_so_far - octet_length(body) < $5
-  `, [span.workspaceId, span.after, span.upTo, MAX_PAGE_RECORDS, PAGE_BYTES]);
+  `, [span.workspaceId, span.after, span.upTo, MAX_PAGE_RECORDS, PAGE_BYTES, onlyKeysOf]);
   return {
     recordsJson: `[${page?.bodies ?? ''}]`,
     sent: { ...span, upTo: page?.upTo ?? span.upTo },
@@ -89,7 +94,7 @@ function asJsonLines(values: unknown[]): string {
 /** Stores records under the workspace's next versions. The caller holds its lock. */
 export async function appendRecords(
   queries: Queries,
-  head: WorkspaceHead,
+  head: Position & { id: string },
   writes: Held[],
   now: Date,
 ): Promise<Position> {
@@ -114,4 +119,10 @@ export async function appendRecords(
     UPDATE workspaces SET version = $4, mark = $5 WHERE id = $1
   `, [head.id, head.mark, now, next.version, next.mark]);
   return next;
+}
+
+/** No cursor knows the new mark, so each device reads the workspace and offers its copy again. */
+export async function resetCursors(queries: Queries, id: string): Promise<void> {
+  await queries.query('UPDATE workspaces SET mark = gen_random_uuid() WHERE id = $1', [id]);
+  await queries.query('DELETE FROM earlier_marks WHERE workspace_id = $1', [id]);
 }

@@ -12,6 +12,8 @@ export const ERROR_STATUS = {
   'subscription-required': 403,
   'forbidden': 403,
   'not-found': 404,
+  'no-seat': 409,
+  'already-seated': 409,
   'too-large': 413,
   'backup-too-large': 413,
   'rate-limited': 429,
@@ -48,6 +50,8 @@ export function wrongCode(): Failure<ErrorCode> {
 }
 
 /** Also the answer for another user's things, so that it does not tell whether they exist. */
-export function notFound(thing: 'backup' | 'device' | 'route'): Failure<ErrorCode> {
+export function notFound(
+  thing: 'backup' | 'device' | 'invitation' | 'member' | 'route' | 'team',
+): Failure<ErrorCode> {
   return refusal('not-found', `There is no such ${thing}.`);
 }

@@ -17,6 +17,29 @@ export const OPEN_ROUTES = [
   'GET /pairing',
 ] as const;
 
+const ANY_PHONE: Permission = { devices: ['phone'], needsSubscription: false };
+const SUBSCRIBED_PHONE: Permission = { devices: ['phone'], needsSubscription: true };
+
+/**
+ * Their handlers also check the caller's role. Most work on any plan, so that anyone can join a
+ * team, and can leave or wind up one whose plan has ended.
+ */
+const TEAM_PERMISSIONS = {
+  'GET /teams': ANY_PHONE,
+  'POST /teams': SUBSCRIBED_PHONE,
+  'PATCH /teams/:id': ANY_PHONE,
+  'DELETE /teams/:id': ANY_PHONE,
+  'POST /teams/:id/leave': ANY_PHONE,
+  'PATCH /teams/:id/members/:userId': ANY_PHONE,
+  'DELETE /teams/:id/members/:userId': ANY_PHONE,
+  'POST /teams/:id/invitations': ANY_PHONE,
+  'DELETE /teams/:id/invitations/:invitationId': ANY_PHONE,
+  'POST /invitations/:id/accept': ANY_PHONE,
+  'POST /invitations/:id/decline': ANY_PHONE,
+  'GET /teams/:id/activity': SUBSCRIBED_PHONE,
+  'GET /teams/:id/activity/filters': SUBSCRIBED_PHONE,
+};
+
 /** Who may call each of the others. A server serves no route that is not named in this file. */
 const PERMISSIONS = {
   'POST /auth/sign-out': { devices: ['phone', 'browser'], needsSubscription: false },
@@ -32,13 +55,16 @@ const PERMISSIONS = {
   'POST /backups': { devices: ['phone'], needsSubscription: true },
   'GET /backups': { devices: ['phone'], needsSubscription: true },
   'GET /backups/:id': { devices: ['phone'], needsSubscription: true },
+  ...TEAM_PERMISSIONS,
 } satisfies Record<string, Permission>;
 
 export type OpenRoute = (typeof OPEN_ROUTES)[number];
 export type GuardedRoute = keyof typeof PERMISSIONS;
+export type TeamRoute = keyof typeof TEAM_PERMISSIONS;
 export type Route = OpenRoute | GuardedRoute;
 
 export const GUARDED_ROUTES = Object.keys(PERMISSIONS) as GuardedRoute[];
+export const TEAM_ROUTES = Object.keys(TEAM_PERMISSIONS) as TeamRoute[];
 
 export function requirePermission(
   route: GuardedRoute,

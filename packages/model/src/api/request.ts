@@ -17,6 +17,10 @@ export const MAX_BODY_BYTES: Partial<Record<Route, number>> = {
   'PATCH /devices/:id': MAX_FORM_BYTES,
   'POST /pairing/look-up': MAX_FORM_BYTES,
   'POST /pairing/confirm': MAX_FORM_BYTES,
+  'POST /teams': MAX_FORM_BYTES,
+  'PATCH /teams/:id': MAX_FORM_BYTES,
+  'POST /teams/:id/invitations': MAX_FORM_BYTES,
+  'PATCH /teams/:id/members/:userId': MAX_FORM_BYTES,
   'POST /sync': MAX_PUSH_BYTES,
   'POST /backups': MAX_BACKUP_BYTES,
 };

@@ -42,8 +42,7 @@ function rejection(
 }
 
 function screenRecord(pushed: UncheckedRecord, workspaces: Workspace[]): Offer | Rejection {
-  const role = workspaces.find(workspace => workspace.id === pushed.workspaceId)?.role;
-  if (role !== 'owner' && role !== 'admin') {
+  if (!workspaces.some(workspace => workspace.id === pushed.workspaceId)) {
     return rejection(pushed, 'forbidden', 'You may not change this workspace');
   }
   const { baseUpdatedAt, ...unchecked } = pushed;
@@ -58,7 +57,7 @@ function screenRecord(pushed: UncheckedRecord, workspaces: Workspace[]): Offer |
   return { record: check.record, baseUpdatedAt: base.data };
 }
 
-/** Parts a push into the records that its sender may store in `workspaces`, and the rest. */
+/** Parts a push into the well-formed records for its sender's `workspaces`, and the rest. */
 export function screenPush(
   records: UncheckedRecord[],
   workspaces: Workspace[],

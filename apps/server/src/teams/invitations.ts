@@ -1,0 +1,104 @@
+import type { ReceivedInvitation, Seats, SentInvitation } from '@shellhaul/model/api/teams';
+import type { Actor, TeamChange } from '../activity/sql';
+import type { Queries } from '../database/database';
+import { notFound, refusal } from '@shellhaul/model/api/errors';
+import { seatProblem } from '@shellhaul/model/api/teams';
+import { logEvent } from '../activity/sql';
+import { announceToUser } from '../sync/change-feed';
+import { listMembers } from './members';
+import { lockTeam, readTeam } from './teams';
+
+export function listSent(queries: Queries, teamId: string): Promise<SentInvitation[]> {
+  return queries.query<SentInvitation>(`
+    SELECT id, email, invited_at AS "invitedAt" FROM invitations
+    WHERE workspace_id = $1
+    ORDER BY invited_at, id
+  `, [teamId]);
+}
+
+export function listReceived(queries: Queries, email: string): Promise<ReceivedInvitation[]> {
+  return queries.query<ReceivedInvitation>(`
+    SELECT invitations.id, workspaces.name AS "teamName", users.email AS "ownerEmail"
+    FROM invitations
+    JOIN workspaces ON workspaces.id = workspace_id
+    JOIN users ON users.id = owner_id
+    WHERE invitations.email = $1
+    ORDER BY invited_at, invitations.id
+  `, [email]);
+}
+
+function requireFreeSeat(seats: Seats): void {
+  const problem = seatProblem(seats);
+  if (problem !== undefined) {
+    throw refusal('no-seat', problem);
+  }
+}
+
+export async function invite(
+  change: TeamChange,
+  email: string,
+): Promise<{ id: string; teamName: string }> {
+  const { queries, teamId, now } = change;
+  const seated = [...await listMembers(queries, teamId), ...await listSent(queries, teamId)];
+  if (seated.some(each => each.email === email)) {
+    throw refusal('already-seated', `${email} is already a member or invited.`);
+  }
+  const team = await readTeam(change);
+  requireFreeSeat(team);
+  const [invitation] = await queries.query<{ id: string }>(`
+    INSERT INTO invitations (workspace_id, email, invited_at) VALUES ($1, $2, $3) RETURNING id
+  `, [teamId, email, now]);
+  await logEvent(change, 'member.invited', email);
+  return { id: invitation!.id, teamName: team.name };
+}
+
+/** Resolves to the address that it was for. */
+async function deleteInvitation({ queries, teamId }: TeamChange, id: string): Promise<string> {
+  const [deleted] = await queries.query<{ email: string }>(`
+    DELETE FROM invitations WHERE workspace_id = $1 AND id = $2 RETURNING email
+  `, [teamId, id]);
+  if (!deleted) {
+    throw notFound('invitation');
+  }
+  return deleted.email;
+}
+
+export async function withdraw(change: TeamChange, id: string): Promise<void> {
+  await logEvent(change, 'member.uninvited', await deleteInvitation(change, id));
+}
+
+/** Uses up an invitation to the actor, and takes its team's lock. */
+export async function takeInvitation(
+  queries: Queries,
+  actor: Actor,
+  id: string,
+  now: Date,
+): Promise<TeamChange> {
+  const [invitation] = await queries.query<{ teamId: string }>(`
+    SELECT workspace_id AS "teamId" FROM invitations WHERE id = $1 AND email = $2
+  `, [id, actor.email]);
+  if (!invitation) {
+    throw notFound('invitation');
+  }
+  const change = { queries, teamId: invitation.teamId, actor, now };
+  await lockTeam(queries, change.teamId);
+  await deleteInvitation(change, id);
+  return change;
+}
+
+export async function accept(change: TeamChange): Promise<void> {
+  const { queries, teamId, actor, now } = change;
+  // The plan may have shrunk since. What seats are left go to those who answer first.
+  const { seats } = await readTeam(change);
+  const members = await listMembers(queries, teamId);
+  requireFreeSeat({ seats, seatsUsed: members.length });
+  await queries.query(`
+    INSERT INTO memberships (workspace_id, user_id, role, joined_at) VALUES ($1, $2, 'member', $3)
+  `, [teamId, actor.userId, now]);
+  await logEvent(change, 'member.joined', actor.email);
+  await announceToUser(queries, actor.userId);
+}
+
+export function decline(change: TeamChange): Promise<void> {
+  return logEvent(change, 'member.declined', change.actor.email);
+}
