@@ -2,7 +2,7 @@ import type { Host } from '@shellhaul/model/records';
 import type { ReactNode } from 'react';
 import type { MenuItem } from '../../ui/menu';
 import { addressOf } from '@shellhaul/model/host-list';
-import { deleteHost, describeHostDeletion } from '@shellhaul/workbench/hosts/delete-host';
+import { describeHostDeletion, hostDeletions } from '@shellhaul/sync/host-edits';
 import { router } from 'expo-router';
 import { useAtomValue } from 'jotai';
 import Server from 'lucide-react-native/icons/server';
@@ -50,19 +50,19 @@ function LastConnected({ hostId }: { hostId: string }): ReactNode {
 }
 
 function useHostMenu(host: Host): MenuItem[] {
-  const workbench = useWorkbench();
+  const { library } = useWorkbench();
   const dialogs = useDialogs();
   const toast = useToast();
 
   async function confirmDelete(): Promise<void> {
     const confirmed = await dialogs.confirm({
       title: `Delete ${host.data.label}?`,
-      message: describeHostDeletion(workbench, host),
+      message: describeHostDeletion(library, [host]),
       confirmLabel: 'Delete',
       destructive: true,
     });
     if (confirmed) {
-      await deleteHost(workbench, host);
+      await library.write(hostDeletions(library, [host]));
       toast('Host deleted');
     }
   }
