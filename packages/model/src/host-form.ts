@@ -99,6 +99,10 @@ export function portFromText(text: string): number {
   return /^\d+$/.test(port) ? Number(port) : Number.NaN;
 }
 
+export function tagsFromText(text: string): string[] {
+  return text.split(',').map(tag => tag.trim()).filter(tag => tag !== '');
+}
+
 function findHost(destination: string, hosts: Host[]): Host | undefined {
   const { hostname, username, port } = parseDestination(destination);
   return hosts.find(({ data }) =>
@@ -118,6 +122,6 @@ function sharedFromForm(form: Record<SharedField, string>): Pick<HostData, Share
   return {
     port: portFromText(form.port),
     username: form.username,
-    tags: form.tags.split(',').filter(tag => tag.trim() !== ''),
+    tags: tagsFromText(form.tags),
   };
 }

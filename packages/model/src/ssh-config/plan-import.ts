@@ -9,11 +9,15 @@ import { HostPlanner } from './host-planner';
 import { RouteFinder } from './route';
 import { skippedLines } from './skipped-lines';
 
+const NO_HOSTS = 'This names no host. A host starts with a line such as Host web-1.';
+
 export interface ImportPlan {
   hosts: PlannedHost[];
   skipped: Skipped[];
   /** Whether any host names no User, and so takes `defaultUsername`. */
   usesDefaultUsername: boolean;
+  /** What is wrong with the text as a whole. */
+  problem?: string;
 }
 
 export interface ImportOptions {
@@ -22,33 +26,27 @@ export interface ImportOptions {
   defaultUsername: string;
 }
 
-/**
- * What importing an OpenSSH client config would add. It reads nothing but `text`, and fails as
- * `bad-config` or `too-large`.
- */
+/** What importing an OpenSSH client config would add. It reads nothing but `text`. */
 export function planImport(text: string, options: ImportOptions): ImportPlan {
-  const config = readConfig(text);
+  try {
+    return planConfig(readConfig(text), options);
+  } catch (error) {
+    if (!isFailure(error, 'bad-config', 'too-large')) {
+      throw error;
+    }
+    return { hosts: [], skipped: [], usesDefaultUsername: false, problem: error.message };
+  }
+}
+
+function planConfig(config: Config, options: ImportOptions): ImportPlan {
   const finder = new RouteFinder(config, options.defaultUsername);
   const { stops, skipped } = findRoutes(config, finder);
   return {
     hosts: new HostPlanner(options.savedHosts, stops).plan(),
     skipped: [...skipped, ...skippedLines(config)],
     usesDefaultUsername: finder.hasUsedDefaultUsername,
+    problem: config.named.size === 0 ? NO_HOSTS : undefined,
   };
-}
-
-/** The new hosts to save. One that was left out stays in if a chosen one jumps through it. */
-export function chosenHosts(plan: ImportPlan, leftOutIds: ReadonlySet<string>): PlannedHost[] {
-  const newHosts = new Map(plan.hosts.filter(host => !host.isSaved).map(host => [host.id, host]));
-  const chosen = new Set([...newHosts.values()].filter(host => !leftOutIds.has(host.id)));
-  // A Set's loop also visits what is added to it meanwhile.
-  for (const { data } of chosen) {
-    const jumpHost = newHosts.get(data.jumpHostId ?? '');
-    if (jumpHost) {
-      chosen.add(jumpHost);
-    }
-  }
-  return [...chosen];
 }
 
 function findRoutes(config: Config, finder: RouteFinder): { stops: Stop[]; skipped: Skipped[] } {

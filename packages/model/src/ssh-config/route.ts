@@ -38,12 +38,15 @@ export class RouteFinder {
 
   /** `givenJumps` are as on the command line, where they beat the destination's own proxy. */
   private follow(destination: Destination, givenJumps: Destination[], depth: number): Stop {
-    if (depth > MAX_JUMP_HOSTS) {
-      throw notImportable(`Its jump hosts lead in a circle, or are more than ${MAX_JUMP_HOSTS}.`);
-    }
     const { stop, jumps } = this.describe(destination, givenJumps, depth > 0);
     const nearest = jumps.at(-1);
-    return nearest ? { ...stop, via: this.follow(nearest, jumps.slice(0, -1), depth + 1) } : stop;
+    if (!nearest) {
+      return stop;
+    }
+    if (depth === MAX_JUMP_HOSTS || isItself(nearest, stop.data)) {
+      throw notImportable(`Its jump hosts lead in a circle, or are more than ${MAX_JUMP_HOSTS}.`);
+    }
+    return { ...stop, via: this.follow(nearest, jumps.slice(0, -1), depth + 1) };
   }
 
   private describe(
@@ -127,6 +130,13 @@ function readJumps(list: string, name: string, host: HostData): Destination[] {
     const { hostname, username, port } = parseDestination(jump.trim());
     return { name: hostname, user: username, port };
   });
+}
+
+/** What `ssh` refuses as a "jumphost loop". */
+function isItself({ name, user, port = '' }: Destination, host: HostData): boolean {
+  return name === host.hostname
+    && portFromText(port) === host.port
+    && (user ?? host.username) === host.username;
 }
 
 function prefersPassword({ certain }: HostSettings): boolean {

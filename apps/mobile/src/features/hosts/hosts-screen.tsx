@@ -16,6 +16,7 @@ import { useSortedHosts } from './use-hosts';
 
 const addHost = (): void => router.navigate('/hosts/new');
 const importFromTemplate = (): void => router.navigate('/templates');
+const importConfig = (): void => router.navigate('/hosts/import');
 const idOf = (host: Host): string => host.id;
 
 export function HostsScreen(): ReactNode {
@@ -24,7 +25,10 @@ export function HostsScreen(): ReactNode {
     return <TabScreen title="Hosts"><NoHosts /></TabScreen>;
   }
 
-  const imports = [{ label: 'Import from template', onPress: importFromTemplate }];
+  const imports = [
+    { label: 'Import from template', onPress: importFromTemplate },
+    { label: 'Import SSH config', onPress: importConfig },
+  ];
   const actions = (
     <>
       <MenuButton label="Other ways to add hosts" items={imports} />
@@ -62,6 +66,7 @@ function NoHosts(): ReactNode {
       >
         <Button icon={Plus} label="Add" onPress={addHost} />
         <Button variant="secondary" label="Import from template" onPress={importFromTemplate} />
+        <Button variant="plain" label="Import SSH config" onPress={importConfig} />
       </EmptyState>
     </ScrollArea>
   );

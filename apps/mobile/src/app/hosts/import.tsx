@@ -1,0 +1,1 @@
+export { ImportConfigScreen as default } from '../../features/ssh-config/import-config-screen';

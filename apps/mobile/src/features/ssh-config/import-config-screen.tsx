@@ -1,0 +1,94 @@
+import type { PlannedHost } from '@shellhaul/model/ssh-config/host-planner';
+import type { ImportPlan } from '@shellhaul/model/ssh-config/plan-import';
+import type { ReactNode } from 'react';
+import { MAX_CONFIG_BYTES } from '@shellhaul/model/ssh-config/config';
+import { planImport } from '@shellhaul/model/ssh-config/plan-import';
+import { decodeTextFile } from '@shellhaul/model/text-file';
+import { countOf } from '@shellhaul/model/wording';
+import { importOf } from '@shellhaul/sync/host-edits';
+import * as Clipboard from 'expo-clipboard';
+import ClipboardPaste from 'lucide-react-native/icons/clipboard-paste';
+import FileText from 'lucide-react-native/icons/file-text';
+import { useState } from 'react';
+import { useWorkbench } from '../../app-context';
+import { Button, ButtonRow } from '../../ui/button';
+import { Section } from '../../ui/card';
+import { useDiscardGuard } from '../../ui/leaving';
+import { ScrollScreen } from '../../ui/screen';
+import { TextField } from '../../ui/text-field';
+import { useToast } from '../../ui/toast';
+import { ImportPreview } from './import-preview';
+
+const NOTE = 'Nothing in it is run, and no key is read.';
+
+export function ImportConfigScreen(): ReactNode {
+  const { library, services, store } = useWorkbench();
+  const toast = useToast();
+  const [text, setText] = useState('');
+  const [defaultUsername, setDefaultUsername] = useState('');
+  const [plan, setPlan] = useState<ImportPlan>();
+  const leave = useDiscardGuard(text !== '');
+
+  function type(typed: string): void {
+    setText(typed);
+    setPlan(undefined);
+  }
+
+  function preview(config: string, username: string = defaultUsername): void {
+    const savedHosts = store.get(library.all('host'));
+    setText(config);
+    setDefaultUsername(username);
+    setPlan(planImport(config, { savedHosts, defaultUsername: username }));
+  }
+
+  async function paste(): Promise<void> {
+    preview(await Clipboard.getStringAsync());
+  }
+
+  async function pickFile(): Promise<void> {
+    const picked = await services.documents.pick(MAX_CONFIG_BYTES);
+    if (picked) {
+      preview(decodeTextFile(picked.name, picked.bytes));
+    }
+  }
+
+  async function importHosts(hosts: PlannedHost[]): Promise<void> {
+    await library.write(hosts.map(importOf));
+    toast(`${countOf(hosts.length, 'host')} imported`);
+    leave();
+  }
+
+  if (plan && plan.problem === undefined) {
+    return (
+      <ImportPreview
+        plan={plan}
+        defaultUsername={defaultUsername}
+        onDefaultUsername={username => preview(text, username)}
+        onEditText={() => setPlan(undefined)}
+        onImport={importHosts}
+      />
+    );
+  }
+  return (
+    <ScrollScreen
+      title="Import an SSH config"
+      footer={<Button label="Preview" onPress={() => preview(text)} />}
+    >
+      <Section padded note={NOTE}>
+        <TextField
+          multiline
+          kind="code"
+          label="SSH config"
+          hint="Such as ~/.ssh/config from your computer."
+          value={text}
+          error={plan?.problem}
+          onChangeText={type}
+        />
+        <ButtonRow>
+          <Button grow variant="secondary" icon={ClipboardPaste} label="Paste" onPress={paste} />
+          <Button grow variant="secondary" icon={FileText} label="Pick a file" onPress={pickFile} />
+        </ButtonRow>
+      </Section>
+    </ScrollScreen>
+  );
+}

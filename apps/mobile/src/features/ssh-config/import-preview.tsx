@@ -1,0 +1,121 @@
+import type { HostChoice } from '@shellhaul/model/ssh-config/choice';
+import type { PlannedHost } from '@shellhaul/model/ssh-config/host-planner';
+import type { ImportPlan } from '@shellhaul/model/ssh-config/plan-import';
+import type { Skipped } from '@shellhaul/model/ssh-config/skipped-lines';
+import type { ReactNode } from 'react';
+import type { Group } from '../../ui/card-list';
+import { addressOf } from '@shellhaul/model/host-list';
+import { choicesOf, chosenHosts, toggled } from '@shellhaul/model/ssh-config/choice';
+import { countOf } from '@shellhaul/model/wording';
+import UserRound from 'lucide-react-native/icons/user-round';
+import { useState } from 'react';
+import { Button, ButtonRow } from '../../ui/button';
+import { Card } from '../../ui/card';
+import { GroupedList } from '../../ui/card-list';
+import { useDialogs } from '../../ui/dialogs/dialogs';
+import { Row } from '../../ui/row';
+import { Screen } from '../../ui/screen';
+import { Text } from '../../ui/text';
+
+type Line = HostChoice | Skipped;
+
+const keyOf = (line: Line): string => 'host' in line ? line.key : `${line.line} ${line.subject}`;
+
+interface UsernameProps {
+  defaultUsername: string;
+  onDefaultUsername: (username: string) => void;
+}
+
+interface ImportPreviewProps extends UsernameProps {
+  plan: ImportPlan;
+  onEditText: () => void;
+  onImport: (hosts: PlannedHost[]) => Promise<void>;
+}
+
+export function ImportPreview(props: ImportPreviewProps): ReactNode {
+  const { plan, onEditText, onImport, ...username } = props;
+  const [leftOutIds, setLeftOutIds] = useState<ReadonlySet<string>>(() => new Set());
+  const chosen = chosenHosts(plan, leftOutIds);
+  const toggle = (id: string): void => setLeftOutIds(toggled(leftOutIds, id));
+  const groups: Group<Line>[] = [
+    { title: 'Skipped', items: plan.skipped },
+    { title: 'Hosts', items: choicesOf(plan, leftOutIds) },
+  ];
+
+  const footer = (
+    <ButtonRow>
+      <Button variant="secondary" label="Edit text" onPress={onEditText} />
+      <Button
+        grow
+        label={`Import ${countOf(chosen.length, 'host')}`}
+        disabled={chosen.length === 0}
+        onPress={() => onImport(chosen)}
+      />
+    </ButtonRow>
+  );
+  return (
+    <Screen title="Import an SSH config" footer={footer}>
+      <GroupedList
+        groups={groups}
+        keyOf={keyOf}
+        header={plan.usesDefaultUsername ? <UsernameCard {...username} /> : undefined}
+        renderRow={line => 'host' in line
+          ? <HostRow choice={line} onToggle={() => toggle(line.host.id)} />
+          : <SkippedRow {...line} />}
+      />
+    </Screen>
+  );
+}
+
+function UsernameCard({ defaultUsername, onDefaultUsername }: UsernameProps): ReactNode {
+  const dialogs = useDialogs();
+
+  async function ask(): Promise<void> {
+    await dialogs.askText({
+      title: 'Hosts with no User',
+      message: 'For these, ssh would take your username on the computer.',
+      label: 'Username',
+      kind: 'code',
+      initial: defaultUsername,
+      confirmLabel: 'Use',
+      submit: async username => onDefaultUsername(username),
+    });
+  }
+
+  return (
+    <Card>
+      <Row
+        icon={UserRound}
+        iconTone={defaultUsername ? 'accent' : 'warn'}
+        title="Hosts with no User"
+        subtitle={defaultUsername ? `Log in as ${defaultUsername}` : 'Give a username for them'}
+        leadsOn
+        onPress={ask}
+      />
+    </Card>
+  );
+}
+
+function HostRow({ choice, onToggle }: { choice: HostChoice; onToggle: () => void }): ReactNode {
+  const { host: { data, jumpHostLabel, cautions }, isChosen, fixedBecause } = choice;
+  const subtitle = (
+    <>
+      <Text mono variant="detail">{addressOf(data)}</Text>
+      {jumpHostLabel !== undefined && <Text variant="detail">via {jumpHostLabel}</Text>}
+      {cautions.length > 0 && <Text variant="detail" tone="warn">{cautions.join(' ')}</Text>}
+      {fixedBecause !== undefined && <Text variant="detail" tone="accent">{fixedBecause}</Text>}
+    </>
+  );
+  return (
+    <Row
+      title={data.label}
+      subtitle={subtitle}
+      checked={choice.host.isSaved ? undefined : isChosen}
+      onPress={fixedBecause === undefined ? onToggle : undefined}
+    />
+  );
+}
+
+function SkippedRow({ line, subject, reason }: Skipped): ReactNode {
+  return <Row mono="title" lines={0} title={subject} subtitle={`Line ${line}. ${reason}`} />;
+}
