@@ -1,0 +1,90 @@
+import type { AskingBrowser } from '@shellhaul/model/api/pairing';
+import type { ReactNode } from 'react';
+import { PAIRING_CODE_CHARACTERS } from '@shellhaul/model/api/pairing';
+import { describeError } from '@shellhaul/model/failure';
+import { confirmPairing, lookUpPairing } from '@shellhaul/sync/pairing-api';
+import { useAtomValue } from 'jotai';
+import { useState } from 'react';
+import { useWorkbench } from '../../app-context';
+import { useSingleAttempt } from '../../ui/action';
+import { Button } from '../../ui/button';
+import { Section } from '../../ui/card';
+import { useDialogs } from '../../ui/dialogs/dialogs';
+import { goBack } from '../../ui/leaving';
+import { Notice } from '../../ui/notice';
+import { ScrollScreen } from '../../ui/screen';
+import { Text } from '../../ui/text';
+import { TextField } from '../../ui/text-field';
+import { useToast } from '../../ui/toast';
+import { useSyncActions } from '../sync/use-sync-actions';
+
+const WARNING = 'It will be able to read and change your hosts and commands, but no password or '
+  + 'private key. Pair only a browser that is in front of you, never a code that someone sent.';
+const SYNC_IS_OFF = 'Sync is off, so this phone and the browser will not see each other’s changes.';
+
+/** The code is only ever typed: one in a link could come from a stranger's browser. */
+export function PairingScreen(): ReactNode {
+  const { account, sync } = useWorkbench();
+  const state = useAtomValue(account.state);
+  const isSyncOn = useAtomValue(sync.isOn);
+  const { turnOn } = useSyncActions();
+  const dialogs = useDialogs();
+  const toast = useToast();
+  const { attempt, busy } = useSingleAttempt();
+  const [code, setCode] = useState('');
+  const [problem, setProblem] = useState<string>();
+
+  function askAbout({ name, networkAddress }: AskingBrowser): Promise<boolean> {
+    const message = `It asks from ${networkAddress}. ${WARNING}`;
+    return dialogs.confirm({ title: `Pair ${name}?`, message, confirmLabel: 'Pair' });
+  }
+
+  async function pair(): Promise<void> {
+    const browser = await lookUpPairing(account.api(), code);
+    if (await askAbout(browser)) {
+      await confirmPairing(account.api(), code);
+      toast(`${browser.name} is paired`);
+      goBack();
+    }
+  }
+
+  function submit(): void {
+    attempt(() => pair().catch(error => setProblem(describeError(error))));
+  }
+
+  function type(text: string): void {
+    setCode(text);
+    setProblem(undefined);
+  }
+
+  const address = state.kind === 'signed-out' ? 'the web editor' : state.serverUrl;
+  return (
+    <ScrollScreen
+      title="Pair a browser"
+      footer={<Button label="Continue" busy={busy} onPress={submit} />}
+    >
+      <Text tone="soft" className="px-4">
+        On your computer, open <Text selectable>{address}</Text> and enter its code here.
+      </Text>
+      <Section padded>
+        <TextField
+          autoFocus
+          label="Pairing code"
+          kind="code"
+          autoCapitalize="characters"
+          hint={`${PAIRING_CODE_CHARACTERS} letters and digits, in any case.`}
+          className="text-center text-[22px] tracking-[4px]"
+          value={code}
+          error={problem}
+          onChangeText={type}
+          onSubmitEditing={submit}
+        />
+      </Section>
+      {!isSyncOn && (
+        <Notice tone="warn" message={SYNC_IS_OFF}>
+          <Button grow variant="secondary" label="Turn on sync" onPress={turnOn} />
+        </Notice>
+      )}
+    </ScrollScreen>
+  );
+}
