@@ -7,6 +7,12 @@ import { PORTS } from './ports';
 
 export const DATA_FOLDER = join(import.meta.dirname, '../.dev-data');
 
+export const WEB_EDITOR_COMMAND: ConcurrentlyCommandInput = {
+  name: 'web',
+  command: 'vite',
+  cwd: join(import.meta.dirname, 'web'),
+};
+
 export function expoCommand(
   project: 'phone' | 'preview',
   flags: string,

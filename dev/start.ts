@@ -2,7 +2,7 @@ import { join } from 'node:path';
 import { startBridge } from './bridge/server';
 import { startDemoHost } from './demo-host/demo-host';
 import { exitIfPortTaken, PORTS } from './ports';
-import { DATA_FOLDER, expoCommand, runTogether } from './processes';
+import { DATA_FOLDER, expoCommand, runTogether, WEB_EDITOR_COMMAND } from './processes';
 import { startDevServer } from './server/dev-server';
 
 const hostname = '127.0.0.1';
@@ -20,12 +20,14 @@ console.log(`
   Phone preview  ${pageOrigin}  (the first load takes about a minute)
   Demo host      ${username}@${hostname}:${port}  (already in the app)
   Sync server    ${server.summary}
+  Web editor     http://${hostname}:${PORTS.web}  (in the app: Settings, Pair a browser)
 
   Ctrl-C stops everything.
 `);
 
+const settings = { bridgeUrl: bridge.url, serverUrl: server.url };
 await runTogether(
-  [expoCommand('preview', '--web --localhost', { bridgeUrl: bridge.url, serverUrl: server.url })],
+  [expoCommand('preview', '--web --localhost', settings), WEB_EDITOR_COMMAND],
   async () => {
     await Promise.all([demoHost.stop(), server.stop()]);
   },

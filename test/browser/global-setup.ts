@@ -1,6 +1,7 @@
 import type { TestProject } from 'vitest/node';
 import { findChromium } from './chromium';
 import { servePreview } from './preview-build';
+import { buildWebEditor } from './web-build';
 
 declare module 'vitest' {
   interface ProvidedContext {
@@ -10,6 +11,7 @@ declare module 'vitest' {
 
 export default async function setUp(project: TestProject): Promise<() => void> {
   findChromium();
+  await buildWebEditor();
   const preview = await servePreview();
   project.provide('previewUrl', preview.url);
   return preview.stop;

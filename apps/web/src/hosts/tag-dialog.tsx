@@ -1,0 +1,62 @@
+import type { Host } from '@shellhaul/model/records';
+import type { ReactNode, SyntheticEvent } from 'react';
+import { describeError } from '@shellhaul/model/failure';
+import { tagsFromText } from '@shellhaul/model/host-form';
+import { countOf, listNames } from '@shellhaul/model/wording';
+import { useState } from 'react';
+import { useWrite } from '../session/changes';
+import { useSession } from '../session/context';
+import { Button } from '../ui/button';
+import { Dialog, useShowDialog } from '../ui/dialog';
+import { TextField } from '../ui/fields';
+
+export function useTagHosts(): (hosts: Host[]) => Promise<void> {
+  const show = useShowDialog();
+  return hosts => show<void>(close => <TagDialog hosts={hosts} onClose={close} />);
+}
+
+function TagDialog({ hosts, onClose }: { hosts: Host[]; onClose: () => void }): ReactNode {
+  const { replica } = useSession();
+  const write = useWrite();
+  const [text, setText] = useState('');
+  const [error, setError] = useState<string>();
+  const typed = tagsFromText(text);
+  const amount = countOf(hosts.length, 'host');
+
+  function retag(change: (tags: string[]) => string[], announcement: string): void {
+    // They are read again, since another device may have changed them while this was open.
+    const edits = hosts
+      .flatMap(({ id }) => replica.get('host', id) ?? [])
+      .map(host => ({ ...host, data: { ...host.data, tags: change(host.data.tags) } }));
+    write(edits, announcement).then(onClose, (failure: unknown) => setError(describeError(failure)));
+  }
+
+  function add(event: SyntheticEvent): void {
+    event.preventDefault();
+    retag(tags => [...new Set([...tags, ...typed])], `Tagged ${amount}`);
+  }
+
+  function remove(): void {
+    retag(tags => tags.filter(tag => !typed.includes(tag)), `Untagged ${amount}`);
+  }
+
+  const names = listNames(hosts.map(host => host.data.label));
+  return (
+    <Dialog title={`Tag ${amount}`} message={names} onCancel={onClose}>
+      <form onSubmit={add}>
+        <TextField
+          label="Tags"
+          placeholder="production, web"
+          value={text}
+          error={error}
+          onChange={setText}
+        />
+        <div className="mt-5 flex justify-end gap-2">
+          <Button variant="plain" onPress={onClose}>Cancel</Button>
+          <Button disabled={typed.length === 0} onPress={remove}>Remove</Button>
+          <Button disabled={typed.length === 0} variant="primary" type="submit">Add</Button>
+        </div>
+      </form>
+    </Dialog>
+  );
+}
