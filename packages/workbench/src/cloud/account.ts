@@ -82,11 +82,13 @@ export class Account {
   /** The routes of this account's server. A refusal on any of them updates the account's state. */
   api(): ApiClient {
     const session = this.session();
-    const endpoint = {
-      serverUrl: session.serverUrl,
-      readToken: () => readToken(this.core.services.secureStore, session),
-    };
-    return new ApiClient(endpoint, error => this.noteFailure(session, error));
+    return this.client(session, async (error) => {
+      await this.noteIfEnded(session, error);
+      if (isFailure(error, 'subscription-required')) {
+        // The caller reports the refusal itself, whether or not the plan can be read now.
+        await Promise.allSettled([this.refresh()]);
+      }
+    });
   }
 
   session(): Session {
@@ -100,7 +102,8 @@ export class Account {
   /** Reads the account again, to learn of a plan that began or ended. */
   async refresh(signal?: AbortSignal): Promise<void> {
     const session = this.session();
-    const profile = await this.api().readAccount(signal);
+    const client = this.client(session, error => this.noteIfEnded(session, error));
+    const profile = await client.readAccount(signal);
     if (this.isCurrent(session)) {
       await this.stored.set({ kind: 'signed-in', ...session, profile });
     }
@@ -118,6 +121,14 @@ export class Account {
   async delete(): Promise<void> {
     await this.api().deleteAccount();
     await this.forget();
+  }
+
+  private client(session: Session, onFailure: (error: unknown) => Promise<void>): ApiClient {
+    const endpoint = {
+      serverUrl: session.serverUrl,
+      readToken: () => readToken(this.core.services.secureStore, session),
+    };
+    return new ApiClient(endpoint, onFailure);
   }
 
   private chooseServer(typed: string | undefined): string {
@@ -138,15 +149,9 @@ export class Account {
     return state.kind === 'signed-in' && state.profile.deviceId === profile.deviceId;
   }
 
-  private async noteFailure(session: Session, error: unknown): Promise<void> {
-    if (!this.isCurrent(session)) {
-      return;
-    }
-    if (isFailure(error, 'signed-out')) {
+  private async noteIfEnded(session: Session, error: unknown): Promise<void> {
+    if (isFailure(error, 'signed-out') && this.isCurrent(session)) {
       await this.stored.set({ kind: 'ended', ...session });
-    } else if (isFailure(error, 'subscription-required')) {
-      // The caller reports the refusal itself, whether or not the plan can be read now.
-      await Promise.allSettled([this.refresh()]);
     }
   }
 }
