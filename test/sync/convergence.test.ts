@@ -25,19 +25,20 @@ function step(weight, kind, fields = {}) {
 }
 
 const plainStep = fc.oneof(
-  step(30, 'edit', { id }),
+  step(24, 'edit', { id }),
+  step(10, 'add'),
   step(8, 'delete', { id }),
   step(16, 'sync'),
   step(3, 'backUp'),
   step(3, 'restore', { removeOthers: fc.boolean() }),
   step(5, 'restart'),
   step(8, 'setClock', { errorMs: fc.constantFrom(0, 2000, 45_000, 365 * DAY_MS, -365 * DAY_MS) }),
-  step(1, 'dumpOrRollBack'),
+  step(2, 'dumpOrRollBack'),
 );
 
 const troubledSync = step(1, 'sync', {
   lose: fc.constantFrom(undefined, 'pull-answer', 'push', 'push-answer', 'push-answer'),
-  meanwhile: fc.array(plainStep, { maxLength: 3 }),
+  meanwhile: fc.array(fc.oneof(plainStep, step(1, 'editWaiting')), { maxLength: 3 }),
 });
 
 const anyStep = fc.noBias(fc.oneof({ weight: 3, arbitrary: plainStep }, troubledSync));
@@ -70,6 +71,17 @@ class Story {
     const label = `edit-${this.typed.length}`;
     this.typed.push(label);
     await library.save('host', hostData({ label }), { id });
+  }
+
+  add(device) {
+    return this.edit(device, { id: crypto.randomUUID() });
+  }
+
+  async editWaiting(device) {
+    const newest = [...device.library.queued()].at(-1);
+    if (newest) {
+      await this.edit(device, newest.record);
+    }
   }
 
   delete(device, { id }) {
@@ -107,6 +119,7 @@ class Story {
   async dumpOrRollBack() {
     if (this.dump) {
       await server.restore(this.dump);
+      this.dump = undefined;
     } else {
       this.dump = await server.dump();
     }

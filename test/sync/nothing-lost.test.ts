@@ -292,6 +292,22 @@ describe('a restore', () => {
     expect(hostLabels(first)).toEqual(['host-1', 'host-2', 'host-3']);
     expect(hostLabels(second)).toEqual(['host-1', 'host-2', 'host-3']);
   });
+
+  it('made before a new phone first syncs cannot be undone at the account’s cost', async () => {
+    const first = await syncingPhone(server);
+    await addHosts(first, 1);
+    const backup = await first.backups.create();
+    const second = await newPhone(server);
+    await signIn(second, server, emailOf(first));
+    await second.restore.openBackup(backup.id);
+    await second.restore.apply(second.store.get(second.restore.preview));
+    await second.sync.turnOn();
+
+    await second.restore.undo();
+    await syncInTurn(first, second, first);
+
+    expect(hostLabels(first)).toEqual(['host-1']);
+  });
 });
 
 describe('a subscription that lapses', () => {

@@ -23,7 +23,7 @@ const FIELD_NAMES: Record<string, string> = {
   hostname: 'Hostname',
   port: 'Port',
   username: 'Username',
-  authMethod: 'Signs in with',
+  authMethod: 'Logs in with',
   keyId: 'Key',
   jumpHostId: 'Jump host',
   tags: 'Tags',

@@ -6,6 +6,7 @@ import { Failure } from '@shellhaul/model/failure';
 import { startEmpty, startMerged } from '@shellhaul/sync/start-over';
 import { atom } from 'jotai/vanilla';
 import { z } from 'zod';
+import { readLastRestore } from '../library/history-table';
 import { openLocalValue } from '../storage/local-value';
 
 const ownerSchema = z.object({ serverUrl: z.string(), email: z.string() }).nullable();
@@ -50,7 +51,10 @@ export class Ownership {
   /** Gives the library to the signed-in account, or moves it to Recently deleted first. */
   async handOver(choice: 'merge' | 'start-empty'): Promise<void> {
     const { serverUrl, profile } = this.account.session();
-    await this.core.library.update(choice === 'merge' ? startMerged : startEmpty);
+    const { database, library } = this.core;
+    // What an earlier restore added may be the account's too, and an undo would delete it for all.
+    await library.settle(await readLastRestore(database), 'current');
+    await library.update(choice === 'merge' ? startMerged : startEmpty);
     await this.owner.set({ serverUrl, email: profile.email });
   }
 }

@@ -48,7 +48,8 @@ describe('wiping the phone', () => {
     const sqlite = openSqliteDriver(device.databasePath);
 
     const tables = await sqlite.all(`SELECT name FROM sqlite_schema WHERE type = 'table'`, []);
-    const rows = await Promise.all(tables.map(({ name }) => sqlite.all(`SELECT * FROM ${name}`, [])));
+    const readRows = table => sqlite.all(`SELECT * FROM ${table.name}`, []);
+    const rows = await Promise.all(tables.map(readRows));
     await sqlite.close();
 
     expect(rows.flat()).toEqual([]);

@@ -57,7 +57,7 @@ function AccountRow(): ReactNode {
       icon={LogIn}
       iconTone={hasEnded ? 'warn' : 'accent'}
       title={hasEnded ? 'Sign in again' : 'Sign in'}
-      subtitle={hasEnded ? state.profile.email : 'For sync and backups. All else works without.'}
+      subtitle={hasEnded ? state.profile.email : 'Only for sync and backups'}
       lines={2}
       leadsOn
       onPress={() => router.navigate('/account/sign-in')}

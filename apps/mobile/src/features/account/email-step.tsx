@@ -39,8 +39,8 @@ export function EmailStep({ initial, onSubmit }: EmailStepProps): ReactNode {
       footer={<Button label={problem ? 'Try again' : 'Send code'} busy={busy} onPress={submit} />}
     >
       <Text tone="soft" className="px-4">
-        We email you a code, so there is no password to keep. Signing in uploads nothing: sync stays
-        off until you turn it on.
+        We email you a code, so there is no password to keep. Your library is uploaded only if you
+        turn on sync or make a backup.
       </Text>
       {problem !== undefined && <Notice tone="danger" title="No code was sent" message={problem} />}
       <Section padded>

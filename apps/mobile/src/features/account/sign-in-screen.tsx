@@ -10,9 +10,9 @@ import { CodeStep } from './code-step';
 import { EmailStep } from './email-step';
 
 export function SignInScreen(): ReactNode {
-  const { account, services, store } = useWorkbench();
+  const { account, services: { defaultServerUrl }, store } = useWorkbench();
   const [stateOnOpening] = useState(() => store.get(account.state));
-  const [typed, setTyped] = useState(firstSignInForm(stateOnOpening, services.defaultServerUrl));
+  const [typed, setTyped] = useState(() => firstSignInForm(stateOnOpening, defaultServerUrl));
   const [sentTo, setSentTo] = useState<AccountAddress>();
   const toast = useToast();
 

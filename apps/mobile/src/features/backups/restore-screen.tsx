@@ -54,8 +54,8 @@ function Preview({ preview }: { preview: RestorePreview }): ReactNode {
       <Row
         icon={Archive}
         title={`Backup of ${formatDateTime(createdAt)}`}
-        subtitle={`Adds ${added.length}, changes ${changed.length}, removes ${removed.length}. `
-          + `${countOf(unchangedCount, 'item is', 'items are')} the same.`}
+        subtitle={`Adds ${added.length}, changes ${changed.length}, removes ${removed.length} `
+          + `and finds ${unchangedCount} unchanged.`}
         lines={0}
       />
       {others.length > 0 && (

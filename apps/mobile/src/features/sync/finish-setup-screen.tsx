@@ -20,8 +20,8 @@ import { Screen, ScrollScreen } from '../../ui/screen';
 import { useCredentialActions } from './use-credential-actions';
 
 const TITLE = 'Finish setting up';
-const WHY = 'Keys and passwords never sync and are in no backup, so these hosts need theirs on '
-  + 'this phone. Any that you skip will ask when you connect.';
+const WHY = 'Private keys and passwords never sync and are in no backup, so these hosts need '
+  + 'theirs on this phone. Any that you skip will ask when you connect.';
 
 export function FinishSetupScreen(): ReactNode {
   const hosts = useAtomValue(useWorkbench().connections.hostsNeedingCredentials);

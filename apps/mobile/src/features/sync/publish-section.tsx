@@ -1,5 +1,6 @@
 import type { KeyRecord } from '@shellhaul/workbench/keys/key-table';
 import type { ReactNode } from 'react';
+import { PERSONAL_WORKSPACE } from '@shellhaul/sync/workspace-ids';
 import { router } from 'expo-router';
 import { useAtomValue } from 'jotai';
 import { useWorkbench } from '../../app-context';
@@ -10,7 +11,8 @@ import { useToast } from '../../ui/toast';
 
 export function PublishSection({ record }: { record: KeyRecord }): ReactNode {
   const { account, library, publishedKeys, sync } = useWorkbench();
-  const isPublished = useAtomValue(library.all('publishedKey')).some(({ id }) => id === record.id);
+  const isPublished = useAtomValue(library.all('publishedKey'))
+    .some(({ id, workspaceId }) => id === record.id && workspaceId === PERSONAL_WORKSPACE);
   const isSignedIn = useAtomValue(account.state).kind === 'signed-in';
   const isSyncing = useAtomValue(sync.isAllowed);
   const toast = useToast();

@@ -14,11 +14,15 @@ export function SyncSwitchRow(): ReactNode {
   const { account, sync } = useWorkbench();
   const hasServices = useAtomValue(account.hasServices);
   const isOn = useAtomValue(sync.isOn);
+  const isSignedIn = useAtomValue(account.state).kind === 'signed-in';
   const { turnOn } = useSyncActions();
+  const missing = isSignedIn ? 'a subscription' : 'an account';
+  const obstacle = isOn ? `Paused: needs ${missing}` : `Needs ${missing}`;
   return (
     <ToggleRow
       icon={RefreshCw}
       title="Sync"
+      subtitle={hasServices ? undefined : obstacle}
       value={isOn && hasServices}
       disabled={!hasServices}
       onChange={wanted => wanted ? turnOn() : sync.turnOff()}
