@@ -16,7 +16,7 @@ export function fileText(page: Page): Locator {
 /** Taps past the end of a line, counted from 1, and types there. */
 export async function typeAtEndOfLine(page: Page, line: number, text: string): Promise<void> {
   const row = fileText(page).locator('.cm-line').nth(line - 1);
-  const { width } = (await row.boundingBox())!;
+  const width = await row.evaluate(element => element.clientWidth);
   await row.click({ position: { x: width - 2, y: 8 } });
   await page.keyboard.type(text);
 }

@@ -11,7 +11,7 @@ import type {
 } from './bridge';
 import * as commands from '@codemirror/commands';
 import { bracketMatching, indentUnit } from '@codemirror/language';
-import { findNext, findPrevious, replaceAll, replaceNext } from '@codemirror/search';
+import { findNext, findPrevious, replaceAll, replaceNext, searchPanelOpen } from '@codemirror/search';
 import { Annotation, Compartment } from '@codemirror/state';
 import {
   EditorView,
@@ -123,7 +123,7 @@ export class CodePage implements PageHandle {
 
   /** For when the keyboard has taken the part of the screen where the cursor was. */
   revealCursor(): void {
-    if (this.view.hasFocus) {
+    if (this.view.hasFocus || searchPanelOpen(this.view.state)) {
       this.view.dispatch({ scrollIntoView: true });
     }
   }

@@ -13,7 +13,7 @@ import { EditorView } from '@codemirror/view';
 
 const MAX_COUNTED_MATCHES = 1000;
 
-/** The find bar is native. CodeMirror marks matches only while it has a panel, so one is hidden. */
+/** The find bar is native. CodeMirror marks matches only with a panel, so it gets an empty one. */
 export function finding(): Extension {
   return search({
     createPanel: () => ({ dom: document.createElement('div') }),

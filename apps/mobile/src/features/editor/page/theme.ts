@@ -39,7 +39,7 @@ export function editorTheme(scheme: ColorScheme, fontSize: number): Extension {
       backgroundColor: colors.tint,
       outline: `1px solid ${colors.outline}`,
     },
-    '.cm-panels': { display: 'none' },
+    '.cm-panels.cm-panels-bottom': { border: 'none' },
   }, { dark: scheme === 'dark' });
   return [theme, syntaxHighlighting(highlightStyle(colors))];
 }
