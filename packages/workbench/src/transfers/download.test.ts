@@ -3,6 +3,7 @@ import { execFileSync } from 'node:child_process';
 import { randomBytes } from 'node:crypto';
 import { appendFileSync, truncateSync, utimesSync, writeFileSync } from 'node:fs';
 import { expect, it } from 'vitest';
+import { kernelFile } from '../../../../test/transfers/kernel-file';
 import { digestOf, MB, startRig } from '../../../../test/transfers/rig';
 import { onOpenSshAndDropbear } from '../../../../test/transfers/servers';
 
@@ -117,19 +118,21 @@ onOpenSshAndDropbear('downloading', (server) => {
   });
 
   it('reads a file in /proc to its end, though it reports no size', async () => {
-    const rig = await startRig(server);
+    await server.writeFile('version', 'Linux');
+    const rig = await startRig(server, { quirk: kernelFile(server.path('version'), 0) });
 
-    await rig.download(['/proc/version']);
+    await rig.download(['version']);
 
-    expect(await rig.downloads.readFile('version')).toMatch(/^Linux version.*\n$/);
+    expect(await rig.downloads.readFile('version')).toBe('Linux');
   });
 
   it('reads a file in /sys, though it holds less than it reports', async () => {
-    const rig = await startRig(server);
+    await server.writeFile('mtu', '1500');
+    const rig = await startRig(server, { quirk: kernelFile(server.path('mtu'), 4096) });
 
-    await rig.download(['/sys/class/net/lo/mtu']);
+    await rig.download(['/sys/made-up/mtu']);
 
-    expect(await rig.downloads.readFile('mtu')).toMatch(/^\d+\n$/);
+    expect(await rig.downloads.readFile('mtu')).toBe('1500');
   });
 
   it('takes a growing log up to its size at the start', async () => {

@@ -1,6 +1,7 @@
 import { expect, it } from 'vitest';
 import { openSshForSuite } from '../../../../test/server-fixtures';
 import { describeWith } from '../../../../test/servers/describe-with';
+import { kernelFile } from '../../../../test/transfers/kernel-file';
 import { neverAsked, startRig } from '../../../../test/transfers/rig';
 import { DOWNLOADS, inside } from './device-files';
 
@@ -105,8 +106,9 @@ describeWith(['openssh'], 'where downloads go', () => {
   });
 
   it('stops at the limit in a file that reports no size', async () => {
-    const rig = await startRig(server);
+    await server.writeFile('version', '123456');
+    const rig = await startRig(server, { quirk: kernelFile(server.path('version'), 0) });
 
-    expect((await retrieve(rig, '/proc/version', 5)).failure).toContain('over the limit');
+    expect((await retrieve(rig, 'version', 5)).failure).toContain('over the limit');
   });
 });

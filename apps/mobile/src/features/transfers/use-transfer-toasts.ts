@@ -1,4 +1,4 @@
-import { KEPT_IN_APP, titleOf } from '@shellhaul/workbench/transfers/describe';
+import { titleOf } from '@shellhaul/workbench/transfers/describe';
 import { router } from 'expo-router';
 import { useEffect } from 'react';
 import { useWorkbench } from '../../app-context';
@@ -20,7 +20,7 @@ export function useTransferToasts(): void {
     if (state === 'failed') {
       toast(`${noun} of ${titleOf(transfer)} failed`, { tone: 'danger', action: details });
     } else if (state === 'done' && wasRefused) {
-      toast(KEPT_IN_APP, { tone: 'warn', action: details });
+      toast('No storage access. Kept in app storage.', { tone: 'warn', action: details });
     } else if (state === 'done' && totals.skipped > 0) {
       toast(`${done}, with ${totals.skipped} skipped`, { tone: 'warn', action: details });
     } else if (state === 'done') {
