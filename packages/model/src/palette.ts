@@ -14,6 +14,9 @@ const dark = {
   'ok': '#8fd16a',
   'warn': '#f0b955',
   'danger': '#ff8a80',
+  'ok-tint': '#24351f',
+  'warn-tint': '#3a301a',
+  'danger-tint': '#442927',
   'on-fill': '#06211d',
 };
 
@@ -36,6 +39,9 @@ const light: Palette = {
   'ok': '#356b14',
   'warn': '#845400',
   'danger': '#b3261e',
+  'ok-tint': '#dfedd5',
+  'warn-tint': '#f6e8cb',
+  'danger-tint': '#f9e1de',
   'on-fill': '#ffffff',
 };
 

@@ -15,7 +15,7 @@ const VARIANTS = {
   secondary: { ground: 'bg-tint', tone: 'accent' },
   danger: { ground: 'bg-danger', tone: 'on-fill' },
   /** Leads to a destructive confirmation. */
-  caution: { ground: 'bg-danger/10', tone: 'danger' },
+  caution: { ground: 'bg-danger-tint', tone: 'danger' },
   plain: { ground: '', tone: 'accent' },
 } as const;
 

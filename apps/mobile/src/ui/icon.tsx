@@ -22,9 +22,9 @@ export const TONE_GROUNDS: Record<Tone, string> = {
   'soft': 'bg-well',
   'faint': 'bg-well',
   'accent': 'bg-tint',
-  'ok': 'bg-ok/10',
-  'warn': 'bg-warn/10',
-  'danger': 'bg-danger/10',
+  'ok': 'bg-ok-tint',
+  'warn': 'bg-warn-tint',
+  'danger': 'bg-danger-tint',
   'on-fill': 'bg-accent',
 };
 

@@ -54,21 +54,23 @@ export function ChoiceSheet<Value>(props: ChoiceSheetProps<Value>): ReactNode {
         <SearchBox label="Search" value={query} onChange={setQuery} />
       )}
       {matches.length === 0 && query !== '' && <NoMatches query={query} />}
-      <Section note={leftOut > 0 ? `Search to reach the other ${leftOut}.` : undefined}>
-        {matches.slice(0, MAX_CHOICES_SHOWN).map(choice => (
-          <Row
-            key={choices.indexOf(choice)}
-            title={choice.label}
-            subtitle={choice.detail}
-            lines={2}
-            icon={choice.icon}
-            destructive={choice.destructive}
-            disabled={choice.disabled}
-            trailing={(choice.checked || choice.value === current) && tick}
-            onPress={() => onClose(choice.value)}
-          />
-        ))}
-      </Section>
+      {matches.length > 0 && (
+        <Section note={leftOut > 0 ? `Search to reach the other ${leftOut}.` : undefined}>
+          {matches.slice(0, MAX_CHOICES_SHOWN).map(choice => (
+            <Row
+              key={choices.indexOf(choice)}
+              title={choice.label}
+              subtitle={choice.detail}
+              lines={2}
+              icon={choice.icon}
+              destructive={choice.destructive}
+              disabled={choice.disabled}
+              trailing={(choice.checked || choice.value === current) && tick}
+              onPress={() => onClose(choice.value)}
+            />
+          ))}
+        </Section>
+      )}
     </Sheet>
   );
 }
