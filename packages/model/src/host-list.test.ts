@@ -13,6 +13,12 @@ describe('the host list', () => {
       .toEqual([['eu', ['web']], ['prod', ['web']], ['No tag', ['nas']]]);
   });
 
+  it('takes tags that differ only in letter case for one', () => {
+    const groups = groupByTag([host('a', { tags: ['Web', 'web'] }), host('b', { tags: ['web'] })]);
+
+    expect(groups.map(group => ids(group.items))).toEqual([['a', 'b']]);
+  });
+
   it('sorts numbers by their value, whatever the letter case', () => {
     expect(ids(sortHosts([host('Web-10'), host('web-2')]))).toEqual(['web-2', 'Web-10']);
   });

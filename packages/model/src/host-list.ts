@@ -34,9 +34,12 @@ export function groupByTag(hosts: readonly Host[]): HostGroup[] {
   const byTag = new Map<string, HostGroup>();
   for (const host of hosts) {
     for (const tag of host.data.tags) {
-      const group = byTag.get(tag) ?? { title: tag, items: [] };
-      group.items.push(host);
-      byTag.set(tag, group);
+      // Titles are shown in capitals, so "Web" and "web" would look like one group listed twice.
+      const group = byTag.get(tag.toLowerCase()) ?? { title: tag, items: [] };
+      if (group.items.at(-1) !== host) {
+        group.items.push(host);
+      }
+      byTag.set(tag.toLowerCase(), group);
     }
   }
 
