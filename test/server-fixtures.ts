@@ -1,8 +1,11 @@
 import type { ServerLogin } from './connect';
+import type { DropbearOptions } from './servers/dropbear';
 import type { OpenSshOptions } from './servers/openssh';
 import type { Relay } from './servers/relay';
 import type { TestServer } from './servers/test-server';
 import { afterAll, beforeAll } from 'vitest';
+import { describeWith } from './servers/describe-with';
+import { startDropbear } from './servers/dropbear';
 import { forThisTest } from './servers/for-this-test';
 import { startOpenSsh } from './servers/openssh';
 import { startRelay } from './servers/relay';
@@ -17,8 +20,10 @@ export function openSshForSuite(options?: OpenSshOptions): TestServer {
 }
 
 /** A server for all the tests of the current suite. Its fields are there once they run. */
-export function serverForSuite(start: () => Promise<TestServer>): TestServer {
-  const server = {} as TestServer;
+export function serverForSuite<Server extends { stop: () => unknown }>(
+  start: () => Promise<Server>,
+): Server {
+  const server = {} as Server;
   beforeAll(async () => {
     Object.assign(server, await start());
   });
@@ -29,4 +34,19 @@ export function serverForSuite(start: () => Promise<TestServer>): TestServer {
 /** A relay to `server` that lasts until the end of the current test, with the server's login. */
 export async function relayForTest(server: ServerLogin): Promise<Relay & ServerLogin> {
   return { ...server, ...await forThisTest(startRelay(server)) };
+}
+
+type ServerForTest = (options?: DropbearOptions) => Promise<TestServer>;
+
+/** Runs `suite` on each. It gets one `server` for all its tests, and can start more of that kind. */
+export function onOpenSshAndDropbear(
+  title: string,
+  suite: (server: TestServer, serverForTest: ServerForTest) => void,
+): void {
+  describeWith(['openssh'], `${title} on OpenSSH`, () => {
+    suite(serverForSuite(startOpenSsh), openSshForTest);
+  });
+  describeWith(['dropbear', 'accounts'], `${title} on Dropbear`, () => {
+    suite(serverForSuite(startDropbear), options => forThisTest(startDropbear(options)));
+  });
 }

@@ -11,18 +11,6 @@ function keep<Callback>(callback: Callback): Callback {
   return ((...args: unknown[]) => stub(...args)) as Callback;
 }
 
-/** capnweb passes a plain object of functions, but no instance of a class. */
-function methodsOf<Source extends object>(source: Source): Source {
-  const prototype = Object.getPrototypeOf(source);
-  const inherited = prototype === Object.prototype ? [] : Object.getOwnPropertyNames(prototype);
-  const methods = [...Object.keys(source), ...inherited].flatMap((name) => {
-    const value: unknown = Reflect.get(source, name);
-    const isMethod = typeof value === 'function' && name !== 'constructor';
-    return isMethod ? [[name, value.bind(source)]] : [];
-  });
-  return Object.fromEntries(methods);
-}
-
 /** The real SSH client for one page. Its connections end with it, as they do with an app. */
 export function createSession(pageClosed: AbortSignal, demoLogin?: DemoLogin): BridgeApi {
   const ssh = createNodeSshClient();
@@ -38,14 +26,10 @@ export function createSession(pageClosed: AbortSignal, demoLogin?: DemoLogin): B
     const connection = await connect({ ...options, signal: login.signal });
     pageClosed.addEventListener('abort', () => connection.close());
     return {
-      shell: async (size, listener) =>
-        methodsOf(await connection.shell(size, mapMethods(listener, keep))),
-      exec: async (command, listener, terminal) =>
-        methodsOf(await connection.exec(command, mapMethods(listener, keep), terminal)),
-      sftp: async (onClose) => {
-        const sftp = await connection.sftp(keep(onClose));
-        return { ...methodsOf(sftp), limits: sftp.limits };
-      },
+      shell: (size, listener) => connection.shell(size, mapMethods(listener, keep)),
+      exec: (command, listener, terminal) =>
+        connection.exec(command, mapMethods(listener, keep), terminal),
+      sftp: onClose => connection.sftp(keep(onClose)),
       jump: next => open(each => connection.jump(each), next),
       probe: timeoutMs => connection.probe(timeoutMs),
       close: () => connection.close(),

@@ -6,8 +6,8 @@ import type { PreviewSettings } from '../app-settings';
 import { AppWorkbench } from '@shellhaul/mobile/src/app-workbench';
 import { Root } from '@shellhaul/mobile/src/root';
 import { registerRootComponent } from 'expo';
+import { connectBridge } from '../bridge/client';
 import { addSamples } from '../sample-library';
-import { connectBridge } from './bridge-client';
 import { createPreviewServices } from './services';
 
 declare global {
@@ -21,7 +21,7 @@ declare global {
 
 const settings: PreviewSettings
   = window.previewSettings ?? JSON.parse(process.env.EXPO_PUBLIC_DEV_SETTINGS!);
-const bridge = connectBridge(settings.bridgeUrl);
+const bridge = connectBridge(new WebSocket(settings.bridgeUrl));
 const services = createPreviewServices(bridge.ssh, settings.serverUrl);
 const workbench = new AppWorkbench(services);
 
