@@ -66,6 +66,18 @@ export class HostTerminal {
     this.end({ kind: 'ended', message: 'You closed the shell.' });
   }
 
+  /** Drops the notice of a shell that ended, so that the next visit opens a new one unasked. */
+  forgetEndedShell(): void {
+    if (this.store.get(this.current).kind === 'ended') {
+      this.store.set(this.current, { kind: 'idle' });
+    }
+  }
+
+  /** For mouse reports in xterm's oldest encoding, which is not UTF-8. */
+  sendBytes(bytes: Uint8Array): void {
+    this.live?.shell.write(bytes);
+  }
+
   /** Pastes `text` whole and presses Enter, once. If this rejects, nothing was sent. */
   async sendCommand(text: string): Promise<void> {
     await this.open();
@@ -144,7 +156,7 @@ export class HostTerminal {
   }
 
   private write(text: string): void {
-    this.live?.shell.write(text);
+    this.live?.shell.write(new TextEncoder().encode(text));
     if (text === '\x03') {
       this.feed.noteInterrupt();
     } else if (text.endsWith('\r')) {

@@ -1,4 +1,26 @@
-const ARROW_LETTERS = { up: 'A', down: 'B', right: 'C', left: 'D' };
+/** How each key's escape sequence ends, as in xterm. */
+const SEQUENCE_ENDS = {
+  Up: 'A',
+  Down: 'B',
+  Right: 'C',
+  Left: 'D',
+  Home: 'H',
+  End: 'F',
+  PgUp: '5~',
+  PgDn: '6~',
+  F1: 'P',
+  F2: 'Q',
+  F3: 'R',
+  F4: 'S',
+  F5: '15~',
+  F6: '17~',
+  F7: '18~',
+  F8: '19~',
+  F9: '20~',
+  F10: '21~',
+  F11: '23~',
+  F12: '24~',
+};
 
 /** What Ctrl makes of the characters that are not letters or one of `@[\]^_`, as in xterm. */
 const CONTROL_CODES: Record<string, string> = {
@@ -15,7 +37,8 @@ const CONTROL_CODES: Record<string, string> = {
   '?': '\x7F',
 };
 
-export type Arrow = keyof typeof ARROW_LETTERS;
+/** A key that types no character. */
+export type NamedKey = keyof typeof SEQUENCE_ENDS;
 
 export interface Modifiers {
   ctrl: boolean;
@@ -24,13 +47,16 @@ export interface Modifiers {
 
 export const NO_MODIFIERS: Modifiers = { ctrl: false, alt: false };
 
-export function encodeArrow(arrow: Arrow, modifiers: Modifiers, applicationMode: boolean): string {
-  const letter = ARROW_LETTERS[arrow];
-  const code = 1 + (modifiers.alt ? 2 : 0) + (modifiers.ctrl ? 4 : 0);
-  if (code > 1) {
-    return `\x1B[1;${code}${letter}`;
+export function encodeKey(key: NamedKey, modifiers: Modifiers, applicationMode: boolean): string {
+  const end = SEQUENCE_ENDS[key];
+  const number = end.slice(0, -1);
+  const modifierCode = 1 + (modifiers.alt ? 2 : 0) + (modifiers.ctrl ? 4 : 0);
+  if (modifierCode > 1) {
+    return `\x1B[${number || 1};${modifierCode}${end.at(-1)}`;
   }
-  return applicationMode ? `\x1BO${letter}` : `\x1B[${letter}`;
+  // F1 to F4 always have the form that arrows, Home and End have in application mode.
+  const hasShortForm = number === '' && (applicationMode || key.startsWith('F'));
+  return hasShortForm ? `\x1BO${end}` : `\x1B[${end}`;
 }
 
 /** The modifiers apply to the first character of `text`. */

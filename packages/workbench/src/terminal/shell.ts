@@ -45,8 +45,8 @@ export class Shell {
     }
   }
 
-  write(text: string): void {
-    this.channel?.write(new TextEncoder().encode(text));
+  write(bytes: Uint8Array): void {
+    this.channel?.write(bytes);
   }
 
   resize(size: TerminalSize): void {

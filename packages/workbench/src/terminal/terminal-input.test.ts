@@ -52,18 +52,34 @@ describe('the key row', () => {
   ])('sends the right arrow %s', (_when, output, expected) => {
     const { input, sent } = inputAfter(output);
 
-    input.pressArrow('up');
+    input.press('Up');
 
     expect(sent).toEqual([expected]);
   });
 
-  it('sends Ctrl with an arrow', () => {
+  it.each([
+    ['Home', '\x1B[H'],
+    ['PgDn', '\x1B[6~'],
+    ['F1', '\x1BOP'],
+    ['F10', '\x1B[21~'],
+  ])('sends %s as xterm does', (key, expected) => {
+    const { input, sent } = inputAfter();
+
+    input.press(key);
+
+    expect(sent).toEqual([expected]);
+  });
+
+  it.each([
+    ['Left', '\x1B[1;5D'],
+    ['PgUp', '\x1B[5;5~'],
+  ])('sends Ctrl with %s', (key, expected) => {
     const { input, sent } = inputAfter();
 
     input.toggle('ctrl');
-    input.pressArrow('left');
+    input.press(key);
 
-    expect(sent).toEqual(['\x1B[1;5D']);
+    expect(sent).toEqual([expected]);
   });
 });
 

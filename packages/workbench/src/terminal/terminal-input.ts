@@ -1,9 +1,9 @@
 import type { Atom } from 'jotai/vanilla';
 import type { Store } from '../core';
-import type { Arrow, Modifiers } from './keystrokes';
+import type { Modifiers, NamedKey } from './keystrokes';
 import type { ModeTracker } from './modes';
 import { atom } from 'jotai/vanilla';
-import { encodeArrow, encodeTyped, NO_MODIFIERS } from './keystrokes';
+import { encodeKey, encodeTyped, NO_MODIFIERS } from './keystrokes';
 import { encodeCommand, encodePaste } from './pasted-text';
 
 /** Ctrl-E and Ctrl-U: to the end of the line, and erase it. Ctrl-Y brings it back. */
@@ -36,8 +36,8 @@ export class TerminalInput {
     this.send(isSequence ? text : encodeTyped(text, this.takeModifiers()));
   }
 
-  pressArrow(arrow: Arrow): void {
-    this.send(encodeArrow(arrow, this.takeModifiers(), this.modes.applicationCursorKeys));
+  press(key: NamedKey): void {
+    this.send(encodeKey(key, this.takeModifiers(), this.modes.applicationCursorKeys));
   }
 
   /** Whether pasting `text` would run some of it, with no chance to look first. */

@@ -1,7 +1,7 @@
 import { describe, expect, it } from 'vitest';
 import { addHost } from '../../../../test/connect';
 import { launchOnNewDevice } from '../../../../test/device/launch';
-import { openSshForSuite, openSshForTest, relayForTest } from '../../../../test/server-fixtures';
+import { onOpenSshAndDropbear, openSshForTest, relayForTest } from '../../../../test/server-fixtures';
 import { describeWith } from '../../../../test/servers/describe-with';
 import { attachScreen } from '../../../../test/terminal-screen';
 
@@ -12,9 +12,7 @@ async function addTerminal(server) {
   return { ...workbench, hostId, terminal, state: () => workbench.store.get(terminal.state) };
 }
 
-describeWith(['openssh'], 'a terminal', () => {
-  const server = openSshForSuite();
-
+onOpenSshAndDropbear('a terminal', (server) => {
   it('keeps the output that comes while no view is mounted', async () => {
     const { terminal, state } = await addTerminal(server);
     await terminal.sendCommand('echo $((6 * 7)); exit');

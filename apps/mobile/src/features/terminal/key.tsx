@@ -20,16 +20,16 @@ interface KeyProps {
   held?: boolean;
   /** Holding it down presses it again and again. */
   repeats?: boolean;
-  wide?: boolean;
   main?: boolean;
   disabled?: boolean;
 }
 
 export function Key(props: KeyProps): ReactNode {
-  const { cap, icon, label = cap, onPress, held, repeats, wide, main, disabled } = props;
+  const { cap, icon, label = cap, onPress, held, repeats, main, disabled } = props;
   const [repeating, setRepeating] = useState(false);
   const repeat = useEffectEvent(onPress);
   const filled = held || main;
+  const textSize = cap && cap.length > 4 ? 'text-[12px] tracking-tight' : 'text-[13px]';
 
   useEffect(() => {
     const timer = repeating ? setInterval(() => repeat(), REPEAT_EVERY_MS) : undefined;
@@ -48,8 +48,7 @@ export function Key(props: KeyProps): ReactNode {
       onLongPress={repeats ? () => setRepeating(true) : undefined}
       onPressOut={() => setRepeating(false)}
       className={classes(
-        'h-11 px-px py-0.5 active:opacity-60',
-        wide ? 'grow-[4] basis-14' : 'grow basis-11',
+        'h-11 min-w-11 grow px-px py-0.5 active:opacity-60',
         disabled && 'opacity-40',
       )}
     >
@@ -65,7 +64,7 @@ export function Key(props: KeyProps): ReactNode {
             mono={cap.length === 1}
             tone={filled ? 'on-fill' : 'ink'}
             allowFontScaling={false}
-            className={classes('font-medium', wide ? 'text-[12px] tracking-tight' : 'text-[14px]')}
+            className={classes('font-medium', textSize)}
           >
             {cap}
           </Text>

@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { useAtomValue } from 'jotai';
 import { useWorkbench } from '../../app-context';
+import { Button } from '../../ui/button';
 import { SessionBanner } from '../session/session-banner';
 
 /** Says why a connected host has no shell. */
@@ -13,8 +14,11 @@ export function ShellNotice({ hostId }: { hostId: string }): ReactNode {
     return null;
   }
   if (shell.kind === 'ended') {
-    const action = { label: 'New shell', onPress: () => terminals.openIfConnected(hostId) };
-    return <SessionBanner message={shell.message} action={action} />;
+    return (
+      <SessionBanner message={shell.message}>
+        <Button label="New shell" onPress={() => terminals.openIfConnected(hostId)} />
+      </SessionBanner>
+    );
   }
   if (shell.kind === 'opening' && connection.crowded) {
     return <SessionBanner busy message="Waiting for the server to allow another session…" />;

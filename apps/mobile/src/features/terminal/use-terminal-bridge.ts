@@ -2,6 +2,7 @@ import type { HostTerminal } from '@shellhaul/workbench/terminal/host-terminal';
 import type { RefObject } from 'react';
 import type { PageEvent } from './page/terminal-page';
 import type { TerminalHandle } from './terminal-view';
+import { toByteArray } from 'base64-js';
 import { useIsFocused } from 'expo-router';
 import { useAtomValue, useSetAtom } from 'jotai';
 import { useEffect, useRef, useState } from 'react';
@@ -73,6 +74,8 @@ export function useTerminalBridge(
         return terminal.acknowledge(event.writeId);
       case 'typed':
         return terminal.input.type(event.text);
+      case 'mouse-bytes':
+        return terminal.sendBytes(toByteArray(event.base64));
       case 'pasted':
         return attempt(() => paste(event.text));
       case 'selected':

@@ -199,6 +199,16 @@ describe('the terminal page', () => {
     await expect.poll(typed).toContain(expected);
   });
 
+  it('reports a drag to a program that knows only the oldest mouse encoding', async () => {
+    const { write, drag, events } = await openPage();
+    await write('\x1B[?1049;1000h');
+
+    await drag({ x: 100, y: 100 }, { x: 100, y: 160 });
+
+    const reports = async () => (await events('mouse-bytes')).map(event => atob(event.base64));
+    await expect.poll(reports).toContainEqual(expect.stringContaining('\x1B[M`'));
+  });
+
   it('selects the word under a long press, and more with a drag', async () => {
     const { write, touch, drag, selected } = await openPage();
     await write('see /var/log/app.log for more');

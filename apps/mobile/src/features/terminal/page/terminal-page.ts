@@ -27,6 +27,8 @@ export type PageEvent
     | { kind: 'resized'; size: TerminalSize }
     | { kind: 'drawn'; writeId: number }
     | { kind: 'typed'; text: string }
+    /** A mouse report in the oldest encoding, which is bytes and not text. */
+    | { kind: 'mouse-bytes'; base64: string }
     | { kind: 'pasted'; text: string }
     | { kind: 'selected'; text: string }
     | { kind: 'link-tapped'; url: string };
@@ -155,6 +157,7 @@ export class TerminalPage {
         report({ kind: 'typed', text });
       }
     });
+    terminal.onBinary(bytes => report({ kind: 'mouse-bytes', base64: btoa(bytes) }));
     terminal.element!.addEventListener('paste', (event) => {
       event.preventDefault();
       event.stopPropagation();
