@@ -101,11 +101,15 @@ export class FakeHost {
   }
 
   private async takesKey(
-    { getKey }: ConnectOptions,
+    { getKey, onKeyRejected }: ConnectOptions,
     keys: ReadonlyMap<string, PublicKey>,
   ): Promise<boolean> {
     const key = getKey && keys.get(unlessDeclined(await getKey()));
-    return key !== undefined && this.authorizedKeys.includes(key.publicKey);
+    const isAuthorized = key !== undefined && this.authorizedKeys.includes(key.publicKey);
+    if (key && !isAuthorized) {
+      onKeyRejected?.();
+    }
+    return isAuthorized;
   }
 
   private async takesPassword({ getPassword }: ConnectOptions): Promise<boolean> {

@@ -42,6 +42,15 @@ onEveryHost((host) => {
     await expect(login).rejects.toMatchObject({ kind: 'login-rejected' });
   });
 
+  it('tells that a key was rejected', async () => {
+    const onKeyRejected = vi.fn();
+    const stranger = { ...host, privateKey: generateEd25519Key('') };
+
+    await Promise.allSettled([logIn(host.client, stranger, { onKeyRejected })]);
+
+    expect(onKeyRejected).toHaveBeenCalledOnce();
+  });
+
   it('cancels the login when the user declines to unlock the key', async () => {
     const login = connect({ getKey: async () => null });
 
@@ -154,8 +163,8 @@ onEveryHost((host) => {
     const connection = await connect({ onClose });
     await connection.exec('cat', { onData: () => {}, onClose });
 
-    connection.close();
-    connection.close();
+    await connection.close();
+    await connection.close();
 
     expect(onClose.mock.calls).toEqual([[{ kind: 'connection-lost' }], ['closed-by-us']]);
   });

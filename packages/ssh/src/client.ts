@@ -48,6 +48,8 @@ export interface ConnectOptions {
   verifyHostKey: (key: PublicKey) => Promise<boolean>;
   /** Resolves to the `handle` of an unlocked key. */
   getKey?: () => Promise<string | null>;
+  /** The server does not know the key. The login may still succeed in another way. */
+  onKeyRejected?: () => void;
   /** `attempt` counts from 1, and rises each time that the server rejects a password. */
   getPassword?: (attempt: number) => Promise<string | null>;
   answerChallenge?: (challenge: Challenge) => Promise<string[] | null>;

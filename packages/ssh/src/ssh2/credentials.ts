@@ -84,9 +84,7 @@ export class Credentials {
 
   /** For a server that answers the last step by hanging up. */
   finalRejection(): SshFailure {
-    for (const credential of this.awaitingVerdict) {
-      this.rejections[credential] += 1;
-    }
+    this.awaitingVerdict.forEach(credential => this.countRejection(credential));
     return this.rejection();
   }
 
@@ -112,10 +110,17 @@ export class Credentials {
       if (wasAccepted) {
         this.accepted.add(credential);
       } else if (!wasTooEarly) {
-        this.rejections[credential] += 1;
+        this.countRejection(credential);
       }
     }
     this.awaitingVerdict = [];
+  }
+
+  private countRejection(credential: Credential): void {
+    this.rejections[credential] += 1;
+    if (credential === 'key') {
+      this.options.onKeyRejected?.();
+    }
   }
 
   private async keyStep(): Promise<LoginStep> {

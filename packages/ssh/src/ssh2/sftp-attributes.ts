@@ -18,6 +18,7 @@ export interface Statvfs {
   f_frsize: number;
   f_blocks: number;
   f_bavail: number;
+  f_files: number;
   f_favail: number;
   f_flag: number;
 }

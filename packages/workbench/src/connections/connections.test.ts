@@ -1,14 +1,11 @@
 import { expect, it } from 'vitest';
 import { addHost, nextPrompt, saveHost } from '../../../../test/connect';
 import { launchOnNewDevice } from '../../../../test/device/launch';
-import { openSshForSuite, relayForTest } from '../../../../test/server-fixtures';
-import { describeWith } from '../../../../test/servers/describe-with';
+import { onOpenSshAndDropbear, relayForTest } from '../../../../test/server-fixtures';
 import { Connections } from './connections';
 import { CONNECTION_LIMITS } from './limits';
 
-describeWith(['openssh'], 'connections', () => {
-  const server = openSshForSuite();
-
+onOpenSshAndDropbear('connections', (server) => {
   async function addRelayedHost(limits = {}) {
     const { device, workbench } = await launchOnNewDevice();
     const allLimits = { ...CONNECTION_LIMITS, ...limits };

@@ -2,6 +2,7 @@ import type { Host } from '@shellhaul/model/records';
 import type { PublicKey } from '@shellhaul/ssh/client';
 import type { Atom } from 'jotai/vanilla';
 import type { Core } from '../core';
+import type { KeyRecord } from '../keys/key-table';
 import type { Keys } from '../keys/keys';
 import type { LocalValue } from '../storage/local-value';
 import type { ConnectionState } from './connection-states';
@@ -13,6 +14,7 @@ import type { Prompt } from './prompts';
 import { describeError, Failure, isFailure } from '@shellhaul/model/failure';
 import { sortByName } from '@shellhaul/model/name-order';
 import { atom } from 'jotai/vanilla';
+import pLimit from 'p-limit';
 import { z } from 'zod';
 import { openLocalValue } from '../storage/local-value';
 import { ConnectionStates, DISCONNECTED } from './connection-states';
@@ -22,15 +24,24 @@ import { CONNECTION_LIMITS } from './limits';
 import { Link } from './link';
 import { Passwords } from './passwords';
 import { Prompts } from './prompts';
+import { RejectedKeys } from './rejected-keys';
 import { findRoute, findRouteId } from './route';
 
-const FAILURES_FOR_THE_USER = ['needs-user', 'login-rejected', 'host-key-rejected', 'cancelled'];
+const FAILURES_FOR_THE_USER = [
+  'cancelled',
+  'host-key-rejected',
+  'key-missing',
+  'login-rejected',
+  'needs-user',
+  'no-key',
+];
 
 /** Every host's one connection, and what this phone knows about logging in to each. */
 export class Connections {
   readonly knownHosts: KnownHosts;
   readonly passwords: Passwords;
   readonly keyChoices: KeyChoices;
+  readonly rejectedKeys: RejectedKeys;
   /** The question that a login is waiting on. */
   readonly prompt: Atom<Prompt | undefined>;
   /** By host id. A host that is not listed is disconnected. */
@@ -41,7 +52,7 @@ export class Connections {
   readonly hostsNeedingCredentials: Atom<Host[]>;
 
   private readonly core: Core;
-  private readonly board: ConnectionStates;
+  private readonly hostStates: ConnectionStates;
   private readonly links = new Map<string, Link>();
   /**
    * Hosts that only the user may connect again: they disconnected it, or its login needs them.
@@ -58,9 +69,10 @@ export class Connections {
     this.knownHosts = parts.knownHosts;
     this.passwords = parts.passwords;
     this.keyChoices = parts.keyChoices;
+    this.rejectedKeys = parts.rejectedKeys;
     this.prompt = parts.prompts.current;
-    this.board = new ConnectionStates(parts.core.store);
-    this.states = this.board.all;
+    this.hostStates = new ConnectionStates(parts.core.store);
+    this.states = this.hostStates.all;
     this.lastConnected = connectedAt.atom;
     this.hostsNeedingCredentials = hostsNeedingCredentials(parts);
   }
@@ -77,7 +89,9 @@ export class Connections {
       knownHosts: await KnownHosts.open(core),
       passwords: await Passwords.open(core),
       keyChoices: await openKeyChoices(core, keys),
+      rejectedKeys: new RejectedKeys(core.store),
       prompts: new Prompts(core.store),
+      inPassphraseTurn: pLimit(1),
     };
     const times = await openLocalValue(core, 'last-connected', z.record(z.string(), z.int()), {});
     const connections = new Connections(parts, times);
@@ -86,12 +100,18 @@ export class Connections {
   }
 
   state(hostId: string): Atom<ConnectionState> {
-    return this.board.of(hostId);
+    return this.hostStates.of(hostId);
   }
 
   /** Resolves to the host's connection, logging in first if need be. That may ask the user. */
   connect(hostId: string): Promise<HostConnection> {
     return this.obtain(hostId, true);
+  }
+
+  /** As `connect`, but this one login offers `key`, whatever the host is set to. */
+  async connectWithKey(hostId: string, key: KeyRecord): Promise<HostConnection> {
+    this.linkTo(hostId).login.keyOverride = key;
+    return this.connect(hostId);
   }
 
   /** As `connect`, for a screen that shows the host's state, and so any failure. */
@@ -116,7 +136,7 @@ export class Connections {
     }
     this.heldForUser.add(hostId);
     link?.end(DISCONNECTED);
-    this.board.set(hostId, DISCONNECTED);
+    this.hostStates.set(hostId, DISCONNECTED);
   }
 
   /** The hosts that are connected through this one now. */
@@ -134,9 +154,6 @@ export class Connections {
     if (probing) {
       await probing;
     }
-    if (this.closed) {
-      throw new Failure('cancelled', 'Shellhaul is closing.');
-    }
     const link = this.linkTo(hostId);
     link.usedItself = true;
     link.attended ||= attended;
@@ -144,10 +161,13 @@ export class Connections {
   }
 
   private linkTo(hostId: string): Link {
+    if (this.closed) {
+      throw new Failure('cancelled', 'Shellhaul is closing.');
+    }
     try {
       return this.links.get(hostId) ?? this.startLink(hostId);
     } catch (error) {
-      this.board.set(hostId, { kind: 'failed', message: describeError(error) });
+      this.hostStates.set(hostId, { kind: 'failed', message: describeError(error) });
       throw error;
     }
   }
@@ -156,26 +176,26 @@ export class Connections {
     const route = findRoute(this.core.library, hostId);
     const { jumpHostId } = route.host.data;
     const jump = jumpHostId === undefined ? undefined : this.linkTo(jumpHostId);
-    const before = this.board.get(hostId);
+    const before = this.hostStates.get(hostId);
 
     const link = new Link(this.parts, route, jump, {
       onConnected: () => {
         this.heldForUser.delete(hostId);
         const times = { ...this.connectedAt.get(), [hostId]: Date.now() };
         this.core.lifetime.background(this.connectedAt.set(times));
-        this.board.set(hostId, { kind: 'connected', crowded: false });
+        this.hostStates.set(hostId, { kind: 'connected', crowded: false });
       },
-      onCrowded: crowded => this.board.set(hostId, { kind: 'connected', crowded }),
+      onCrowded: crowded => this.hostStates.set(hostId, { kind: 'connected', crowded }),
       onEnd: (state, failure) => {
         this.links.delete(hostId);
         if (failure && FAILURES_FOR_THE_USER.includes(failure.kind)) {
           this.heldForUser.add(hostId);
         }
-        this.board.set(hostId, isFailure(failure, 'needs-user') ? before : state);
+        this.hostStates.set(hostId, isFailure(failure, 'needs-user') ? before : state);
       },
     });
     this.links.set(hostId, link);
-    this.board.set(hostId, { kind: 'connecting' });
+    this.hostStates.set(hostId, { kind: 'connecting' });
     return link;
   }
 

@@ -1,14 +1,11 @@
 import { expect, it } from 'vitest';
 import { connectTo, nextPrompt, saveHost } from '../../../../test/connect';
 import { launchOnNewDevice } from '../../../../test/device/launch';
-import { openSshForSuite, openSshForTest, relayForTest } from '../../../../test/server-fixtures';
-import { describeWith } from '../../../../test/servers/describe-with';
+import { onOpenSshAndDropbear, relayForTest } from '../../../../test/server-fixtures';
 
-describeWith(['openssh'], 'host keys', () => {
-  const server = openSshForSuite();
-
+onOpenSshAndDropbear('host keys', (server, serverForTest) => {
   async function reconnectAfter(change) {
-    const own = await openSshForTest({ hostKeyTypes: ['ecdsa'] });
+    const own = await serverForTest({ hostKeyTypes: ['ecdsa'] });
     const { workbench } = await launchOnNewDevice();
     const { hostId } = await connectTo(workbench, own);
     const [firstKey] = own.hostKeys();
@@ -27,15 +24,15 @@ describeWith(['openssh'], 'host keys', () => {
   });
 
   it('sends no login when the user rejects the key', async () => {
-    const own = await openSshForTest();
+    const own = await serverForTest();
     const { workbench } = await launchOnNewDevice();
     const connecting = workbench.connections.connect(await saveHost(workbench, own));
 
     (await nextPrompt(workbench, 'host-key')).decline();
 
     await expect(connecting).rejects.toMatchObject({ kind: 'host-key-rejected' });
-    await expect.poll(own.log).toContain('[preauth]');
-    expect(own.log()).not.toMatch(/publickey|authenticating user/);
+    await expect.poll(own.log).toMatch(/\[preauth\]|Exit before auth/);
+    expect(own.log()).not.toMatch(/publickey|authenticating user|\(user '/);
   });
 
   it('knows an accepted key after a restart', async () => {

@@ -1,14 +1,10 @@
 import { expect, it } from 'vitest';
 import { addHost } from '../../../../test/connect';
 import { launchOnNewDevice } from '../../../../test/device/launch';
-import { openSshForSuite, relayForTest } from '../../../../test/server-fixtures';
-import { describeWith } from '../../../../test/servers/describe-with';
+import { onOpenSshAndDropbear, relayForTest } from '../../../../test/server-fixtures';
 
-describeWith(['openssh'], 'jump hosts', () => {
-  const bastion = openSshForSuite();
-  const target = openSshForSuite();
-
-  async function addChain(outer = bastion, inner = target) {
+onOpenSshAndDropbear('jump hosts', (bastion, serverForTest) => {
+  async function addChain(outer = bastion, inner = bastion) {
     const { workbench } = await launchOnNewDevice();
     const jumpHostId = await addHost(workbench, outer, { label: 'bastion' });
     const hostId = await addHost(workbench, inner, { label: 'db', jumpHostId });
@@ -23,7 +19,8 @@ describeWith(['openssh'], 'jump hosts', () => {
   }
 
   it('runs commands on the host behind', async () => {
-    const { connections, hostId } = await addChain();
+    const target = await serverForTest();
+    const { connections, hostId } = await addChain(bastion, target);
 
     const { stdout } = await (await connections.connect(hostId)).capture('printf %s "$HOME"');
 
@@ -31,7 +28,8 @@ describeWith(['openssh'], 'jump hosts', () => {
   });
 
   it('checks the key of each hop', async () => {
-    const { connections, hostId } = await addChain();
+    const target = await serverForTest();
+    const { connections, hostId } = await addChain(bastion, target);
 
     await connections.connect(hostId);
 
@@ -49,13 +47,13 @@ describeWith(['openssh'], 'jump hosts', () => {
   });
 
   it('names the host behind when that fails', async () => {
-    const { connections, hostId } = await addChain(bastion, await refusing(target));
+    const { connections, hostId } = await addChain(bastion, await refusing(bastion));
 
     await expect(connections.connect(hostId)).rejects.toThrow(/^db: .*refused/);
   });
 
   it('never connects directly when the jump host is gone', async () => {
-    const relay = await relayForTest(target);
+    const relay = await relayForTest(bastion);
     const { connections, library, hostId, jumpHostId } = await addChain(bastion, relay);
 
     await library.delete(library.get('host', jumpHostId));

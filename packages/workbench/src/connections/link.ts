@@ -19,6 +19,7 @@ interface LinkListener {
 
 /** One connection to one host, from the start of its login to its end. It is never reopened. */
 export class Link {
+  readonly login: Login;
   readonly opening: Promise<HostConnection>;
   /** Whether a person waits for this host, and so may be asked questions. */
   attended = false;
@@ -27,8 +28,7 @@ export class Link {
   /** Settles when the link is known to be alive, or has ended. */
   probing: Promise<unknown> | undefined;
 
-  private readonly riders = new Set<Link>();
-  private readonly login: Login;
+  private readonly linksBehind = new Set<Link>();
   private ssh: SshConnection | undefined;
   private ended = false;
 
@@ -38,14 +38,14 @@ export class Link {
     private readonly jump: Link | undefined,
     private readonly listener: LinkListener,
   ) {
-    jump?.riders.add(this);
+    jump?.linksBehind.add(this);
     this.login = new Login(parts, route, () => this.mayPrompt());
     this.opening = this.open();
   }
 
   /** The hosts that are connected through this one, at any depth. */
   hostsBehind(): Host[] {
-    return [...this.riders].flatMap(rider => [rider.route.host, ...rider.hostsBehind()]);
+    return [...this.linksBehind].flatMap(link => [link.route.host, ...link.hostsBehind()]);
   }
 
   /** Asks the server for a sign of life. Without one, the link ends as lost. */
@@ -63,8 +63,8 @@ export class Link {
     }
     this.ended = true;
     this.listener.onEnd(state, failure);
-    for (const rider of [...this.riders].filter(each => each.ssh)) {
-      rider.end({ kind: 'lost', message: `The connection to the jump host ${this.label} ended.` });
+    for (const link of [...this.linksBehind].filter(each => each.ssh)) {
+      link.end({ kind: 'lost', message: `The connection to the jump host ${this.label} ended.` });
     }
     this.login.cancel();
     this.ssh?.close();
@@ -76,12 +76,12 @@ export class Link {
   }
 
   private mayPrompt(): boolean {
-    return this.attended || [...this.riders].some(rider => rider.mayPrompt());
+    return this.attended || [...this.linksBehind].some(link => link.mayPrompt());
   }
 
-  private release(rider: Link): void {
-    this.riders.delete(rider);
-    if (this.riders.size === 0 && !this.usedItself) {
+  private release(link: Link): void {
+    this.linksBehind.delete(link);
+    if (this.linksBehind.size === 0 && !this.usedItself) {
       this.end(DISCONNECTED);
     }
   }

@@ -1,18 +1,16 @@
 import { execFileSync } from 'node:child_process';
 import { randomUUID } from 'node:crypto';
 import { generateEd25519Key } from '@shellhaul/ssh/generate-key';
-import { expect, it } from 'vitest';
+import { expect, it, vi } from 'vitest';
 import { addHost, connectTo, nextPrompt } from '../../../../test/connect';
 import { launchOnNewDevice } from '../../../../test/device/launch';
-import { openSshForSuite, openSshForTest } from '../../../../test/server-fixtures';
+import { onOpenSshAndDropbear, openSshForTest } from '../../../../test/server-fixtures';
 import { describeWith } from '../../../../test/servers/describe-with';
 
-describeWith(['openssh'], 'logging in by key', () => {
-  const server = openSshForSuite();
-
-  /** A host as sync brings it: its key is one that another phone holds. */
-  function addSyncedHost(workbench) {
-    const fields = { authMethod: 'key', keyId: randomUUID() };
+onOpenSshAndDropbear('logging in by key', (server) => {
+  /** A host as sync brings it. By default its key is one that another phone holds. */
+  function addSyncedHost(workbench, keyId = randomUUID()) {
+    const fields = { authMethod: 'key', keyId };
     return addHost(workbench, { ...server, privateKey: undefined }, fields);
   }
 
@@ -22,8 +20,7 @@ describeWith(['openssh'], 'logging in by key', () => {
     const { device, workbench } = await launchOnNewDevice();
     const privateKey = await server.readFile('key');
     const key = await workbench.keys.import({ privateKey, passphrase });
-    const hostId = await addSyncedHost(workbench);
-    await workbench.connections.keyChoices.choose(key.id, [hostId]);
+    const hostId = await addSyncedHost(workbench, key.id);
     await workbench.connections.trustHostKey(hostId, server.hostKeys()[0]);
     return { workbench: await device.launch(), hostId };
   }
@@ -39,6 +36,18 @@ describeWith(['openssh'], 'logging in by key', () => {
     await expect(connecting).resolves.toBeDefined();
   });
 
+  it('asks for a passphrase once when two hosts wait for the same key', async () => {
+    const { workbench, hostId } = await launchWithLockedKey('open sesame');
+    const twinId = await workbench.library.save('host', workbench.library.get('host', hostId).data);
+    const unlock = vi.spyOn(workbench.keys, 'unlock');
+    const connecting = Promise.all([hostId, twinId].map(id => workbench.connections.connect(id)));
+    await expect.poll(() => unlock.mock.calls).toHaveLength(2);
+
+    await (await nextPrompt(workbench, 'passphrase')).answer('open sesame');
+
+    await expect(connecting).resolves.toHaveLength(2);
+  });
+
   it('asks once which key to use for a host from another phone', async () => {
     const { device, workbench } = await launchOnNewDevice();
     const key = await workbench.keys.import({ privateKey: server.privateKey });
@@ -50,6 +59,17 @@ describeWith(['openssh'], 'logging in by key', () => {
     const restarted = await device.launch();
 
     await expect(restarted.connections.connectQuietly(hostId)).resolves.toBeDefined();
+  });
+
+  it('uses another key for one login only', async () => {
+    const { workbench, workbench: { connections } } = await launchOnNewDevice();
+    const hostId = await addHost(workbench, { ...server, privateKey: generateEd25519Key('new') });
+    const oldKey = await workbench.keys.import({ privateKey: server.privateKey });
+
+    await connections.connectWithKey(hostId, oldKey);
+    connections.disconnect(hostId);
+
+    await expect(connections.connect(hostId)).rejects.toMatchObject({ kind: 'login-rejected' });
   });
 
   it('keeps the choice of a key out of what syncs', async () => {
@@ -69,6 +89,14 @@ describeWith(['openssh'], 'logging in by key', () => {
     const connecting = workbench.connections.connect(await addSyncedHost(workbench));
 
     await expect(connecting).rejects.toThrow('web-1: This phone has no key yet.');
+  });
+
+  it('does not keep knocking when the phone has no key', async () => {
+    const { workbench, workbench: { connections } } = await launchOnNewDevice();
+    const hostId = await addSyncedHost(workbench);
+    await Promise.allSettled([connections.connect(hostId)]);
+
+    await expect(connections.connectQuietly(hostId)).rejects.toThrow('Connect to web-1 to go on.');
   });
 
   it('says so when the server rejects the key', async () => {

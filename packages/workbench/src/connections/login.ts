@@ -1,4 +1,5 @@
 import type { ConnectOptions, PublicKey, SshConnection } from '@shellhaul/ssh/client';
+import type { LimitFunction } from 'p-limit';
 import type { Core } from '../core';
 import type { KeyRecord } from '../keys/key-table';
 import type { Keys } from '../keys/keys';
@@ -7,6 +8,7 @@ import type { KnownHosts } from './known-hosts';
 import type { ConnectionLimits } from './limits';
 import type { Passwords } from './passwords';
 import type { Answer, Offered, PromptKind, Prompts, Question } from './prompts';
+import type { RejectedKeys } from './rejected-keys';
 import type { Route } from './route';
 import { Failure } from '@shellhaul/model/failure';
 import { isSshFailure, SshFailure } from '@shellhaul/ssh/failure';
@@ -17,17 +19,24 @@ export interface LoginParts {
   knownHosts: KnownHosts;
   passwords: Passwords;
   keyChoices: KeyChoices;
+  rejectedKeys: RejectedKeys;
   prompts: Prompts;
+  /** Logins ask for passphrases in turn, so that many which share a key ask only once. */
+  inPassphraseTurn: LimitFunction;
   limits: ConnectionLimits;
 }
 
 /** One login to one hop: its host key, then its credentials, asking the user where it must. */
 export class Login {
+  /** Offered in place of the host's own key or password. */
+  keyOverride: KeyRecord | undefined;
+
   private readonly ending = new AbortController();
   private lastOffered: Offered = 'nothing';
   private typed: Answer<'password'> | undefined;
   private savedPasswordFailed = false;
   private chosenKey: KeyRecord | undefined;
+  private offeredKey: KeyRecord | undefined;
 
   constructor(
     private readonly parts: LoginParts,
@@ -41,6 +50,7 @@ export class Login {
   ): Promise<SshConnection> {
     const { hostname, port, username, authMethod } = this.route.host.data;
     const known = this.parts.knownHosts.find(this.route.machine);
+    this.parts.rejectedKeys.forget(this.route.host.id);
     try {
       return await dial({
         hostname,
@@ -51,7 +61,8 @@ export class Login {
         knownHostKeyAlgorithms: known ? [known.algorithm] : [],
         signal: this.ending.signal,
         verifyHostKey: key => this.verifyHostKey(key),
-        getKey: authMethod === 'key' ? () => this.getKey() : undefined,
+        getKey: authMethod === 'key' || this.keyOverride ? () => this.getKey() : undefined,
+        onKeyRejected: () => this.noteKeyRejected(),
         getPassword: attempt => this.getPassword(attempt),
         answerChallenge: challenge => this.ask({ kind: 'challenge', challenge }),
         onClose,
@@ -93,8 +104,11 @@ export class Login {
   }
 
   private async getKey(): Promise<string> {
-    const { core, keyChoices, keys } = this.parts;
-    const key = core.store.get(keyChoices.keyFor)(this.route.host) ?? await this.askWhichKey();
+    const { core, inPassphraseTurn, keyChoices, keys } = this.parts;
+    const key = this.keyOverride
+      ?? core.store.get(keyChoices.keyFor)(this.route.host)
+      ?? await this.askWhichKey();
+    this.offeredKey = key;
     this.lastOffered = 'key';
     try {
       return await keys.unlock(key.id);
@@ -103,8 +117,21 @@ export class Login {
         throw error;
       }
     }
-    await this.ask({ kind: 'passphrase', key }, passphrase => keys.unlock(key.id, passphrase));
+    await inPassphraseTurn(() => this.askPassphrase(key));
     return keys.unlock(key.id);
+  }
+
+  private async askPassphrase(key: KeyRecord): Promise<void> {
+    const { keys } = this.parts;
+    if (!keys.isUnlocked(key.id)) {
+      await this.ask({ kind: 'passphrase', key }, passphrase => keys.unlock(key.id, passphrase));
+    }
+  }
+
+  private noteKeyRejected(): void {
+    this.lastOffered = 'rejected-key';
+    this.chosenKey = undefined;
+    this.parts.rejectedKeys.note(this.route.host.id, this.offeredKey!.id);
   }
 
   private async askWhichKey(): Promise<KeyRecord> {

@@ -2,11 +2,16 @@ import { describe, expect, it } from 'vitest';
 import { nextPrompt, saveHost } from '../../../../test/connect';
 import { launchOnNewDevice } from '../../../../test/device/launch';
 import { hostData } from '../../../../test/samples';
-import { openSshForSuite, relayForTest } from '../../../../test/server-fixtures';
+import { relayForTest, serverForSuite } from '../../../../test/server-fixtures';
 import { describeWith } from '../../../../test/servers/describe-with';
+import { startDropbear } from '../../../../test/servers/dropbear';
+import { startOpenSsh } from '../../../../test/servers/openssh';
 
-describeWith(['openssh', 'accounts'], 'passwords', () => {
-  const server = openSshForSuite({ login: 'password' });
+describeWith(['openssh', 'accounts'], 'passwords on OpenSSH', () => testPasswords(startOpenSsh));
+describeWith(['dropbear', 'accounts'], 'passwords on Dropbear', () => testPasswords(startDropbear));
+
+function testPasswords(startServer) {
+  const server = serverForSuite(() => startServer({ login: 'password' }));
 
   async function addTrustedHost({ saved } = {}) {
     const { device, workbench } = await launchOnNewDevice();
@@ -64,7 +69,7 @@ describeWith(['openssh', 'accounts'], 'passwords', () => {
 
     await expect(connections.connectQuietly(hostId)).rejects.toMatchObject({ kind: 'needs-user' });
   });
-});
+}
 
 describe('a saved password', () => {
   async function saveOne() {

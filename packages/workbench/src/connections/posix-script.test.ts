@@ -2,7 +2,7 @@ import { spawnSync } from 'node:child_process';
 import { expect, it } from 'vitest';
 import { connectTo } from '../../../../test/connect';
 import { launchOnNewDevice } from '../../../../test/device/launch';
-import { openSshForSuite, openSshForTest } from '../../../../test/server-fixtures';
+import { onOpenSshAndDropbear, openSshForTest } from '../../../../test/server-fixtures';
 import { describeWith } from '../../../../test/servers/describe-with';
 import { Connections } from './connections';
 import { CONNECTION_LIMITS } from './limits';
@@ -38,9 +38,7 @@ describeWith(['openssh', 'accounts'], 'a script under any login shell', () => {
   });
 });
 
-describeWith(['openssh'], 'a script', () => {
-  const server = openSshForSuite();
-
+onOpenSshAndDropbear('a script', (server) => {
   it('gets its arguments as they are', async () => {
     const args = ['it\'s', '$(echo no) `x` \\ !', 'two\nlines', '', '-n', '~', '日本'];
 
@@ -66,7 +64,9 @@ describeWith(['openssh'], 'a script', () => {
 
     await expect(flooding).rejects.toMatchObject({ kind: 'too-much-output' });
   });
+});
 
+describeWith(['openssh'], 'a script that never begins', () => {
   it('does not wait for ever on a login that swallows it', async () => {
     const stuck = await openSshForTest({ config: ['ForceCommand cat'] });
     const { workbench } = await launchOnNewDevice();

@@ -7,7 +7,7 @@ import type { KnownHost } from './known-hosts';
 import { atom } from 'jotai/vanilla';
 
 /** The credential that the server was last offered, and that did not get us in. */
-export type Offered = 'nothing' | 'key' | 'typed-password' | 'saved-password';
+export type Offered = 'nothing' | 'key' | 'rejected-key' | 'typed-password' | 'saved-password';
 
 /** What a login may ask: the details that each question shows, and the answer that it takes. */
 interface Questions {

@@ -1,16 +1,15 @@
-import { expect, it, onTestFinished } from 'vitest';
+import { expect, it } from 'vitest';
 import { addHost } from '../../../../test/connect';
 import { launchOnNewDevice } from '../../../../test/device/launch';
+import { openSshForTest } from '../../../../test/server-fixtures';
 import { describeWith } from '../../../../test/servers/describe-with';
-import { startOpenSsh } from '../../../../test/servers/openssh';
 import { installKey, publicKeyLine } from './install-key';
 import { logInWithKey } from './key-use';
 
 const FILE = '.ssh/authorized_keys';
 
 async function hostAndNewKey(label = 'My phone') {
-  const server = await startOpenSsh({ unprivileged: true });
-  onTestFinished(() => server.stop());
+  const server = await openSshForTest({ unprivileged: true });
   const { workbench } = await launchOnNewDevice();
   const hostId = await addHost(workbench, server);
   const key = await workbench.keys.generate(label);

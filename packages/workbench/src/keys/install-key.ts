@@ -45,5 +45,6 @@ export async function installKey(
     throw new Failure('key-not-installed', `The key could not be added. The host said: ${reason}`);
   }
   await keys.noteInstalled(key.id, hostId);
+  connections.rejectedKeys.forget(hostId);
   return status === 0 ? 'added' : 'already-there';
 }

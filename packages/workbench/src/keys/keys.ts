@@ -9,6 +9,7 @@ import { parseOrFail } from '@shellhaul/model/parse';
 import { isSshFailure } from '@shellhaul/ssh/failure';
 import { generateEd25519Key } from '@shellhaul/ssh/generate-key';
 import { atom } from 'jotai/vanilla';
+import pLimit from 'p-limit';
 import { v4 as randomId } from 'uuid';
 import { deleteKey, insertInstall, insertKey, readKeys, renameKey } from './key-table';
 
@@ -29,6 +30,7 @@ export class Keys {
   private readonly records = atom<KeyRecord[]>([]);
   /** The SSH client's handles, by key id. A key stays unlocked until the app ends. */
   private readonly handles = new Map<string, string>();
+  private readonly inTurn = pLimit(1);
 
   readonly all: Atom<KeyRecord[]> = this.records;
 
@@ -43,6 +45,10 @@ export class Keys {
 
   get(id: string): KeyRecord | undefined {
     return this.core.store.get(this.all).find(key => key.id === id);
+  }
+
+  isUnlocked(id: string): boolean {
+    return this.handles.has(id);
   }
 
   async generate(label: string): Promise<KeyRecord> {
@@ -69,21 +75,9 @@ export class Keys {
   }
 
   /** Resolves to the SSH client's handle. Fails as `passphrase-needed` when one must be asked. */
-  async unlock(id: string, passphrase?: string): Promise<string> {
-    const unlocked = this.handles.get(id);
-    if (unlocked !== undefined) {
-      return unlocked;
-    }
-    const { secureStore, ssh } = this.core.services;
-    const { label, secretRef } = this.require(id);
-    const privateKey = await secureStore.get(secretRef);
-    if (privateKey === null) {
-      const message = `The private half of “${label}” is not on this phone. Import it again.`;
-      throw new Failure('key-missing', message);
-    }
-    const { handle } = await ssh.unlockKey(privateKey, passphrase);
-    this.handles.set(id, handle);
-    return handle;
+  unlock(id: string, passphrase?: string): Promise<string> {
+    // Two at once would leave a second copy in memory, which deleting the key would miss.
+    return this.inTurn(() => this.handles.get(id) ?? this.unlockStored(id, passphrase));
   }
 
   async rename(id: string, label: string): Promise<void> {
@@ -106,6 +100,19 @@ export class Keys {
       await this.core.services.ssh.forgetKey(handle);
     }
     await this.reload();
+  }
+
+  private async unlockStored(id: string, passphrase: string | undefined): Promise<string> {
+    const { secureStore, ssh } = this.core.services;
+    const { label, secretRef } = this.require(id);
+    const privateKey = await secureStore.get(secretRef);
+    if (privateKey === null) {
+      const message = `The private half of “${label}” is not on this phone. Import it again.`;
+      throw new Failure('key-missing', message);
+    }
+    const { handle } = await ssh.unlockKey(privateKey, passphrase);
+    this.handles.set(id, handle);
+    return handle;
   }
 
   // The SSH client outlives a workbench that is closed for a wipe.

@@ -2,10 +2,11 @@ import type { ReactNode } from 'react';
 import { router } from 'expo-router';
 import { useAtomValue } from 'jotai';
 import { useWorkbench } from '../../app-context';
-import { Button } from '../../ui/button';
+import { Button, ButtonRow } from '../../ui/button';
 import { ChoiceField } from '../../ui/choice-field';
 import { Text } from '../../ui/text';
 import { useToast } from '../../ui/toast';
+import { useGenerateKey } from '../keys/use-generate-key';
 
 interface KeyFieldProps {
   keyId: string;
@@ -14,12 +15,17 @@ interface KeyFieldProps {
 
 export function KeyField({ keyId, onChange }: KeyFieldProps): ReactNode {
   const keys = useAtomValue(useWorkbench().keys.all);
+  const generate = useGenerateKey(key => onChange(key.id));
+  const importKey = (): void => router.navigate('/keys/import');
 
   if (keys.length === 0) {
     return (
       <>
         <Text variant="detail">This phone has no key yet.</Text>
-        <Button variant="secondary" label="Add a key" onPress={() => router.navigate('/keys')} />
+        <ButtonRow>
+          <Button grow variant="secondary" label="Import a key" onPress={importKey} />
+          <Button grow variant="secondary" label="Generate a key" onPress={generate} />
+        </ButtonRow>
       </>
     );
   }

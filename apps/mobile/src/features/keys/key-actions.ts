@@ -1,14 +1,13 @@
 import type { Host } from '@shellhaul/model/records';
 import type { KeyRecord } from '@shellhaul/workbench/keys/key-table';
-import { addressOf } from '@shellhaul/model/host-list';
 import { listNames } from '@shellhaul/model/wording';
-import { installKey, publicKeyLine } from '@shellhaul/workbench/keys/install-key';
-import { hostsUsingKey, logInWithKey } from '@shellhaul/workbench/keys/key-use';
+import { hostsUsingKey } from '@shellhaul/workbench/keys/key-use';
 import { useWorkbench } from '../../app-context';
 import { useDialogs } from '../../ui/dialogs/dialogs';
 import { goBack } from '../../ui/leaving';
 import { useToast } from '../../ui/toast';
 import { hostChoice, useSortedHosts } from '../hosts/use-hosts';
+import { useInstallKey } from './use-install-key';
 
 type KeyActions = Record<'install' | 'rename' | 'remove', () => Promise<void>>;
 
@@ -17,6 +16,7 @@ export function useKeyActions(key: KeyRecord): KeyActions {
   const hosts = useSortedHosts();
   const dialogs = useDialogs();
   const toast = useToast();
+  const { installOn } = useInstallKey(key);
 
   async function chooseHost(): Promise<Host | undefined> {
     if (hosts.length === 0) {
@@ -29,31 +29,8 @@ export function useKeyActions(key: KeyRecord): KeyActions {
 
   async function install(): Promise<void> {
     const host = await chooseHost();
-    const confirmed = host && await dialogs.confirm({
-      title: `Install on ${host.data.label}?`,
-      message: `This logs in as ${addressOf(host.data)} and adds this line to `
-        + '~/.ssh/authorized_keys, unless the key is there already.',
-      code: publicKeyLine(key),
-      confirmLabel: 'Install',
-    });
-    if (!confirmed) {
-      return;
-    }
-    const outcome = await installKey(workbench, key, host.id);
-    toast(outcome === 'added' ? 'Key installed' : 'The key was already there');
-    await offerToUseOn(host);
-  }
-
-  async function offerToUseOn(host: Host): Promise<void> {
-    const usedAlready = hostsUsingKey(workbench, key.id).some(each => each.id === host.id);
-    const wanted = !usedAlready && await dialogs.confirm({
-      title: `Use this key for ${host.data.label}?`,
-      message: `From now on, this phone would log in there with “${key.label}”.`,
-      confirmLabel: 'Use this key',
-      cancelLabel: 'Not now',
-    });
-    if (wanted) {
-      await logInWithKey(workbench, host, key.id);
+    if (host) {
+      await installOn(host);
     }
   }
 

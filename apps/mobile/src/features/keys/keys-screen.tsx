@@ -6,31 +6,16 @@ import { useWorkbench } from '../../app-context';
 import { Button, ButtonRow } from '../../ui/button';
 import { Section } from '../../ui/card';
 import { Badge } from '../../ui/chip';
-import { useDialogs } from '../../ui/dialogs/dialogs';
 import { EmptyState } from '../../ui/empty-state';
 import { Row } from '../../ui/row';
 import { ScrollScreen } from '../../ui/screen';
 import { KEY_TYPE_NAMES } from './key-type';
+import { useGenerateKey } from './use-generate-key';
 
 export function KeysScreen(): ReactNode {
-  const workbench = useWorkbench();
-  const keys = useAtomValue(workbench.keys.all);
-  const dialogs = useDialogs();
+  const keys = useAtomValue(useWorkbench().keys.all);
+  const generate = useGenerateKey(key => router.navigate(`/keys/${key.id}`));
   const importKey = (): void => router.navigate('/keys/import');
-
-  async function generate(): Promise<void> {
-    await dialogs.askText({
-      title: 'Generate a key',
-      message: 'A new Ed25519 key is made on this phone. Its private half never leaves it.',
-      label: 'Label',
-      initial: workbench.services.deviceName,
-      confirmLabel: 'Generate',
-      submit: async (label) => {
-        const key = await workbench.keys.generate(label);
-        router.navigate(`/keys/${key.id}`);
-      },
-    });
-  }
 
   const footer = (
     <ButtonRow>

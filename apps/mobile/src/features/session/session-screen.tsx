@@ -17,6 +17,7 @@ import { RunsPane } from '../runner/runs-pane';
 import { TerminalPane } from '../terminal/terminal-pane';
 import { ConnectionBanner } from './connection-banner';
 import { KeptPane } from './kept-pane';
+import { LandscapeHeader } from './landscape-header';
 import { SessionMenu } from './session-menu';
 import { SessionTitle } from './session-title';
 
@@ -28,6 +29,8 @@ const TABS: { value: SessionTab; label: string }[] = [
 
 /** Below this height, the pills give their room to the terminal while the keyboard is open. */
 const SHORT_WINDOW_POINTS = 700;
+/** A phone on its side is lower than this, and a tablet is not. */
+const LANDSCAPE_PHONE_POINTS = 500;
 
 export function SessionScreen(): ReactNode {
   const { id, tab } = useLocalSearchParams<{ id: string; tab?: string }>();
@@ -37,11 +40,17 @@ export function SessionScreen(): ReactNode {
 }
 
 function SessionHub({ host, tab }: { host: Host; tab: SessionTab }): ReactNode {
-  const { connections } = useWorkbench();
+  const { connections, terminals } = useWorkbench();
   const keyboardOpen = useKeyboardState(keyboard => keyboard.isVisible);
-  const cramped = useWindowDimensions().height < SHORT_WINDOW_POINTS && keyboardOpen;
+  const { width, height } = useWindowDimensions();
+  const landscape = height < LANDSCAPE_PHONE_POINTS && width > LANDSCAPE_PHONE_POINTS;
+  const cramped = height < SHORT_WINDOW_POINTS && keyboardOpen;
 
-  useLayoutEffect(() => connections.startConnecting(host.id), [connections, host.id]);
+  useLayoutEffect(() => {
+    connections.startConnecting(host.id);
+    const terminal = terminals.of(host.id);
+    return () => terminal.forgetEndedShell();
+  }, [connections, terminals, host.id]);
 
   function switchTo(next: SessionTab): void {
     Keyboard.dismiss();
@@ -58,21 +67,20 @@ function SessionHub({ host, tab }: { host: Host; tab: SessionTab }): ReactNode {
       <SessionMenu host={host} />
     </>
   );
+  const pills = <PillSwitch label="Session" options={TABS} value={tab} onChange={switchTo} />;
 
   return (
     <Screen title={host.data.label} actions={actions}>
       <Stack.Screen
         options={{
+          headerShown: !landscape,
           headerTitle: () => <SessionTitle host={host} />,
           // iOS 26 takes any drag to the right for Back, and that is also how text is selected.
           fullScreenGestureEnabled: false,
         }}
       />
-      {!cramped && (
-        <Toolbar>
-          <PillSwitch label="Session" options={TABS} value={tab} onChange={switchTo} />
-        </Toolbar>
-      )}
+      {landscape && <LandscapeHeader host={host} pills={pills} actions={actions} />}
+      {!landscape && !cramped && <Toolbar>{pills}</Toolbar>}
       <ConnectionBanner host={host} />
       <View className="flex-1">
         <KeptPane shown={tab === 'terminal'}>
@@ -92,7 +100,7 @@ function SessionHub({ host, tab }: { host: Host; tab: SessionTab }): ReactNode {
 function DeletedHost(): ReactNode {
   return (
     <>
-      <Stack.Screen options={{ headerTitle: undefined }} />
+      <Stack.Screen options={{ headerShown: true, headerTitle: undefined }} />
       <GoneScreen noun="host" />
     </>
   );

@@ -22,7 +22,7 @@ export function SessionTitle({ host }: { host: Host }): ReactNode {
   const maxWidth = useWindowDimensions().width - HEADER_BUTTONS_POINTS;
   const { word, dot } = STATES[state.kind];
   return (
-    <View className="items-center" style={{ maxWidth }}>
+    <View className="shrink items-center" style={{ maxWidth }}>
       <Text
         role="heading"
         variant="heading"

@@ -1,6 +1,9 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
+import { router } from 'expo-router';
 import { addHost, connectTo, saveHost } from '../../../../../test/connect';
-import { launchApp, pickFromMenu, press } from '../../../../../test/screens/render-app';
+import { fakePrivateKey } from '../../../../../test/fake-ssh/fake-keys';
+import { reply } from '../../../../../test/fake-ssh/fake-process';
+import { launchApp, pickFromMenu, press, type } from '../../../../../test/screens/render-app';
 
 /** Shows a host's hub, and plays the terminal's page. */
 async function showHub(query = '') {
@@ -56,6 +59,19 @@ describe('the Session hub', () => {
     expect(host.shells).toHaveLength(1);
   });
 
+  it('opens a new shell at the next visit after the last one ended', async () => {
+    const { host, loadPage } = await showHub();
+    await loadPage();
+    await act(async () => host.shells[0].exit(0));
+    await screen.findByText('The shell ended.');
+
+    await act(async () => router.back());
+    await press(/^web-1/);
+    await loadPage();
+
+    await waitFor(() => expect(host.shells).toHaveLength(2));
+  });
+
   it('asks before a paste that would run at once', async () => {
     const { host, loadPage, tell } = await showHub();
     await loadPage();
@@ -76,6 +92,39 @@ describe('the Session hub', () => {
     await device.pressBack();
 
     expect(await screen.findByText(/You rejected the host key/)).toBeOnTheScreen();
+  });
+});
+
+describe('a host that does not know its key', () => {
+  async function showHostWithNewKey(options) {
+    const { device, workbench, show } = await launchApp();
+    const host = device.ssh.addHost(options);
+    host.onCommand('authorized_keys', reply({}));
+    const hostId = await addHost(workbench, { ...host, privateKey: fakePrivateKey('new') });
+    await show(`/hosts/${hostId}`);
+    return { host, workbench };
+  }
+
+  it('offers to install it once a password has got in', async () => {
+    await showHostWithNewKey({ password: 'hunter2' });
+    await type('Password', 'hunter2');
+    await press('Log in');
+
+    await press('Install key');
+    await press('Install');
+
+    expect(await screen.findByText('Key installed')).toBeOnTheScreen();
+  });
+
+  it('installs it through another key where it takes no password', async () => {
+    const { host, workbench } = await showHostWithNewKey();
+    await act(() => workbench.keys.import({ privateKey: host.privateKey, label: 'old' }));
+
+    await press('Install key');
+    await press('Log in with “old”');
+    await press('Install');
+
+    expect(await screen.findByText('Key installed')).toBeOnTheScreen();
   });
 });
 

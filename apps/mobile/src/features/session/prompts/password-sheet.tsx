@@ -11,7 +11,8 @@ import { AnswerButtons } from './answer-buttons';
 
 const NOTES: Record<Offered, { hint?: string; error?: string }> = {
   'nothing': {},
-  'key': { hint: 'Your key alone did not get in, and the server asks for a password.' },
+  'key': { hint: 'The server asks for a password as well as your key.' },
+  'rejected-key': { hint: 'The server does not know your key. Once in, you can install it.' },
   'typed-password': { error: 'The server rejected that login. Try again.' },
   'saved-password': { error: 'The server rejected the login with the saved password.' },
 };

@@ -1,0 +1,94 @@
+import type { Host } from '@shellhaul/model/records';
+import type { KeyRecord } from '@shellhaul/workbench/keys/key-table';
+import { isFailure } from '@shellhaul/model/failure';
+import { addressOf } from '@shellhaul/model/host-list';
+import { installKey, publicKeyLine } from '@shellhaul/workbench/keys/install-key';
+import { hostsUsingKey, logInWithKey } from '@shellhaul/workbench/keys/key-use';
+import { useAtomValue } from 'jotai';
+import Copy from 'lucide-react-native/icons/copy';
+import KeyRound from 'lucide-react-native/icons/key-round';
+import { useWorkbench } from '../../app-context';
+import { useCopy } from '../../ui/copy';
+import { useDialogs } from '../../ui/dialogs/dialogs';
+import { useToast } from '../../ui/toast';
+
+interface KeyInstalling {
+  /** Logs in as the host is set to, or with its password if that fails. */
+  installOn: (host: Host) => Promise<void>;
+  /** For a host that has rejected that login. */
+  installAnotherWay: (host: Host) => Promise<void>;
+}
+
+export function useInstallKey(key: KeyRecord): KeyInstalling {
+  const workbench = useWorkbench();
+  const otherKeys = useAtomValue(workbench.keys.all).filter(other => other.id !== key.id);
+  const dialogs = useDialogs();
+  const copy = useCopy();
+  const toast = useToast();
+
+  async function installOn(host: Host): Promise<void> {
+    if (!await confirm(host)) {
+      return;
+    }
+    try {
+      await install(host);
+    } catch (error) {
+      if (!isFailure(error, 'login-rejected')) {
+        throw error;
+      }
+      await installAnotherWay(host);
+    }
+  }
+
+  async function installAnotherWay(host: Host): Promise<void> {
+    const way = await dialogs.choose<KeyRecord | 'copy'>({
+      title: `${host.data.label} did not let you in`,
+      message: `Installing “${key.label}” needs another way in.`,
+      choices: [
+        ...otherKeys.map(other => (
+          { value: other, label: `Log in with “${other.label}”`, icon: KeyRound }
+        )),
+        {
+          value: 'copy',
+          label: 'Copy the public key',
+          detail: 'Add it to ~/.ssh/authorized_keys yourself',
+          icon: Copy,
+        },
+      ],
+    });
+    if (way === 'copy') {
+      await copy('Public key', publicKeyLine(key));
+    } else if (way && await confirm(host)) {
+      await workbench.connections.connectWithKey(host.id, way);
+      await install(host);
+    }
+  }
+
+  function confirm(host: Host): Promise<boolean> {
+    return dialogs.confirm({
+      title: `Install on ${host.data.label}?`,
+      message: `This logs in as ${addressOf(host.data)} and adds this line to `
+        + '~/.ssh/authorized_keys, unless the key is there already.',
+      code: publicKeyLine(key),
+      confirmLabel: 'Install',
+    });
+  }
+
+  async function install(host: Host): Promise<void> {
+    const outcome = await installKey(workbench, key, host.id);
+    toast(outcome === 'added' ? 'Key installed' : 'The key was already there');
+
+    const usedAlready = hostsUsingKey(workbench, key.id).some(each => each.id === host.id);
+    const wanted = !usedAlready && await dialogs.confirm({
+      title: `Use this key for ${host.data.label}?`,
+      message: `From now on, this phone would log in there with “${key.label}”.`,
+      confirmLabel: 'Use this key',
+      cancelLabel: 'Not now',
+    });
+    if (wanted) {
+      await logInWithKey(workbench, host, key.id);
+    }
+  }
+
+  return { installOn, installAnotherWay };
+}
