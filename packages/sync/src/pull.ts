@@ -4,6 +4,7 @@ import type { Draft } from './draft';
 import { checkRecord } from '@shellhaul/model/allowlist';
 import { Failure } from '@shellhaul/model/failure';
 import { beats, hasSameContent, isSameWrite } from '@shellhaul/model/last-write';
+import { isManager } from '@shellhaul/model/roles';
 import { v4 as randomId } from 'uuid';
 import { hasWaitingEdit, offer } from './edits';
 import { correctClock } from './stamps';
@@ -27,9 +28,12 @@ export function applyPage(draft: Draft, page: PullAnswer): void {
       leaveWorkspace(draft, id);
     }
   }
-  for (const { id, reset } of page.workspaces) {
-    const isNew = !draft.checkpoint.workspaces.some(known => known.id === id);
-    if (reset || isNew || draft.checkpoint.cursor === '') {
+  for (const { id, reset, role } of page.workspaces) {
+    const known = draft.checkpoint.workspaces.find(workspace => workspace.id === id);
+    if (isManager(known?.role) && !isManager(role)) {
+      forgetKeys(draft, id);
+    }
+    if (reset || !known || draft.checkpoint.cursor === '') {
       offerWorkspace(draft, id === personalId ? PERSONAL_WORKSPACE : id);
     }
   }
@@ -84,6 +88,17 @@ function offerWorkspace(draft: Draft, workspaceId: string): void {
   for (const record of draft.records.list()) {
     if (record.workspaceId === workspaceId) {
       offer(draft, record);
+    }
+  }
+}
+
+/** A plain member sees only their own. A new role comes with a reset, which brings those back. */
+function forgetKeys(draft: Draft, workspaceId: string): void {
+  for (const record of draft.records.list()) {
+    const isTeamKey = record.workspaceId === workspaceId && record.type === 'publishedKey';
+    if (isTeamKey && !hasWaitingEdit(draft, record)) {
+      draft.records.remove(record);
+      draft.queue.remove(record);
     }
   }
 }

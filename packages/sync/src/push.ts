@@ -116,7 +116,10 @@ function setAside(draft: Draft, sent: Waiting, refusal: string): void {
 
 function applyRejection(draft: Draft, sent: Waiting, rejection: Rejection, now: string): void {
   const { baseUpdatedAt } = sent.entry;
-  if (rejection.code !== 'future-stamp') {
+  if (rejection.code === 'forbidden' && baseUpdatedAt === sent.record.updatedAt) {
+    // A teammate's record that was only offered again holds nothing of the user's to set aside.
+    confirm(draft, sent);
+  } else if (rejection.code !== 'future-stamp') {
     setAside(draft, sent, rejection.reason);
   } else if (baseUpdatedAt !== undefined && baseUpdatedAt > now) {
     // The server no longer holds that base, which would keep the new stamp in the future too.

@@ -1,5 +1,8 @@
 import type { Replica } from './replica';
 import type { RecordAddress } from './replica-store';
+import type { Shareable } from './sharing';
+import { copyInto } from './sharing';
+import { PERSONAL_WORKSPACE } from './workspace-ids';
 
 /** Puts an edit that the server refused back in the queue. */
 export function retryRefused(replica: Replica, address: RecordAddress): Promise<void> {
@@ -25,4 +28,13 @@ export function discardRefused(replica: Replica, address: RecordAddress): Promis
     draft.queue.remove(address);
     draft.advance({ cursor: '' });
   });
+}
+
+/** Makes a command or template that a team refused the user's own, and restores the team's. */
+export async function keepRefusedAsOwn(
+  replica: Replica,
+  record: Shareable & RecordAddress,
+): Promise<void> {
+  await replica.write([copyInto(PERSONAL_WORKSPACE, record)]);
+  await discardRefused(replica, record);
 }

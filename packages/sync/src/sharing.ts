@@ -1,5 +1,5 @@
 import type { Workspace } from '@shellhaul/model/api/sync';
-import type { DataOf } from '@shellhaul/model/records';
+import type { DataOf, HostTemplate, LibraryRecord, SavedCommand } from '@shellhaul/model/records';
 import type { Edit } from './replica-store';
 import { isManager } from '@shellhaul/model/roles';
 import { v4 as randomId } from 'uuid';
@@ -9,6 +9,10 @@ import { PERSONAL_WORKSPACE } from './workspace-ids';
 export type Shareable
   = | { type: 'savedCommand'; data: DataOf<'savedCommand'> }
     | { type: 'hostTemplate'; data: DataOf<'hostTemplate'> };
+
+export function isShareable(record: LibraryRecord): record is SavedCommand | HostTemplate {
+  return record.data !== undefined && ['savedCommand', 'hostTemplate'].includes(record.type);
+}
 
 /** The team that a record belongs to. `workspaces` are those of the replica's checkpoint. */
 export function teamOf(workspaces: Workspace[], workspaceId: string): Workspace | undefined {

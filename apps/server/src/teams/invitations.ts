@@ -18,7 +18,7 @@ export function listSent(queries: Queries, teamId: string): Promise<SentInvitati
 
 export function listReceived(queries: Queries, email: string): Promise<ReceivedInvitation[]> {
   return queries.query<ReceivedInvitation>(`
-    SELECT invitations.id, workspaces.name AS "teamName", users.email AS "ownerEmail"
+    SELECT invitations.id, workspace_id AS "teamId", name AS "teamName", users.email AS "ownerEmail"
     FROM invitations
     JOIN workspaces ON workspaces.id = workspace_id
     JOIN users ON users.id = owner_id

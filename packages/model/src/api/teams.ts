@@ -17,6 +17,7 @@ const sentInvitationSchema = z.object({ id: idField, email: z.string(), invitedA
 
 const receivedInvitationSchema = z.object({
   id: idField,
+  teamId: idField,
   teamName: z.string(),
   ownerEmail: z.string(),
 });

@@ -1,5 +1,6 @@
 import type { Core } from '../core';
 import type { Keys } from '../keys/keys';
+import { Teams } from '../teams/teams';
 import { Account } from './account';
 import { Backups } from './backups';
 import { DailyBackup } from './daily-backup';
@@ -18,6 +19,7 @@ export interface Cloud {
   dailyBackup: DailyBackup;
   restore: Restore;
   publishedKeys: PublishedKeys;
+  teams: Teams;
 }
 
 export async function openCloud(core: Core, keys: Keys): Promise<Cloud> {
@@ -33,6 +35,7 @@ export async function openCloud(core: Core, keys: Keys): Promise<Cloud> {
     dailyBackup: await DailyBackup.open(core, backups),
     restore: new Restore(core, account, sync),
     publishedKeys: new PublishedKeys(core, account, keys),
+    teams: new Teams(core, account, sync),
   };
   watchTriggers(core, cloud);
   return cloud;

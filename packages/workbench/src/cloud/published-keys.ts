@@ -1,9 +1,11 @@
-import type { PublishedKeyData } from '@shellhaul/model/published-key';
+import type { Provision, PublishedKeyData } from '@shellhaul/model/published-key';
 import type { Core } from '../core';
 import type { KeyRecord } from '../keys/key-table';
 import type { Keys } from '../keys/keys';
 import type { Account } from './account';
 import { PERSONAL_WORKSPACE } from '../library/library';
+
+type Publisher = Pick<PublishedKeyData, 'userId' | 'publishedBy' | 'provisionedOn'>;
 
 /**
  * The public halves that the user chose to share. Each record has its key's id, follows the key's
@@ -21,12 +23,38 @@ export class PublishedKeys {
   }
 
   async publish(key: KeyRecord, workspaceId: string = PERSONAL_WORKSPACE): Promise<void> {
-    const data = publicPart(key, this.account.session().profile.userId);
+    const { userId, email } = this.account.session().profile;
+    const publishedBy = workspaceId === PERSONAL_WORKSPACE ? undefined : email;
+    const data = this.publicPart(key, { userId, publishedBy });
     await this.core.library.save('publishedKey', data, { id: key.id, workspaceId });
   }
 
   unpublish({ id }: KeyRecord, workspaceId: string = PERSONAL_WORKSPACE): Promise<void> {
     return this.core.library.delete({ type: 'publishedKey', id, workspaceId });
+  }
+
+  /**
+   * Where a key lets the user in. What was `reported` stands when a host is edited or deleted here,
+   * since the key is still on that machine.
+   */
+  provisionsOf(key: KeyRecord, reported: Provision[] = []): Provision[] {
+    return key.installedHostIds.flatMap((hostId) => {
+      const login = reported.find(each => each.hostId === hostId)
+        ?? this.core.library.get('host', hostId)?.data;
+      if (!login) {
+        return [];
+      }
+      return [{ hostId, hostname: login.hostname, port: login.port, username: login.username }];
+    });
+  }
+
+  private publicPart(key: KeyRecord, earlier: Publisher): PublishedKeyData {
+    const { label, fingerprint, publicKey, installedHostIds } = key;
+    const { userId, publishedBy, provisionedOn } = earlier;
+    const data = { userId, label, fingerprint, publicKey, provisionedHostIds: installedHostIds };
+    return publishedBy === undefined
+      ? data
+      : { ...data, publishedBy, provisionedOn: this.provisionsOf(key, provisionedOn) };
   }
 
   private async follow(before: KeyRecord[], now: KeyRecord[]): Promise<void> {
@@ -35,15 +63,10 @@ export class PublishedKeys {
       .filter(record => before.some(key => key.id === record.id))
       .map((record) => {
         const key = now.find(each => each.id === record.id);
-        return { ...record, data: key ? publicPart(key, record.data.userId) : null };
+        return { ...record, data: key ? this.publicPart(key, record.data) : null };
       });
     if (edits.length > 0) {
       await library.write(edits);
     }
   }
-}
-
-function publicPart(key: KeyRecord, userId: string): PublishedKeyData {
-  const { label, fingerprint, publicKey, installedHostIds } = key;
-  return { userId, label, fingerprint, publicKey, provisionedHostIds: installedHostIds };
 }

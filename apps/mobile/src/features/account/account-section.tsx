@@ -7,6 +7,7 @@ import CloudUpload from 'lucide-react-native/icons/cloud-upload';
 import LogIn from 'lucide-react-native/icons/log-in';
 import MonitorSmartphone from 'lucide-react-native/icons/monitor-smartphone';
 import UserRound from 'lucide-react-native/icons/user-round';
+import Users from 'lucide-react-native/icons/users';
 import { useWorkbench } from '../../app-context';
 import { Section } from '../../ui/card';
 import { Row } from '../../ui/row';
@@ -28,6 +29,7 @@ export function AccountSection(): ReactNode {
             onPress={() => router.navigate('/account/devices')}
           />
         )}
+        <Row icon={Users} title="Teams" leadsOn onPress={() => router.navigate('/teams')} />
       </Section>
       <Section title="Sync and backup">
         <SyncSwitchRow />

@@ -4,6 +4,7 @@ import CloudOff from 'lucide-react-native/icons/cloud-off';
 import CreditCard from 'lucide-react-native/icons/credit-card';
 import MonitorSmartphone from 'lucide-react-native/icons/monitor-smartphone';
 import Share from 'lucide-react-native/icons/share';
+import Users from 'lucide-react-native/icons/users';
 import { useState } from 'react';
 import { useWorkbench } from '../../app-context';
 import { Button } from '../../ui/button';
@@ -84,6 +85,13 @@ function DeleteAccount({ email }: { email: string }): ReactNode {
           iconTone="danger"
           title="The account’s plan"
           subtitle="The server forgets it. Billing elsewhere is not cancelled by this."
+          lines={0}
+        />
+        <Row
+          icon={Users}
+          iconTone="danger"
+          title="Your place in any team"
+          subtitle="A team that you own passes to another member, without your plan’s seats."
           lines={0}
         />
       </Section>

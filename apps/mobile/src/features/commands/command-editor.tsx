@@ -3,6 +3,7 @@ import type { SavedCommand } from '@shellhaul/model/records';
 import type { ReactNode } from 'react';
 import { commandFormSchema, commandToForm, mergeCommandForms } from '@shellhaul/model/command-form';
 import { findVariables } from '@shellhaul/model/placeholders';
+import { PERSONAL_WORKSPACE } from '@shellhaul/sync/workspace-ids';
 import { useStore } from '@tanstack/react-form';
 import { useLocalSearchParams } from 'expo-router';
 import { useState } from 'react';
@@ -15,6 +16,8 @@ import { useDiscardGuard } from '../../ui/leaving';
 import { ToggleRow } from '../../ui/row';
 import { ScrollScreen } from '../../ui/screen';
 import { useToast } from '../../ui/toast';
+import { useSharing } from '../teams/use-sharing';
+import { WorkspaceField } from '../teams/workspace-field';
 import { RunOptionsFields } from './run-options-fields';
 
 export function NewCommandScreen(): ReactNode {
@@ -32,6 +35,8 @@ export function EditCommandScreen(): ReactNode {
 function CommandEditor({ command }: { command?: SavedCommand }): ReactNode {
   const { library } = useWorkbench();
   const toast = useToast();
+  const sharing = useSharing();
+  const [workspaceId, setWorkspaceId] = useState(command?.workspaceId ?? PERSONAL_WORKSPACE);
   const [opened] = useState(() => commandToForm(command?.data ?? {}));
   const form = useAppForm({
     ...checkedBy(commandFormSchema),
@@ -43,9 +48,11 @@ function CommandEditor({ command }: { command?: SavedCommand }): ReactNode {
   async function save({ value }: { value: CommandForm }): Promise<void> {
     const latest = command && library.get('savedCommand', command.id, command.workspaceId);
     const merged = latest ? mergeCommandForms(opened, value, commandToForm(latest.data)) : value;
-    await library.save('savedCommand', commandFormSchema.parse(merged), command);
-    toast('Command saved');
-    leave();
+    const data = commandFormSchema.parse(merged);
+    if (await sharing.save({ type: 'savedCommand', data }, { workspaceId, id: command?.id })) {
+      toast('Command saved');
+      leave();
+    }
   }
 
   return (
@@ -62,6 +69,7 @@ function CommandEditor({ command }: { command?: SavedCommand }): ReactNode {
             <field.Text multiline kind="code" label="Command" hint={hintFor(field.state.value)} />
           )}
         </form.AppField>
+        <WorkspaceField value={workspaceId} onChange={command ? undefined : setWorkspaceId} />
       </Section>
       <Section>
         <form.AppField name="pinned">

@@ -11,6 +11,7 @@ import { EmptyState, NoMatches } from '../../ui/empty-state';
 import { Row } from '../../ui/row';
 import { ScrollArea, Toolbar } from '../../ui/screen';
 import { SearchBox } from '../../ui/search-box';
+import { TeamMark } from '../teams/team-mark';
 import { useSortedCommands } from './use-commands';
 
 interface CommandListProps {
@@ -55,6 +56,7 @@ export function CommandList({ onPress, menuOf }: CommandListProps): ReactNode {
             title={command.data.title}
             subtitle={previewOf(command.data.body)}
             mono="subtitle"
+            trailing={<TeamMark record={command} />}
             onPress={() => onPress(command)}
             menu={menuOf?.(command)}
           />

@@ -8,12 +8,14 @@ import { Button } from '../../ui/button';
 import { useDialogs } from '../../ui/dialogs/dialogs';
 import { Screen } from '../../ui/screen';
 import { useToast } from '../../ui/toast';
+import { useSharing } from '../teams/use-sharing';
 import { CommandList } from './command-list';
 
 export function CommandsScreen(): ReactNode {
   const { composer, library } = useWorkbench();
   const dialogs = useDialogs();
   const toast = useToast();
+  const sharing = useSharing();
 
   async function compose(command: SavedCommand): Promise<void> {
     await composer.pick(command);
@@ -32,7 +34,7 @@ export function CommandsScreen(): ReactNode {
   async function confirmDelete(command: SavedCommand): Promise<void> {
     const confirmed = await dialogs.confirm({
       title: `Delete the command ${command.data.title}?`,
-      message: 'Its runs stay in the history.',
+      message: sharing.deletionMessage(command, 'Its runs stay in the history.'),
       confirmLabel: 'Delete',
       destructive: true,
     });
@@ -46,9 +48,11 @@ export function CommandsScreen(): ReactNode {
     const { pinned } = command.data;
     return [
       { label: 'Use in Composer', onPress: () => compose(command) },
-      { label: 'Edit', onPress: () => edit(command) },
-      { label: pinned ? 'Unpin' : 'Pin', onPress: () => setPinned(command, !pinned) },
-      { label: 'Delete', destructive: true, onPress: () => confirmDelete(command) },
+      ...sharing.menuOf(command, [
+        { label: 'Edit', onPress: () => edit(command) },
+        { label: pinned ? 'Unpin' : 'Pin', onPress: () => setPinned(command, !pinned) },
+        { label: 'Delete', destructive: true, onPress: () => confirmDelete(command) },
+      ]),
     ];
   }
 

@@ -15,6 +15,7 @@ import { HostRows } from './host-rows';
 import { OptionsRow } from './options-row';
 import { ReviewActions } from './review-actions';
 import { ReviewNotes } from './review-notes';
+import { SharedNotice } from './shared-notice';
 import { TargetCard } from './target-card';
 import { useHeldReview } from './use-held-review';
 import { VariableChips } from './variable-chips';
@@ -52,6 +53,7 @@ function ReviewOfDraft(): ReactNode {
           <Button variant="secondary" label="Update review" onPress={update} />
         </Notice>
       )}
+      <SharedNotice />
       {lacksValues && chips}
       {targets.length === 0 && <Section padded><CodeBlock>{source.body}</CodeBlock></Section>}
       {groupAlike(targets).map(alike => <TargetCard key={alike[0]!.hostId} targets={alike} />)}

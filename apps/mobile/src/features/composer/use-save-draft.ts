@@ -1,12 +1,15 @@
+import { mayEditIn, teamOf } from '@shellhaul/sync/sharing';
 import { commandOfDraft, saveDraftAs, updateFromDraft } from '@shellhaul/workbench/composer/save-draft';
 import { useWorkbench } from '../../app-context';
 import { useDialogs } from '../../ui/dialogs/dialogs';
 import { useToast } from '../../ui/toast';
+import { useSyncedTeams } from '../teams/use-teams';
 
 export function useSaveDraft(): () => Promise<void> {
   const workbench = useWorkbench();
   const dialogs = useDialogs();
   const toast = useToast();
+  const teams = useSyncedTeams();
 
   async function saveAsNew(): Promise<void> {
     const title = await dialogs.askText({
@@ -23,13 +26,15 @@ export function useSaveDraft(): () => Promise<void> {
 
   return async () => {
     const command = commandOfDraft(workbench);
-    if (!command) {
+    if (!command || !mayEditIn(teams, command.workspaceId)) {
       return saveAsNew();
     }
+    const team = teamOf(teams, command.workspaceId);
+    const detail = team && `For everyone in ${team.name}`;
     const choice = await dialogs.choose({
       title: 'Save to the Library',
       choices: [
-        { value: 'update', label: `Update ${command.data.title}` },
+        { value: 'update', label: `Update ${command.data.title}`, detail },
         { value: 'new', label: 'Save as a new command' },
       ],
     });

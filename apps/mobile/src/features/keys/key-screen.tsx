@@ -18,6 +18,7 @@ import { ScrollScreen } from '../../ui/screen';
 import { formatDate } from '../../ui/time';
 import { useSortedHosts } from '../hosts/use-hosts';
 import { PublishSection } from '../sync/publish-section';
+import { KeyTeamsSection } from '../teams/key-teams-section';
 import { useKeyActions } from './key-actions';
 import { KEY_TYPE_NAMES } from './key-type';
 
@@ -70,6 +71,7 @@ function KeyDetail({ record }: { record: KeyRecord }): ReactNode {
           ))}
         </Section>
       )}
+      <KeyTeamsSection record={record} />
       <PublishSection record={record} />
     </ScrollScreen>
   );

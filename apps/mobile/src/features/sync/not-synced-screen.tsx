@@ -1,9 +1,12 @@
 import type { UncheckedRecord } from '@shellhaul/model/api/sync';
 import type { RefusedEdit } from '@shellhaul/sync/replica';
 import type { ReactNode } from 'react';
+import type { MenuItem } from '../../ui/menu';
 import { recordKey } from '@shellhaul/model/records';
 import { recordName, unreadableName } from '@shellhaul/sync/record-words';
-import { discardRefused, retryRefused } from '@shellhaul/sync/refused-edits';
+import { discardRefused, keepRefusedAsOwn, retryRefused } from '@shellhaul/sync/refused-edits';
+import { isShareable } from '@shellhaul/sync/sharing';
+import { PERSONAL_WORKSPACE } from '@shellhaul/sync/workspace-ids';
 import { useAtomValue } from 'jotai';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import CircleQuestionMark from 'lucide-react-native/icons/circle-question-mark';
@@ -63,6 +66,13 @@ function Refused({ record, reason }: RefusedEdit): ReactNode {
     }
   }
 
+  const menu: MenuItem[] = [
+    { label: 'Try again', onPress: () => retryRefused(library, record) },
+    { label: 'Discard my change', destructive: true, onPress: discard },
+  ];
+  if (record.workspaceId !== PERSONAL_WORKSPACE && isShareable(record)) {
+    menu.unshift({ label: 'Keep as my own', onPress: () => keepRefusedAsOwn(library, record) });
+  }
   return (
     <Row
       icon={RECORD_ICONS[record.type]}
@@ -70,10 +80,7 @@ function Refused({ record, reason }: RefusedEdit): ReactNode {
       title={recordName(record)}
       subtitle={reason}
       lines={0}
-      menu={[
-        { label: 'Try again', onPress: () => retryRefused(library, record) },
-        { label: 'Discard my change', destructive: true, onPress: discard },
-      ]}
+      menu={menu}
     />
   );
 }

@@ -4,6 +4,7 @@ import type { RecordRef } from '@shellhaul/model/records';
 import type { ReactNode } from 'react';
 import { templateFormSchema, templateToForm } from '@shellhaul/model/host-form';
 import { keepUntouched } from '@shellhaul/model/merge-form';
+import { PERSONAL_WORKSPACE } from '@shellhaul/sync/workspace-ids';
 import { useStore } from '@tanstack/react-form';
 import { useLocalSearchParams } from 'expo-router';
 import { useAtomValue } from 'jotai';
@@ -17,6 +18,8 @@ import { useDiscardGuard } from '../../ui/leaving';
 import { ScrollScreen } from '../../ui/screen';
 import { useToast } from '../../ui/toast';
 import { useHost } from '../hosts/use-hosts';
+import { useSharing } from '../teams/use-sharing';
+import { WorkspaceField } from '../teams/workspace-field';
 
 export function NewTemplateScreen(): ReactNode {
   const { from } = useLocalSearchParams<{ from?: string }>();
@@ -44,6 +47,8 @@ interface TemplateEditorProps {
 function TemplateEditor({ target, initial }: TemplateEditorProps): ReactNode {
   const { library } = useWorkbench();
   const toast = useToast();
+  const sharing = useSharing();
+  const [workspaceId, setWorkspaceId] = useState(target?.workspaceId ?? PERSONAL_WORKSPACE);
   const [opened] = useState(() => templateToForm(initial));
   const form = useAppForm({
     ...checkedBy(templateFormSchema),
@@ -55,9 +60,11 @@ function TemplateEditor({ target, initial }: TemplateEditorProps): ReactNode {
   async function save({ value }: { value: TemplateForm }): Promise<void> {
     const latest = target && library.get('hostTemplate', target.id, target.workspaceId);
     const merged = latest ? keepUntouched(opened, value, templateToForm(latest.data)) : value;
-    await library.save('hostTemplate', templateFormSchema.parse(merged), target);
-    toast('Template saved');
-    leave();
+    const data = templateFormSchema.parse(merged);
+    if (await sharing.save({ type: 'hostTemplate', data }, { workspaceId, id: target?.id })) {
+      toast('Template saved');
+      leave();
+    }
   }
 
   return (
@@ -69,6 +76,7 @@ function TemplateEditor({ target, initial }: TemplateEditorProps): ReactNode {
         <form.AppField name="name">
           {field => <field.Text label="Name" placeholder="Web server" />}
         </form.AppField>
+        <WorkspaceField value={workspaceId} onChange={target ? undefined : setWorkspaceId} />
       </Section>
       <Section padded title="A new host starts with">
         <form.AppField name="username">

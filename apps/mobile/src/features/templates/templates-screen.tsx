@@ -15,6 +15,8 @@ import { Row } from '../../ui/row';
 import { Screen, ScrollArea } from '../../ui/screen';
 import { Text } from '../../ui/text';
 import { useToast } from '../../ui/toast';
+import { TeamMark } from '../teams/team-mark';
+import { useSharing } from '../teams/use-sharing';
 
 export function TemplatesScreen(): ReactNode {
   const templates = useAtomValue(useWorkbench().library.all('hostTemplate'));
@@ -49,13 +51,14 @@ function TemplateRow({ template }: { template: HostTemplate }): ReactNode {
   const { library } = useWorkbench();
   const dialogs = useDialogs();
   const toast = useToast();
+  const sharing = useSharing();
   const { name, username, port, tags } = template.data;
   const addHost = (): void => router.navigate(`/hosts/new?templateId=${template.id}`);
 
   async function confirmDelete(): Promise<void> {
     const confirmed = await dialogs.confirm({
       title: `Delete the template ${name}?`,
-      message: 'Hosts that were made from it stay as they are.',
+      message: sharing.deletionMessage(template, 'Hosts that were made from it stay as they are.'),
       confirmLabel: 'Delete',
       destructive: true,
     });
@@ -70,11 +73,14 @@ function TemplateRow({ template }: { template: HostTemplate }): ReactNode {
       icon={LayoutTemplate}
       title={name}
       subtitle={[username, `port ${port}`, tags.join(', ')].filter(Boolean).join(' · ')}
+      trailing={<TeamMark record={template} />}
       onPress={addHost}
       menu={[
         { label: 'Add a host from it', onPress: addHost },
-        { label: 'Edit', onPress: () => router.navigate(`/templates/${template.id}`) },
-        { label: 'Delete', destructive: true, onPress: confirmDelete },
+        ...sharing.menuOf(template, [
+          { label: 'Edit', onPress: () => router.navigate(`/templates/${template.id}`) },
+          { label: 'Delete', destructive: true, onPress: confirmDelete },
+        ]),
       ]}
     />
   );

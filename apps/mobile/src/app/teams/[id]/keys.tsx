@@ -1,0 +1,1 @@
+export { TeamKeysScreen as default } from '../../../features/teams/team-keys-screen';

@@ -1,0 +1,41 @@
+import type { Team } from '@shellhaul/model/api/teams';
+import type { ReactNode } from 'react';
+import type { Loading } from './use-teams';
+import { useLocalSearchParams } from 'expo-router';
+import Users from 'lucide-react-native/icons/users';
+import { Button } from '../../ui/button';
+import { EmptyState } from '../../ui/empty-state';
+import { goBack } from '../../ui/leaving';
+import { ScrollScreen } from '../../ui/screen';
+import { NotLoaded } from '../sync/not-loaded';
+import { useTeamList } from './use-teams';
+
+interface TeamGateProps {
+  title: string;
+  children: (team: Team, loading: Loading) => ReactNode;
+}
+
+/** Finds the team that the route names, and stands in for the screen until it has. */
+export function TeamGate({ title, children }: TeamGateProps): ReactNode {
+  const { id } = useLocalSearchParams<{ id: string }>();
+  const [list, loading] = useTeamList();
+  const team = list?.teams.find(each => each.id === id);
+  if (team) {
+    return children(team, loading);
+  }
+  return (
+    <ScrollScreen title={title}>
+      <NotLoaded noun="the team" state={loading.state} onRetry={loading.reload} />
+      {loading.state.kind === 'loaded' && (
+        <EmptyState
+          icon={Users}
+          tone="soft"
+          title="You are not in this team"
+          message="You left or were removed, or the team was deleted."
+        >
+          <Button variant="secondary" label="Go back" onPress={goBack} />
+        </EmptyState>
+      )}
+    </ScrollScreen>
+  );
+}

@@ -1,0 +1,139 @@
+import type { ReceivedInvitation, Team } from '@shellhaul/model/api/teams';
+import type { ReactNode } from 'react';
+import { ROLE_NAMES } from '@shellhaul/model/roles';
+import { countOf } from '@shellhaul/model/wording';
+import { router } from 'expo-router';
+import { useAtomValue } from 'jotai';
+import Plus from 'lucide-react-native/icons/plus';
+import RefreshCw from 'lucide-react-native/icons/refresh-cw';
+import Users from 'lucide-react-native/icons/users';
+import { View } from 'react-native';
+import { useWorkbench } from '../../app-context';
+import { Button, ButtonRow, IconButton } from '../../ui/button';
+import { Section } from '../../ui/card';
+import { useDialogs } from '../../ui/dialogs/dialogs';
+import { EmptyState } from '../../ui/empty-state';
+import { Row } from '../../ui/row';
+import { ScrollScreen } from '../../ui/screen';
+import { Text } from '../../ui/text';
+import { useToast } from '../../ui/toast';
+import { NotLoaded } from '../sync/not-loaded';
+import { StaleNotice } from './team-notices';
+import { useTeamList } from './use-teams';
+
+const PURPOSE = 'A team shares commands and host templates, while everyone keeps their own keys.';
+
+export function TeamsScreen(): ReactNode {
+  const state = useAtomValue(useWorkbench().account.state);
+  if (state.kind === 'signed-in') {
+    return <TeamsOf email={state.profile.email} />;
+  }
+  return (
+    <ScrollScreen title="Teams">
+      <EmptyState icon={Users} title="Sign in to join a team" message={PURPOSE}>
+        <Button label="Sign in" onPress={() => router.navigate('/account/sign-in')} />
+      </EmptyState>
+    </ScrollScreen>
+  );
+}
+
+function TeamsOf({ email }: { email: string }): ReactNode {
+  const [list, loading] = useTeamList();
+  const mayCreate = useAtomValue(useWorkbench().teams.mayCreate);
+  const nextStep = mayCreate
+    ? 'Your plan has seats, so you can create one.'
+    : `An invitation to ${email} shows here. Creating a team takes a plan with seats.`;
+
+  return (
+    <ScrollScreen
+      title="Teams"
+      actions={<IconButton icon={RefreshCw} label="Refresh" onPress={loading.reload} />}
+      footer={mayCreate && <CreateButton />}
+    >
+      {list
+        ? <StaleNotice {...loading} />
+        : <NotLoaded noun="your teams" state={loading.state} onRetry={loading.reload} />}
+      {list?.invitations.map(each => <InvitationCard key={each.id} invitation={each} />)}
+      {list && list.teams.length > 0 && (
+        <Section title="Your teams">
+          {list.teams.map(team => <TeamRow key={team.id} team={team} />)}
+        </Section>
+      )}
+      {list?.teams.length === 0 && list.invitations.length === 0 && (
+        <EmptyState icon={Users} title="No team yet" message={`${PURPOSE} ${nextStep}`} />
+      )}
+    </ScrollScreen>
+  );
+}
+
+function TeamRow({ team }: { team: Team }): ReactNode {
+  return (
+    <Row
+      icon={Users}
+      title={team.name}
+      subtitle={`${ROLE_NAMES[team.role]} · ${countOf(team.members.length, 'member')}`}
+      leadsOn
+      onPress={() => router.navigate(`/teams/${team.id}`)}
+    />
+  );
+}
+
+function CreateButton(): ReactNode {
+  const { teams } = useWorkbench();
+  const dialogs = useDialogs();
+
+  async function create(): Promise<void> {
+    await dialogs.askText({
+      title: 'Create a team',
+      message: 'You are its owner, and take the first of your plan’s seats.',
+      label: 'Name',
+      confirmLabel: 'Create',
+      submit: async name => router.navigate(`/teams/${await teams.create(name)}`),
+    });
+  }
+
+  return <Button icon={Plus} label="Create a team" onPress={create} />;
+}
+
+function InvitationCard({ invitation }: { invitation: ReceivedInvitation }): ReactNode {
+  const { teams } = useWorkbench();
+  const dialogs = useDialogs();
+  const toast = useToast();
+  const { id, teamId, teamName, ownerEmail } = invitation;
+
+  async function accept(): Promise<void> {
+    await teams.answer(id, 'accept');
+    toast(`You joined ${teamName}`);
+    router.navigate(`/teams/${teamId}`);
+  }
+
+  async function decline(): Promise<void> {
+    const confirmed = await dialogs.confirm({
+      title: `Decline to join ${teamName}?`,
+      message: 'To join later, you would need a new invitation.',
+      confirmLabel: 'Decline',
+      destructive: true,
+    });
+    if (confirmed) {
+      await teams.answer(id, 'decline');
+      toast('Invitation declined');
+    }
+  }
+
+  return (
+    <Section
+      padded
+      title="Invitation"
+      note="A seat includes the subscription. The team sees your email and the keys you publish."
+    >
+      <View>
+        <Text variant="heading">{teamName}</Text>
+        <Text variant="detail">Owned by {ownerEmail}</Text>
+      </View>
+      <ButtonRow>
+        <Button grow variant="secondary" label="Decline" onPress={decline} />
+        <Button grow label="Accept" onPress={accept} />
+      </ButtonRow>
+    </Section>
+  );
+}

@@ -1,0 +1,82 @@
+import type { InviteAnswer, Team } from '@shellhaul/model/api/teams';
+import { Failure } from '@shellhaul/model/failure';
+import { router } from 'expo-router';
+import { useWorkbench } from '../../app-context';
+import { useDialogs } from '../../ui/dialogs/dialogs';
+import { useToast } from '../../ui/toast';
+
+type TeamActions = Record<'invite' | 'rename' | 'leave' | 'remove', () => Promise<void>>;
+
+export function useTeamActions(team: Team): TeamActions {
+  const { teams } = useWorkbench();
+  const dialogs = useDialogs();
+  const toast = useToast();
+
+  async function invite(): Promise<void> {
+    let invitation: InviteAnswer | undefined;
+    await dialogs.askText({
+      title: `Invite to ${team.name}`,
+      message: 'They join as a member, and need no subscription of their own.',
+      label: 'Email',
+      kind: 'email',
+      confirmLabel: 'Send',
+      submit: async (email) => {
+        invitation = await teams.invite(team.id, email);
+      },
+    });
+    if (invitation?.wasMailed) {
+      toast('Invitation sent');
+    } else if (invitation) {
+      const advice = 'Tell them to sign in with that address, and to open Teams in Settings.';
+      await dialogs.tell('Invited, but the email could not be sent', advice);
+    }
+  }
+
+  async function rename(): Promise<void> {
+    await dialogs.askText({
+      title: 'Rename team',
+      label: 'Name',
+      initial: team.name,
+      confirmLabel: 'Rename',
+      submit: name => teams.rename(team.id, name),
+    });
+  }
+
+  async function leave(): Promise<void> {
+    const confirmed = await dialogs.confirm({
+      title: `Leave ${team.name}?`,
+      message: 'You lose its commands and templates, and the subscription that its seat lends you. '
+        + 'Your own library and keys stay.',
+      confirmLabel: 'Leave',
+      destructive: true,
+    });
+    if (confirmed) {
+      await teams.leave(team.id);
+      toast(`You left ${team.name}`);
+      router.dismissTo('/teams');
+    }
+  }
+
+  async function deleteIfNamed(typed: string): Promise<void> {
+    if (typed.trim().toLowerCase() !== team.name.toLowerCase()) {
+      throw new Failure('not-confirmed', `Type ${team.name} to go on`);
+    }
+    await teams.delete(team.id);
+    toast('Team deleted');
+    router.dismissTo('/teams');
+  }
+
+  async function remove(): Promise<void> {
+    await dialogs.askText({
+      title: `Delete ${team.name}?`,
+      message: 'Everyone loses its commands, templates, activity and seats, and this cannot be '
+        + 'undone. Type its name to confirm.',
+      label: 'Name',
+      confirmLabel: 'Delete',
+      destructive: true,
+      submit: deleteIfNamed,
+    });
+  }
+
+  return { invite, rename, leave, remove };
+}
