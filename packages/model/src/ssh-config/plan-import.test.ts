@@ -18,6 +18,7 @@ describe('a host that needs a proxy is never a direct one', () => {
   it.each([
     ['its own ProxyCommand', 'Host db\n ProxyCommand nc %h %p', 'ProxyCommand, on line 2'],
     ['a pattern’s ProxyCommand', 'Host db\nHost d*\n ProxyCommand nc %h %p', 'on line 3'],
+    ['a ProxyCommand after ProxyJump none', 'Host db\n ProxyJump none\n ProxyCommand nc', 'line 3'],
     ['a Match that runs a command', 'Match exec away\n ProxyJump gate\nHost db', 'may need'],
     [
       'one of two such Matches',

@@ -70,7 +70,7 @@ export class HostSettings {
     for (const setting of block.settings) {
       // An Include that is for every host says nothing about this one.
       const isGeneralInclude = setting.slot === 'include' && isForEveryHost(block);
-      if (!this.certain[setting.slot] && !isGeneralInclude) {
+      if (!isSettled(this.certain[setting.slot], setting) && !isGeneralInclude) {
         into[setting.slot] = moreTelling(into[setting.slot], setting);
       }
     }
@@ -98,7 +98,13 @@ export function isProxy(setting: Setting | undefined): setting is Setting {
   return setting !== undefined && setting.value.toLowerCase() !== 'none';
 }
 
-/** A doubtful `none` must not hide a doubtful proxy that follows it. */
+/** The first value wins, but in current OpenSSH `ProxyJump none` does not stop a ProxyCommand. */
+function isSettled(earlier: Setting | undefined, later: Setting): boolean {
+  const hasJumpsOff = earlier?.line.keyword === 'proxyjump' && !isProxy(earlier);
+  return earlier !== undefined && !(hasJumpsOff && later.line.keyword === 'proxycommand');
+}
+
+/** A `none` that does not settle the matter must not hide a proxy that follows it. */
 function moreTelling(earlier: Setting | undefined, later: Setting): Setting {
   return earlier === undefined || earlier.value.toLowerCase() === 'none' ? later : earlier;
 }
