@@ -63,7 +63,7 @@ export function HostEditor({ record, original }: EditorProps<Host>): ReactNode {
           />
         )}
       </form.AppField>
-      <div className="grid grid-cols-[2fr_1fr] gap-3">
+      <div className="grid grid-cols-[3fr_2fr] gap-3">
         <form.AppField name="username">
           {field => <field.Text isCode label="Username" />}
         </form.AppField>

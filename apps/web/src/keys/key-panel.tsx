@@ -1,9 +1,10 @@
 import type { PublishedKey } from '@shellhaul/model/records';
 import type { ReactNode } from 'react';
 import { recordName } from '@shellhaul/sync/record-words';
-import { Copy } from 'lucide-react';
+import { Copy, Server } from 'lucide-react';
 import { toast } from 'sonner';
 import { usePanel } from '../records/panel-request';
+import { Badge } from '../ui/badge';
 import { Button } from '../ui/button';
 import { Section } from '../ui/page';
 import { Panel } from '../ui/panel';
@@ -35,9 +36,12 @@ export function KeyPanel({ record, member, hosts }: KeyPanelProps): ReactNode {
           <Button icon={Copy} onPress={copy}>Copy public key</Button>
         </Section>
         <Section title="Provisioned on">
-          <p className="whitespace-pre-line leading-7">
-            {hosts.join('\n') || 'No host yet. A key is installed from the phone that holds it.'}
-          </p>
+          {hosts.length === 0 && <p>No host yet. Install it from the phone that holds it.</p>}
+          <ul className="flex flex-wrap gap-1.5">
+            {Array.from(new Set(hosts), host => (
+              <li key={host} className="flex min-w-0"><Badge icon={Server} label={host} /></li>
+            ))}
+          </ul>
         </Section>
       </div>
     </Panel>

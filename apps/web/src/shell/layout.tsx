@@ -18,8 +18,10 @@ import { SideRail } from './side-rail';
 export function Layout(): ReactNode {
   const session = useSession();
   const isLoaded = useAtomValue(session.isLoaded);
+  const unsentCount = useAtomValue(session.unsentCount);
+  const conflictCount = useAtomValue(session.replica.conflicts).length;
   // Moving between pages loses nothing, so only closing the window asks.
-  useBlocker({ disabled: useAtomValue(session.unsentCount) === 0, shouldBlockFn: () => false });
+  useBlocker({ disabled: unsentCount + conflictCount === 0, shouldBlockFn: () => false });
   useShortcut('mod+z', () => undo(session.history, session.history.latest));
 
   useEffect(() => {

@@ -44,7 +44,7 @@ export function TemplateEditor({ record, original }: EditorProps<HostTemplate>):
       )}
       <hr />
       <Section title="A new host starts with">
-        <div className="grid grid-cols-[2fr_1fr] gap-3">
+        <div className="grid grid-cols-[3fr_2fr] gap-3">
           <form.AppField name="username">
             {field => <field.Text isCode label="Username" />}
           </form.AppField>

@@ -5,7 +5,7 @@ export function Badge({ icon: Icon, label }: { icon?: LucideIcon; label: string 
   return (
     <span className="inline-flex min-w-0 items-center gap-1 rounded-md bg-tint px-1.5 text-accent">
       {Icon && <Icon size={12} className="shrink-0" />}
-      <span className="truncate text-xs font-medium leading-5">{label}</span>
+      <span title={label} className="truncate text-xs font-medium leading-5">{label}</span>
     </span>
   );
 }

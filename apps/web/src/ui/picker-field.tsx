@@ -45,11 +45,17 @@ export function PickerField(props: PickerFieldProps): ReactNode {
           sideOffset={4}
           className={clsx(FLOATING, 'w-[var(--radix-popover-trigger-width)]')}
         >
-          <ChoiceSearch choices={choices} onPick={pick} />
+          <ChoiceSearch choices={currentFirst(choices, value)} onPick={pick} />
         </Popover.Content>
       </Popover.Portal>
     </Popover.Root>
   );
+}
+
+/** Enter takes the first choice, and with nothing typed that should change nothing. */
+function currentFirst(choices: Choice[], value: string): Choice[] {
+  const others = choices.filter(choice => choice.value !== value);
+  return [...choices.filter(choice => choice.value === value), ...others];
 }
 
 function ChoiceSearch(props: { choices: Choice[]; onPick: (value: string) => void }): ReactNode {

@@ -90,7 +90,7 @@ export function TableRow<Item>(props: TableRowProps<Item>): ReactNode {
       {columns.map((column, place) => (
         <div
           key={column.title}
-          role="gridcell"
+          role={place === 0 ? 'rowheader' : 'gridcell'}
           className={clsx(CELL, place === 0 ? 'font-medium' : 'text-detail text-soft')}
           style={{ flex: column.share }}
           onClick={props.onOpen}

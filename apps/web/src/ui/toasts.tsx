@@ -2,6 +2,7 @@ import type { CSSProperties, ReactNode } from 'react';
 import { useEffect } from 'react';
 import { toast, Toaster } from 'sonner';
 
+const ABOVE_FOOTER = { bottom: '5rem' };
 const COLORS = {
   '--normal-bg': 'rgb(var(--float))',
   '--normal-border': 'rgb(var(--rule))',
@@ -11,5 +12,5 @@ const COLORS = {
 export function Toasts(): ReactNode {
   // sonner would show them again to whoever pairs next.
   useEffect(() => () => void toast.dismiss(), []);
-  return <Toaster position="bottom-center" style={COLORS} />;
+  return <Toaster position="bottom-center" offset={ABOVE_FOOTER} style={COLORS} />;
 }
