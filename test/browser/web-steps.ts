@@ -15,15 +15,19 @@ export async function pairWith(page: Page, phone: ApiDevice): Promise<void> {
 /** Follows a link of the side rail. */
 export async function goTo(page: Page, name: string): Promise<void> {
   await page.getByRole('link', { name }).click();
+  await page.getByRole('heading', { name, level: 1 }).waitFor();
 }
 
-/** The table's row that holds `text`. */
-export function row(page: Page, text: string): Locator {
-  return page.getByRole('row').filter({ has: page.getByText(text, { exact: true }) });
+export function rowNames(page: Page): Promise<string[]> {
+  return page.getByRole('rowheader').allTextContents();
+}
+
+export function row(page: Page, name: string): Locator {
+  return page.getByRole('row').filter({ has: page.getByRole('rowheader', { name, exact: true }) });
 }
 
 export async function openRow(page: Page, name: string): Promise<void> {
-  await page.getByRole('gridcell', { name, exact: true }).first().click();
+  await row(page, name).getByRole('rowheader').click();
 }
 
 export async function pickFromMenu(page: Page, rowName: string, item: string): Promise<void> {

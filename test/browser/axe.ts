@@ -1,0 +1,21 @@
+import type { AxeResults } from 'axe-core';
+import type { Page } from 'playwright-core';
+import axe from 'axe-core';
+
+/** Every serious or critical fault that axe finds on the page, in either theme. */
+export async function seriousFaults(page: Page): Promise<string[]> {
+  await page.evaluate(`if (!window.axe) { ${axe.source} }`);
+  const faults: string[] = [];
+  for (const colorScheme of ['dark', 'light'] as const) {
+    await page.emulateMedia({ colorScheme });
+    // A colour that is still changing would be judged halfway.
+    await page.waitForFunction(() => document.getAnimations().length === 0);
+    const { violations } = await page.evaluate<AxeResults>('axe.run()');
+    for (const { id, impact, nodes } of violations) {
+      if (impact === 'serious' || impact === 'critical') {
+        faults.push(`${id} in ${colorScheme}: ${nodes[0]?.html} ${nodes[0]?.failureSummary}`);
+      }
+    }
+  }
+  return faults;
+}
