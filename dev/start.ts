@@ -14,13 +14,14 @@ const { port, username, password, hostKey } = demoHost;
 const pageOrigin = `http://localhost:${PORTS.app}`;
 const demoLogin = { hostname, port, username, password, hostKey };
 const bridge = await startBridge({ pageOrigin, demoLogin });
-const server = await startDevServer(hostname, PORTS.server);
+const webEditorUrl = `http://${hostname}:${PORTS.web}`;
+const server = await startDevServer(hostname, PORTS.server, webEditorUrl);
 
 console.log(`
   Phone preview  ${pageOrigin}  (the first load takes about a minute)
   Demo host      ${username}@${hostname}:${port}  (already in the app)
   Sync server    ${server.summary}
-  Web editor     http://${hostname}:${PORTS.web}  (in the app: Settings, Pair a browser)
+  Web editor     ${webEditorUrl}  (in the app: Settings, Pair a browser)
 
   Ctrl-C stops everything.
 `);

@@ -7,12 +7,15 @@ import { grant } from '@shellhaul/server/accounts/sql';
 import { createLogger } from '@shellhaul/server/logger';
 import { startServer } from '@shellhaul/server/server';
 import { readSettings, settingsSchema } from '@shellhaul/server/settings';
+import express from 'express';
 import { createDevApp } from './dev-app';
 import { startMailCatcher } from './mail-catcher';
 import { createDatabaseIfMissing, DEV_DATABASE_URL } from './postgres';
 
 const TEST_ACCOUNT_EMAIL = 'dev@shellhaul.test';
 const TEST_SUBSCRIPTION_DAYS = 365;
+
+type BuildApp = typeof createDevApp;
 
 export interface DevServer {
   url: string;
@@ -25,7 +28,14 @@ function printMail({ to, subject, text, code }: CaughtMail): void {
   console.log(code ? `Sign-in code for ${to}: ${code}` : `Mail to ${to}: ${subject}\n${text}`);
 }
 
-async function startSeeded(url: URL, smtpUrl: string): Promise<RunningServer> {
+/** The app tells users to open the server's address, but here Vite serves the web editor. */
+function redirectingTo(webEditorUrl: string): BuildApp {
+  return services => express()
+    .get('/', (_request, response) => response.redirect(webEditorUrl))
+    .use(createDevApp(services));
+}
+
+async function startSeeded(url: URL, smtpUrl: string, buildApp: BuildApp): Promise<RunningServer> {
   const settings = readSettings(settingsSchema, {
     DATABASE_URL: DEV_DATABASE_URL,
     SMTP_URL: smtpUrl,
@@ -37,7 +47,7 @@ async function startSeeded(url: URL, smtpUrl: string): Promise<RunningServer> {
   });
   await createDatabaseIfMissing(settings.DATABASE_URL);
   const logger = createLogger().child({}, { level: 'error' });
-  const server = await startServer({ settings, logger, buildApp: createDevApp });
+  const server = await startServer({ settings, logger, buildApp });
 
   await grant(server.services.database, TEST_ACCOUNT_EMAIL, {
     core: true,
@@ -49,11 +59,16 @@ async function startSeeded(url: URL, smtpUrl: string): Promise<RunningServer> {
 }
 
 /** Starts the server and its mail catcher. Without PostgreSQL it still resolves, and says why. */
-export async function startDevServer(host: string, port: number): Promise<DevServer> {
+export async function startDevServer(
+  host: string,
+  port: number,
+  webEditorUrl?: string,
+): Promise<DevServer> {
+  const buildApp = webEditorUrl ? redirectingTo(webEditorUrl) : createDevApp;
   const url = `http://${host}:${port}`;
   const mailCatcher = await startMailCatcher(printMail);
   try {
-    const server = await startSeeded(new URL(url), mailCatcher.smtpUrl);
+    const server = await startSeeded(new URL(url), mailCatcher.smtpUrl, buildApp);
     return {
       url,
       summary: `${url}  (sign in as ${TEST_ACCOUNT_EMAIL}; the code is printed here)`,

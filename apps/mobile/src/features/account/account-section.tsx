@@ -4,6 +4,7 @@ import { router } from 'expo-router';
 import { useAtomValue } from 'jotai';
 import ArchiveRestore from 'lucide-react-native/icons/archive-restore';
 import CloudUpload from 'lucide-react-native/icons/cloud-upload';
+import Link from 'lucide-react-native/icons/link';
 import LogIn from 'lucide-react-native/icons/log-in';
 import MonitorSmartphone from 'lucide-react-native/icons/monitor-smartphone';
 import UserRound from 'lucide-react-native/icons/user-round';
@@ -27,6 +28,14 @@ export function AccountSection(): ReactNode {
             title="Trusted devices"
             leadsOn
             onPress={() => router.navigate('/account/devices')}
+          />
+        )}
+        {hasServices && (
+          <Row
+            icon={Link}
+            title="Pair a browser"
+            leadsOn
+            onPress={() => router.navigate('/account/pair')}
           />
         )}
         <Row icon={Users} title="Teams" leadsOn onPress={() => router.navigate('/teams')} />
