@@ -1,5 +1,7 @@
 import { DAY_MS } from '@shellhaul/model/access';
+import { createBackup } from '@shellhaul/model/backup';
 import { variableId } from '@shellhaul/model/variable';
+import { previewRestore } from '@shellhaul/workbench/cloud/restore-preview';
 import { afterAll, beforeAll, describe, expect, it } from 'vitest';
 import { startRealServer } from '../api/real-server';
 import { LAPSED, SUBSCRIBED } from '../api/test-server';
@@ -291,6 +293,19 @@ describe('a restore', () => {
 
     expect(hostLabels(first)).toEqual(['host-1', 'host-2', 'host-3']);
     expect(hostLabels(second)).toEqual(['host-1', 'host-2', 'host-3']);
+  });
+
+  it('is undone around a host that it removed and another phone has edited since', async () => {
+    const { earlier, later, id } = await twoPhonesWithOneHost();
+    const emptyBackup = createBackup([], new Date().toISOString());
+    const preview = previewRestore(earlier.library, emptyBackup);
+    await earlier.restore.apply(preview, { removeOthers: true });
+    await editHost(later, id, { label: 'since' });
+    await syncInTurn(earlier, later, earlier);
+
+    await earlier.restore.undo();
+
+    expect(hostLabels(earlier)).toEqual(['since']);
   });
 
   it('made before a new phone first syncs cannot be undone at the account’s cost', async () => {

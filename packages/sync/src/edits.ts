@@ -20,10 +20,8 @@ export function applyEdit(draft: Draft, edit: Edit, cause: 'edit' | 'restore' = 
     return;
   }
 
-  if (previous?.data) {
-    draft.keep(previous, cause);
-  } else if (cause === 'restore') {
-    draft.keep({ type, id, workspaceId }, cause);
+  if (previous || cause === 'restore') {
+    draft.keep(previous ?? { type, id, workspaceId }, cause);
   }
   draft.queue.put({ workspaceId, id, ...lineage(previous, draft.queue.get(edit)) });
   draft.records.put(record);

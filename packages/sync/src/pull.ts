@@ -74,11 +74,7 @@ function merge(draft: Draft, theirs: LibraryRecord): void {
 
 function replace(draft: Draft, mine: LibraryRecord, theirs: LibraryRecord): void {
   if (!hasSameContent(mine, theirs)) {
-    if (hasWaitingEdit(draft, mine)) {
-      draft.keep(mine, 'conflict');
-    } else if (mine.data) {
-      draft.keep(mine, 'sync');
-    }
+    draft.keep(mine, hasWaitingEdit(draft, mine) ? 'conflict' : 'sync');
   }
   draft.records.put(theirs);
   draft.queue.remove(theirs);

@@ -96,4 +96,15 @@ describe('undoing a restore', () => {
 
     expect(hostLabels(phone)).toEqual([...SINCE_THE_BACKUP, 'since']);
   });
+
+  it('keeps a record that the restore removed and that was made anew since', async () => {
+    const phone = await phoneThatMovedOn();
+    const preview = await previewOf(phone, phone.file);
+    await phone.restore.apply(preview, { removeOthers: true });
+    await phone.library.save('host', hostData({ label: 'since' }), preview.others[0]);
+
+    await phone.restore.undo();
+
+    expect(hostLabels(phone)).toEqual(['edited', 'host-3', 'since']);
+  });
 });

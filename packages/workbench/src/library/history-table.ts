@@ -26,11 +26,13 @@ const RECORD_IS_LIVE = `EXISTS (
     AND records.data IS NOT NULL
 )`;
 
-const HAS_LATER_VALUE = `EXISTS (
+const LATER_ENTRIES = `
   SELECT 1 FROM record_history AS later
   WHERE later.workspace_id = entry.workspace_id AND later.id = entry.id
-    AND later.position > entry.position AND later.data IS NOT NULL
-)`;
+    AND later.position > entry.position
+`;
+
+const HAS_LATER_VALUE = `EXISTS (${LATER_ENTRIES} AND later.data IS NOT NULL)`;
 
 function select(queries: Queries, rest: string): Promise<HistoryEntry[]> {
   return queries.all(entryRow, `
@@ -66,7 +68,7 @@ export function readLastRestore(queries: Queries): Promise<HistoryEntry[]> {
   return select(queries, `
     WHERE change_id = (
       SELECT change_id FROM record_history WHERE cause = 'restore' ORDER BY position DESC LIMIT 1
-    ) AND NOT settled AND NOT ${HAS_LATER_VALUE}
+    ) AND NOT settled AND NOT EXISTS (${LATER_ENTRIES})
   `);
 }
 
