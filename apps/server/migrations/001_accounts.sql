@@ -26,7 +26,9 @@ CREATE TABLE workspaces (
   owned_since timestamptz NOT NULL DEFAULT clock_timestamp(),
   -- Raised only under this row's lock, so that versions become visible in order.
   version bigint NOT NULL DEFAULT 0,
-  mark uuid NOT NULL DEFAULT gen_random_uuid()
+  mark uuid NOT NULL DEFAULT gen_random_uuid(),
+  -- The size of its records, kept up to date so that no push has to add them up.
+  stored_bytes bigint NOT NULL DEFAULT 0
 );
 
 CREATE INDEX ON workspaces (owner_id);

@@ -40,6 +40,10 @@ export const settingsSchema = z.object({
   TRUST_PROXY: z.union([z.coerce.number().int().min(0), proxyListField])
     .default(0)
     .describe('the number of proxies in front of this server, or a list of their addresses'),
+  WORKSPACE_QUOTA_MB: z.coerce.number()
+    .positive()
+    .default(100)
+    .describe('how many megabytes of synced records an account or a team may keep'),
 });
 
 export type Settings = z.infer<typeof settingsSchema>;

@@ -5,6 +5,8 @@ import { resetCursors } from '../sync/sql';
 
 /** A device that stays away for longer gets a reset, which costs it one full sync. */
 const MARK_RETENTION_DAYS = 180;
+/** Each push leaves a mark, which the quota does not count. */
+const MARKS_KEPT_FOR_A_WORKSPACE = 10_000;
 
 /**
  * The accounts that still have something to purge, and whose services ended before $1, as did
@@ -48,6 +50,7 @@ function daysBefore(now: Date, days: number): Date {
 async function purgeRecords(queries: Queries, workspaceId: string): Promise<void> {
   await resetCursors(queries, workspaceId);
   await queries.query('DELETE FROM records WHERE workspace_id = $1', [workspaceId]);
+  await queries.query('UPDATE workspaces SET stored_bytes = 0 WHERE id = $1', [workspaceId]);
 }
 
 async function purgeAccount(queries: Queries, { id, workspaceId }: LapsedAccount): Promise<void> {
@@ -89,4 +92,13 @@ export async function purgeExpiredRows(queries: Queries, now: Date): Promise<voi
   await queries.query('DELETE FROM pairing_codes WHERE expires_at < $1', [now]);
   await queries.query('DELETE FROM rate_limits WHERE expire < $1', [now.getTime()]);
   await queries.query('DELETE FROM earlier_marks WHERE replaced_at < $1', [markCutoff]);
+  await queries.query(`
+    DELETE FROM earlier_marks USING (
+      SELECT workspace_id, mark,
+        row_number() OVER (PARTITION BY workspace_id ORDER BY replaced_at DESC) AS place
+      FROM earlier_marks
+    ) AS ranked
+    WHERE (earlier_marks.workspace_id, earlier_marks.mark) = (ranked.workspace_id, ranked.mark)
+      AND place > $1
+  `, [MARKS_KEPT_FOR_A_WORKSPACE]);
 }

@@ -2,13 +2,14 @@ import type { Cursor } from '@shellhaul/model/api/cursor';
 import type { Conflict } from '@shellhaul/model/api/settle-push';
 import type { PushAnswer, PushRequest } from '@shellhaul/model/api/sync';
 import type { Actor } from '../activity/sql';
-import type { Database } from '../database/database';
+import type { Services } from '../services';
 import { cursorAfterPush, decodeCursor } from '@shellhaul/model/api/cursor';
 import { screenPush, settlePush } from '@shellhaul/model/api/settle-push';
 import { idField } from '@shellhaul/model/fields';
 import { logEvents } from '../activity/sql';
 import { PushRules } from '../teams/push-rules';
 import { announceToMembers } from './change-feed';
+import { screenForQuota } from './quota';
 import { appendRecords, lockWorkspaces, readHeads, readHeld } from './sql';
 
 function workspaceIdsOf({ records }: PushRequest): string[] {
@@ -18,7 +19,7 @@ function workspaceIdsOf({ records }: PushRequest): string[] {
 
 /** Stores what wins of a push, all in one transaction. */
 export function applyPush(
-  database: Database,
+  { database, settings }: Services,
   actor: Actor,
   push: PushRequest,
   now: Date,
@@ -32,7 +33,8 @@ export function applyPush(
     const stored = await readHeld(queries, offers.map(offer => offer.record));
     const teamRules = new PushRules(actor, heads.filter(head => head.kind === 'pro'), stored);
     const permitted = teamRules.screen(offers);
-    const settlement = settlePush(permitted.offers, stored, now.getTime());
+    const fitting = screenForQuota(permitted.offers, stored, heads, settings.WORKSPACE_QUOTA_MB);
+    const settlement = settlePush(fitting.offers, stored, now.getTime());
 
     const moved: Cursor = new Map();
     for (const head of heads) {
@@ -46,7 +48,7 @@ export function applyPush(
       }
     }
     return {
-      rejected: [...rejected, ...permitted.rejected, ...settlement.rejected],
+      rejected: [...rejected, ...permitted.rejected, ...fitting.rejected, ...settlement.rejected],
       conflicts: settlement.conflicts.filter(conflict => teamRules.mayBeTold(conflict)),
       cursor: cursorAfterPush(cursor, heads, moved),
     };

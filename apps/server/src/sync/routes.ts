@@ -37,7 +37,7 @@ export function syncRoutes(services: Services): Handlers<'GET /sync' | 'POST /sy
 
     'POST /sync': async (request, response, { account }) => {
       const push = parseRequest(pushRequestSchema, request.body);
-      const outcome = await applyPush(database, account, push, now());
+      const outcome = await applyPush(services, account, push, now());
       response.json({ ...outcome, serverTime: now() });
     },
   };

@@ -20,14 +20,18 @@ export async function lockWorkspaces(
   `, [userId, workspaceIds]);
 }
 
+export interface Head extends WorkspaceHead {
+  storedBytes: number;
+}
+
 /** The user's workspaces, the personal one first. */
 export async function readHeads(
   queries: Queries,
   userId: string,
   cursor: Cursor,
-): Promise<WorkspaceHead[]> {
-  const heads = await queries.query<WorkspaceHead>(`
-    SELECT id, name, kind, role, version, workspaces.mark,
+): Promise<Head[]> {
+  const heads = await queries.query<Head>(`
+    SELECT id, name, kind, role, version, workspaces.mark, stored_bytes AS "storedBytes",
       named.mark IS NOT DISTINCT FROM workspaces.mark OR EXISTS (
         SELECT FROM earlier_marks WHERE workspace_id = workspaces.id AND mark = named.mark
       ) AS "hasCursorMark"
@@ -98,13 +102,21 @@ export async function appendRecords(
   writes: Held[],
   now: Date,
 ): Promise<Position> {
-  await queries.query(`
-    INSERT INTO records (workspace_id, id, version, body, losers)
-    SELECT $1, id, $2 + position, body, losers
-    FROM unnest($3::uuid[], string_to_array($4, chr(10)), string_to_array($5, chr(10)))
-      WITH ORDINALITY AS writes (id, body, losers, position)
-    ON CONFLICT (workspace_id, id) DO UPDATE
-    SET version = excluded.version, body = excluded.body, losers = excluded.losers
+  // All parts of one statement see the table as it was before, so the last finds the old sizes.
+  const [growth] = await queries.query<{ bytes: number }>(`
+    WITH writes (id, body, losers, position) AS (
+      SELECT * FROM unnest($3::uuid[], string_to_array($4, chr(10)), string_to_array($5, chr(10)))
+      WITH ORDINALITY
+    ), stored AS (
+      INSERT INTO records (workspace_id, id, version, body, losers)
+      SELECT $1, id, $2 + position, body, losers FROM writes
+      ON CONFLICT (workspace_id, id) DO UPDATE
+      SET version = excluded.version, body = excluded.body, losers = excluded.losers
+    )
+    SELECT coalesce(sum(octet_length(body || losers) - coalesce((
+      SELECT octet_length(body || losers) FROM records WHERE workspace_id = $1 AND id = writes.id
+    ), 0)), 0) AS bytes
+    FROM writes
   `, [
     head.id,
     head.version,
@@ -116,8 +128,8 @@ export async function appendRecords(
   const next = { version: head.version + writes.length, mark: randomUUID() };
   await queries.query(`
     WITH kept AS (INSERT INTO earlier_marks (workspace_id, mark, replaced_at) VALUES ($1, $2, $3))
-    UPDATE workspaces SET version = $4, mark = $5 WHERE id = $1
-  `, [head.id, head.mark, now, next.version, next.mark]);
+    UPDATE workspaces SET version = $4, mark = $5, stored_bytes = stored_bytes + $6 WHERE id = $1
+  `, [head.id, head.mark, now, next.version, next.mark, growth!.bytes]);
   return next;
 }
 

@@ -56,7 +56,7 @@ const rejectionSchema = z.object({
   workspaceId: z.string(),
   id: z.string(),
   /** After `future-stamp`, a device stamps the edit again by `serverTime` and pushes it again. */
-  code: z.enum(['invalid', 'forbidden', 'future-stamp']).catch('invalid'),
+  code: z.enum(['invalid', 'forbidden', 'future-stamp', 'over-quota']).catch('invalid'),
   reason: z.string(),
 });
 
