@@ -6,6 +6,7 @@ import type { AddressInfo } from 'node:net';
 import type { TestServer } from './test-server';
 import { once } from 'node:events';
 import { createServer } from 'node:http';
+import { sendCode } from './memory/sign-in';
 import { MemoryStore } from './memory/store';
 import { axiosAdapter, httpListener } from './memory/transports';
 
@@ -42,6 +43,11 @@ export class MemoryServer implements TestServer {
       throw new Error(`No code was sent to ${email}`);
     }
     return code;
+  }
+
+  async issueCode(email: string): Promise<string> {
+    sendCode({ store: this.store, body: { email } });
+    return this.readCode(email);
   }
 
   async grant(email: string, changes: Partial<Entitlement>): Promise<void> {

@@ -9,6 +9,8 @@ import { ensureUser, grant } from '@shellhaul/server/accounts/sql';
 import { Database } from '@shellhaul/server/database/database';
 import { findCaller } from '@shellhaul/server/devices/admit';
 import { addPhone } from '@shellhaul/server/devices/sql';
+import { purge } from '@shellhaul/server/purge/purge';
+import { newCode, sealCode, storeCode } from '@shellhaul/server/sign-in/codes';
 import { pino } from 'pino';
 import { startMailCatcher } from '../../dev/server/mail-catcher';
 import { startAsChild, startInThisProcess } from './server-instance';
@@ -25,7 +27,8 @@ export class RealServer implements TestServer {
   url = '';
   readonly logLines: string[] = [];
   readonly environment: NodeJS.ProcessEnv;
-  private readonly backDoor: Database;
+  /** A pool on the server's database. */
+  readonly backDoor: Database;
   private readonly instances: ServerInstance[] = [];
 
   constructor(
@@ -47,15 +50,16 @@ export class RealServer implements TestServer {
   }
 
   /** Starts it, or after `kill` starts it again on the same port. */
-  async restart(): Promise<void> {
+  async restart(changes: Pick<RealServerOptions, 'process'> = {}): Promise<void> {
     await this.kill();
-    const instance = await this.launch(this.url === '' ? '0' : new URL(this.url).port);
+    const port = this.url === '' ? '0' : new URL(this.url).port;
+    const instance = await this.launch(port, { ...this.options, ...changes });
     this.url = instance.url;
   }
 
   /** Starts one more server on the same database, and resolves to its address. */
   async startAnother(): Promise<string> {
-    const instance = await this.launch('0');
+    const instance = await this.launch('0', this.options);
     return instance.url;
   }
 
@@ -70,14 +74,25 @@ export class RealServer implements TestServer {
     await this.database.drop();
   }
 
-  /** Also forgets the rate limits' counts, since every device of a test has one address. */
   async readCode(email: string): Promise<string> {
     const code = this.mails.findLast(mail => mail.to.includes(email))?.code;
     if (code === undefined) {
       throw new Error(`No code was sent to ${email}`);
     }
-    await this.backDoor.query('DELETE FROM rate_limits');
+    await this.forgetRateLimits();
     return code;
+  }
+
+  async issueCode(email: string): Promise<string> {
+    const code = newCode();
+    const sealed = sealCode(this.environment.AUTH_SECRET!, email, code);
+    await storeCode(this.backDoor, sealed, this.now());
+    await this.forgetRateLimits();
+    return code;
+  }
+
+  purge(): Promise<void> {
+    return purge(this.backDoor, this.now());
   }
 
   async grant(email: string, changes: Partial<Entitlement>): Promise<void> {
@@ -110,14 +125,19 @@ export class RealServer implements TestServer {
     return this.database.dropConnections();
   }
 
+  /** Every device of a test has one address. */
+  private async forgetRateLimits(): Promise<void> {
+    await this.backDoor.query('DELETE FROM rate_limits');
+  }
+
   private now(): Date {
     return this.options.now?.() ?? new Date();
   }
 
-  private async launch(port: string): Promise<ServerInstance> {
+  private async launch(port: string, options: RealServerOptions): Promise<ServerInstance> {
     const environment = { ...this.environment, PORT: port };
-    const start = this.options.process ? startAsChild : startInThisProcess;
-    const instance = await start(environment, line => this.logLines.push(line), this.options);
+    const start = options.process ? startAsChild : startInThisProcess;
+    const instance = await start(environment, line => this.logLines.push(line), options);
     this.instances.push(instance);
     return instance;
   }

@@ -8,6 +8,7 @@ import { administer, createDatabaseIfMissing, DEV_DATABASE_URL, siblingDatabaseU
 const run = promisify(execFile);
 const MAX_DUMP_BYTES = 512 * 1024 * 1024;
 const TERMINATE_WAIT_MS = 10_000;
+const NO_CLIENT_PROGRAMS = 'Put PostgreSQL’s bin folder, which has pg_dump and psql, on your PATH.';
 
 /** A database of one test file's own. Nothing here touches another on the same PostgreSQL. */
 export class TestDatabase {
@@ -17,6 +18,10 @@ export class TestDatabase {
     const name = `shellhaul_test_${randomBytes(6).toString('hex')}`;
     const url = siblingDatabaseUrl(DEV_DATABASE_URL, name);
     await createDatabaseIfMissing(url);
+    // No test crashes PostgreSQL itself, so none need wait for the disk.
+    await administer(url, client => client.query(`
+      ALTER DATABASE ${name} SET synchronous_commit = off
+    `));
     return new TestDatabase(url);
   }
 
@@ -27,7 +32,10 @@ export class TestDatabase {
 
   async dump(): Promise<string> {
     const args = ['--data-only', '--exclude-table=migrations*', this.url];
-    const { stdout } = await run('pg_dump', args, { maxBuffer: MAX_DUMP_BYTES });
+    const dumping = run('pg_dump', args, { maxBuffer: MAX_DUMP_BYTES });
+    const { stdout } = await dumping.catch((error: NodeJS.ErrnoException) => {
+      throw error.code === 'ENOENT' ? new Error(NO_CLIENT_PROGRAMS) : error;
+    });
     return stdout;
   }
 
@@ -57,9 +65,11 @@ export class TestDatabase {
     `));
   }
 
-  drop(): Promise<void> {
-    return administer(this.url, (client, name) => client.query(`
-      DROP DATABASE ${pg.escapeIdentifier(name)} WITH (FORCE)
+  /** Not `WITH (FORCE)`, which a plain user may not do while autovacuum is at work. */
+  async drop(): Promise<void> {
+    await this.dropConnections();
+    await administer(this.url, (client, name) => client.query(`
+      DROP DATABASE ${pg.escapeIdentifier(name)}
     `));
   }
 }

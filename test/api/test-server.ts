@@ -8,6 +8,8 @@ export const LAPSED = { subscriptionActiveUntil: '2001-01-01T00:00:00.000Z' };
 export interface TestServer {
   /** The code in the newest mail to this address. */
   readCode: (email: string) => Promise<string>;
+  /** Makes a valid code without mailing it. */
+  issueCode: (email: string) => Promise<string>;
   grant: (email: string, changes: Partial<Entitlement>) => Promise<void>;
   /** Signs a new phone in without a code. */
   addPhone: (email: string, name?: string) => Promise<VerifyAnswer>;

@@ -10,6 +10,7 @@ import { hostData } from '../samples';
 import { deleteHost } from './hosts';
 import { subscribe } from './sign-in';
 import { UnreliableDevice } from './unreliable-device';
+import { snapshotWorkspace } from './workspace-snapshot';
 
 // `SYNC_SEEDS=1000` runs it at length.
 const SEEDS = Array.from({ length: Number(process.env.SYNC_SEEDS ?? 8) }, (_, index) => index + 1);
@@ -33,11 +34,12 @@ const plainStep = fc.oneof(
   step(3, 'restore', { removeOthers: fc.boolean() }),
   step(5, 'restart'),
   step(8, 'setClock', { errorMs: fc.constantFrom(0, 2000, 45_000, 365 * DAY_MS, -365 * DAY_MS) }),
-  step(2, 'dumpOrRollBack'),
+  step(2, 'snapshotOrRollBack'),
 );
 
 const troubledSync = step(1, 'sync', {
   lose: fc.constantFrom(undefined, 'pull-answer', 'push', 'push-answer', 'push-answer'),
+  editsWhatItSends: fc.boolean(),
   meanwhile: fc.array(fc.oneof(plainStep, step(1, 'editWaiting')), { maxLength: 3 }),
 });
 
@@ -54,7 +56,8 @@ class Story {
   syncing = new Set();
 
   async addDevice(email) {
-    const { token } = await server.addPhone(email);
+    const { token, account } = await server.addPhone(email);
+    this.workspaceId = account.personalWorkspaceId;
     const api = new ApiClient({ serverUrl: server.url, readToken: async () => token });
     const added = await UnreliableDevice.open(api);
     onTestFinished(() => added.close());
@@ -88,12 +91,22 @@ class Story {
     return deleteHost(device, id);
   }
 
-  async sync(device, { lose, meanwhile = [] }) {
-    if (!this.syncing.has(device)) {
-      this.syncing.add(device);
-      await device.sync({ lose, meanwhile: () => this.play(meanwhile) });
-      this.syncing.delete(device);
+  async sync(device, { lose, editsWhatItSends, meanwhile = [] }) {
+    if (this.syncing.has(device)) {
+      return;
     }
+    const interlude = async () => {
+      await this.play(meanwhile);
+      if (editsWhatItSends) {
+        await this.editWaiting(device);
+      }
+    };
+    this.syncing.add(device);
+    await device.sync({ lose, meanwhile: interlude });
+    this.syncing.delete(device);
+
+    // Checked at once, since a later step would often send it after all, and so hide the fault.
+    expect(await device.forgottenEdits()).toEqual([]);
   }
 
   backUp({ library }) {
@@ -116,18 +129,17 @@ class Story {
     device.clockErrorMs = errorMs;
   }
 
-  async dumpOrRollBack() {
-    if (this.dump) {
-      await server.restore(this.dump);
-      this.dump = undefined;
+  async snapshotOrRollBack() {
+    if (this.rollBack) {
+      await this.rollBack();
+      this.rollBack = undefined;
     } else {
-      this.dump = await server.dump();
+      this.rollBack = await snapshotWorkspace(server.backDoor, this.workspaceId);
     }
   }
 }
 
 it.each(SEEDS)('ends alike on every device, with every edit reachable (seed %i)', async (seed) => {
-  await server.database.query('DELETE FROM users');
   const email = await subscribe(server);
   const story = new Story();
   // One more than the story uses: it joins at the end, and so shows what the server holds.

@@ -3,7 +3,7 @@ import type { ListeningServer } from '../api/client';
 import { cpSync } from 'node:fs';
 import { onTestFinished } from 'vitest';
 import { TestDevice } from '../device/test-device';
-import { signIn, subscribe } from './sign-in';
+import { subscribe } from './sign-in';
 import { Wiretap } from './wiretap';
 
 export interface Phone extends Workbench {
@@ -32,7 +32,8 @@ export async function newPhone(server: ListeningServer): Promise<Phone> {
 /** A new phone, signed in and with sync on. Without an email, its account is new too. */
 export async function syncingPhone(server: ListeningServer, email?: string): Promise<Phone> {
   const phone = await newPhone(server);
-  await signIn(phone, server, email ?? await subscribe(server));
+  const address = { serverUrl: phone.wire.url, email: email ?? await subscribe(server) };
+  await phone.account.signIn(address, await server.issueCode(address.email));
   await phone.sync.turnOn();
   return phone;
 }

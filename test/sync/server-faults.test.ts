@@ -8,7 +8,7 @@ import { emailOf, syncingPhone, syncInTurn, twoPhones } from './phones';
 import { signIn } from './sign-in';
 
 let server;
-beforeAll(async () => server = await startRealServer({ process: true }));
+beforeAll(async () => server = await startRealServer());
 afterAll(() => server.stop());
 
 /** Holds a push inside its database transaction, strikes, and expects the push to fail. */
@@ -27,6 +27,7 @@ async function strikeInMidPush(phone, strike) {
 
 describe('nothing is lost when', () => {
   it('the server is killed in the middle of a push', async () => {
+    await server.restart({ process: true });
     const [first, second] = await twoPhones(server);
     await addHosts(first, 20);
 

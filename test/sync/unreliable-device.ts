@@ -19,10 +19,22 @@ export interface Mishaps {
   meanwhile?: () => Promise<void>;
 }
 
+interface Write {
+  id: string;
+  updatedAt?: unknown;
+}
+
+function nameOfWrite({ id, updatedAt }: Write): string {
+  return `${id} ${updatedAt}`;
+}
+
 /** The phone's library and sync engine on SQLite, with a clock and a link that a test upsets. */
 export class UnreliableDevice {
   library!: Library;
   clockErrorMs = 0;
+
+  /** Each write that the server has sent to this device or taken from it. */
+  private readonly exchanged = new Set<string>();
 
   private constructor(private readonly database: Database, private readonly api: SyncApi) {}
 
@@ -48,11 +60,22 @@ export class UnreliableDevice {
     }
 
     const engine = new SyncEngine(this.library, {
-      pull: (...request) => this.api.pull(...request).finally(() => pass('pull-answer')),
-      push: async (...request) => {
+      pull: async (...request) => {
+        const page = await this.api.pull(...request);
+        this.noteExchanged(page.records);
+        pass('pull-answer');
+        return page;
+      },
+      push: async (records, ...request) => {
         await interludes.pop()?.();
         pass('push');
-        return this.api.push(...request).finally(() => pass('push-answer'));
+        const answer = await this.api.push(records, ...request);
+        this.noteExchanged([
+          ...records.filter(record => !answer.rejected.some(({ id }) => id === record.id)),
+          ...answer.conflicts.map(conflict => conflict.winner),
+        ]);
+        pass('push-answer');
+        return answer;
       },
     });
     await engine.syncNow().catch((error: unknown) => {
@@ -68,6 +91,13 @@ export class UnreliableDevice {
     return records.sort((left, right) => compareText(left.id, right.id));
   }
 
+  /** The records that the server has never had, and that are not waiting to be sent either. */
+  async forgottenEdits(): Promise<LibraryRecord[]> {
+    const records = await this.storedRecords();
+    return records.filter(record =>
+      !this.exchanged.has(nameOfWrite(record)) && !this.library.queueEntry(record));
+  }
+
   /** The name of every value that a user can find here: in use, deleted or replaced. */
   async reachableNames(): Promise<string[]> {
     return [
@@ -79,5 +109,9 @@ export class UnreliableDevice {
 
   close(): Promise<void> {
     return this.database.close();
+  }
+
+  private noteExchanged(records: Write[]): void {
+    records.forEach(record => this.exchanged.add(nameOfWrite(record)));
   }
 }

@@ -6,7 +6,7 @@ import { newCode } from '@shellhaul/server/sign-in/codes';
 import { requireSignedCode } from '@shellhaul/server/sign-in/identity';
 import { NO_CONTENT } from './call';
 
-export function sendCode({ store, body }: Call): Answer {
+export function sendCode({ store, body }: Pick<Call, 'store' | 'body'>): Answer {
   const { email } = parseRequest(codeRequestSchema, body);
   const code = newCode();
   const expiresAtMs = store.now().getTime() + CODE_LIFETIME_MINUTES * 60_000;

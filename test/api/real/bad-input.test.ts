@@ -12,7 +12,7 @@ const GZIPPED = { 'Content-Encoding': 'gzip' };
 let server;
 let phone;
 beforeAll(async () => {
-  server = await startRealServer({ process: true });
+  server = await startRealServer();
   phone = await newSubscriber(server);
 });
 afterAll(() => server.stop());

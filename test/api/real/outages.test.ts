@@ -6,7 +6,7 @@ import { startRealServer } from '../real-server';
 let server;
 let phone;
 beforeAll(async () => {
-  server = await startRealServer({ process: true });
+  server = await startRealServer();
 });
 beforeEach(async () => {
   phone = await newSubscriber(server);
@@ -81,6 +81,7 @@ describe('when PostgreSQL drops its connections', () => {
 });
 
 it('keeps no part of a push when it is killed in the middle', async () => {
+  await server.restart({ process: true });
   const reply = await pushInterrupted([phone.host()], () => server.kill('SIGKILL'));
 
   await server.restart();
@@ -90,6 +91,7 @@ it('keeps no part of a push when it is killed in the middle', async () => {
 });
 
 it('answers what is under way at SIGTERM, and then exits cleanly', async () => {
+  await server.restart({ process: true });
   const host = phone.host();
   const waiting = await startWaiting();
   let exited;

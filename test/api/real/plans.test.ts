@@ -25,17 +25,18 @@ function endSubscriptionNow({ account }) {
   return server.grant(account.email, { subscriptionActiveUntil: new Date(nowMs).toISOString() });
 }
 
-/** A server purges as it starts, and finishes doing so before it stops. */
-async function purgeAfterDays(days) {
+function purgeAfterDays(days) {
   nowMs += days * DAY_MS;
-  await server.restart();
-  await server.restart();
+  return server.purge();
 }
 
 /** Once as a record and once in the backup, while they are kept. */
 async function copiesOfHost() {
-  const dump = await server.dump();
-  return dump.split(`"id":"${host.id}"`).length - 1;
+  const copies = await server.database.query(`
+    SELECT FROM records WHERE strpos(body, $1) > 0
+    UNION ALL SELECT FROM backup_objects WHERE strpos(document, $1) > 0
+  `, [host.id]);
+  return copies.length;
 }
 
 describe('cloud data', () => {
@@ -45,6 +46,15 @@ describe('cloud data', () => {
     await purgeAfterDays(days);
 
     expect(await copiesOfHost()).toBe(copies);
+  });
+
+  it('is gone from every table once a server has started after its time', async () => {
+    await endSubscriptionNow(phone);
+    nowMs += 91 * DAY_MS;
+
+    await server.restart();
+
+    await expect.poll(() => server.dump()).not.toContain(host.id);
   });
 
   it('stays for as long as the subscription runs', async () => {

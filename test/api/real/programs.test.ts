@@ -1,9 +1,11 @@
 import { execFile } from 'node:child_process';
 import process from 'node:process';
+import { isFailure } from '@shellhaul/model/failure';
 import getPort from 'get-port';
 import { afterAll, beforeAll, describe, expect, it, onTestFinished } from 'vitest';
 import { newSubscriber } from '../client';
 import { startRealServer } from '../real-server';
+import { startInThisProcess } from '../server-instance';
 import { TestDatabase } from '../test-database';
 
 let server;
@@ -21,14 +23,18 @@ function npmRun(args, environment) {
   });
 }
 
+/** What `npm start` prints as its sentence, at less cost than a process. */
+function failureOfStart(environment) {
+  const starting = startInThisProcess({ ...server.environment, ...environment }, () => {}, {});
+  return starting.catch(error => isFailure(error) && error.message);
+}
+
 describe('npm start', () => {
   it('says in one sentence that its port is taken', async () => {
     const { port } = new URL(server.url);
 
-    expect(await npmRun(['start'], { PORT: port })).toMatchObject({
-      exitCode: 1,
-      stderr: `Port ${port} on 127.0.0.1 is taken: stop what is using it, or choose another.\n`,
-    });
+    expect(await failureOfStart({ PORT: port }))
+      .toBe(`Port ${port} on 127.0.0.1 is taken: stop what is using it, or choose another.`);
   });
 
   it('says in one sentence, without the password, that PostgreSQL does not answer', async () => {
@@ -44,13 +50,13 @@ describe('npm start', () => {
   });
 
   it('says in one sentence that it cannot migrate', async () => {
-    const readOnly = { PGOPTIONS: '-c default_transaction_read_only=on' };
     const database = await TestDatabase.create();
     onTestFinished(() => database.drop());
+    const readOnly = new URL(database.url);
+    readOnly.searchParams.set('options', '--default_transaction_read_only=on');
 
-    const { stderr } = await npmRun(['start'], { ...readOnly, DATABASE_URL: database.url });
-
-    expect(stderr).toMatch(/^Cannot bring the database up to date: .*read-only.*\n$/);
+    expect(await failureOfStart({ DATABASE_URL: readOnly.href, PORT: '0' }))
+      .toMatch(/^Cannot bring the database up to date: .*read-only.*$/);
   });
 });
 
