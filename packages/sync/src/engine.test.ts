@@ -151,7 +151,7 @@ describe('an edit that the server refuses', () => {
   it('is sent again when the user retries it', async () => {
     const { first, second, record } = await refusedEdit();
 
-    await retryRefused(first.library, record);
+    await retryRefused(first.library, [record]);
     await first.engine.syncNow();
     await second.engine.syncNow();
 

@@ -4,11 +4,10 @@ import type { Shareable } from './sharing';
 import { copyInto } from './sharing';
 import { PERSONAL_WORKSPACE } from './workspace-ids';
 
-/** Puts an edit that the server refused back in the queue. */
-export function retryRefused(replica: Replica, address: RecordAddress): Promise<void> {
+/** Puts edits that the server refused back in the queue. */
+export function retryRefused(replica: Replica, addresses: RecordAddress[]): Promise<void> {
   return replica.update((draft) => {
-    const entry = draft.queue.get(address);
-    if (entry) {
+    for (const entry of addresses.flatMap(address => draft.queue.get(address) ?? [])) {
       draft.queue.put({ ...entry, refusal: undefined });
     }
   });

@@ -56,7 +56,7 @@ describe('an account at its quota', () => {
 
     await Promise.all(ids.map(id => deleteHost(first, id)));
     await first.sync.now();
-    await retryRefused(first.library, record);
+    await retryRefused(first.library, [record]);
     await syncInTurn(first, second);
 
     expect(hostLabels(second)).toEqual(['one too many']);

@@ -78,7 +78,7 @@ function RefusedCard({ record, reason }: RefusedEdit): ReactNode {
   const actions = (
     <>
       <Button variant="caution" onPress={() => discardRefused(replica, record)}>Discard</Button>
-      <Button onPress={() => retryRefused(replica, record)}>Retry</Button>
+      <Button onPress={() => retryRefused(replica, [record])}>Retry</Button>
     </>
   );
   return <RecordCard record={record} detail={reason} actions={actions} />;

@@ -11,6 +11,7 @@ import { useAtomValue } from 'jotai';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import CircleQuestionMark from 'lucide-react-native/icons/circle-question-mark';
 import { useWorkbench } from '../../app-context';
+import { Button } from '../../ui/button';
 import { GroupedList } from '../../ui/card-list';
 import { useDialogs } from '../../ui/dialogs/dialogs';
 import { EmptyState } from '../../ui/empty-state';
@@ -28,8 +29,10 @@ export function NotSyncedScreen(): ReactNode {
   const { library } = useWorkbench();
   const refused = useAtomValue(library.refused);
   const unreadable = useAtomValue(library.unreadable).map(record => ({ record }));
+  const retryAll = (): Promise<void> => retryRefused(library, refused.map(each => each.record));
+  const footer = <Button variant="secondary" label="Try all again" onPress={retryAll} />;
   return (
-    <Screen title="Not synced">
+    <Screen title="Not synced" footer={refused.length > 1 && footer}>
       <GroupedList<Item>
         groups={[
           { title: 'Refused, and kept on this phone', items: refused },
@@ -67,7 +70,7 @@ function Refused({ record, reason }: RefusedEdit): ReactNode {
   }
 
   const menu: MenuItem[] = [
-    { label: 'Try again', onPress: () => retryRefused(library, record) },
+    { label: 'Try again', onPress: () => retryRefused(library, [record]) },
     { label: 'Discard my change', destructive: true, onPress: discard },
   ];
   if (record.workspaceId !== PERSONAL_WORKSPACE && isShareable(record)) {
