@@ -24,11 +24,13 @@ export class Library extends Replica {
     return library;
   }
 
-  /** The live records of every type that are the user's own, and no team's. */
+  liveRecords(): LiveRecord[] {
+    return RECORD_TYPES.flatMap(type => this.atoms.get(this.all(type)));
+  }
+
+  /** The live records that are the user's own, and no team's. */
   personalRecords(): LiveRecord[] {
-    return RECORD_TYPES
-      .flatMap(type => this.atoms.get(this.all(type)))
-      .filter(record => record.workspaceId === PERSONAL_WORKSPACE);
+    return this.liveRecords().filter(record => record.workspaceId === PERSONAL_WORKSPACE);
   }
 
   /** Newest first. An entry is an edit, so `write` brings its value back. */

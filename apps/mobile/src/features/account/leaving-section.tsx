@@ -42,10 +42,20 @@ export function LeavingSection(): ReactNode {
     }
   }
 
+  function describeWhatSurvives(): string {
+    if (store.get(library.checkpoint).syncedAt === null) {
+      return 'This phone has never synced, so only what is in a backup survives.';
+    }
+    const unsent = store.get(library.waiting).length + store.get(library.refused).length;
+    return unsent > 0
+      ? `That includes ${countOf(unsent, 'change')} that the server does not have yet.`
+      : 'What has synced stays on the server and your other devices.';
+  }
+
   async function wipe(): Promise<void> {
     const confirmed = await dialogs.confirm({
       title: 'Wipe this phone?',
-      message: `${WIPE_WARNING} What has synced stays on the server and your other devices.`,
+      message: `${WIPE_WARNING} ${describeWhatSurvives()}`,
       confirmLabel: 'Wipe',
       destructive: true,
     });

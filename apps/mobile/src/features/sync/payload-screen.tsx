@@ -38,7 +38,7 @@ export function PayloadScreen(): ReactNode {
   return (
     <Screen title="What leaves this phone">
       <CardList
-        items={library.personalRecords()}
+        items={library.liveRecords()}
         keyOf={recordKey}
         renderRow={renderRow}
         header={<Notice icon={ShieldCheck} message={PROMISE} />}
