@@ -17,6 +17,7 @@ import { timeAgo, useNow } from '../../ui/time';
 import { useToast } from '../../ui/toast';
 import { NotLoaded } from '../sync/not-loaded';
 import { useLoaded } from '../sync/use-loaded';
+import { OtherPhonesKeys } from './other-phones-keys';
 
 const LOST_PHONE_ADVICE = 'Lost a phone? Revoking stops its sync but cannot erase it, so also '
   + 'remove its keys from your hosts and change the passwords that it kept.';
@@ -41,6 +42,7 @@ export function DevicesScreen(): ReactNode {
           {devices.value.map(each => <DeviceRow key={each.id} device={each} onChange={reload} />)}
         </Section>
       )}
+      <OtherPhonesKeys />
     </ScrollScreen>
   );
 }

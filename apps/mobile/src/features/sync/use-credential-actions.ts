@@ -5,6 +5,7 @@ import { addressOf } from '@shellhaul/model/host-list';
 import { countOf, listNames } from '@shellhaul/model/wording';
 import { findRoute } from '@shellhaul/workbench/connections/route';
 import { router } from 'expo-router';
+import FileKey from 'lucide-react-native/icons/file-key';
 import KeyRound from 'lucide-react-native/icons/key-round';
 import Plus from 'lucide-react-native/icons/plus';
 import { useWorkbench } from '../../app-context';
@@ -24,13 +25,22 @@ export function useCredentialActions(): CredentialActions {
   async function chooseKey(hosts: Host[]): Promise<void> {
     const ownKeys = store.get(keys.all)
       .map(key => ({ value: key, icon: KeyRound, label: key.label, detail: key.fingerprint }));
-    const choice = await dialogs.choose<KeyRecord | 'new'>({
+    const choice = await dialogs.choose<KeyRecord | '/keys/import' | '/keys'>({
       title: `Key for ${listNames(hosts.map(host => host.data.label))}`,
       message: 'Pick one that they accept. Your other devices keep using their own.',
-      choices: [...ownKeys, { value: 'new', icon: Plus, label: 'Import or generate a key' }],
+      choices: [
+        ...ownKeys,
+        { value: '/keys/import', icon: FileKey, label: 'Import a key', detail: 'Then pick it here.' },
+        {
+          value: '/keys',
+          icon: Plus,
+          label: 'Generate a key',
+          detail: 'Then install it on each host.',
+        },
+      ],
     });
-    if (choice === 'new') {
-      router.navigate('/keys');
+    if (typeof choice === 'string') {
+      router.navigate(choice);
     } else if (choice) {
       await connections.keyChoices.choose(choice.id, hosts.map(host => host.id));
       toast(`Key set for ${countOf(hosts.length, 'host')}`);
