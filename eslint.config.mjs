@@ -110,6 +110,32 @@ const phoneRules = {
   },
 };
 
+const AI_IS_ASSISTIVE = 'The assistant has no way to reach a host. Hand it plain text.';
+
+/** The folders of the assistant, each with all that it may import from the rest of the app. */
+const ASSISTANT_MAY_IMPORT = {
+  'packages/workbench/src/assistant': ['../storage/', '../cloud/server-address$'],
+  'apps/mobile/src/features/assistant': [
+    '../../ui/',
+    '../../app-context$',
+    '@shellhaul/workbench/assistant/',
+  ],
+};
+
+function assistantRules([folder, allowed]) {
+  const exceptions = ['@shellhaul/model/', ...allowed].join('|').replaceAll('.', '\\.');
+  const patterns = [
+    { regex: `^(?!${exceptions})(\\.\\./|@shellhaul/)`, message: AI_IS_ASSISTIVE },
+    { regex: '/app-context$', allowImportNames: ['useAssistant'], message: AI_IS_ASSISTIVE },
+  ];
+  return {
+    files: [`${folder}/**/*.{ts,tsx}`],
+    ignores: TESTS,
+    // Under this name, the rule adds to the folder's other import rules and does not replace them.
+    rules: { 'ts/no-restricted-imports': ['error', { patterns }] },
+  };
+}
+
 export default antfu(
   {
     type: 'app',
@@ -155,5 +181,6 @@ export default antfu(
   { files: ['**/index.tsx'], rules: { 'node/prefer-global/process': 'off' } },
   { rules: { 'antfu/no-top-level-await': 'off' } },
   ...Object.entries(MAY_IMPORT).map(importRules),
+  ...Object.entries(ASSISTANT_MAY_IMPORT).map(assistantRules),
   phoneRules,
 );

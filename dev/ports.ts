@@ -4,7 +4,13 @@ import getPort from 'get-port';
 const first = Number(process.env.DEV_PORT ?? 8081);
 
 /** They stay the same between starts, since the browser keeps the preview's data by address. */
-export const PORTS = { app: first, server: first + 1, web: first + 2, demoHost: first + 3 };
+export const PORTS = {
+  app: first,
+  server: first + 1,
+  web: first + 2,
+  demoHost: first + 3,
+  ai: first + 4,
+};
 
 export async function exitIfPortTaken(host: string): Promise<void> {
   for (const port of Object.values(PORTS)) {

@@ -1,6 +1,7 @@
 import { networkInterfaces } from 'node:os';
 import { join } from 'node:path';
 import process from 'node:process';
+import { startAiStandIn } from './ai/stand-in';
 import { startDemoHost } from './demo-host/demo-host';
 import { exitIfPortTaken, PORTS } from './ports';
 import { DATA_FOLDER, expoCommand, runTogether } from './processes';
@@ -23,11 +24,13 @@ const folder = join(DATA_FOLDER, 'demo-host');
 const demoHost = await startDemoHost({ folder, hostname, port: PORTS.demoHost });
 const { port, username, password, hostKey } = demoHost;
 const server = await startDevServer(hostname, PORTS.server);
+const ai = await startAiStandIn(hostname, PORTS.ai);
 
 console.log(`
   Development build  open http://${hostname}:${PORTS.app} in it
   Demo host          ${username}@${hostname}:${port}, password ${password}
   Sync server        ${server.summary}
+  AI stand-in        ${ai.summary}
 
   The demo host is a real shell as your user. Ctrl-C stops everything.
 `);
@@ -35,9 +38,10 @@ console.log(`
 process.env.REACT_NATIVE_PACKAGER_HOSTNAME = hostname;
 const reach = hostname === '127.0.0.1' ? '--localhost' : '--lan';
 const demoLogin = { hostname, port, username, hostKey };
+const settings = { demoLogin, serverUrl: server.url, aiEndpoint: ai.endpoint };
 await runTogether(
-  [expoCommand('phone', `--dev-client ${reach}`, { demoLogin, serverUrl: server.url })],
+  [expoCommand('phone', `--dev-client ${reach}`, settings)],
   async () => {
-    await Promise.all([demoHost.stop(), server.stop()]);
+    await Promise.all([demoHost.stop(), server.stop(), ai.stop()]);
   },
 );

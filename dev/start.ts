@@ -1,4 +1,5 @@
 import { join } from 'node:path';
+import { startAiStandIn } from './ai/stand-in';
 import { startBridge } from './bridge/server';
 import { startDemoHost } from './demo-host/demo-host';
 import { exitIfPortTaken, PORTS } from './ports';
@@ -16,20 +17,22 @@ const demoLogin = { hostname, port, username, password, hostKey };
 const bridge = await startBridge({ pageOrigin, demoLogin });
 const webEditorUrl = `http://${hostname}:${PORTS.web}`;
 const server = await startDevServer(hostname, PORTS.server, webEditorUrl);
+const ai = await startAiStandIn(hostname, PORTS.ai);
 
 console.log(`
   Phone preview  ${pageOrigin}  (the first load takes about a minute)
   Demo host      ${username}@${hostname}:${port}  (already in the app)
   Sync server    ${server.summary}
+  AI stand-in    ${ai.summary}
   Web editor     ${webEditorUrl}  (in the app: Settings, Pair a browser)
 
   Ctrl-C stops everything.
 `);
 
-const settings = { bridgeUrl: bridge.url, serverUrl: server.url };
+const settings = { bridgeUrl: bridge.url, serverUrl: server.url, aiEndpoint: ai.endpoint };
 await runTogether(
   [expoCommand('preview', '--web --localhost', settings), WEB_EDITOR_COMMAND],
   async () => {
-    await Promise.all([demoHost.stop(), server.stop()]);
+    await Promise.all([demoHost.stop(), server.stop(), ai.stop()]);
   },
 );

@@ -1,11 +1,13 @@
 import type { Services } from '@shellhaul/mobile/src/services';
 import type { SshClient } from '@shellhaul/ssh/client';
 import type { SecureStore } from '@shellhaul/workbench/storage/secure-store';
+import type { PreviewSettings } from '../app-settings';
 import EditorView from '@shellhaul/mobile/src/features/editor/editor-view';
 import TerminalView from '@shellhaul/mobile/src/features/terminal/terminal-view';
 import { watchForeground } from '@shellhaul/mobile/src/platform/device-flags';
 import { openSqlite } from '@shellhaul/mobile/src/platform/sqlite';
 import { SettableFlag } from '@shellhaul/workbench/settable-flag';
+import { createFakeBilling } from '../billing.fake';
 import { BrowserMenu } from './browser-menu';
 import { createBrowserDeviceFiles } from './device-files';
 import { browserDocuments } from './documents';
@@ -38,7 +40,7 @@ function createBackKey(): Services['interceptBack'] {
   };
 }
 
-export function createPreviewServices(ssh: SshClient, serverUrl: string | undefined): Services {
+export function createPreviewServices(ssh: SshClient, settings: PreviewSettings): Services {
   return {
     ssh,
     openDatabase: () => openSqlite(),
@@ -49,7 +51,9 @@ export function createPreviewServices(ssh: SshClient, serverUrl: string | undefi
     foreground: watchForeground(),
     keepAwake: { hold: async () => {}, release: async () => {} },
     deviceName: 'Preview phone',
-    defaultServerUrl: serverUrl,
+    defaultServerUrl: settings.serverUrl,
+    defaultAiEndpoint: settings.aiEndpoint,
+    createBilling: createFakeBilling,
     Menu: BrowserMenu,
     TerminalView,
     EditorView,

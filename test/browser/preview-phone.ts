@@ -24,7 +24,7 @@ export class PreviewPhone {
   ) {}
 
   static async open(browser: Browser, url: string, options: PhoneOptions): Promise<PreviewPhone> {
-    const { width = 390, height = 844, demoLogin, ...settings } = options;
+    const { width = 390, height = 844, demoLogin, skipsOnboarding = true, ...rest } = options;
     const bridge = await startBridge({ pageOrigin: url, demoLogin });
     const context = await browser.newContext({
       viewport: { width, height },
@@ -33,7 +33,7 @@ export class PreviewPhone {
       reducedMotion: 'reduce',
       permissions: ['clipboard-read', 'clipboard-write'],
     });
-    const previewSettings: PreviewSettings = { ...settings, bridgeUrl: bridge.url };
+    const previewSettings: PreviewSettings = { ...rest, skipsOnboarding, bridgeUrl: bridge.url };
     await context.addInitScript(`window.previewSettings = ${JSON.stringify(previewSettings)}`);
 
     const phone = new PreviewPhone(context, bridge, url);

@@ -6,12 +6,17 @@ import { field, fill, tap, tapTab } from './steps';
 export async function signInOnScreen(page: Page, server: TestServer, email: string): Promise<void> {
   await tapTab(page, 'Settings');
   await tap(page, /^Sign in/);
+  await signInWithCode(page, server, email);
+  await page.getByRole('heading', { name: 'Sync', exact: true }).waitFor();
+}
+
+/** On the open sign-in screen. */
+export async function signInWithCode(page: Page, server: TestServer, email: string): Promise<void> {
   await fill(page, { Email: email });
   await tap(page, 'Send code');
   await field(page, 'Code').waitFor();
   await fill(page, { Code: await server.readCode(email) });
   await tap(page, 'Sign in');
-  await page.getByRole('heading', { name: 'Sync', exact: true }).waitFor();
 }
 
 /** For a button whose name the screen behind the sheet has too. */

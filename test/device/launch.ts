@@ -2,7 +2,10 @@ import type { Workbench } from '@shellhaul/workbench/workbench';
 import { onTestFinished } from 'vitest';
 import { TestDevice } from './test-device';
 
-type DeviceSettings = Partial<Pick<TestDevice, 'ssh' | 'deviceName' | 'defaultServerUrl'>>;
+type DeviceSettings = Partial<Pick<
+  TestDevice,
+  'ssh' | 'deviceName' | 'defaultServerUrl' | 'defaultAiEndpoint' | 'createBilling'
+>>;
 
 /** Launches the app on a new phone that lasts until the end of the current test. */
 export async function launchOnNewDevice(

@@ -5,6 +5,7 @@ import type { Workbench } from '@shellhaul/workbench/workbench';
 import { mkdtempSync, rmSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
+import { createServerBilling } from '@shellhaul/workbench/plans/server-billing';
 import { SettableFlag } from '@shellhaul/workbench/settable-flag';
 import { openWorkbench } from '@shellhaul/workbench/workbench';
 import { createNodeSshClient } from '../../dev/node-ssh';
@@ -27,6 +28,8 @@ export class TestDevice implements WorkbenchServices {
   ssh: SshClient = createNodeSshClient();
   deviceName = 'Test phone';
   defaultServerUrl: string | undefined;
+  defaultAiEndpoint: WorkbenchServices['defaultAiEndpoint'];
+  createBilling = createServerBilling;
   clockErrorMs = 0;
   readonly now = (): number => Date.now() + this.clockErrorMs;
 

@@ -46,10 +46,12 @@ interface App {
   show: (route?: string) => Promise<void>;
 }
 
-export async function launchApp(): Promise<App> {
-  const device = new ScreenDevice();
+/** A new phone that is past onboarding. */
+export async function launchApp(services: Partial<Services> = {}): Promise<App> {
+  const device = Object.assign(new ScreenDevice(), services);
   devices.push(device);
   const workbench = await device.launch();
+  await workbench.welcomed.set(true);
 
   async function show(route: string = '/'): Promise<void> {
     // Not renderRouter, which turns fake timers on: the workbench needs real ones.

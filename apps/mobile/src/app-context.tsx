@@ -30,3 +30,8 @@ export function useServices(): Services {
 export function useWorkbench(): Workbench {
   return use(WorkbenchContext)!;
 }
+
+/** All of the workbench that the AI panel's screens may use. */
+export function useAssistant(): Workbench['assistant'] {
+  return useWorkbench().assistant;
+}

@@ -3,6 +3,7 @@ import type { Database } from './storage/database';
 import { createStore } from 'jotai/vanilla';
 import { Library } from './library/library';
 import { Lifetime } from './lifetime';
+import { Gate } from './plans/gate';
 import { openDatabase } from './storage/database';
 import { migrate, readVersion } from './storage/migrate';
 import { Sealer } from './storage/sealer';
@@ -18,6 +19,7 @@ export interface Core {
   store: Store;
   library: Library;
   sealer: Sealer;
+  gate: Gate;
   lifetime: Lifetime;
 }
 
@@ -35,6 +37,7 @@ export async function openCore(services: WorkbenchServices): Promise<Core> {
     store,
     library: await Library.open(database, store, services.now),
     sealer: new Sealer(services.secureStore),
+    gate: await Gate.open({ database, store }),
     lifetime: new Lifetime(store),
   };
 }

@@ -1,5 +1,8 @@
 import type { SshClient } from '@shellhaul/ssh/client';
+import type { AiEndpoint } from './assistant/setup-form';
+import type { Account } from './cloud/account';
 import type { Documents } from './documents';
+import type { Billing } from './plans/billing';
 import type { SqlDriver } from './storage/database';
 import type { SecureStore } from './storage/secure-store';
 import type { DeviceFiles } from './transfers/device-files';
@@ -19,6 +22,9 @@ export interface WorkbenchServices {
   deviceName: string;
   /** The sync server that this build signs in to, unless the user names another. */
   defaultServerUrl: string | undefined;
+  /** The endpoint that the AI settings start with. Unlike a typed one, it may be plain HTTP. */
+  defaultAiEndpoint?: AiEndpoint;
+  createBilling: (account: Account) => Billing;
   /** The clock that stamps edits, in epoch milliseconds. Without one, it is the system's. */
   now?: () => number;
 }

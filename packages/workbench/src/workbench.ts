@@ -1,14 +1,20 @@
 import type { Cloud } from './cloud/cloud';
 import type { Core } from './core';
 import type { WorkbenchServices } from './services';
+import type { LocalValue } from './storage/local-value';
+import { z } from 'zod';
+import { Assistant } from './assistant/assistant';
 import { openCloud } from './cloud/cloud';
 import { Composer } from './composer/composer';
+import { draftTextOf } from './composer/draft-text';
 import { Connections } from './connections/connections';
 import { openCore } from './core';
 import { Editor } from './editor/editor';
 import { Files } from './files/files';
 import { Keys } from './keys/keys';
+import { Plans } from './plans/plans';
 import { Runner } from './runner/runner';
+import { openLocalValue } from './storage/local-value';
 import { Terminals } from './terminal/terminals';
 import { Transfers } from './transfers/transfers';
 
@@ -22,6 +28,10 @@ export interface Workbench extends Core, Cloud {
   editor: Editor;
   runner: Runner;
   composer: Composer;
+  assistant: Assistant;
+  plans: Plans;
+  /** Whether the user has been through onboarding. */
+  welcomed: LocalValue<boolean>;
   close: () => Promise<void>;
 }
 
@@ -48,9 +58,26 @@ export async function openWorkbench(services: WorkbenchServices): Promise<Workbe
     editor,
     runner,
     composer,
+    assistant: await openAssistant(core, composer),
+    plans: new Plans(core, cloud.account),
+    welcomed: await openLocalValue(core, 'welcomed', z.boolean(), false),
     close: async () => {
       await core.lifetime.close();
       await core.database.close();
     },
   };
+}
+
+/** It is not handed `core`, whose services include SSH. */
+async function openAssistant(core: Core, composer: Composer): Promise<Assistant> {
+  const assistant = await Assistant.open({
+    database: core.database,
+    store: core.store,
+    secureStore: core.services.secureStore,
+    draft: draftTextOf(composer.drafts),
+    requireCore: () => core.gate.requireCore(),
+    defaultEndpoint: core.services.defaultAiEndpoint,
+  });
+  core.lifetime.onClose(() => assistant.discard());
+  return assistant;
 }

@@ -1,5 +1,6 @@
 import type { Services } from '../services';
 import { createSsh2Client } from '@shellhaul/ssh/ssh2/client';
+import { createServerBilling } from '@shellhaul/workbench/plans/server-billing';
 import Constants from 'expo-constants';
 import { activateKeepAwakeAsync, deactivateKeepAwake } from 'expo-keep-awake';
 import { BackHandler } from 'react-native';
@@ -26,6 +27,7 @@ export function createPhoneServices(defaultServerUrl: string | undefined): Servi
     keepAwake: { hold: activateKeepAwakeAsync, release: deactivateKeepAwake },
     deviceName: Constants.deviceName ?? 'Phone',
     defaultServerUrl,
+    createBilling: createServerBilling,
     Menu: NativeMenu,
     TerminalView,
     EditorView,

@@ -91,6 +91,10 @@ export class Account {
     });
   }
 
+  isSignedIn(): boolean {
+    return this.stored.get().kind === 'signed-in';
+  }
+
   session(): Session {
     const state = this.stored.get();
     if (state.kind !== 'signed-in') {
@@ -111,7 +115,7 @@ export class Account {
 
   /** Works offline too. Resolves to whether the server heard of it. */
   async signOut(): Promise<boolean> {
-    const told = this.stored.get().kind === 'signed-in' ? [this.api().signOut()] : [];
+    const told = this.isSignedIn() ? [this.api().signOut()] : [];
     const outcomes = await Promise.allSettled(told);
     await this.forget();
     return outcomes.every(({ status }) => status === 'fulfilled');

@@ -65,6 +65,16 @@ export class Drafts {
     });
   }
 
+  /** Changes the text alone, in a way that Undo takes back. */
+  rewrite(body: string): void {
+    const { current, earlier } = this.core.store.get(this.shelf);
+    if (body !== current.body) {
+      const shelved = withDraft(earlier, current);
+      const displaced = holdsOwnWork(current) ? shelved[0] : withoutSecrets(current);
+      this.keep({ current: { ...current, body }, earlier: shelved, displaced });
+    }
+  }
+
   /** Swaps the draft for one of `earlier`, by default with the hosts that it had. */
   bringBack(draft: Draft, hostIds: string[] = draft.hostIds): void {
     const { current, earlier } = this.core.store.get(this.shelf);

@@ -104,7 +104,13 @@ export class Connections {
   }
 
   /** Resolves to the host's connection, logging in first if need be. That may ask the user. */
-  connect(hostId: string): Promise<HostConnection> {
+  async connect(hostId: string): Promise<HostConnection> {
+    this.core.gate.requireCore();
+    return this.obtain(hostId, true);
+  }
+
+  /** As `connect`, for work that has begun. That may finish after the user's plan has lapsed. */
+  connectToFinish(hostId: string): Promise<HostConnection> {
     return this.obtain(hostId, true);
   }
 

@@ -61,7 +61,7 @@ export class ActiveRun {
     this.requireHeld();
     const connection = state === 'running'
       ? await connections.connectQuietly(hostId)
-      : await connections.connect(hostId);
+      : await connections.connectToFinish(hostId);
     this.requireHeld();
     if (connection.route !== route) {
       const message = `The address or account of ${hostLabel} has changed since the review.`;

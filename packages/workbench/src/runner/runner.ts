@@ -76,6 +76,7 @@ export class Runner {
 
   /** Resolves once the runs are stored, before any has connected. */
   async start(request: RunRequest): Promise<Started> {
+    this.parts.core.gate.requireCore();
     const runs = newRuns(this.parts.core.library, request);
     runs.forEach((run, index) => {
       if (run.holdsSecret) {

@@ -75,6 +75,6 @@ async function withSftp<Result>(
   { connections, hostId }: Ends,
   work: (sftp: Sftp) => Promise<Result>,
 ): Promise<Result> {
-  const connection = await connections.connect(hostId);
+  const connection = await connections.connectToFinish(hostId);
   return connection.withSftp('browse', work);
 }

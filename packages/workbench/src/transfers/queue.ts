@@ -110,7 +110,7 @@ export class Queue {
     const { placeInTurn } = this;
     try {
       ledger.setActivity('connecting');
-      const connection = await this.connections.connect(hostId);
+      const connection = await this.connections.connectToFinish(hostId);
       const { route = connection.route } = ledger.transfer;
       if (route !== connection.route) {
         return { state: 'failed', failure: OTHER_MACHINE };

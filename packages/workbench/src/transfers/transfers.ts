@@ -234,6 +234,7 @@ export class Transfers {
   }
 
   private async start(id: string, entries: NewEntry[], heading: Heading): Promise<string> {
+    this.core.gate.requireCore();
     const ledger = this.track({
       ...heading,
       id,

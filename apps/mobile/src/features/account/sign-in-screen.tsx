@@ -2,7 +2,7 @@ import type { AccountAddress } from '@shellhaul/workbench/cloud/account';
 import type { SignInForm } from '@shellhaul/workbench/cloud/sign-in-form';
 import type { ReactNode } from 'react';
 import { firstSignInForm, typedServer } from '@shellhaul/workbench/cloud/sign-in-form';
-import { Redirect, router } from 'expo-router';
+import { Redirect, router, useNavigation } from 'expo-router';
 import { useState } from 'react';
 import { useWorkbench } from '../../app-context';
 import { useToast } from '../../ui/toast';
@@ -10,11 +10,12 @@ import { CodeStep } from './code-step';
 import { EmailStep } from './email-step';
 
 export function SignInScreen(): ReactNode {
-  const { account, services: { defaultServerUrl }, store } = useWorkbench();
+  const { account, services: { defaultServerUrl }, store, welcomed } = useWorkbench();
   const [stateOnOpening] = useState(() => store.get(account.state));
   const [typed, setTyped] = useState(() => firstSignInForm(stateOnOpening, defaultServerUrl));
   const [sentTo, setSentTo] = useState<AccountAddress>();
   const toast = useToast();
+  const navigation = useNavigation();
 
   async function sendCode(form: SignInForm): Promise<void> {
     const address = await account.requestCode(form.email, typedServer(form));
@@ -24,8 +25,14 @@ export function SignInScreen(): ReactNode {
 
   async function signIn(address: AccountAddress, code: string): Promise<void> {
     await account.signIn(address, code);
+    await welcomed.set(true);
     toast('Signed in');
-    router.dismissTo('/sync');
+    const opener = navigation.getState()?.routes.at(-2)?.name;
+    if (opener === 'welcome' || opener === 'plan') {
+      router.back();
+    } else {
+      router.dismissTo('/sync');
+    }
   }
 
   if (stateOnOpening.kind === 'signed-in') {

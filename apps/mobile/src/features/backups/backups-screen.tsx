@@ -15,6 +15,7 @@ import { ScrollScreen } from '../../ui/screen';
 import { Text } from '../../ui/text';
 import { formatDateTime } from '../../ui/time';
 import { useToast } from '../../ui/toast';
+import { showPlans } from '../plans/paywall';
 import { useLoaded } from '../sync/use-loaded';
 import { ServerBackups } from './server-backups';
 
@@ -55,8 +56,8 @@ function NoServerBackups(): ReactNode {
       </Text>
       <Button
         variant="secondary"
-        label={isSignedIn ? 'Check again' : 'Sign in'}
-        onPress={() => isSignedIn ? account.refresh() : router.navigate('/account/sign-in')}
+        label={isSignedIn ? 'See plans' : 'Sign in'}
+        onPress={() => isSignedIn ? showPlans() : router.navigate('/account/sign-in')}
       />
     </Section>
   );

@@ -7,6 +7,7 @@ import { useWorkbench } from '../../app-context';
 import { Button, ButtonRow } from '../../ui/button';
 import { Section } from '../../ui/card';
 import { ScrollScreen } from '../../ui/screen';
+import { showAssistant } from '../assistant/routes';
 import { CommandShortcuts } from './command-shortcuts';
 import { DisplacedNotice } from './displaced-notice';
 import { DraftField } from './draft-field';
@@ -47,6 +48,7 @@ function DraftActions(): ReactNode {
 
   return (
     <ButtonRow>
+      <Button grow variant="secondary" label="Ask AI" onPress={showAssistant} />
       <Button grow variant="secondary" label="Save" disabled={disabled} onPress={save} />
       <Button grow label="Review" disabled={disabled} onPress={review} />
     </ButtonRow>

@@ -6,7 +6,7 @@ import { Button } from '../../ui/button';
 import { Card } from '../../ui/card';
 import { Row } from '../../ui/row';
 
-/** Offers the draft that a saved command or "Run again" pushed aside. */
+/** Offers the draft that a saved command, "Run again" or an AI suggestion pushed aside. */
 export function DisplacedNotice({ onRestored }: { onRestored?: () => void }): ReactNode {
   const { drafts } = useWorkbench().composer;
   const displaced = useAtomValue(drafts.displaced);
@@ -22,7 +22,7 @@ export function DisplacedNotice({ onRestored }: { onRestored?: () => void }): Re
     <Card>
       <Row
         title="Your draft was set aside"
-        subtitle={previewOf(displaced.body)}
+        subtitle={previewOf(displaced.body) || '(empty)'}
         mono="subtitle"
         control={<Button variant="plain" label="Undo" onPress={restore} />}
       />

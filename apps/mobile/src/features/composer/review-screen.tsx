@@ -3,12 +3,14 @@ import { isBlank } from '@shellhaul/workbench/composer/draft';
 import { groupAlike } from '@shellhaul/workbench/composer/review';
 import { router } from 'expo-router';
 import PenLine from 'lucide-react-native/icons/pen-line';
+import Sparkles from 'lucide-react-native/icons/sparkles';
 import { Button, IconButton } from '../../ui/button';
 import { Section } from '../../ui/card';
 import { CodeBlock } from '../../ui/code-block';
 import { EmptyState } from '../../ui/empty-state';
 import { Notice } from '../../ui/notice';
 import { ScrollScreen } from '../../ui/screen';
+import { showAssistant } from '../assistant/routes';
 import { DisplacedNotice } from './displaced-notice';
 import { DraftGate } from './draft-gate';
 import { HostRows } from './host-rows';
@@ -41,7 +43,12 @@ function ReviewOfDraft(): ReactNode {
   return (
     <ScrollScreen
       title="Review"
-      actions={<IconButton icon={PenLine} label="Edit command" onPress={showDraft} />}
+      actions={(
+        <>
+          <IconButton icon={Sparkles} label="Ask AI" onPress={showAssistant} />
+          <IconButton icon={PenLine} label="Edit command" onPress={showDraft} />
+        </>
+      )}
       footer={<ReviewActions review={review} />}
     >
       {isOutdated && (

@@ -2,17 +2,14 @@ import type { Host } from '@shellhaul/model/records';
 import type { TextRange } from '@shellhaul/workbench/composer/insertion';
 import type { Workbench } from '@shellhaul/workbench/workbench';
 import type { Choice } from '../../ui/dialogs/choice-sheet';
-import { previewOf } from '@shellhaul/model/command-list';
 import { sortByName } from '@shellhaul/model/name-order';
 import { parseOrFail } from '@shellhaul/model/parse';
 import { escapePlaceholders, placeholderOf } from '@shellhaul/model/placeholders';
 import { variableNameField } from '@shellhaul/model/variable';
 import { pathsAsWords, spacedAt } from '@shellhaul/workbench/composer/insertion';
-import { showName } from '@shellhaul/workbench/files/remote-name';
-import Folder from 'lucide-react-native/icons/folder';
-import SquareTerminal from 'lucide-react-native/icons/square-terminal';
 import { useWorkbench } from '../../app-context';
 import { useDialogs } from '../../ui/dialogs/dialogs';
+import { contextChoices } from './context-choices';
 
 interface Cursor {
   get: () => TextRange;
@@ -80,25 +77,9 @@ export function useInsertions(cursor: Cursor): Insertions {
 
 /** Each choice's value is the text to insert at `range`. */
 function contextOf(workbench: Workbench, host: Host, range: TextRange): Choice<string>[] {
-  const { composer, files, store, terminals } = workbench;
-  const folder = files.currentFolder(host.id);
-  const selection = store.get(terminals.selection(host.id));
-  const choices: Choice<string>[] = [];
-  if (folder !== undefined) {
-    choices.push({
-      icon: Folder,
-      label: `Current folder on ${host.data.label}`,
-      detail: showName(folder),
-      value: spacedAt(composer.drafts.get().body, range, pathsAsWords([folder])),
-    });
-  }
-  if (selection !== '') {
-    choices.push({
-      icon: SquareTerminal,
-      label: `Terminal selection on ${host.data.label}`,
-      detail: previewOf(selection),
-      value: escapePlaceholders(selection),
-    });
-  }
-  return choices;
+  const { body } = workbench.composer.drafts.get();
+  return contextChoices(workbench, host, {
+    folder: folder => spacedAt(body, range, pathsAsWords([folder])),
+    selection: escapePlaceholders,
+  });
 }

@@ -10,6 +10,7 @@ import { useWorkbench } from '../../app-context';
 import { DialogHost } from '../../ui/dialogs/dialog-host';
 import { usePalette, useScheme } from '../../ui/theme';
 import { ToastHost, useToast } from '../../ui/toast';
+import { usePaywall } from '../plans/paywall';
 import { RunToasts } from '../runner/run-toasts';
 import { ConnectionPrompts } from '../session/connection-prompts';
 import { SyncAnnouncements } from '../sync/sync-announcements';
@@ -17,13 +18,14 @@ import { useTransferToasts } from '../transfers/use-transfer-toasts';
 
 export function RootLayout(): ReactNode {
   const palette = usePalette();
+  const offerPlans = usePaywall();
   useTransferToasts();
   return (
     <ThemeProvider value={useNavigationTheme()}>
       <GestureHandlerRootView style={{ flex: 1, backgroundColor: palette.page }}>
         <KeyboardProvider>
           <StatusBar style="auto" />
-          <DialogHost overlay={<ToastHost />}>
+          <DialogHost overlay={<ToastHost />} takeFailure={offerPlans}>
             <Stack
               screenOptions={{
                 headerBackButtonDisplayMode: 'minimal',
@@ -34,6 +36,10 @@ export function RootLayout(): ReactNode {
               }}
             >
               <Stack.Screen name="(tabs)" options={{ headerShown: false, title: 'Home' }} />
+              <Stack.Screen
+                name="welcome"
+                options={{ headerShown: false, title: 'Welcome', animation: 'none' }}
+              />
             </Stack>
             <ConnectionPrompts />
             <BackgroundProblems />

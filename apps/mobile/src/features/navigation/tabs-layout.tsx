@@ -1,12 +1,15 @@
 import type { BottomTabBarProps } from 'expo-router/js-tabs';
 import type { LucideIcon } from 'lucide-react-native';
 import type { ReactNode } from 'react';
+import { Redirect } from 'expo-router';
 import { Tabs } from 'expo-router/js-tabs';
+import { useAtomValue } from 'jotai';
 import Activity from 'lucide-react-native/icons/activity';
 import LibraryBig from 'lucide-react-native/icons/library-big';
 import Server from 'lucide-react-native/icons/server';
 import Settings from 'lucide-react-native/icons/settings';
 import { Pressable, View } from 'react-native';
+import { useWorkbench } from '../../app-context';
 import { classes } from '../../ui/classes';
 import { feelSelection } from '../../ui/haptics';
 import { Icon } from '../../ui/icon';
@@ -22,6 +25,10 @@ const TABS = [
 ];
 
 export function TabsLayout(): ReactNode {
+  const isWelcomed = useAtomValue(useWorkbench().welcomed.atom);
+  if (!isWelcomed) {
+    return <Redirect href="/welcome" />;
+  }
   return (
     <Tabs tabBar={props => <TabCapsule {...props} />} screenOptions={{ headerShown: false }}>
       {TABS.map(({ name }) => <Tabs.Screen key={name} name={name} />)}

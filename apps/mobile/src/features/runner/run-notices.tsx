@@ -17,7 +17,11 @@ export function StatusNotice({ run }: { run: Run }): ReactNode {
   return (
     <Notice tone={tone === 'soft' ? 'accent' : tone} message={detail}>
       {run.wait?.kind === 'contact' && (
-        <Button grow label="Reconnect now" onPress={() => connections.connect(run.hostId)} />
+        <Button
+          grow
+          label="Reconnect now"
+          onPress={() => connections.connectToFinish(run.hostId)}
+        />
       )}
     </Notice>
   );

@@ -8,6 +8,8 @@ import { Platform } from 'react-native';
 import { useWorkbench } from '../../app-context';
 import { Button, IconButton } from '../../ui/button';
 import { useInstallKey } from '../keys/use-install-key';
+import { showPlans } from '../plans/paywall';
+import { usePlan } from '../plans/use-plan';
 import { SessionBanner } from './session-banner';
 
 /** Says what keeps the host from being used, and offers the next step. */
@@ -15,10 +17,18 @@ export function ConnectionBanner({ host }: { host: Host }): ReactNode {
   const { connections } = useWorkbench();
   const state = useAtomValue(connections.state(host.id));
   const rejectedKey = useRejectedKey(host);
+  const plan = usePlan();
   const { hostname, username } = host.data;
   const connect = (): void => connections.startConnecting(host.id);
   const edit = (): void => router.navigate(`/hosts/${host.id}/edit`);
 
+  if (!plan.hasCore) {
+    return (
+      <SessionBanner tone="warn" message={`${plan.title}.`}>
+        <Button label="See plans" onPress={showPlans} />
+      </SessionBanner>
+    );
+  }
   switch (state.kind) {
     case 'disconnected':
       return (
@@ -58,6 +68,7 @@ export function ConnectionBanner({ host }: { host: Host }): ReactNode {
 function CrowdedBanner({ host }: { host: Host }): ReactNode {
   const terminal = useWorkbench().terminals.of(host.id);
   const hasShell = useAtomValue(terminal.state).kind === 'open';
+  const plan = usePlan();
   const message = `Work is waiting, because ${host.data.label} allows no more sessions at once.`;
   return hasShell && (
     <SessionBanner busy tone="warn" message={message}>

@@ -9,6 +9,7 @@ import { Card } from '../../ui/card';
 import { Tile } from '../../ui/icon';
 import { Text } from '../../ui/text';
 import { timeAgo, useNow } from '../../ui/time';
+import { showPlans } from '../plans/paywall';
 import { STATUS_LOOKS } from './looks';
 import { useSyncActions } from './use-sync-actions';
 
@@ -35,14 +36,14 @@ export function StatusCard(): ReactNode {
 }
 
 function NextStep({ kind }: Pick<SyncStatus, 'kind'>): ReactNode {
-  const { account, sync } = useWorkbench();
+  const { sync } = useWorkbench();
   const { turnOn } = useSyncActions();
   switch (kind) {
     case 'signed-out':
     case 'session-ended':
       return <Button label="Sign in" onPress={() => router.navigate('/account/sign-in')} />;
     case 'no-subscription':
-      return <Button variant="secondary" label="Check again" onPress={() => account.refresh()} />;
+      return <Button label="See plans" onPress={showPlans} />;
     case 'off':
       return <Button label="Turn on sync" onPress={turnOn} />;
     case 'other-account':

@@ -19,6 +19,8 @@ interface DialogHostProps {
   children: ReactNode;
   /** Drawn over the dialogs too. */
   overlay: ReactNode;
+  /** Sees each failed action first. It returns true for a failure that it shows by itself. */
+  takeFailure: (error: unknown) => boolean;
 }
 
 /**
@@ -26,15 +28,15 @@ interface DialogHostProps {
  * drops a modal, picker or share sheet that opens while another modal is shown or closing. For the
  * same reason, no screen is presented as a native modal, which would cover this.
  */
-export function DialogHost({ children, overlay }: DialogHostProps): ReactNode {
+export function DialogHost({ children, overlay, takeFailure }: DialogHostProps): ReactNode {
   const dialogs = useDialogs();
   const open = useAtomValue(openDialogsAtom);
 
   const showFailure = useCallback((error: unknown) => {
-    if (!isFailure(error, 'cancelled')) {
+    if (!isFailure(error, 'cancelled') && !takeFailure(error)) {
       void dialogs.tell('That did not work', describeError(error));
     }
-  }, [dialogs]);
+  }, [dialogs, takeFailure]);
 
   return (
     <FailureContext value={showFailure}>
