@@ -44,6 +44,15 @@ describeWith(['openssh'], 'what the editor keeps on the phone', () => {
       expect((await restart()).get().content.text).toBe('newest-secret\n');
     });
 
+    it('open with no connection after Follow failed on their file', async () => {
+      const { workbench, relay, file, document } = await phoneWithEdits();
+      relay.refuse();
+      relay.cut();
+      await (await openLoaded(workbench, file, { follow: true })).leave();
+
+      expect(await openText(workbench, file.hostId, file.path)).toBe(document);
+    });
+
     it('are listed after a restart', async () => {
       const { device, file } = await phoneWithEdits();
 

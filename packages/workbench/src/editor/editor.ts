@@ -53,7 +53,9 @@ export class Editor {
     if (!known) {
       this.files.push(opened);
     }
-    if (!known || known.get().kind === (follow ? 'editing' : 'viewing')) {
+    const { kind } = opened.get();
+    const isAsWanted = kind === 'loading' || (kind === 'editing' && !follow);
+    if (!known || !isAsWanted) {
       void opened.load({ follow });
     }
     return opened;

@@ -3,34 +3,31 @@ import type { Original } from '../remote/place-by-rename';
 import type { Account } from './account';
 import type { SaveRequest, SaveResult } from './save-request';
 import { isFailure } from '@shellhaul/model/failure';
-import { requireUtf8 } from '../files/remote-name';
 import { parentOf } from '../files/remote-path';
 import { explainFailure } from '../remote/explain-failure';
 import { findOriginal, placeAsNew, replaceByRename } from '../remote/place-by-rename';
-import { writeRange } from '../remote/ranges';
 import { unlessMissing } from '../remote/regular-file';
 import { discardTemporary, temporaryPathIn, writeTemporary } from '../remote/temporary-file';
 import { findConflict } from './conflict';
 
-/** Saves for an account that cannot run commands, by renaming a new file over the old. */
+/**
+ * Saves for an account that cannot run commands, by renaming a new file over the old. It never
+ * writes into the file itself, which a lost link would leave half old and half new.
+ */
 export async function replaceBySftp(account: Account, request: SaveRequest): Promise<SaveResult> {
   const original = await writing(account, request, sftp => findWritable(sftp, request.path));
   if (!original) {
     return { kind: 'vanished' };
   }
-  if (request.consent === 'write-in-place') {
-    return await findConflict(account, request)
-      ?? await writing(account, request, sftp => writeInPlace(sftp, request));
-  }
   try {
     return await renameOver(account, request, original);
   } catch (error) {
     if (isFailure(error, 'owner-would-change')) {
-      return { kind: 'needs-consent', choices: ['change-owner', 'write-in-place'] };
+      return { kind: 'owner-would-change' };
     }
     // The file is writable, so it is the folder or the server that allows no rename.
     if (isFailure(error, 'permission-denied', 'unsupported')) {
-      return { kind: 'needs-consent', choices: ['write-in-place'] };
+      return { kind: 'cannot-replace' };
     }
     throw error;
   }
@@ -64,8 +61,7 @@ async function renameOver(
       await discard();
       return conflict;
     }
-    const options = { mayChangeOwner: request.consent === 'change-owner' };
-    await writing(account, request, sftp => replaceByRename(sftp, temporary, original, options));
+    await writing(account, request, sftp => replaceByRename(sftp, temporary, original, request));
     return { kind: 'saved' };
   } catch (error) {
     await Promise.allSettled([discard()]);
@@ -77,7 +73,7 @@ async function renameOver(
 async function findWritable(sftp: Sftp, path: string): Promise<Original | null> {
   const original = await unlessMissing(findOriginal(sftp, path));
   if (original) {
-    await sftp.close(await sftp.open(requireUtf8(original.path), 'write'));
+    await sftp.close(await sftp.open(original.path, 'write'));
   }
   return original;
 }
@@ -86,26 +82,6 @@ async function stage(sftp: Sftp, request: SaveRequest, folder: string): Promise<
   const abandoned = request.abandonedIds.map(id => temporaryPathIn(folder, id));
   await Promise.all(abandoned.map(path => discardTemporary(sftp, path)));
   return writeTemporary(sftp, folder, request.bytes, { id: request.id });
-}
-
-/** The file grows before any old byte is touched, so a full disk leaves it as it was. */
-async function writeInPlace(sftp: Sftp, { path, bytes, base }: SaveRequest): Promise<SaveResult> {
-  const oldSize = base.bytes.length;
-  const handle = await sftp.open(path, 'write');
-  const write = (start: number, end: number): Promise<void> =>
-    writeRange(sftp, handle, { start, end }, (at, length) => bytes.subarray(at, at + length));
-  try {
-    await write(oldSize, bytes.length).catch(async (error: unknown) => {
-      const failure = await explainFailure(sftp, error, { action: 'write', path });
-      await sftp.fsetstat(handle, { size: oldSize });
-      throw failure;
-    });
-    await write(0, Math.min(oldSize, bytes.length));
-    await sftp.fsetstat(handle, { size: bytes.length });
-  } finally {
-    await sftp.close(handle);
-  }
-  return { kind: 'saved' };
 }
 
 function writing<Result>(

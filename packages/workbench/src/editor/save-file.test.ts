@@ -45,25 +45,22 @@ describeWith(['openssh', 'accounts'], 'saving on awkward hosts', () => {
       const { host, edited } = await sftpOnly();
       await host.writeFile('page', 'old', { owner: ROOT, mode: 0o666 });
       const document = await edited('page');
-      expect(await document.save()).toMatchObject({ choices: ['change-owner', 'write-in-place'] });
+      expect(await document.save()).toEqual({ kind: 'owner-would-change' });
       expect(await host.readFile('page')).toBe('old');
 
-      await document.retry({ consent: 'change-owner' });
+      await document.retry({ mayChangeOwner: true });
 
       expect(await host.readFile('page')).toBe('new');
       expect(await stat(host.path('page'))).toMatchObject({ uid: host.uid });
     });
 
-    it.each(['longer text', 'x'])('writes "%s" in place only once that is agreed', async (text) => {
+    it('refuses a file that it could only write into', async () => {
       const { host, edited } = await sftpOnly();
       await host.mkdir('locked', { owner: ROOT, mode: 0o755 });
       await host.writeFile('locked/page', 'old');
-      const document = await edited('locked/page', text);
-      expect(await document.save()).toEqual({ kind: 'needs-consent', choices: ['write-in-place'] });
 
-      await document.retry({ consent: 'write-in-place' });
-
-      expect(await host.readFile('locked/page')).toBe(text);
+      expect(await (await edited('locked/page')).save()).toEqual({ kind: 'cannot-replace' });
+      expect(await host.readFile('locked/page')).toBe('old');
     });
   });
 

@@ -1,8 +1,5 @@
 import type { Snapshot } from './snapshot';
 
-/** What the user may agree to where an account cannot run commands. */
-export type Consent = 'change-owner' | 'write-in-place';
-
 export interface SaveRequest {
   /** Names this save's temporary file. */
   id: string;
@@ -13,7 +10,7 @@ export interface SaveRequest {
   base: Snapshot;
   /** Saves that a lost link cut off. Their temporary files may still be there. */
   abandonedIds: string[];
-  consent?: Consent;
+  mayChangeOwner?: boolean;
 }
 
 /** The host no longer holds the version that was edited, so nothing was written. */
@@ -23,10 +20,7 @@ export type Conflict
     | { kind: 'outgrown' }
     | { kind: 'vanished' };
 
-/** No way to save is both safe and harmless, so the user picks. Nothing was written. */
-export interface NeedsConsent {
-  kind: 'needs-consent';
-  choices: Consent[];
-}
+/** Why an account that cannot run commands wrote nothing. */
+type SftpObstacle = { kind: 'owner-would-change' } | { kind: 'cannot-replace' };
 
-export type SaveResult = { kind: 'saved' } | Conflict | NeedsConsent;
+export type SaveResult = { kind: 'saved' } | Conflict | SftpObstacle;

@@ -5,7 +5,6 @@ import { Failure } from '@shellhaul/model/failure';
 import { retryIfClosedEarly } from '@shellhaul/ssh/closed-early';
 import pLimit from 'p-limit';
 import { v4 as randomId } from 'uuid';
-import { inPosixShell } from '../remote/posix-shell';
 import { withSpelledInput } from './spelled-input';
 
 /** `attempt` counts from 1, and rises each time that sudo rejects a password. `null` declines. */
@@ -67,7 +66,8 @@ export class SudoShell {
 
   private async logIn(connection: HostConnection, askPassword: AskPassword): Promise<void> {
     const prompt = randomId();
-    const command = `LC_ALL=C exec sudo -S -p ${prompt} sh -c 'printf ${this.mark}; exec sh'`;
+    // This means the same in sh, csh and fish.
+    const command = `exec env LC_ALL=C sudo -S -p ${prompt} sh -c 'printf ${this.mark}; exec sh'`;
     const listener: ChannelListener = {
       onData: (bytes, stream) => {
         this.unread[stream] += Buffer.from(bytes).toString('latin1');
@@ -78,7 +78,7 @@ export class SudoShell {
         this.wake?.();
       },
     };
-    this.channel = await retryIfClosedEarly(() => connection.exec(inPosixShell(command), listener));
+    this.channel = await retryIfClosedEarly(() => connection.exec(command, listener));
 
     let attempt = 0;
     while (this.take('stdout', this.mark) === null) {
@@ -150,7 +150,7 @@ function explainRefusal(said: string): string {
   if (said.includes('incorrect password')) {
     return 'sudo did not accept the password.';
   }
-  if (said.includes('not found')) {
+  if (/^env: .*No such file/m.test(said)) {
     return 'sudo is not installed on this host.';
   }
   if (said.includes('must have a tty')) {

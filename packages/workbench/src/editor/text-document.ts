@@ -3,7 +3,7 @@ import type { Account } from './account';
 import type { DifferenceRow } from './difference';
 import type { Draft } from './drafts';
 import type { EditorParts } from './editor-parts';
-import type { Consent, SaveRequest, SaveResult } from './save-request';
+import type { SaveRequest, SaveResult } from './save-request';
 import type { FileRef, Snapshot } from './snapshot';
 import type { AskPassword } from './sudo-shell';
 import type { TextChange } from './text-change';
@@ -31,7 +31,8 @@ export type SaveState
 export interface SaveOptions {
   /** Given, the save runs under sudo. */
   sudo?: AskPassword;
-  consent?: Consent;
+  /** Lets an SFTP-only account replace a file whose owner or group it cannot keep. */
+  mayChangeOwner?: boolean;
   /** Makes a new file, which the document then stands for. */
   newPath?: string;
 }
@@ -164,14 +165,14 @@ export class TextDocument {
     return this.keeper.catchUp();
   }
 
-  private async send({ sudo, consent, newPath }: SaveOptions): Promise<SaveState> {
+  private async send({ sudo, mayChangeOwner, newPath }: SaveOptions): Promise<SaveState> {
     const { file, content } = this.get();
     const path = newPath ?? file.path;
     if (path !== file.path && this.parts.drafts.has({ ...file, path })) {
       throw new Failure('name-taken', `You have other unsaved edits to ${path}.`);
     }
     const bytes = encodeContent(content);
-    const outgoing = { path, bytes, digest: await digestOf(bytes), consent };
+    const outgoing = { path, bytes, digest: await digestOf(bytes), mayChangeOwner };
     const write = newPath === undefined ? replaceFile : createFile;
 
     const connection = await this.parts.connections.connect(file.hostId);
@@ -255,7 +256,7 @@ export class TextDocument {
 }
 
 type HostVersion = Pick<DocumentState, 'base' | 'baseContent' | 'canUndoSave'>;
-type Outgoing = Pick<SaveRequest, 'path' | 'bytes' | 'digest' | 'consent'>;
+type Outgoing = Pick<SaveRequest, 'path' | 'bytes' | 'digest' | 'mayChangeOwner'>;
 
 /** For another version of an open file. Latin-1 holds any bytes, and gives the same ones back. */
 export function contentOf(bytes: Uint8Array, encoding: Encoding): Content {

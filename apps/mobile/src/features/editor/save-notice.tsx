@@ -9,6 +9,8 @@ import { Toolbar } from '../../ui/screen';
 
 const UNANSWERED = 'The connection was lost before the host confirmed it. Your text is safe on '
   + 'this phone, and saving again does no harm.';
+const CANNOT_REPLACE = 'This account can neither run commands nor replace this file in one step, '
+  + 'and any other way could damage it.';
 
 /** Why the last save did not go through, and the way on. */
 export function SaveNotice(props: { document: TextDocument; saving: Saving }): ReactNode {
@@ -31,6 +33,8 @@ export function SaveNotice(props: { document: TextDocument; saving: Saving }): R
       return notice('Not saved', save.message, 'Save with sudo', saving.retryWithSudo);
     case 'failed':
       return notice('Not saved', save.message, 'Try again', saving.retry);
+    case 'cannot-replace':
+      return notice('Not saved', CANNOT_REPLACE, 'Save as', saving.saveAs);
     case 'unanswered':
       return notice('This save may not have arrived', UNANSWERED, 'Save again', saving.retry);
     default:

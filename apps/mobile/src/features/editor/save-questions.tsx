@@ -1,6 +1,4 @@
 import type { DifferenceRow } from '@shellhaul/workbench/editor/difference';
-import type { Consent } from '@shellhaul/workbench/editor/save-request';
-import type { Choice } from '../../ui/dialogs/choice-sheet';
 import type { Dialogs } from '../../ui/dialogs/dialogs';
 import type { ConflictAnswer } from './conflict-sheet';
 import type { FileNames } from './file-names';
@@ -12,26 +10,11 @@ import Trash from 'lucide-react-native/icons/trash';
 import UserPen from 'lucide-react-native/icons/user-pen';
 import { ConflictSheet } from './conflict-sheet';
 
-const CONSENTS: Record<Consent, Choice<Consent>> = {
-  'change-owner': {
-    value: 'change-owner',
-    label: 'Replace it in one step',
-    detail: 'Its owner or group becomes yours',
-    icon: UserPen,
-  },
-  'write-in-place': {
-    value: 'write-in-place',
-    label: 'Write into it directly',
-    detail: 'A lost link can leave it half-written until you save again',
-    icon: FilePen,
-  },
-};
-
 /** Each resolves to `undefined` or `false` if the user would rather keep editing. */
 export interface SaveQuestions {
   conflict: (rows: DifferenceRow[] | null) => Promise<ConflictAnswer | undefined>;
   vanished: () => Promise<'create' | 'save-as' | undefined>;
-  consent: (choices: Consent[]) => Promise<Consent | undefined>;
+  ownerWouldChange: () => Promise<'change-owner' | 'save-as' | undefined>;
   reload: () => Promise<boolean>;
   undoSave: () => Promise<boolean>;
   leaving: (saveLabel: string) => Promise<'save' | 'keep' | 'discard' | undefined>;
@@ -50,12 +33,19 @@ export function saveQuestions(dialogs: Dialogs, names: FileNames): SaveQuestions
         { value: 'save-as', label: 'Save as', icon: FilePen },
       ] as const,
     }),
-    consent: choices => dialogs.choose({
-      title: `How should “${name}” be saved?`,
-      message: `This account cannot run commands on ${host}, ${choices.includes('change-owner')
-        ? 'and cannot give a new file the owner and group that this one has.'
-        : 'and cannot put a new file in this one\'s place.'}`,
-      choices: choices.map(choice => CONSENTS[choice]),
+    ownerWouldChange: () => dialogs.choose({
+      title: `Saving changes who owns “${name}”`,
+      message: `This account cannot run commands on ${host}, so a save puts a new file in this `
+        + 'one\'s place. Nothing was written yet.',
+      choices: [
+        {
+          value: 'change-owner',
+          label: 'Save anyway',
+          detail: 'Its owner or group becomes yours',
+          icon: UserPen,
+        },
+        { value: 'save-as', label: 'Save as', icon: FilePen },
+      ] as const,
     }),
     reload: () => dialogs.confirm({
       title: `Reload “${name}”?`,

@@ -32,6 +32,7 @@ export function useSaving(file: OpenFile, document: TextDocument): Saving {
   const ask = saveQuestions(dialogs, names);
 
   const answers = {
+    'change-owner': () => settle(document.retry({ mayChangeOwner: true })),
     'create': () => settle(document.retry({ newPath: place.path })),
     'overwrite': () => settle(document.overwrite()),
     'reload': reload,
@@ -49,9 +50,9 @@ export function useSaving(file: OpenFile, document: TextDocument): Saving {
     } else if (outcome.kind === 'vanished') {
       const answer = await ask.vanished();
       await (answer && answers[answer]());
-    } else if (outcome.kind === 'needs-consent') {
-      const consent = await ask.consent(outcome.choices);
-      await (consent && settle(document.retry({ consent })));
+    } else if (outcome.kind === 'owner-would-change') {
+      const answer = await ask.ownerWouldChange();
+      await (answer && answers[answer]());
     }
   }
 
