@@ -4,7 +4,8 @@ import type { Core } from '../core';
 import type { Entry } from './entry';
 import type { Opening } from './opening';
 import type { HostPlaces } from './places';
-import type { WithSftp } from './sftp-loan';
+import type { Connect, WithSftp } from './host-access';
+import type { WalkedEntry } from './walk-tree';
 import { atom } from 'jotai/vanilla';
 import { explainFailure } from '../remote/explain-failure';
 import { opensAs, pathOf } from './entry';
@@ -12,6 +13,7 @@ import { FileActions } from './file-actions';
 import { FolderListing } from './folder-listing';
 import { FolderView } from './folder-view';
 import { Gallery } from './gallery';
+import { sftpThrough } from './host-access';
 import { lookUpLink } from './links';
 import { NameSearch } from './name-search';
 import { chooseOpening } from './opening';
@@ -27,6 +29,7 @@ export class Browser {
   private readonly homeFolder = atom<string | undefined>(undefined);
   /** The folders that Back returns to, the latest last. */
   private readonly history = atom<string[]>([]);
+  private readonly withSftp: WithSftp;
 
   readonly home: Atom<string | undefined> = this.homeFolder;
   readonly canGoBack: Atom<boolean> = atom(get => get(this.history).length > 0);
@@ -38,14 +41,15 @@ export class Browser {
 
   constructor(
     private readonly core: Core,
-    private readonly withSftp: WithSftp,
+    connect: Connect,
     readonly places: HostPlaces,
   ) {
+    this.withSftp = sftpThrough(connect);
     this.listing = this.createListing();
     this.view = new FolderView(core, this.listing.state);
-    this.actions = new FileActions(core.store, withSftp, made => this.showChange(made));
-    this.search = new NameSearch(core.store, withSftp);
-    this.gallery = new Gallery(core.store, withSftp);
+    this.actions = new FileActions(core.store, connect, made => this.showChange(made));
+    this.search = new NameSearch(core.store, this.withSftp);
+    this.gallery = new Gallery(core.store, this.withSftp);
   }
 
   get folder(): string | undefined {
@@ -78,6 +82,11 @@ export class Browser {
   /** Opens the folder that holds `path`, and marks it there. */
   reveal(path: string): Promise<void> {
     return this.enter(parentOf(path), nameOf(path));
+  }
+
+  /** Opens a folder that a search or a count found, or reveals anything else. */
+  leadTo({ kind, path }: WalkedEntry): Promise<void> {
+    return kind === 'folder' ? this.open(path) : this.reveal(path);
   }
 
   async up(): Promise<void> {

@@ -6,6 +6,7 @@ import { describeOnEachServer, ODD_NAMES } from '../../../../test/files/browsing
 import { fillFolder } from '../../../../test/files/fill-folder';
 import { ROOT } from '../../../../test/servers/home';
 import { describeDeletion, warningOf } from './file-words';
+import { largestInside } from './inventory';
 import { commonBits, toggleBit } from './mode';
 
 function writeLatin1Name(folder, name) {
@@ -15,6 +16,17 @@ function writeLatin1Name(folder, name) {
 const kindsOf = outcome => outcome.refused.map(({ failure }) => failure.kind);
 
 describeOnEachServer('acting on files', (start) => {
+  it('ranks what a counted folder holds by the size of all below it', async () => {
+    const { browser, here, show, row } = await start();
+    await here.writeFile('var/dump', 'x'.repeat(30));
+    await here.writeFile('var/log/app.log', 'x'.repeat(20));
+    await here.writeFile('var/log/old/app.log', 'x'.repeat(20));
+    await show();
+
+    expect(largestInside(await browser.actions.count([row('var')])))
+      .toMatchObject([{ name: 'log', kind: 'folder', size: 40 }, { name: 'dump', size: 30 }]);
+  });
+
   describe('creating', () => {
     it('shows a new folder in the list', async () => {
       const { browser, here, show, rows } = await start();

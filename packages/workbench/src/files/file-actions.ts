@@ -1,11 +1,12 @@
 import type { Sftp } from '@shellhaul/ssh/sftp';
 import type { Atom } from 'jotai/vanilla';
+import type { HostConnection } from '../connections/host-connection';
 import type { Store } from '../core';
 import type { Entry } from './entry';
 import type { Inventory } from './inventory';
 import type { ModeChange } from './mode';
 import type { IfTaken } from './move-entry';
-import type { WithSftp } from './sftp-loan';
+import type { Connect } from './host-access';
 import type { Outcome } from './tally';
 import { Failure } from '@shellhaul/model/failure';
 import { atom } from 'jotai/vanilla';
@@ -16,7 +17,8 @@ import { createFile, createFolder } from './create-entry';
 import { deleteItems } from './delete-items';
 import { pathOf } from './entry';
 import { takeInventory } from './inventory';
-import { isTaken, moveInto, moveToFreeName } from './move-entry';
+import { moveBetweenDisks } from './move-between-disks';
+import { isTaken, moveToFreeName, planMove, tryRename } from './move-entry';
 import { pathForNewName } from './new-name';
 import { STEPS_IN_FLIGHT, Tally } from './tally';
 
@@ -37,6 +39,13 @@ export interface MoveDecision {
   ifTaken: IfTaken;
 }
 
+/** What the work of an activity is handed. */
+interface Task {
+  connection: HostConnection;
+  signal: AbortSignal;
+  report: (done: number) => void;
+}
+
 /** What can be done to one host's files. Each action is the answer to a tap. */
 export class FileActions {
   private readonly current = atom<Activity | null>(null);
@@ -46,7 +55,7 @@ export class FileActions {
   /** `onChanged` follows each change on the host, with the path of the entry that it made. */
   constructor(
     private readonly store: Store,
-    private readonly withSftp: WithSftp,
+    private readonly connect: Connect,
     private readonly onChanged: (made?: string) => void,
   ) {}
 
@@ -65,11 +74,12 @@ export class FileActions {
 
   /** Those of `entries` whose names are in use in `folder`. */
   findTaken(entries: readonly Entry[], folder: string): Promise<Entry[]> {
-    return this.track({ kind: 'checking', total: entries.length }, async (sftp, signal, report) => {
+    const total = entries.length;
+    return this.track({ kind: 'checking', total }, async ({ connection, signal, report }) => {
       const answers = await pLimit(STEPS_IN_FLIGHT).map(entries, ({ name }, index) => {
         stopIfAborted(signal);
         report(index);
-        return isTaken(sftp, folder, name);
+        return connection.withSftp('browse', sftp => isTaken(sftp, folder, name));
       });
       return entries.filter((_entry, index) => answers[index]);
     });
@@ -78,30 +88,38 @@ export class FileActions {
   /** `decision` holds only for the entries that the user was asked about. */
   move(entries: readonly Entry[], folder: string, decision?: MoveDecision): Promise<Outcome> {
     const decided = new Map(decision?.taken.map(entry => [entry.id, decision.ifTaken]));
-    return this.changeEach('moving', entries, (sftp, entry) => {
-      return moveInto(sftp, pathOf(entry), folder, decided.get(entry.id) ?? 'refuse');
+    // Each copy takes a channel, and a host allows few.
+    const oneAtATime = pLimit(1);
+    return this.changeEach('moving', entries, async (entry, { connection, signal }) => {
+      const { move, refusal } = await connection.withSftp('browse', async (sftp) => {
+        const move = await planMove(sftp, pathOf(entry), folder, decided.get(entry.id) ?? 'refuse');
+        return { move, refusal: await tryRename(sftp, move) };
+      });
+      if (refusal && !await oneAtATime(() => moveBetweenDisks(connection, move, signal))) {
+        throw refusal;
+      }
     });
   }
 
   changeMode(entries: readonly Entry[], change: ModeChange): Promise<Outcome> {
-    return this.changeEach('changing-mode', entries, (sftp, entry) => {
-      return changeMode(sftp, pathOf(entry), change);
+    return this.changeEach('changing-mode', entries, (entry, { connection }) => {
+      return connection.withSftp('browse', sftp => changeMode(sftp, pathOf(entry), change));
     });
   }
 
   /** Finds all that lies in and below `entries`, which share a folder. It changes nothing. */
   count(entries: readonly Entry[]): Promise<Inventory> {
-    return this.track({ kind: 'counting' }, (sftp, signal, report) => {
-      return takeInventory(sftp, entries, {
+    return this.track({ kind: 'counting' }, ({ connection, signal, report }) => {
+      return connection.withSftp('browse', sftp => takeInventory(sftp, entries, {
         signal,
         onProgress: ({ files, folders }) => report(files + folders),
-      });
+      }), { signal });
     });
   }
 
   delete(inventory: Inventory): Promise<Outcome> {
-    return this.change('deleting', inventory.items.length, (sftp, tally) => {
-      return deleteItems(sftp, inventory, tally);
+    return this.change('deleting', inventory.items.length, (tally, { connection, signal }) => {
+      return connection.withSftp('browse', sftp => deleteItems(sftp, inventory, tally), { signal });
     });
   }
 
@@ -111,7 +129,8 @@ export class FileActions {
     makeAt: (sftp: Sftp, path: string) => Promise<void>,
   ): Promise<string> {
     const path = pathForNewName(folder, name);
-    await this.withSftp(sftp => makeAt(sftp, path));
+    const connection = await this.connect();
+    await connection.withSftp('browse', sftp => makeAt(sftp, path));
     this.onChanged(path);
     return path;
   }
@@ -119,21 +138,21 @@ export class FileActions {
   private changeEach(
     kind: Activity['kind'],
     entries: readonly Entry[],
-    changeOne: (sftp: Sftp, entry: Entry) => Promise<void>,
+    changeOne: (entry: Entry, task: Task) => Promise<void>,
   ): Promise<Outcome> {
-    return this.change(kind, entries.length, async (sftp, tally) => {
-      await Promise.all(entries.map(entry => tally.step(entry.name, () => changeOne(sftp, entry))));
+    return this.change(kind, entries.length, async (tally, task) => {
+      await Promise.all(entries.map(entry => tally.step(entry.name, () => changeOne(entry, task))));
     });
   }
 
   private async change(
     kind: Activity['kind'],
     total: number,
-    work: (sftp: Sftp, tally: Tally) => Promise<void>,
+    work: (tally: Tally, task: Task) => Promise<void>,
   ): Promise<Outcome> {
-    const outcome = await this.track({ kind, total }, async (sftp, signal, report) => {
-      const tally = new Tally(signal, report);
-      await work(sftp, tally);
+    const outcome = await this.track({ kind, total }, async (task) => {
+      const tally = new Tally(task.signal, task.report);
+      await work(tally, task);
       return tally.outcome;
     });
     // Reading the folder again would reconnect, and it may be the user who disconnected.
@@ -145,7 +164,7 @@ export class FileActions {
 
   private async track<Result>(
     what: Pick<Activity, 'kind' | 'total'>,
-    work: (sftp: Sftp, signal: AbortSignal, report: (done: number) => void) => Promise<Result>,
+    work: (task: Task) => Promise<Result>,
   ): Promise<Result> {
     if (this.store.get(this.current)) {
       throw new Failure('busy', 'Another action is still under way. Wait for it, or stop it.');
@@ -154,7 +173,7 @@ export class FileActions {
     const stop = (): void => controller.abort();
     let nextReport = 0;
     const report = (done: number): void => {
-      if (done >= nextReport) {
+      if (done >= nextReport && !controller.signal.aborted) {
         nextReport = done < ENTRIES_PER_REPORT ? 0 : done + ENTRIES_PER_REPORT;
         this.store.set(this.current, { ...what, done, stop });
       }
@@ -162,8 +181,10 @@ export class FileActions {
 
     report(0);
     try {
-      return await this.withSftp(sftp => work(sftp, controller.signal, report), controller.signal);
+      return await work({ connection: await this.connect(), signal: controller.signal, report });
     } finally {
+      // After a failure, steps that were still queued must not bring the activity back.
+      stop();
       this.store.set(this.current, null);
     }
   }

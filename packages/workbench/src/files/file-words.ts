@@ -2,6 +2,7 @@ import type { DiskSpace, FileAttributes, FileKind } from '@shellhaul/ssh/sftp';
 import type { Entry, LinkEnd } from './entry';
 import type { Inventory, Totals } from './inventory';
 import type { Search } from './name-search';
+import type { Outcome } from './tally';
 import { describeError } from '@shellhaul/model/failure';
 import { countOf, listNames } from '@shellhaul/model/wording';
 import dayjs from 'dayjs';
@@ -122,6 +123,18 @@ function describeTotals({ files, folders, bytes }: Totals): string | undefined {
     parts.push(countOf(folders, 'folder'));
   }
   return parts.length > 0 ? parts.join(' and ') : undefined;
+}
+
+/** How far an action got. `verb` is such as "deleted". */
+export function describeOutcome(verb: string, { done, cutShortBy }: Outcome): string {
+  const amount = done === 0 ? 'Nothing was' : countOf(done, 'item was', 'items were');
+  const progress = `${amount} ${verb}`;
+  if (cutShortBy === 'lost-connection') {
+    // Requests that were on their way may have arrived, though their answers did not.
+    const known = done === 0 ? `Some may have been ${verb}` : `${progress}, and perhaps more`;
+    return `The connection was lost. ${known}. Reconnect to see what is left.`;
+  }
+  return cutShortBy === 'user' ? `${progress}. You stopped it before the rest.` : `${progress}.`;
 }
 
 export function describeSearch(search: Search): string {

@@ -5,7 +5,7 @@ import type { StoredPlaces } from './places';
 import { findRouteId } from '../connections/route';
 import { Browser } from './browser';
 import { HostPlaces, openStoredPlaces } from './places';
-import { lendSftp } from './sftp-loan';
+import { connectOnRoute } from './host-access';
 
 /** Every host's file browser. */
 export class Files {
@@ -31,8 +31,8 @@ export class Files {
     if (known && known.route === route) {
       return known.browser;
     }
-    const withSftp = lendSftp(this.connections, hostId, route);
-    const browser = new Browser(this.core, withSftp, new HostPlaces(this.places, hostId));
+    const connect = connectOnRoute(this.connections, hostId, route);
+    const browser = new Browser(this.core, connect, new HostPlaces(this.places, hostId));
     this.browsers.set(hostId, { browser, route });
     return browser;
   }

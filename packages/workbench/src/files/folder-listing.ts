@@ -1,7 +1,7 @@
 import type { Atom } from 'jotai/vanilla';
 import type { Store } from '../core';
 import type { Entry } from './entry';
-import type { WithSftp } from './sftp-loan';
+import type { WithSftp } from './host-access';
 import { isFailure } from '@shellhaul/model/failure';
 import { atom } from 'jotai/vanilla';
 import { readEntries } from './read-entries';

@@ -14,7 +14,8 @@ export class FolderView {
   private readonly sortBy = atom(get => get(this.core.library.preferences).fileSort);
   private readonly descending = atom(get => get(this.core.library.preferences).fileSortDescending);
   private readonly showHidden = atom(get => get(this.core.library.preferences).showHiddenFiles);
-  private readonly filterText = atom('');
+  /** `null` while the filter is closed. */
+  private readonly filterText = atom<string | null>(null);
   private readonly markedName = atom<string | undefined>(undefined);
   /** `null` outside selection mode. */
   private readonly chosenIds = atom<ReadonlySet<string> | null>(null);
@@ -31,14 +32,15 @@ export class FolderView {
       : get(this.sorted).filter(entry => !isHidden(entry) || entry.name === marked);
   });
 
-  readonly filter: Atom<string> = this.filterText;
+  readonly filter: Atom<string> = atom(get => get(this.filterText) ?? '');
+  readonly isFiltering: Atom<boolean> = atom(get => get(this.filterText) !== null);
   /** The name that the user was last led to, which shows even if it is hidden. */
   readonly marked: Atom<string | undefined> = this.markedName;
   readonly selectedIds: Atom<ReadonlySet<string> | null> = this.chosenIds;
 
   /** Someone who types a name wants it found, so a filter looks at hidden entries too. */
   readonly rows: Atom<Entry[]> = atom((get) => {
-    const filter = get(this.filterText);
+    const filter = get(this.filter);
     return filter.trim() === '' ? get(this.unhidden) : matchNames(get(this.sorted), filter);
   });
 
@@ -60,6 +62,10 @@ export class FolderView {
 
   setFilter(text: string): void {
     this.core.store.set(this.filterText, text);
+  }
+
+  endFilter(): void {
+    this.core.store.set(this.filterText, null);
   }
 
   mark(name: string | undefined): void {
@@ -87,7 +93,7 @@ export class FolderView {
 
   reset(): void {
     this.endSelection();
-    this.setFilter('');
+    this.endFilter();
     this.mark(undefined);
   }
 }

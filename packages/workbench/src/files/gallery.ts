@@ -2,7 +2,7 @@ import type { Sftp } from '@shellhaul/ssh/sftp';
 import type { Atom } from 'jotai/vanilla';
 import type { Store } from '../core';
 import type { Entry } from './entry';
-import type { WithSftp } from './sftp-loan';
+import type { WithSftp } from './host-access';
 import { fromByteArray } from 'base64-js';
 import { atom } from 'jotai/vanilla';
 import { explainFailure } from '../remote/explain-failure';

@@ -44,7 +44,7 @@ export async function takeInventory(
     for (const item of found) {
       items.push(item);
       totals[item.kind === 'folder' ? 'folders' : 'files']++;
-      totals.bytes += item.kind === 'file' ? item.size : 0;
+      totals.bytes += bytesOf(item);
     }
     onProgress?.({ ...totals });
   }
@@ -56,4 +56,21 @@ export async function takeInventory(
     throw new Failure('tree-too-large', message);
   }
   return { folder, items, skipped: walk.skipped, totals };
+}
+
+/** The entries of an inventory's one folder, each with the size of all below it, largest first. */
+export function largestInside({ items }: Inventory): WalkedEntry[] {
+  const byName = new Map<string, WalkedEntry>();
+  // A walk reports each folder before what it holds.
+  for (const item of items.slice(1)) {
+    const name = item.relativePath.split('/', 2)[1]!;
+    const entry = byName.get(name) ?? { ...item, size: 0 };
+    entry.size += bytesOf(item);
+    byName.set(name, entry);
+  }
+  return [...byName.values()].sort((left, right) => right.size - left.size);
+}
+
+function bytesOf({ kind, size }: WalkedEntry): number {
+  return kind === 'file' ? size : 0;
 }

@@ -9,22 +9,40 @@ import { isWithin, joinPath, nameOf, parentOf } from './remote-path';
 
 export type IfTaken = 'refuse' | 'keep-both' | 'overwrite';
 
+export interface Move {
+  from: string;
+  to: string;
+  mayReplace: boolean;
+}
+
 /** A dangling link takes a name too. */
 export async function isTaken(sftp: Sftp, folder: string, name: string): Promise<boolean> {
   return await unlessRefused(sftp.lstat(joinPath(folder, name))) !== undefined;
 }
 
-export async function moveInto(
+export async function planMove(
   sftp: Sftp,
   from: string,
   folder: string,
   ifTaken: IfTaken,
-): Promise<void> {
+): Promise<Move> {
   const name = ifTaken === 'keep-both'
     ? await findFreeName(nameOf(from), candidate => isTaken(sftp, folder, candidate))
     : nameOf(from);
-  const move = ifTaken === 'overwrite' ? moveOver : moveToFreeName;
-  await move(sftp, from, joinPath(folder, name));
+  return { from, to: joinPath(folder, name), mayReplace: ifTaken === 'overwrite' };
+}
+
+/** A refusal that may only mean "this is another disk" is the result. Any other is thrown. */
+export async function tryRename(sftp: Sftp, move: Move): Promise<Failure | undefined> {
+  try {
+    await (move.mayReplace ? moveOver : moveToFreeName)(sftp, move.from, move.to);
+    return undefined;
+  } catch (error) {
+    if (isFailure(error, 'other-disk', 'sftp-failure')) {
+      return error;
+    }
+    throw error;
+  }
 }
 
 /** Renames or moves. Where anything at all has the new name, it fails as `name-taken`. */
@@ -92,8 +110,8 @@ async function findObstacle(sftp: Sftp, from: string, to: string): Promise<Failu
     return new Failure('into-itself', 'A folder cannot be moved into itself.');
   }
   if (sourceDisk && destinationDisk && sourceDisk.totalBytes !== destinationDisk.totalBytes) {
-    const message = `${showName(parentOf(to))} is on another disk, and SFTP cannot move files `
-      + 'between disks. Use mv in the terminal.';
+    const message = `${showName(parentOf(to))} is on another disk, and this account cannot run the `
+      + 'commands that move files there. Download and upload them instead.';
     return new Failure('other-disk', message);
   }
   return undefined;

@@ -1,6 +1,6 @@
 import type { Atom } from 'jotai/vanilla';
 import type { Store } from '../core';
-import type { WithSftp } from './sftp-loan';
+import type { WithSftp } from './host-access';
 import type { WalkedEntry, WalkResult } from './walk-tree';
 import { sortByName } from '@shellhaul/model/name-order';
 import { atom } from 'jotai/vanilla';

@@ -59,6 +59,8 @@ export class Tally {
     }
     if (error.kind === 'connection-lost') {
       this.outcome.cutShortBy = 'lost-connection';
+    } else if (error.kind === 'cancelled') {
+      this.outcome.cutShortBy ??= 'user';
     } else {
       this.outcome.refused.push({ name, failure: error });
     }

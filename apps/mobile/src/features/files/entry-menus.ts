@@ -4,9 +4,11 @@ import type { EntryCommands } from './use-entry-commands';
 import { opensAs } from '@shellhaul/workbench/files/entry';
 
 export function entryMenu(entry: Entry, commands: EntryCommands): MenuItem[] {
+  const size = { label: 'Folder size', onPress: () => commands.showSize(entry) };
   return [
     ...waysToOpen(entry, commands),
     { label: 'Info', onPress: () => commands.showInfo(entry) },
+    ...entry.kind === 'folder' ? [size] : [],
     ...selectionMenu([entry], commands),
     { label: 'Rename', onPress: () => commands.rename(entry) },
     { label: 'Move', onPress: () => commands.move([entry]) },

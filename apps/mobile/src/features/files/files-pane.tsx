@@ -11,6 +11,7 @@ import { BottomEdgeContext } from '../../ui/bottom-clearance';
 import { Footer } from '../../ui/screen';
 import { TransferStrip } from '../transfers/transfer-strip';
 import { ActivityStrip } from './activity-strip';
+import { FilterBar } from './filter-bar';
 import { FolderContents } from './folder-contents';
 import { FolderTools } from './folder-tools';
 import { PathBar } from './path-bar';
@@ -24,6 +25,7 @@ export function FilesPane({ hostId, visible }: { hostId: string; visible: boolea
   const inFront = useIsFocused() && visible;
   const connected = useAtomValue(connections.state(hostId)).kind === 'connected';
   const selecting = useAtomValue(browser.view.selectedIds) !== null;
+  const filtering = useAtomValue(browser.view.isFiltering);
 
   useEffect(() => {
     if (inFront && connected) {
@@ -34,7 +36,9 @@ export function FilesPane({ hostId, visible }: { hostId: string; visible: boolea
 
   return (
     <View className="flex-1">
-      {selecting ? <SelectionHeader browser={browser} /> : <PathBar browser={browser} />}
+      {selecting && <SelectionHeader browser={browser} />}
+      {filtering && <FilterBar browser={browser} />}
+      {!selecting && !filtering && <PathBar browser={browser} />}
       <BottomEdgeContext value="footer">
         <View className="flex-1"><FolderContents hostId={hostId} /></View>
       </BottomEdgeContext>
@@ -51,14 +55,14 @@ export function FilesPane({ hostId, visible }: { hostId: string; visible: boolea
 function useStepBack(browser: Browser, inFront: boolean): void {
   const attempt = useAttempt();
   const selecting = useAtomValue(browser.view.selectedIds) !== null;
-  const filtering = useAtomValue(browser.view.filter) !== '';
+  const filtering = useAtomValue(browser.view.isFiltering);
   const canGoBack = useAtomValue(browser.canGoBack);
 
   useBackButton(inFront && (selecting || filtering || canGoBack), () => {
     if (selecting) {
       browser.view.endSelection();
     } else if (filtering) {
-      browser.view.setFilter('');
+      browser.view.endFilter();
     } else {
       attempt(() => browser.back());
     }

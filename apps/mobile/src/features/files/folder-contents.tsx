@@ -1,15 +1,13 @@
-import type { ReactNode } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { describeError } from '@shellhaul/model/failure';
 import { countOf } from '@shellhaul/model/wording';
 import { useAtomValue } from 'jotai';
 import FolderSearch from 'lucide-react-native/icons/folder-search';
-import { View } from 'react-native';
 import { useWorkbench } from '../../app-context';
 import { useSingleAttempt } from '../../ui/action';
 import { Button } from '../../ui/button';
 import { CardList } from '../../ui/card-list';
 import { Notice } from '../../ui/notice';
-import { SearchBox } from '../../ui/search-box';
 import { Text } from '../../ui/text';
 import { useNow } from '../../ui/time';
 import { DraftsNotice } from '../editor/drafts-notice';
@@ -19,7 +17,6 @@ import { showSearch } from './routes';
 import { useBrowser } from './use-browser';
 import { useEntryCommands } from './use-entry-commands';
 import { useScrollMemory } from './use-scroll-memory';
-import { ViewMenu } from './view-menu';
 
 export function FolderContents({ hostId }: { hostId: string }): ReactNode {
   const browser = useBrowser(hostId);
@@ -29,6 +26,7 @@ export function FolderContents({ hostId }: { hostId: string }): ReactNode {
   const marked = useAtomValue(browser.view.marked);
   const now = useNow();
   const { listRef, onScroll } = useScrollMemory(browser);
+  const notices = useNotices(hostId);
   const pull = useSingleAttempt();
 
   return (
@@ -45,7 +43,7 @@ export function FolderContents({ hostId }: { hostId: string }): ReactNode {
           now={now}
         />
       )}
-      header={<AboveRows hostId={hostId} />}
+      header={notices}
       empty={<NoRows hostId={hostId} />}
       footer={<BelowRows hostId={hostId} />}
       onScroll={onScroll}
@@ -55,38 +53,30 @@ export function FolderContents({ hostId }: { hostId: string }): ReactNode {
   );
 }
 
-function AboveRows({ hostId }: { hostId: string }): ReactNode {
+function IncompleteNotice({ hostId, error }: { hostId: string; error: unknown }): ReactNode {
   const browser = useBrowser(hostId);
-  const listing = useAtomValue(browser.listing.state);
-  const filter = useAtomValue(browser.view.filter);
-  // The hub has its own banner for a lost connection.
-  const connected = useAtomValue(useWorkbench().connections.state(hostId)).kind === 'connected';
-  const hasEntries = listing.entries.length > 0;
+  return (
+    <Notice tone="warn" title="This list may be incomplete" message={describeError(error)}>
+      <Button variant="secondary" label="Try again" onPress={() => browser.refresh()} />
+    </Notice>
+  );
+}
 
+/** `undefined` when there are none, so that the list leaves no gap for them. */
+function useNotices(hostId: string): ReactElement | undefined {
+  const { connections, editor } = useWorkbench();
+  const listing = useAtomValue(useBrowser(hostId).listing.state);
+  const hasDrafts = useAtomValue(editor.drafts).some(draft => draft.hostId === hostId);
+  // The hub has its own banner for a lost connection.
+  const connected = useAtomValue(connections.state(hostId)).kind === 'connected';
+  const isIncomplete = listing.status === 'failed' && listing.entries.length > 0 && connected;
+  if (!hasDrafts && !isIncomplete) {
+    return undefined;
+  }
   return (
     <>
       <DraftsNotice hostId={hostId} />
-      {listing.status === 'failed' && hasEntries && connected && (
-        <Notice
-          tone="warn"
-          title="This list may be incomplete"
-          message={describeError(listing.error)}
-        >
-          <Button variant="secondary" label="Try again" onPress={() => browser.refresh()} />
-        </Notice>
-      )}
-      {(hasEntries || filter !== '') && (
-        <View className="-mr-1 flex-row items-center gap-1">
-          <View className="flex-1">
-            <SearchBox
-              label="Filter this folder"
-              value={filter}
-              onChange={text => browser.view.setFilter(text)}
-            />
-          </View>
-          <ViewMenu />
-        </View>
-      )}
+      {isIncomplete && <IncompleteNotice hostId={hostId} error={listing.error} />}
     </>
   );
 }

@@ -1,7 +1,7 @@
 import type { Browser } from '@shellhaul/workbench/files/browser';
 import type { Entry } from '@shellhaul/workbench/files/entry';
-import type { Listing } from '@shellhaul/workbench/files/folder-listing';
 import type { ReactNode } from 'react';
+import type { SideListing } from './use-side-listing';
 import { describeError } from '@shellhaul/model/failure';
 import { moveTargets } from '@shellhaul/workbench/files/arrange';
 import { pathOf } from '@shellhaul/workbench/files/entry';
@@ -86,11 +86,15 @@ export function FolderPicker({ browser, entries, onClose }: FolderPickerProps): 
   );
 }
 
-function NoTargets({ listing, isSource }: { listing: Listing; isSource: boolean }): ReactNode {
+function NoTargets({ listing, isSource }: { listing: SideListing; isSource: boolean }): ReactNode {
   if (listing.status === 'failed') {
     const title = 'This folder did not open';
     const message = describeError(listing.error);
-    return <EmptyState icon={CircleAlert} tone="danger" title={title} message={message} />;
+    return (
+      <EmptyState icon={CircleAlert} tone="danger" title={title} message={message}>
+        <Button variant="secondary" label="Try again" onPress={listing.retry} />
+      </EmptyState>
+    );
   }
   if (listing.status === 'loading') {
     return <View className="h-48"><LoadingState message="Reading the folder…" /></View>;

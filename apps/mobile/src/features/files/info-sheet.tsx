@@ -2,22 +2,19 @@ import type { Browser } from '@shellhaul/workbench/files/browser';
 import type { Entry } from '@shellhaul/workbench/files/entry';
 import type { ReactNode } from 'react';
 import type { Action } from '../../ui/action';
-import { describeError } from '@shellhaul/model/failure';
 import { ownerNames, seenThrough } from '@shellhaul/workbench/files/entry';
-import { describeContents, describeDisk, exactSize, exactTime, KIND_LABELS } from '@shellhaul/workbench/files/file-words';
+import { exactSize, exactTime, KIND_LABELS } from '@shellhaul/workbench/files/file-words';
 import { showMode, showOctal } from '@shellhaul/workbench/files/mode';
 import { linkProblem } from '@shellhaul/workbench/files/opening';
 import { nameProblem, showName } from '@shellhaul/workbench/files/remote-name';
-import { useAtomValue } from 'jotai';
-import { useEffect, useState } from 'react';
 import { View } from 'react-native';
 import { Button, ButtonRow } from '../../ui/button';
 import { Card } from '../../ui/card';
 import { Sheet } from '../../ui/dialogs/sheet';
 import { Notice } from '../../ui/notice';
 import { Text } from '../../ui/text';
-import { ActivityStrip } from './activity-strip';
 import { lookOf } from './entry-look';
+import { useFreeSpace } from './use-free-space';
 
 interface InfoSheetProps {
   browser: Browser;
@@ -47,7 +44,6 @@ export function InfoSheet(props: InfoSheetProps): ReactNode {
         <Fact label={entry.link ? 'Link’s owner' : 'Owner'} value={withId(owner, entry.uid)} />
         <Fact label={entry.link ? 'Link’s group' : 'Group'} value={withId(group, entry.gid)} />
         <Fact label="Free space" value={freeSpace} />
-        {entry.kind === 'folder' && !problem && <Contents browser={browser} entry={entry} />}
       </Card>
     </Sheet>
   );
@@ -78,27 +74,6 @@ function InfoButtons(props: InfoSheetProps): ReactNode {
   );
 }
 
-/** Going through a tree can take a while, so it waits for a tap. */
-function Contents({ browser, entry }: Pick<InfoSheetProps, 'browser' | 'entry'>): ReactNode {
-  const [contents, setContents] = useState<string>();
-  const activity = useAtomValue(browser.actions.activity);
-  if (contents !== undefined) {
-    return <Fact label="Contents" value={contents} />;
-  }
-
-  async function count(): Promise<void> {
-    setContents(describeContents(await browser.actions.count([entry])));
-  }
-
-  return (
-    <View className="border-t border-rule px-4 py-1">
-      {activity
-        ? <ActivityStrip browser={browser} />
-        : <Button variant="plain" label="Count what is inside" onPress={count} />}
-    </View>
-  );
-}
-
 function Fact({ label, value, mono }: { label: string; value: string; mono?: boolean }): ReactNode {
   return (
     <View className="flex-row gap-4 border-t border-rule px-4 py-2.5">
@@ -112,12 +87,4 @@ function Fact({ label, value, mono }: { label: string; value: string; mono?: boo
 
 function withId(name: string | undefined, id: number): string {
   return name === undefined || name === String(id) ? String(id) : `${name} (${id})`;
-}
-
-function useFreeSpace(browser: Browser, entry: Entry): string {
-  const [text, setText] = useState('Asking the host…');
-  useEffect(() => {
-    void browser.diskSpaceAt(entry).then(describeDisk, describeError).then(setText);
-  }, [browser, entry]);
-  return text;
 }

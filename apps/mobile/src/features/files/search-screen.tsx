@@ -51,9 +51,9 @@ function SearchBelow({ browser, root }: { browser: Browser; root: string }): Rea
     }
   }
 
-  function show({ kind, path }: WalkedEntry): void {
+  function show(match: WalkedEntry): void {
     browser.search.stop();
-    lifetime.background(kind === 'folder' ? browser.open(path) : browser.reveal(path));
+    lifetime.background(browser.leadTo(match));
     goBack();
   }
 

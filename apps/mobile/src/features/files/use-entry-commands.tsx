@@ -1,4 +1,5 @@
 import type { Entry } from '@shellhaul/workbench/files/entry';
+import type { WalkedEntry } from '@shellhaul/workbench/files/walk-tree';
 import { opensAs, pathOf } from '@shellhaul/workbench/files/entry';
 import { useWorkbench } from '../../app-context';
 import { useCopy } from '../../ui/copy';
@@ -10,6 +11,7 @@ import { useOpenTerminalHere } from '../terminal/use-open-terminal-here';
 import { useDownload } from '../transfers/use-download';
 import { InfoSheet } from './info-sheet';
 import { showPicture } from './routes';
+import { SizeSheet } from './size-sheet';
 import { useBrowser } from './use-browser';
 import { useChangeMode } from './use-change-mode';
 import { useDelete } from './use-delete';
@@ -26,6 +28,7 @@ export interface EntryCommands {
   follow: OnOne;
   openTerminal: OnOne;
   showInfo: OnOne;
+  showSize: OnOne;
   toggle: OnOne;
   rename: OnOne;
   copyPaths: OnSome;
@@ -69,6 +72,16 @@ export function useEntryCommands(hostId: string): EntryCommands {
     ));
   }
 
+  async function showSize(folder: Entry): Promise<void> {
+    const inventory = await browser.actions.count([folder]);
+    const picked = await dialogs.show<WalkedEntry>(close => (
+      <SizeSheet browser={browser} folder={folder} inventory={inventory} onClose={close} />
+    ));
+    if (picked) {
+      await browser.leadTo(picked);
+    }
+  }
+
   async function open(entry: Entry): Promise<void> {
     const { as, path } = await browser.openingFor(entry);
     if (as === 'folder') {
@@ -86,6 +99,7 @@ export function useEntryCommands(hostId: string): EntryCommands {
   return {
     open,
     showInfo,
+    showSize,
     copyPaths,
     download,
     edit: entry => openInEditor(hostId, pathOf(entry)),

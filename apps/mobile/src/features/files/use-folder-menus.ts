@@ -1,4 +1,5 @@
 import type { MenuItem } from '../../ui/menu';
+import { useAtomValue } from 'jotai';
 import { useCopy } from '../../ui/copy';
 import { useDialogs } from '../../ui/dialogs/dialogs';
 import { useToast } from '../../ui/toast';
@@ -44,9 +45,20 @@ export function useFolderMenu(hostId: string): MenuOfFolder {
   const copy = useCopy();
   const composeWithPaths = useComposeWithPaths(hostId);
   const openTerminalHere = useOpenTerminalHere(hostId);
+  const toast = useToast();
+  const { bookmarks } = useAtomValue(browser.places.all);
+
+  async function toggleBookmark(folder: string): Promise<void> {
+    await browser.places.toggleBookmark(folder);
+    toast(bookmarks.includes(folder) ? 'Bookmark removed' : 'Bookmarked. Find it under Go to.');
+  }
 
   return folder => [
     { label: 'Select', onPress: () => browser.view.select([]) },
+    {
+      label: bookmarks.includes(folder) ? 'Remove bookmark' : 'Bookmark this folder',
+      onPress: () => toggleBookmark(folder),
+    },
     { label: 'Copy path', onPress: () => copy('Path', folder) },
     { label: 'Open terminal here', onPress: () => openTerminalHere(folder) },
     { label: 'Use in Composer', onPress: () => composeWithPaths([folder]) },

@@ -2,6 +2,7 @@ import type { Outcome } from '@shellhaul/workbench/files/tally';
 import type { ReactNode } from 'react';
 import type { Action } from '../../ui/action';
 import { countOf } from '@shellhaul/model/wording';
+import { describeOutcome } from '@shellhaul/workbench/files/file-words';
 import { showName } from '@shellhaul/workbench/files/remote-name';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { Button } from '../../ui/button';
@@ -12,11 +13,6 @@ import { Row } from '../../ui/row';
 import { useToast } from '../../ui/toast';
 
 const MAX_REFUSALS_SHOWN = 20;
-
-const CUT_SHORT = {
-  'user': 'You stopped it before the rest.',
-  'lost-connection': 'Then the connection was lost. Reconnect to see what is left.',
-};
 
 type Verb = 'deleted' | 'moved' | 'changed';
 type Report = (
@@ -39,10 +35,8 @@ export function useOutcomeReport(): Report {
 }
 
 function OutcomeSheet(props: { verb: Verb; outcome: Outcome; onClose: () => void }): ReactNode {
-  const { verb, outcome: { done, refused, cutShortBy }, onClose } = props;
-  const progress = done === 0
-    ? `Nothing was ${verb}.`
-    : `${countOf(done, 'item was', 'items were')} ${verb}.`;
+  const { verb, outcome, onClose } = props;
+  const { refused, cutShortBy } = outcome;
   const refusal = `${countOf(refused.length, 'item')} could not be ${verb}`;
   const leftOut = refused.length - MAX_REFUSALS_SHOWN;
 
@@ -51,7 +45,7 @@ function OutcomeSheet(props: { verb: Verb; outcome: Outcome; onClose: () => void
       icon={TriangleAlert}
       tone="warn"
       title={cutShortBy ? 'Not finished' : refusal}
-      message={cutShortBy ? `${progress} ${CUT_SHORT[cutShortBy]}` : progress}
+      message={describeOutcome(verb, outcome)}
       footer={<Button label="OK" onPress={onClose} />}
     >
       {refused.length > 0 && (

@@ -1,19 +1,26 @@
 import type { Browser } from '@shellhaul/workbench/files/browser';
 import type { Listing } from '@shellhaul/workbench/files/folder-listing';
 import { useAtomValue } from 'jotai';
-import { useEffect, useMemo } from 'react';
+import { useCallback, useEffect, useMemo } from 'react';
+
+export type SideListing = Listing & { retry: () => void };
 
 /** Lists `folder` for as long as a sheet needs it, while the browser stays where it is. */
-export function useSideListing(browser: Browser, folder: string | undefined): Listing {
+export function useSideListing(browser: Browser, folder: string | undefined): SideListing {
   const listing = useMemo(() => browser.createListing(), [browser]);
   const state = useAtomValue(listing.state);
-
-  useEffect(() => {
+  const show = useCallback(() => {
     if (folder !== undefined) {
       void listing.show(folder);
     }
-    return () => listing.stop();
   }, [listing, folder]);
 
-  return state.folder === folder ? state : { status: 'loading', folder, entries: [] };
+  useEffect(() => {
+    show();
+    return () => listing.stop();
+  }, [listing, show]);
+
+  return state.folder === folder
+    ? { ...state, retry: show }
+    : { status: 'loading', folder, entries: [], retry: show };
 }

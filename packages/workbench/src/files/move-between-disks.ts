@@ -1,0 +1,91 @@
+import type { HostConnection } from '../connections/host-connection';
+import type { Move } from './move-entry';
+import { Failure, isFailure } from '@shellhaul/model/failure';
+import { diskFull } from '../remote/explain-failure';
+import { stopIfAborted } from '../remote/stop';
+import { temporaryPathIn } from '../remote/temporary-file';
+import { showName } from './remote-name';
+import { nameOf, parentOf } from './remote-path';
+
+/**
+ * mv itself would put a part of the copy under the final name, delete a file that it replaces
+ * before it starts, and drop whatever is written to the original meanwhile.
+ */
+const MOVE = `
+from=$1 from_folder=$2 to_folder=$3 name=$4 temporary=$5 may_replace=$6
+trap '' HUP PIPE
+export LC_ALL=C
+mount_of() { df -P -- "$1" | sed -n '$s/.*% *//p'; }
+state_of() { ls -lnAR -- "$1"; find "$1" -newer "$temporary/began"; }
+is_free() { [ ! -e "$1" ] && [ ! -L "$1" ]; }
+finish() {
+  { chmod -R u+rwx "$temporary"; rm -rf -- "$temporary"; } 2> /dev/null
+  echo "$1"
+  exit
+}
+
+[ "$(mount_of "$from_folder")" != "$(mount_of "$to_folder")" ] || finish same-disk
+[ -w "$from_folder" ] || finish not-removable
+mkdir -m 700 -- "$temporary" "$temporary/copy" && touch -- "$temporary/began" || finish refused
+before=$(state_of "$from")
+cp -a -- "$from" "$temporary/copy/$name" || finish refused
+[ "$(state_of "$from")" = "$before" ] || finish changed
+[ "$may_replace" = true ] || is_free "$to_folder/$name" || finish name-taken
+mv -f -- "$temporary/copy/$name" "$to_folder/" || finish refused
+rm -rf -- "$from" || finish original-stays
+finish moved
+`;
+
+/**
+ * Copies, checks and then removes the original, in one command that a lost link cannot cut short.
+ * Resolves to false, with nothing done, if both are on one disk or the account has no shell.
+ */
+export async function moveBetweenDisks(
+  connection: HostConnection,
+  move: Move,
+  signal: AbortSignal,
+): Promise<boolean> {
+  stopIfAborted(signal);
+  const { from, to, mayReplace } = move;
+  const folder = parentOf(to);
+  const args = [from, parentOf(from), folder, nameOf(to), temporaryPathIn(folder), `${mayReplace}`];
+  try {
+    const { stdout, stderr } = await connection.captureScript(MOVE, { args });
+    const outcome = lastLine(stdout);
+    if (outcome !== 'moved' && outcome !== 'same-disk') {
+      throw explain(outcome, lastLine(stderr), move);
+    }
+    return outcome === 'moved';
+  } catch (error) {
+    if (isFailure(error, 'no-shell', 'request-refused')) {
+      return false;
+    }
+    throw error;
+  }
+}
+
+function lastLine(output: Uint8Array): string {
+  return new TextDecoder().decode(output).trim().split('\n').at(-1)!;
+}
+
+function explain(outcome: string, said: string, move: Move): Failure {
+  const from = showName(move.from);
+  const to = showName(move.to);
+  switch (outcome) {
+    case 'not-removable':
+      return new Failure('permission-denied', `This account may not remove ${from}.`);
+    case 'changed':
+      return new Failure('changed', `${from} changed while it was copied, so it was not moved.`);
+    case 'name-taken':
+      return new Failure('name-taken', `${to} already exists, and was left as it is.`);
+    case 'original-stays':
+      return new Failure(
+        'original-stays',
+        `${to} is a whole copy, but not all of ${from} could be removed. The host said: ${said}`,
+      );
+    default:
+      return /No space left|quota exceeded/i.test(said)
+        ? diskFull()
+        : new Failure('move-refused', `${from} was not moved. The host said: ${said}`);
+  }
+}
