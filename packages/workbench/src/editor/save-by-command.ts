@@ -4,7 +4,7 @@ import type { SaveRequest, SaveResult } from './save-request';
 import { Failure, isFailure } from '@shellhaul/model/failure';
 import { quote } from 'shlex';
 import { parentOf } from '../files/remote-path';
-import { checkCopyOver, copyOverCommand } from '../remote/place-by-copy';
+import { checkCopyOver, copyOverScript } from '../remote/place-by-copy';
 import { HASH_INPUT } from '../remote/sha256';
 import { temporaryPathIn } from '../remote/temporary-file';
 import { findConflict } from './conflict';
@@ -101,7 +101,7 @@ async function copyOver(
   [folder, ...spareFolders]: string[] = [parentOf(request.path), ...SPARE_FOLDERS],
 ): Promise<boolean> {
   const temporary = temporaryPathIn(folder!, request.id);
-  const place = request.base.isGenerated ? SET_VALUE : copyOverCommand(temporary, request.path);
+  const place = request.base.isGenerated ? SET_VALUE : copyOverScript(temporary, request.path);
   const result = await stageThen(place, account, request, patch, temporary);
   if (said(result, 'unconfirmed')) {
     return false;

@@ -5,14 +5,14 @@ import { connectTo } from '../../../../test/connect';
 import { launchOnNewDevice } from '../../../../test/device/launch';
 import { openSshForTest } from '../../../../test/server-fixtures';
 import { describeWith } from '../../../../test/servers/describe-with';
-import { copyOverCommand, replaceByCopy } from './place-by-copy';
+import { replaceByCopy } from './place-by-copy';
 
 async function connectWith(options) {
   const server = await openSshForTest({ unprivileged: true, ...options });
   const { workbench } = await launchOnNewDevice();
   const { connection } = await connectTo(workbench, server);
   const copy = (from, to) => replaceByCopy(connection, server.path(from), server.path(to));
-  return { server, connection, copy };
+  return { server, copy };
 }
 
 describeWith(['openssh', 'accounts'], 'copying a temporary file over its target', () => {
@@ -54,12 +54,12 @@ describeWith(['openssh', 'accounts'], 'copying a temporary file over its target'
   });
 
   it.each(['bash', 'busybox', 'fish', 'tcsh'])('reaches any name through %s', async (shell) => {
-    const { server, connection } = await connectWith({ shell });
+    const { server, copy } = await connectWith({ shell });
     const name = 'it\'s 100% "odd"!\n$(x) \\\\ é';
     await server.writeFile(name, 'old');
     await server.writeFile('temporary', 'newer');
 
-    await connection.capture(copyOverCommand(server.path('temporary'), server.path(name)));
+    await copy('temporary', name);
 
     expect(await server.readFile(name)).toBe('newer');
   });

@@ -2,7 +2,6 @@ import type { CommandResult, HostConnection } from '../connections/host-connecti
 import { Failure } from '@shellhaul/model/failure';
 import { quote } from 'shlex';
 import { diskFull } from './explain-failure';
-import { inPosixShell } from './posix-shell';
 
 /**
  * The target is never emptied first. It grows to its new size before any old byte is touched, so a
@@ -36,13 +35,13 @@ export async function replaceByCopy(
   temporary: string,
   target: string,
 ): Promise<void> {
-  const result = await connection.captureScript(copyOverCommand(temporary, target));
+  const result = await connection.captureScript(copyOverScript(temporary, target));
   checkCopyOver(result, temporary, target);
 }
 
-/** One simple command that never reads standard input, so `sudo -S` can go in front of it. */
-export function copyOverCommand(temporary: string, target: string): string {
-  return inPosixShell(`source=${quote(temporary)} target=${quote(target)}${COPY_OVER}`);
+/** A subshell, so that it can be a step of a longer script. */
+export function copyOverScript(temporary: string, target: string): string {
+  return `(source=${quote(temporary)} target=${quote(target)}${COPY_OVER})`;
 }
 
 /**

@@ -1,7 +1,7 @@
 import type { FileRef } from '@shellhaul/workbench/editor/snapshot';
 import { showName } from '@shellhaul/workbench/files/remote-name';
 import { nameOf } from '@shellhaul/workbench/files/remote-path';
-import { useHostLabel } from '../transfers/use-host-label';
+import { useHostLabel } from '../hosts/use-hosts';
 
 /** How a file is called on the screen. */
 export interface FileNames {

@@ -1,6 +1,6 @@
 import type { AskPassword } from '@shellhaul/workbench/editor/sudo-shell';
 import { useDialogs } from '../../ui/dialogs/dialogs';
-import { useHostLabel } from '../transfers/use-host-label';
+import { useHostLabel } from '../hosts/use-hosts';
 
 /** Returns the function that asks for the sudo password, should the host want one. */
 export function useSudo(hostId: string): AskPassword {

@@ -3,7 +3,8 @@ import type { ModeChange } from '@shellhaul/workbench/files/mode';
 import { requireAddressable } from '@shellhaul/workbench/files/entry';
 import { useDialogs } from '../../ui/dialogs/dialogs';
 import { PermissionsSheet } from './permissions-sheet';
-import { useBrowser, useHostLabel } from './use-browser';
+import { useHostLabel } from '../hosts/use-hosts';
+import { useBrowser } from './use-browser';
 import { useOutcomeReport } from './use-outcome-report';
 
 export function useChangeMode(hostId: string): (entries: Entry[]) => Promise<void> {

@@ -3,7 +3,8 @@ import { pathOf } from '@shellhaul/workbench/files/entry';
 import { describeDeletion, nameEntries } from '@shellhaul/workbench/files/file-words';
 import { showName } from '@shellhaul/workbench/files/remote-name';
 import { useDialogs } from '../../ui/dialogs/dialogs';
-import { useBrowser, useHostLabel } from './use-browser';
+import { useHostLabel } from '../hosts/use-hosts';
+import { useBrowser } from './use-browser';
 import { useOutcomeReport } from './use-outcome-report';
 
 const MAX_PATHS_SHOWN = 6;

@@ -5,7 +5,8 @@ import { listEntries } from '@shellhaul/workbench/files/file-words';
 import { showName } from '@shellhaul/workbench/files/remote-name';
 import { useDialogs } from '../../ui/dialogs/dialogs';
 import { FolderPicker } from './folder-picker';
-import { useBrowser, useHostLabel } from './use-browser';
+import { useHostLabel } from '../hosts/use-hosts';
+import { useBrowser } from './use-browser';
 import { useOutcomeReport } from './use-outcome-report';
 
 export function useMove(hostId: string): (entries: Entry[]) => Promise<void> {

@@ -5,7 +5,8 @@ import { pathForNewName } from '@shellhaul/workbench/files/new-name';
 import { nameOf } from '@shellhaul/workbench/files/remote-path';
 import { useDialogs } from '../../ui/dialogs/dialogs';
 import { useToast } from '../../ui/toast';
-import { useBrowser, useHostLabel } from './use-browser';
+import { useHostLabel } from '../hosts/use-hosts';
+import { useBrowser } from './use-browser';
 
 export function useRename(hostId: string): (entry: Entry) => Promise<void> {
   const { actions } = useBrowser(hostId);

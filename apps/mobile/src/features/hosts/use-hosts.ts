@@ -14,6 +14,10 @@ export function useHost(id: string | undefined): Host | undefined {
   return useAtomValue(useWorkbench().library.all('host')).find(host => host.id === id);
 }
 
+export function useHostLabel(id: string): string {
+  return useHost(id)?.data.label ?? 'a deleted host';
+}
+
 export function hostChoice({ id, data }: Host): Choice<string> {
   return { value: id, label: data.label, detail: addressOf(data) };
 }

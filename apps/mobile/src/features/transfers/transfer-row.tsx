@@ -7,7 +7,7 @@ import { IconButton } from '../../ui/button';
 import { Row } from '../../ui/row';
 import { Text } from '../../ui/text';
 import { DIRECTION_ICONS, STATE_TONES, TransferStatus } from './transfer-progress';
-import { useHostLabel } from './use-host-label';
+import { useHostLabel } from '../hosts/use-hosts';
 import { useTransferActions } from './use-transfer-actions';
 import { verdictTone } from './verdict-tone';
 

@@ -11,7 +11,7 @@ import { Row } from '../../ui/row';
 import { Text } from '../../ui/text';
 import { formatDateTime } from '../../ui/time';
 import { DIRECTION_ICONS, STATE_TONES, TransferStatus } from './transfer-progress';
-import { useHostLabel } from './use-host-label';
+import { useHostLabel } from '../hosts/use-hosts';
 import { verdictTone } from './verdict-tone';
 
 export function TransferSummary({ transfer }: { transfer: Transfer }): ReactNode {

@@ -15,7 +15,7 @@ import { useWorkbench } from '../../app-context';
 import { useDialogs } from '../../ui/dialogs/dialogs';
 import { useToast } from '../../ui/toast';
 import { THIS_PHONE, useAskConflict } from './conflict-sheet';
-import { useHostLabel } from './use-host-label';
+import { useHostLabel } from '../hosts/use-hosts';
 
 export type TransferAction = MenuItem & { icon: LucideIcon };
 
