@@ -4,8 +4,8 @@ import type { Transfers } from '../transfers/transfers';
 import type { StoredPlaces } from './places';
 import { findRouteId } from '../connections/route';
 import { Browser } from './browser';
-import { HostPlaces, openStoredPlaces } from './places';
 import { connectOnRoute } from './host-access';
+import { HostPlaces, openStoredPlaces } from './places';
 
 /** Every host's file browser. */
 export class Files {

@@ -2,8 +2,8 @@ import type { Entry } from '@shellhaul/workbench/files/entry';
 import type { ModeChange } from '@shellhaul/workbench/files/mode';
 import { requireAddressable } from '@shellhaul/workbench/files/entry';
 import { useDialogs } from '../../ui/dialogs/dialogs';
-import { PermissionsSheet } from './permissions-sheet';
 import { useHostLabel } from '../hosts/use-hosts';
+import { PermissionsSheet } from './permissions-sheet';
 import { useBrowser } from './use-browser';
 import { useOutcomeReport } from './use-outcome-report';
 

@@ -4,8 +4,8 @@ import { requireAddressable } from '@shellhaul/workbench/files/entry';
 import { listEntries } from '@shellhaul/workbench/files/file-words';
 import { showName } from '@shellhaul/workbench/files/remote-name';
 import { useDialogs } from '../../ui/dialogs/dialogs';
-import { FolderPicker } from './folder-picker';
 import { useHostLabel } from '../hosts/use-hosts';
+import { FolderPicker } from './folder-picker';
 import { useBrowser } from './use-browser';
 import { useOutcomeReport } from './use-outcome-report';
 

@@ -6,8 +6,8 @@ import { memo } from 'react';
 import { IconButton } from '../../ui/button';
 import { Row } from '../../ui/row';
 import { Text } from '../../ui/text';
-import { DIRECTION_ICONS, STATE_TONES, TransferStatus } from './transfer-progress';
 import { useHostLabel } from '../hosts/use-hosts';
+import { DIRECTION_ICONS, STATE_TONES, TransferStatus } from './transfer-progress';
 import { useTransferActions } from './use-transfer-actions';
 import { verdictTone } from './verdict-tone';
 

@@ -10,8 +10,8 @@ import { Notice } from '../../ui/notice';
 import { Row } from '../../ui/row';
 import { Text } from '../../ui/text';
 import { formatDateTime } from '../../ui/time';
-import { DIRECTION_ICONS, STATE_TONES, TransferStatus } from './transfer-progress';
 import { useHostLabel } from '../hosts/use-hosts';
+import { DIRECTION_ICONS, STATE_TONES, TransferStatus } from './transfer-progress';
 import { verdictTone } from './verdict-tone';
 
 export function TransferSummary({ transfer }: { transfer: Transfer }): ReactNode {

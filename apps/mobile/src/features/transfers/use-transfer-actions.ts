@@ -14,8 +14,8 @@ import X from 'lucide-react-native/icons/x';
 import { useWorkbench } from '../../app-context';
 import { useDialogs } from '../../ui/dialogs/dialogs';
 import { useToast } from '../../ui/toast';
-import { THIS_PHONE, useAskConflict } from './conflict-sheet';
 import { useHostLabel } from '../hosts/use-hosts';
+import { THIS_PHONE, useAskConflict } from './conflict-sheet';
 
 export type TransferAction = MenuItem & { icon: LucideIcon };
 

@@ -1,6 +1,6 @@
 import { useWorkbench } from '../../app-context';
-import { useAskConflict } from './conflict-sheet';
 import { useHostLabel } from '../hosts/use-hosts';
+import { useAskConflict } from './conflict-sheet';
 
 /** Each opens the system's picker, asks about taken names, and resolves once it is queued. */
 interface Upload {
