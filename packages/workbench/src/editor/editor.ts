@@ -72,7 +72,7 @@ export class Editor {
 
   /** Makes a path that was typed for "Save as" absolute. A bare name stays beside `file`. */
   async findFreePath(file: FileRef, typed: string): Promise<string> {
-    const connection = await this.parts.connections.connect(file.hostId);
+    const connection = await this.parts.connections.connectToFinish(file.hostId);
     return connection.withSftp('browse', async (sftp) => {
       const from = { home: await sftp.realpath('.'), folder: parentOf(file.path) };
       const path = resolvePath(requireUtf8(typed.trim()), from);

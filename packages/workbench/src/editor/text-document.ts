@@ -175,7 +175,7 @@ export class TextDocument {
     const outgoing = { path, bytes, digest: await digestOf(bytes), mayChangeOwner };
     const write = newPath === undefined ? replaceFile : createFile;
 
-    const connection = await this.parts.connections.connect(file.hostId);
+    const connection = await this.parts.connections.connectToFinish(file.hostId);
     return withAccount(connection, sudo, async (account) => {
       let result = await this.attempt(write, account, outgoing);
       if (result.kind === 'changed' && this.wasSentFromHere(result.theirs, outgoing.digest)) {
