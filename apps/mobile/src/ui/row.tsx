@@ -20,6 +20,8 @@ export interface RowProps {
   title: string;
   /** A second line. A string is set in the detail style. */
   subtitle?: ReactNode;
+  /** Shown below the subtitle, where it takes no room from the title. */
+  mark?: ReactNode;
   icon?: LucideIcon;
   iconTone?: Tone;
   /** Which text is a path, a command or a fingerprint. */
@@ -103,6 +105,7 @@ function RowContent(props: RowProps & { busy: boolean }): ReactNode {
           <Text variant="detail" mono={mono === 'subtitle'} numberOfLines={lines}>{subtitle}</Text>
         )}
         {typeof subtitle !== 'string' && subtitle}
+        {props.mark}
       </View>
       {value !== undefined && (
         <Text variant="detail" tone="faint" numberOfLines={2} className="max-w-[50%] text-right">

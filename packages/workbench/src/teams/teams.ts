@@ -55,6 +55,7 @@ export class Teams {
       (left, right) => JSON.stringify(left) === JSON.stringify(right),
     );
     core.lifetime.onClose(core.store.sub(account.state, () => this.checkMembership()));
+    core.lifetime.onClose(core.store.sub(this.synced, () => this.followSync()));
   }
 
   load(): Promise<void> {
@@ -65,6 +66,11 @@ export class Teams {
       this.core.store.set(this.loaded, { deviceId, list });
       await this.forget(known.filter(({ id }) => !list.teams.some(team => team.id === id)));
     });
+  }
+
+  /** For when nobody waits for the list. The Teams screen reports a failure when it opens. */
+  loadQuietly(): void {
+    void Promise.allSettled([this.load()]);
   }
 
   /** Also reads the account again, since a seat is part of the user's plan. */
@@ -136,11 +142,17 @@ export class Teams {
   private async change<Answer>(request: ApiRequest<Answer>): Promise<Answer> {
     const answer = await this.call(request).catch((error: unknown) => {
       // A refusal often means that the list is out of date.
-      void Promise.allSettled([this.load()]);
+      this.loadQuietly();
       throw error;
     });
     await Promise.allSettled([this.refresh()]);
     return answer;
+  }
+
+  private followSync(): void {
+    if (this.core.store.get(this.list)) {
+      this.loadQuietly();
+    }
   }
 
   /** A member who loses their only seat can no longer sync, so no pull tells of the removal. */
@@ -148,7 +160,7 @@ export class Teams {
     const { store } = this.core;
     if (!store.get(this.sync.isAllowed) && store.get(this.synced).length > 0) {
       // The account is read whenever the app comes back, and with it this is tried again.
-      void Promise.allSettled([this.load()]);
+      this.loadQuietly();
     }
   }
 

@@ -8,12 +8,12 @@ import Link from 'lucide-react-native/icons/link';
 import LogIn from 'lucide-react-native/icons/log-in';
 import MonitorSmartphone from 'lucide-react-native/icons/monitor-smartphone';
 import UserRound from 'lucide-react-native/icons/user-round';
-import Users from 'lucide-react-native/icons/users';
 import { useWorkbench } from '../../app-context';
 import { Section } from '../../ui/card';
 import { Row } from '../../ui/row';
 import { useBackUpNow } from '../backups/use-back-up-now';
 import { RecentlyDeletedRow, SyncStatusRow, SyncSwitchRow } from '../sync/sync-rows';
+import { TeamsRow } from '../teams/teams-row';
 
 export function AccountSection(): ReactNode {
   const hasServices = useAtomValue(useWorkbench().account.hasServices);
@@ -38,7 +38,7 @@ export function AccountSection(): ReactNode {
             onPress={() => router.navigate('/account/pair')}
           />
         )}
-        <Row icon={Users} title="Teams" leadsOn onPress={() => router.navigate('/teams')} />
+        <TeamsRow />
       </Section>
       <Section title="Sync and backup">
         <SyncSwitchRow />

@@ -56,7 +56,7 @@ export function CommandList({ onPress, menuOf }: CommandListProps): ReactNode {
             title={command.data.title}
             subtitle={previewOf(command.data.body)}
             mono="subtitle"
-            trailing={<TeamMark record={command} />}
+            mark={<TeamMark record={command} />}
             onPress={() => onPress(command)}
             menu={menuOf?.(command)}
           />

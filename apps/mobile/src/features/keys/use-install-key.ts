@@ -11,6 +11,7 @@ import { useWorkbench } from '../../app-context';
 import { useCopy } from '../../ui/copy';
 import { useDialogs } from '../../ui/dialogs/dialogs';
 import { useToast } from '../../ui/toast';
+import { useTeamsWithKey } from '../teams/use-publishing';
 
 interface KeyInstalling {
   /** Logs in as the host is set to, or with its password if that fails. */
@@ -25,6 +26,7 @@ export function useInstallKey(key: KeyRecord): KeyInstalling {
   const dialogs = useDialogs();
   const copy = useCopy();
   const toast = useToast();
+  const teamNames = useTeamsWithKey(key).map(team => team.name);
 
   async function installOn(host: Host): Promise<void> {
     if (!await confirm(host)) {
@@ -65,10 +67,11 @@ export function useInstallKey(key: KeyRecord): KeyInstalling {
   }
 
   function confirm(host: Host): Promise<boolean> {
+    const audience = teamNames.map(name => ` The admins of ${name} will see this address.`);
     return dialogs.confirm({
       title: `Install on ${host.data.label}?`,
       message: `This logs in as ${addressOf(host.data)} and adds this line to `
-        + '~/.ssh/authorized_keys, unless the key is there already.',
+        + `~/.ssh/authorized_keys, unless the key is there already.${audience.join('')}`,
       code: publicKeyLine(key),
       confirmLabel: 'Install',
     });

@@ -35,7 +35,7 @@ export function PublishSection({ record }: { record: KeyRecord }): ReactNode {
   return (
     <Section
       padded
-      title={isPublished ? 'Published' : 'Not published'}
+      title={isPublished ? 'Published to your account' : 'Publish to your account'}
       note={isPublished && !isSyncing ? 'Nothing is sent while sync is off.' : undefined}
     >
       <Text variant="detail">

@@ -16,7 +16,7 @@ export function TeamMark({ record }: { record: RecordRef }): ReactNode {
   const isRefused = useAtomValue(useWorkbench().library.refused)
     .some(edit => recordKey(edit.record) === recordKey(record));
   return record.workspaceId !== PERSONAL_WORKSPACE && (
-    <View className="max-w-[40%] flex-row">
+    <View className="mt-1 flex-row">
       {team && !isRefused
         ? <Badge icon={Users} tone="accent" label={team.name} />
         : <Badge tone="warn" label="Not synced" />}

@@ -73,7 +73,7 @@ function TemplateRow({ template }: { template: HostTemplate }): ReactNode {
       icon={LayoutTemplate}
       title={name}
       subtitle={[username, `port ${port}`, tags.join(', ')].filter(Boolean).join(' · ')}
-      trailing={<TeamMark record={template} />}
+      mark={<TeamMark record={template} />}
       onPress={addHost}
       menu={[
         { label: 'Add a host from it', onPress: addHost },

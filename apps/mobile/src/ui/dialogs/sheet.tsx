@@ -24,7 +24,7 @@ export function Sheet({ title, message, icon, tone, footer, children }: SheetPro
           <View className="gap-2">
             <View className="flex-row items-center gap-3">
               {icon && <Tile icon={icon} tone={tone} />}
-              <Text role="heading" variant="heading" className="flex-1">{title}</Text>
+              <Text role="heading" variant="heading" className="min-w-0 flex-1">{title}</Text>
             </View>
             {message !== undefined && <Text tone="soft" selectable>{message}</Text>}
           </View>
