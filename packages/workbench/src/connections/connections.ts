@@ -91,7 +91,7 @@ export class Connections {
       keyChoices: await openKeyChoices(core, keys),
       rejectedKeys: new RejectedKeys(core.store),
       prompts: new Prompts(core.store),
-      inPassphraseTurn: pLimit(1),
+      inTurn: pLimit(1),
     };
     const times = await openLocalValue(core, 'last-connected', z.record(z.string(), z.int()), {});
     const connections = new Connections(parts, times);
@@ -116,8 +116,9 @@ export class Connections {
 
   /** As `connect`, but this one login offers `key`, whatever the host is set to. */
   async connectWithKey(hostId: string, key: KeyRecord): Promise<HostConnection> {
+    this.core.gate.requireCore();
     this.linkTo(hostId).login.keyOverride = key;
-    return this.connect(hostId);
+    return this.obtain(hostId, true);
   }
 
   /** As `connect`, for a screen that shows the host's state, and so any failure. */

@@ -1,6 +1,7 @@
-import { expect, it } from 'vitest';
+import { describe, expect, it } from 'vitest';
 import { connectTo, nextPrompt, saveHost } from '../../../../test/connect';
 import { launchOnNewDevice } from '../../../../test/device/launch';
+import { createFakeSshClient } from '../../../../test/fake-ssh/fake-ssh-client';
 import { onOpenSshAndDropbear, relayForTest } from '../../../../test/server-fixtures';
 
 onOpenSshAndDropbear('host keys', (server, serverForTest) => {
@@ -96,5 +97,19 @@ onOpenSshAndDropbear('host keys', (server, serverForTest) => {
     workbench.connections.startConnecting(behind);
 
     expect((await nextPrompt(workbench, 'host-key')).host.id).toBe(behind);
+  });
+});
+
+describe('two hosts that lead to one unknown machine', () => {
+  it('ask about its key once', async () => {
+    const ssh = createFakeSshClient();
+    const machine = ssh.addHost();
+    const { workbench } = await launchOnNewDevice({ ssh });
+    const hostIds = [await saveHost(workbench, machine), await saveHost(workbench, machine)];
+    const connecting = Promise.all(hostIds.map(id => workbench.connections.connect(id)));
+
+    await (await nextPrompt(workbench, 'host-key')).answer(true);
+
+    await expect(connecting).resolves.toHaveLength(2);
   });
 });

@@ -21,8 +21,8 @@ export interface LoginParts {
   keyChoices: KeyChoices;
   rejectedKeys: RejectedKeys;
   prompts: Prompts;
-  /** Logins ask for passphrases in turn, so that many which share a key ask only once. */
-  inPassphraseTurn: LimitFunction;
+  /** Logins take turns at a host key or a passphrase, because one answer may serve them all. */
+  inTurn: LimitFunction;
   limits: ConnectionLimits;
 }
 
@@ -90,21 +90,31 @@ export class Login {
   }
 
   private async verifyHostKey(key: PublicKey): Promise<boolean> {
-    const known = this.parts.knownHosts.find(this.route.machine);
-    if (known?.publicKey === key.publicKey) {
-      return true;
+    if (!this.isTrusted(key)) {
+      await this.parts.inTurn(() => this.askToTrust(key));
     }
+    return true;
+  }
+
+  private isTrusted(key: PublicKey): boolean {
+    return this.parts.knownHosts.find(this.route.machine)?.publicKey === key.publicKey;
+  }
+
+  private async askToTrust(key: PublicKey): Promise<void> {
+    if (this.isTrusted(key)) {
+      return;
+    }
+    const known = this.parts.knownHosts.find(this.route.machine);
     if (known) {
       await this.ask({ kind: 'changed-host-key', key, known });
     } else {
       await this.ask({ kind: 'host-key', key });
     }
     await this.parts.knownHosts.trust(this.route.machine, key);
-    return true;
   }
 
   private async getKey(): Promise<string> {
-    const { core, inPassphraseTurn, keyChoices, keys } = this.parts;
+    const { core, inTurn, keyChoices, keys } = this.parts;
     const key = this.keyOverride
       ?? core.store.get(keyChoices.keyFor)(this.route.host)
       ?? await this.askWhichKey();
@@ -117,7 +127,7 @@ export class Login {
         throw error;
       }
     }
-    await inPassphraseTurn(() => this.askPassphrase(key));
+    await inTurn(() => this.askPassphrase(key));
     return keys.unlock(key.id);
   }
 
