@@ -4,6 +4,7 @@ import type { TextFieldProps } from './text-field';
 import { createFormHook, createFormHookContexts, revalidateLogic } from '@tanstack/react-form';
 import { ChoiceField } from './choice-field';
 import { TextField } from './text-field';
+import { useToast } from './toast';
 
 const { fieldContext, formContext, useFieldContext } = createFormHookContexts();
 
@@ -39,9 +40,16 @@ export const { useAppForm } = createFormHook({
 interface Checking<Schema> {
   validationLogic: ReturnType<typeof revalidateLogic>;
   validators: { onDynamic: Schema };
+  onSubmitInvalid: () => void;
 }
 
 /** Form options that check against `schema` at the first Save, and at each change after it. */
-export function checkedBy<Schema>(schema: Schema): Checking<Schema> {
-  return { validationLogic: revalidateLogic(), validators: { onDynamic: schema } };
+export function useChecking<Schema>(schema: Schema): Checking<Schema> {
+  const toast = useToast();
+  return {
+    validationLogic: revalidateLogic(),
+    validators: { onDynamic: schema },
+    // The field at fault may be out of view, and the button would then seem to do nothing.
+    onSubmitInvalid: () => toast('Check the marked fields', { tone: 'danger', brief: true }),
+  };
 }

@@ -23,6 +23,8 @@ const styles = StyleSheet.create({
 
 interface ToastOptions {
   tone?: keyof typeof ICONS;
+  /** Whether it goes soon. A success with no action does so by default. */
+  brief?: boolean;
   action?: { label: string; onPress: Action };
 }
 
@@ -42,8 +44,8 @@ export function useToast(): (message: string, options?: ToastOptions) => void {
 export function ToastHost(): ReactNode {
   const [toast, setToast] = useAtom(toastAtom);
   const { top } = useSafeAreaInsets();
-  const { tone = 'ok', action } = toast ?? {};
-  const shownMs = tone === 'ok' && !action ? BRIEF_MS : LONG_MS;
+  const { tone = 'ok', action, brief = tone === 'ok' && !action } = toast ?? {};
+  const shownMs = brief ? BRIEF_MS : LONG_MS;
 
   useEffect(() => {
     const timer = toast ? setTimeout(setToast, shownMs, null) : undefined;

@@ -10,7 +10,7 @@ import { useServices } from '../../app-context';
 import { useSingleAttempt } from '../../ui/action';
 import { Button } from '../../ui/button';
 import { Section } from '../../ui/card';
-import { checkedBy, useAppForm } from '../../ui/form';
+import { useAppForm, useChecking } from '../../ui/form';
 import { Notice } from '../../ui/notice';
 import { ToggleRow } from '../../ui/row';
 import { ScrollScreen } from '../../ui/screen';
@@ -26,7 +26,7 @@ export function EmailStep({ initial, onSubmit }: EmailStepProps): ReactNode {
   const [problem, setProblem] = useState<string>();
   const { attempt, busy } = useSingleAttempt();
   const form = useAppForm({
-    ...checkedBy(signInFormSchema),
+    ...useChecking(signInFormSchema),
     defaultValues: initial,
     onSubmit: ({ value }) => onSubmit(value).catch(error => setProblem(describeError(error))),
   });

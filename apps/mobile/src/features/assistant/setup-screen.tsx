@@ -6,7 +6,7 @@ import { useAssistant } from '../../app-context';
 import { Button } from '../../ui/button';
 import { Section } from '../../ui/card';
 import { useDialogs } from '../../ui/dialogs/dialogs';
-import { checkedBy, useAppForm } from '../../ui/form';
+import { useAppForm, useChecking } from '../../ui/form';
 import { useDiscardGuard } from '../../ui/leaving';
 import { ScrollScreen } from '../../ui/screen';
 import { Text } from '../../ui/text';
@@ -18,7 +18,7 @@ export function SetupScreen(): ReactNode {
   const [defaultValues] = useState(() => setup.firstForm());
   const dialogs = useDialogs();
   const toast = useToast();
-  const form = useAppForm({ ...checkedBy(setup.formSchema()), defaultValues, onSubmit: save });
+  const form = useAppForm({ ...useChecking(setup.formSchema()), defaultValues, onSubmit: save });
   const leave = useDiscardGuard(useStore(form.store, state => !state.isDefaultValue));
   const keepsKey = useStore(form.store, state => state.values.url) === saved?.url;
 

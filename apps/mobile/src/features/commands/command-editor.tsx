@@ -10,7 +10,7 @@ import { useState } from 'react';
 import { useWorkbench } from '../../app-context';
 import { Button } from '../../ui/button';
 import { Section } from '../../ui/card';
-import { checkedBy, useAppForm } from '../../ui/form';
+import { useAppForm, useChecking } from '../../ui/form';
 import { GoneScreen } from '../../ui/gone-screen';
 import { useDiscardGuard } from '../../ui/leaving';
 import { ToggleRow } from '../../ui/row';
@@ -39,7 +39,7 @@ function CommandEditor({ command }: { command?: SavedCommand }): ReactNode {
   const [workspaceId, setWorkspaceId] = useState(command?.workspaceId ?? PERSONAL_WORKSPACE);
   const [opened] = useState(() => commandToForm(command?.data ?? {}));
   const form = useAppForm({
-    ...checkedBy(commandFormSchema),
+    ...useChecking(commandFormSchema),
     defaultValues: opened,
     onSubmit: save,
   });

@@ -7,7 +7,7 @@ import ArrowRight from 'lucide-react-native/icons/arrow-right';
 import ArrowUp from 'lucide-react-native/icons/arrow-up';
 import { memo } from 'react';
 import { ScrollView } from 'react-native';
-import { Key } from '../terminal/key';
+import { Key } from '../../ui/key';
 
 const ARROWS = [
   ['left', ArrowLeft],

@@ -11,7 +11,7 @@ import { View } from 'react-native';
 import { useWorkbench } from '../../app-context';
 import { Button } from '../../ui/button';
 import { Section } from '../../ui/card';
-import { checkedBy, useAppForm } from '../../ui/form';
+import { useAppForm, useChecking } from '../../ui/form';
 import { goBack, useDiscardGuard } from '../../ui/leaving';
 import { Notice } from '../../ui/notice';
 import { PillSwitch } from '../../ui/pill-switch';
@@ -36,7 +36,7 @@ export function HostEditor({ id, initial, templateNotes }: HostEditorProps): Rea
   const toast = useToast();
   const [opened] = useState(() => hostToForm(initial));
   const schema = hostFormSchema(hosts, id);
-  const form = useAppForm({ ...checkedBy(schema), defaultValues: opened, onSubmit: save });
+  const form = useAppForm({ ...useChecking(schema), defaultValues: opened, onSubmit: save });
   const leave = useDiscardGuard(useStore(form.store, state => !state.isDefaultValue));
   const usesKey = useStore(form.store, state => state.values.authMethod === 'key');
   const jumpHosts = [NO_JUMP_HOST, ...hosts.filter(host => host.id !== id).map(hostChoice)];
@@ -88,12 +88,12 @@ export function HostEditor({ id, initial, templateNotes }: HostEditorProps): Rea
           )}
         </form.AppField>
         <View className="flex-row gap-3">
-          <View className="flex-1">
+          <View className="flex-[3]">
             <form.AppField name="username">
               {field => <field.Text label="Username" kind="code" />}
             </form.AppField>
           </View>
-          <View className="flex-1">
+          <View className="flex-[2]">
             <form.AppField name="port">
               {field => <field.Text label="Port" kind="number" />}
             </form.AppField>

@@ -18,7 +18,9 @@ import { showSession } from '../session/show-session';
 export function HostRow({ host }: { host: Host }): ReactNode {
   const subtitle = (
     <>
-      <Text mono variant="detail" numberOfLines={1}>{addressOf(host.data)}</Text>
+      <Text mono variant="detail" numberOfLines={1} ellipsizeMode="middle">
+        {addressOf(host.data)}
+      </Text>
       <LastConnected hostId={host.id} />
     </>
   );
@@ -27,6 +29,7 @@ export function HostRow({ host }: { host: Host }): ReactNode {
       icon={host.data.jumpHostId ? Waypoints : Server}
       title={host.data.label}
       subtitle={subtitle}
+      lines={3}
       menu={useHostMenu(host)}
       onPress={() => showSession(host.id, 'terminal')}
     />

@@ -69,6 +69,15 @@ describe('the host editor', () => {
     expect(screen.getByLabelText('Username')).toHaveDisplayValue('deploy');
   });
 
+  it('says that Save was refused, since the field at fault may be out of view', async () => {
+    await showHosts();
+    await press('Add');
+
+    await press('Save');
+
+    expect(await screen.findByText('Check the marked fields')).toBeOnTheScreen();
+  });
+
   it('keeps what another device changed while it was open', async () => {
     const { workbench: { library, store } } = await showHosts({ label: 'web' });
     const [host] = store.get(library.all('host'));

@@ -5,10 +5,10 @@ import KeyRound from 'lucide-react-native/icons/key-round';
 import { useWorkbench } from '../../app-context';
 import { Button, ButtonRow } from '../../ui/button';
 import { Section } from '../../ui/card';
-import { Badge } from '../../ui/chip';
 import { EmptyState } from '../../ui/empty-state';
 import { Row } from '../../ui/row';
 import { ScrollScreen } from '../../ui/screen';
+import { Text } from '../../ui/text';
 import { KEY_TYPE_NAMES } from './key-type';
 import { useGenerateKey } from './use-generate-key';
 
@@ -39,9 +39,12 @@ export function KeysScreen(): ReactNode {
               key={key.id}
               icon={KeyRound}
               title={key.label}
-              subtitle={key.fingerprint}
-              mono="subtitle"
-              trailing={<Badge label={KEY_TYPE_NAMES[key.type]} />}
+              subtitle={(
+                <>
+                  <Text mono variant="detail" numberOfLines={1}>{key.fingerprint}</Text>
+                  <Text variant="detail" tone="faint">{KEY_TYPE_NAMES[key.type]}</Text>
+                </>
+              )}
               leadsOn
               onPress={() => router.navigate(`/keys/${key.id}`)}
             />

@@ -68,7 +68,6 @@ export function ConnectionBanner({ host }: { host: Host }): ReactNode {
 function CrowdedBanner({ host }: { host: Host }): ReactNode {
   const terminal = useWorkbench().terminals.of(host.id);
   const hasShell = useAtomValue(terminal.state).kind === 'open';
-  const plan = usePlan();
   const message = `Work is waiting, because ${host.data.label} allows no more sessions at once.`;
   return hasShell && (
     <SessionBanner busy tone="warn" message={message}>

@@ -27,6 +27,8 @@ export function SessionTitle({ host }: { host: Host }): ReactNode {
         role="heading"
         variant="heading"
         numberOfLines={1}
+        // Hosts of one fleet differ at the end of their names.
+        ellipsizeMode="middle"
         maxFontSizeMultiplier={1.1}
         className="max-w-full"
       >

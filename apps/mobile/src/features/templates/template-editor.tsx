@@ -12,7 +12,7 @@ import { useState } from 'react';
 import { useWorkbench } from '../../app-context';
 import { Button } from '../../ui/button';
 import { Section } from '../../ui/card';
-import { checkedBy, useAppForm } from '../../ui/form';
+import { useAppForm, useChecking } from '../../ui/form';
 import { GoneScreen } from '../../ui/gone-screen';
 import { useDiscardGuard } from '../../ui/leaving';
 import { ScrollScreen } from '../../ui/screen';
@@ -51,7 +51,7 @@ function TemplateEditor({ target, initial }: TemplateEditorProps): ReactNode {
   const [workspaceId, setWorkspaceId] = useState(target?.workspaceId ?? PERSONAL_WORKSPACE);
   const [opened] = useState(() => templateToForm(initial));
   const form = useAppForm({
-    ...checkedBy(templateFormSchema),
+    ...useChecking(templateFormSchema),
     defaultValues: opened,
     onSubmit: save,
   });

@@ -8,7 +8,7 @@ import ArrowRight from 'lucide-react-native/icons/arrow-right';
 import ArrowUp from 'lucide-react-native/icons/arrow-up';
 import { useState } from 'react';
 import { ScrollView, useWindowDimensions, View } from 'react-native';
-import { Key } from './key';
+import { Key } from '../../ui/key';
 
 type Cap = NamedKey | 'Ctrl' | 'Alt' | 'Esc' | 'Tab' | '|' | '/' | '-' | '~';
 

@@ -11,7 +11,7 @@ import { useState } from 'react';
 import { useWorkbench } from '../../app-context';
 import { Button } from '../../ui/button';
 import { Section } from '../../ui/card';
-import { checkedBy, useAppForm } from '../../ui/form';
+import { useAppForm, useChecking } from '../../ui/form';
 import { GoneScreen } from '../../ui/gone-screen';
 import { useDiscardGuard } from '../../ui/leaving';
 import { ScrollScreen } from '../../ui/screen';
@@ -39,7 +39,7 @@ function VariableEditor({ variable }: { variable?: Variable }): ReactNode {
   const toast = useToast();
   const schema = variableFormSchema(useAtomValue(library.all('variable')), variable?.id);
   const [opened] = useState(() => variableToForm(variable?.data ?? {}));
-  const form = useAppForm({ ...checkedBy(schema), defaultValues: opened, onSubmit: save });
+  const form = useAppForm({ ...useChecking(schema), defaultValues: opened, onSubmit: save });
   const leave = useDiscardGuard(useStore(form.store, state => !state.isDefaultValue));
 
   async function save({ value }: { value: VariableForm }): Promise<void> {

@@ -2,10 +2,10 @@ import type { LucideIcon } from 'lucide-react-native';
 import type { ReactNode } from 'react';
 import { useEffect, useEffectEvent, useState } from 'react';
 import { Pressable, View } from 'react-native';
-import { classes } from '../../ui/classes';
-import { feelSelection } from '../../ui/haptics';
-import { Icon } from '../../ui/icon';
-import { Text } from '../../ui/text';
+import { classes } from './classes';
+import { feelSelection } from './haptics';
+import { Icon } from './icon';
+import { Text } from './text';
 
 const REPEAT_AFTER_MS = 350;
 const REPEAT_EVERY_MS = 60;
