@@ -1,5 +1,5 @@
 import type { RequestListener, Server } from 'node:http';
-import type { AddressInfo } from 'node:net';
+import type { AddressInfo, Socket } from 'node:net';
 import { once } from 'node:events';
 import { createServer } from 'node:http';
 import { isIPv6 } from 'node:net';
@@ -17,12 +17,31 @@ export interface Listener {
   close: () => Promise<void>;
 }
 
-async function drain(server: Server): Promise<void> {
+function trackSockets(server: Server): Set<Socket> {
+  const sockets = new Set<Socket>();
+  server.on('connection', (socket) => {
+    sockets.add(socket);
+    socket.once('close', () => sockets.delete(socket));
+  });
+  return sockets;
+}
+
+function closeIdle(server: Server, sockets: Set<Socket>): void {
+  server.closeIdleConnections();
+  // Node takes a connection that was opened in advance, and never used, for a busy one.
+  for (const socket of sockets) {
+    if (socket.bytesRead === 0) {
+      socket.destroy();
+    }
+  }
+}
+
+async function drain(server: Server, sockets: Set<Socket>): Promise<void> {
   server.prependListener('request', (_request, response) => {
     response.setHeader('Connection', 'close');
   });
   // Node closes only the connections that are idle now, not those that become so.
-  const sweep = setInterval(() => server.closeIdleConnections(), IDLE_SWEEP_MS);
+  const sweep = setInterval(() => closeIdle(server, sockets), IDLE_SWEEP_MS);
   const deadline = setTimeout(() => server.closeAllConnections(), SHUTDOWN_GRACE_MS);
   await once(server.close(), 'close');
   clearInterval(sweep);
@@ -31,6 +50,7 @@ async function drain(server: Server): Promise<void> {
 
 export async function listen(app: RequestListener, host: string, port: number): Promise<Listener> {
   const server = createServer({ keepAliveTimeout: KEEP_ALIVE_MS }, app);
+  const sockets = trackSockets(server);
   try {
     await once(server.listen(port, host), 'listening');
   } catch (cause) {
@@ -43,6 +63,6 @@ export async function listen(app: RequestListener, host: string, port: number): 
   const address = server.address() as AddressInfo;
   return {
     url: `http://${isIPv6(host) ? `[${host}]` : host}:${address.port}`,
-    close: () => drain(server),
+    close: () => drain(server, sockets),
   };
 }
