@@ -1,7 +1,8 @@
 import { afterAll, beforeAll, describe, expect, it } from 'vitest';
 import { MemoryServer } from '../../../../test/api/memory-server';
+import { LAPSED, SUBSCRIBED } from '../../../../test/api/test-server';
 import { addHosts, hostLabels } from '../../../../test/sync/hosts';
-import { restart, syncingPhone, twoPhones } from '../../../../test/sync/phones';
+import { emailOf, restart, syncingPhone, twoPhones } from '../../../../test/sync/phones';
 import { syncInBackground } from './triggers';
 
 let server;
@@ -36,6 +37,20 @@ describe('sync', () => {
     phone.device.foreground.set(true);
 
     await expect.poll(() => hostLabels(phone)).toEqual(['host-1']);
+  });
+
+  it('runs after a renewal, also if the phone heard only the refusal of the lapse', async () => {
+    const phone = await openApp();
+    await phone.account.refresh();
+    phone.wire.loseNextAnswer('GET /account');
+    await server.grant(emailOf(phone), LAPSED);
+    await expect.poll(() => phone.store.get(phone.sync.engine.state).kind).toBe('refused');
+    const [id] = await addHosts(phone, 1);
+
+    await server.grant(emailOf(phone), SUBSCRIBED);
+    await phone.account.refresh();
+
+    await expect.poll(() => server.dump()).toContain(id);
   });
 
   it('says that it is offline, and runs on reconnect', async () => {

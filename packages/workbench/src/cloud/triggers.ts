@@ -38,6 +38,9 @@ export function watchTriggers(core: Core, cloud: Cloud): void {
     if (store.get(account.state).kind === 'signed-out') {
       const steps = [sync.turnOff(), dailyBackup.turnOff(), library.update(leaveTeams)];
       lifetime.background(Promise.all(steps));
+    } else if (isActive()) {
+      // A refusal stops the engine, also if this phone never got to read that the plan had ended.
+      steerEngine();
     }
   }
 
