@@ -28,7 +28,11 @@ export function Value(props: Side & { against?: Edit['data'] }): ReactNode {
   const { title, data, against = null, button } = props;
   const differences = useDifferences(data, against);
   return (
-    <View role="group" aria-label={title} className="gap-2 rounded-xl border border-rule p-3">
+    <View
+      role="group"
+      aria-label={title}
+      className="gap-2 rounded-xl border border-outline/40 p-3"
+    >
       <Text variant="label">{title}</Text>
       {!data && <Text tone="danger">Deleted</Text>}
       {data && differences.length === 0 && <Text tone="soft">The same as the other</Text>}

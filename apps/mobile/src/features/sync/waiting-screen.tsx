@@ -46,7 +46,7 @@ export function WaitingScreen(): ReactNode {
             icon={CircleCheck}
             tone="ok"
             title="Nothing is waiting"
-            message="The server has every change that was made on this phone."
+            message="A change shows here until the server has answered for it."
           />
         )}
       />
