@@ -58,7 +58,10 @@ function withMarker(text: string, item: Tokens.ListItem): Block[] {
   const marker: Span = { style: 'plain', text };
   const blocks = item.tokens.flatMap(blocksOf);
   const [first, ...rest] = blocks;
-  return first?.kind === 'prose' ? [{ ...first, spans: [marker, ...first.spans] }, ...rest] : blocks;
+  if (first?.kind !== 'prose') {
+    return blocks;
+  }
+  return [{ ...first, spans: [marker, ...first.spans] }, ...rest];
 }
 
 /** Other emphasis keeps its marks, since `*` and `_` are as likely to be part of a file's name. */

@@ -35,6 +35,13 @@ interface QuestionStepProps {
 export function QuestionStep({ endpoint, listContext, failure }: QuestionStepProps): ReactNode {
   const assistant = useAssistant();
   const outgoing = useAtomValue(assistant.outgoing);
+
+  function changeSettings(): void {
+    // The failure would be about the old settings by the time the user is back.
+    assistant.discard();
+    showAiSetup();
+  }
+
   const footer = (
     <>
       {outgoing.problem !== undefined && (
@@ -53,7 +60,7 @@ export function QuestionStep({ endpoint, listContext, failure }: QuestionStepPro
     <ScrollScreen title="Ask AI" footer={footer}>
       {failure !== undefined && (
         <Notice tone="danger" title="No answer. Your draft is as it was." message={failure}>
-          <Button grow variant="plain" label="AI settings" onPress={showAiSetup} />
+          <Button grow variant="plain" label="AI settings" onPress={changeSettings} />
         </Notice>
       )}
       <RequestFields />

@@ -55,8 +55,8 @@ export function WelcomeScreen(): ReactNode {
       <ScrollView contentContainerStyle={{ flexGrow: 1, justifyContent: 'center' }}>
         <View className="w-full max-w-xl gap-5 self-center p-4">
           <Masthead />
-          <Card>{FEATURES.map(feature => <Row key={feature.title} lines={0} {...feature} />)}</Card>
           <Notice icon={icon} tone={tone} title={title} message={detail} />
+          <Card>{FEATURES.map(feature => <Row key={feature.title} lines={0} {...feature} />)}</Card>
         </View>
       </ScrollView>
       <Footer>

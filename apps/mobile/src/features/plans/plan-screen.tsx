@@ -19,11 +19,12 @@ import { usePlan } from './use-plan';
 
 export function PlanScreen(): ReactNode {
   const { canPurchase } = useWorkbench().plans.billing;
-  const { icon, tone, title, detail, hasCore } = usePlan();
+  const { icon, tone, title, detail, hasCore, ownsCore, hasServices } = usePlan();
+  const hasEverything = ownsCore && hasServices;
   return (
     <ScrollScreen title="Plan" footer={<RestoreButton />}>
       <Card><Row icon={icon} iconTone={tone} title={title} subtitle={detail} lines={0} /></Card>
-      {!canPurchase && <HowToGetAPlan />}
+      {!canPurchase && !hasEverything && <HowToGetAPlan />}
       <Offers />
       {!hasCore && <StillYours />}
     </ScrollScreen>
@@ -77,7 +78,12 @@ function StillYours(): ReactNode {
         leadsOn
         onPress={() => router.dismissTo('/jobs')}
       />
-      <Row icon={Download} title="Downloads" leadsOn onPress={() => router.navigate('/downloads')} />
+      <Row
+        icon={Download}
+        title="Downloads"
+        leadsOn
+        onPress={() => router.navigate('/downloads')}
+      />
     </Section>
   );
 }
