@@ -1,6 +1,6 @@
 import { Buffer } from 'node:buffer';
 import { createHash, randomBytes } from 'node:crypto';
-import { mkdirSync, mkdtempSync, rmSync } from 'node:fs';
+import { mkdirSync, mkdtempSync, readdirSync, readFileSync, rmSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { DOWNLOADS, eraseAppStorage, folderOf, inside, withReader, WORK } from '@shellhaul/workbench/transfers/device-files';
@@ -8,8 +8,9 @@ import { beforeEach, describe, expect, it, vi } from 'vitest';
 import { createDeviceFiles } from '../../apps/mobile/src/platform/device-files';
 import { MemoryFiles } from '../../dev/preview/memory-files';
 import { NodeDeviceFiles } from './device-files';
-import { fakePhone, uriMakers } from './fake-expo-file-system';
+import { fakePhone, providerDocuments, uriMakers } from './fake-expo-file-system';
 
+vi.mock('expo', () => ({ requireNativeModule: () => providerDocuments }));
 vi.mock('expo-file-system', () => import('./fake-expo-file-system'));
 vi.mock('expo-document-picker', () => ({}));
 vi.mock('expo-sharing', () => ({}));
@@ -31,44 +32,50 @@ async function inThePreview() {
 
 function onThePhone(uriOf) {
   return async (home, folder) => {
-    Object.assign(fakePhone, { home, nextPickedUri: uriOf(folder) });
+    Object.assign(fakePhone, { home, nextPickedUri: uriOf(folder), onCopy() {}, onRename() {} });
     const files = createDeviceFiles();
     return [files, (await files.pickFolder()).path];
   };
 }
 
-describe.each([
-  ['on Node', onNode],
-  ['in the preview', inThePreview],
+const PHONES = [
   ['on the phone, with an iOS folder', onThePhone(uriMakers.file)],
   ['on the phone, with an Android storage folder', onThePhone(uriMakers.storage)],
   ['on the phone, with an Android cloud folder', onThePhone(uriMakers.cloud)],
+];
+
+const part = inside(WORK, 'id', '0.part');
+let files;
+let picked;
+
+async function setUp(open) {
+  const home = mkdtempSync(join(tmpdir(), 'shellhaul-files-'));
+  mkdirSync(join(home, 'picked'));
+  [files, picked] = await open(home, join(home, 'picked'));
+  return () => rmSync(home, { recursive: true });
+}
+
+async function write(path, content, offset = 0) {
+  await files.makeFolder(folderOf(path));
+  const writer = await files.openWriter(path);
+  writer.write(offset, Buffer.from(content));
+  await writer.close();
+}
+
+function read(path, offset = 0) {
+  return withReader(files, path, async reader => Buffer.from(reader.read(offset, 99)).toString());
+}
+
+async function namesIn(folder) {
+  return (await files.list(folder)).map(entry => entry.name).toSorted();
+}
+
+describe.each([
+  ['on Node', onNode],
+  ['in the preview', inThePreview],
+  ...PHONES,
 ])('device files %s', (_title, open) => {
-  const part = inside(WORK, 'id', '0.part');
-  let files;
-  let picked;
-
-  beforeEach(async () => {
-    const home = mkdtempSync(join(tmpdir(), 'shellhaul-files-'));
-    mkdirSync(join(home, 'picked'));
-    [files, picked] = await open(home, join(home, 'picked'));
-    return () => rmSync(home, { recursive: true });
-  });
-
-  async function write(path, content, offset = 0) {
-    await files.makeFolder(folderOf(path));
-    const writer = await files.openWriter(path);
-    writer.write(offset, Buffer.from(content));
-    await writer.close();
-  }
-
-  function read(path, offset = 0) {
-    return withReader(files, path, async reader => Buffer.from(reader.read(offset, 99)).toString());
-  }
-
-  async function namesIn(folder) {
-    return (await files.list(folder)).map(entry => entry.name).toSorted();
-  }
+  beforeEach(() => setUp(open));
 
   it('keeps what a file holds when it is opened again for writing', async () => {
     await write(part, 'hello there');
@@ -151,5 +158,53 @@ describe.each([
 
     expect(await files.stat(part)).toBeNull();
     expect(await namesIn(picked)).toEqual(['a']);
+  });
+});
+
+describe.each(PHONES)('a picked folder %s', (_title, open) => {
+  beforeEach(() => setUp(open));
+
+  async function copyIn(name, content) {
+    await write(part, content);
+    await files.copyFile(part, inside(picked, name));
+  }
+
+  function refuse() {
+    throw new Error('Refused');
+  }
+
+  it('has the name that the user sees', async () => {
+    expect((await files.pickFolder()).name).toBe('picked');
+  });
+
+  it('has nothing under the final name while a copy is written', async () => {
+    fakePhone.onCopy = vi.fn(() => readdirSync(join(fakePhone.home, 'picked')));
+
+    await copyIn('a', 'new');
+
+    expect(fakePhone.onCopy).toHaveLastReturnedWith([expect.stringMatching(/\.part$/)]);
+  });
+
+  it('still has the old file while the new one is written', async () => {
+    await copyIn('a', 'old');
+    fakePhone.onCopy = vi.fn(() => readFileSync(join(fakePhone.home, 'picked/a'), 'utf8'));
+
+    await copyIn('a', 'new');
+
+    expect(fakePhone.onCopy).toHaveLastReturnedWith('old');
+  });
+
+  it.each([
+    ['the copy fails part-way', { onCopy: refuse }],
+    ['nothing can be renamed', { onRename: refuse }],
+    ['the new one cannot take its name', { onRename: from => from.endsWith('.part') && refuse() }],
+  ])('keeps the old file, and nothing else, when %s', async (_cause, faults) => {
+    await copyIn('a', 'old');
+    Object.assign(fakePhone, faults);
+
+    await expect(copyIn('a', 'new')).rejects.toThrow('Refused');
+
+    expect(await namesIn(picked)).toEqual(['a']);
+    expect(readFileSync(join(fakePhone.home, 'picked/a'), 'utf8')).toBe('old');
   });
 });

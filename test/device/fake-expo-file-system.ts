@@ -9,7 +9,13 @@ import { fileURLToPath, pathToFileURL } from 'node:url';
 const PROVIDER = /^content:\/\/[^/]+\/document\//;
 
 /** Set by each test. */
-export const fakePhone = { home: '', nextPickedUri: '' };
+export const fakePhone = {
+  home: '',
+  nextPickedUri: '',
+  /** Called when a copy has begun to write, and before a rename. Either fails if this throws. */
+  onCopy: (): void => {},
+  onRename: (_from: string): void => {},
+};
 
 export const FileMode = { ReadOnly: 'r', ReadWrite: 'r+' };
 
@@ -56,6 +62,10 @@ class Item {
   delete(): void {
     fs.rmSync(this.path, { recursive: true });
   }
+
+  rename(name: string): void {
+    this.uri = uriMakers.file(renameToFreeName(this.plainPath, name));
+  }
 }
 
 export class File extends Item {
@@ -75,14 +85,6 @@ export class File extends Item {
     fs.writeFileSync(this.plainPath, '', { flag: 'wx' });
   }
 
-  write(bytes: Uint8Array): void {
-    fs.writeFileSync(this.path, bytes);
-  }
-
-  bytesSync(): Uint8Array {
-    return fs.readFileSync(this.path);
-  }
-
   open(mode: string): object {
     const descriptor = fs.openSync(this.plainPath, mode);
     const handle = {
@@ -99,9 +101,9 @@ export class File extends Item {
     return handle;
   }
 
-  async copy(to: Item): Promise<void> {
-    const target = to instanceof File ? to.plainPath : join(to.path, basename(this.path));
-    fs.copyFileSync(this.path, target, fs.constants.COPYFILE_EXCL);
+  async copy(to: File): Promise<void> {
+    to.create();
+    await copyContent(this.uri, to.uri);
   }
 
   async move(to: File, { overwrite = false } = {}): Promise<void> {
@@ -150,11 +152,7 @@ export class Directory extends Item {
   }
 
   list(): Item[] {
-    return this.info().files.map(name => this.child(name));
-  }
-
-  info(): { files: string[] } {
-    return { files: fs.readdirSync(this.path) };
+    return fs.readdirSync(this.path).map(name => this.child(name));
   }
 
   private child(name: string): Item {
@@ -170,3 +168,26 @@ export const Paths = {
     return new Directory(uriMakers.file(join(fakePhone.home, 'Documents')));
   },
 };
+
+/** Stands for the app's own Android module. */
+export const providerDocuments = {
+  nameOf: (uri: string): string => basename(new Item(uri).path),
+  rename: (uri: string, name: string): string => {
+    const { scheme, path } = new Item(uri);
+    return uriMakers[scheme](renameToFreeName(path, name));
+  },
+  copyContent,
+};
+
+async function copyContent(fromUri: string, toUri: string): Promise<void> {
+  fakePhone.onCopy();
+  fs.copyFileSync(new Item(fromUri).path, new Item(toUri).path);
+}
+
+function renameToFreeName(path: string, name: string): string {
+  const target = join(dirname(path), name);
+  fakePhone.onRename(basename(path));
+  fs.linkSync(path, target);
+  fs.unlinkSync(path);
+  return target;
+}

@@ -16,6 +16,9 @@ export function checkNativeModules(folder: string): void {
   const verdict = JSON.parse(runInApp('npx', 'expo-modules-autolinking', 'verify', '--json'));
   assert.deepEqual(verdict.duplicates, [], 'Each native module is installed once');
 
+  const linked = runInApp('npx', 'expo-modules-autolinking', 'resolve', '--json', '-p', 'android');
+  assert(linked.includes('ProviderDocumentsModule'), 'The app’s own module is linked on Android');
+
   for (const platform of ['ios', 'android']) {
     const args = ['expo-modules-autolinking', 'react-native-config', '--json', '-p', platform];
     const { dependencies } = JSON.parse(runInApp('npx', ...args));

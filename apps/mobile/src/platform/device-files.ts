@@ -36,9 +36,14 @@ export function createDeviceFiles(): DeviceFiles {
 
   return {
     pickFiles,
-    pickFolder: () => {
+    pickFolder: async () => {
+      const folder = await pickDirectory();
+      if (!folder) {
+        return null;
+      }
       providerFolders.forgetListings();
-      return pickFolder();
+      const path = { root: folder.uri, names: [] };
+      return { name: foldersOf(path).nameOf(folder), path };
     },
     share: file => shareAsync(fileAt(file).uri),
 
@@ -85,11 +90,9 @@ async function pickFiles(folder: DevicePath): Promise<Picked[]> {
   return picked;
 }
 
-async function pickFolder(): Promise<Picked | null> {
+async function pickDirectory(): Promise<Directory | null> {
   try {
-    const folder = await Directory.pickDirectoryAsync();
-    const name = isFromProvider(folder.uri) ? ProviderFolders.nameOf(folder) : folder.name;
-    return { name, path: { root: folder.uri, names: [] } };
+    return await Directory.pickDirectoryAsync();
   } catch (error) {
     if (error instanceof Error && 'code' in error && PICKER_CANCELLED.includes(error.code)) {
       return null;

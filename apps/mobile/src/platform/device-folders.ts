@@ -5,10 +5,11 @@ export type Item = File | Directory;
 
 /** What differs between folders behind `file://` URIs and Android's behind `content://` ones. */
 export interface DeviceFolders {
+  nameOf: (item: Item) => string;
   find: (path: DevicePath) => Item | undefined;
   /** By name. */
   list: (folder: Directory) => Map<string, Item>;
   make: (folder: DevicePath) => void;
-  /** Copies a file in from app storage, in place of any file of that name. */
+  /** Copies a file in from app storage. Only when whole does it take the name, from any old file. */
   receive: (from: DevicePath, to: DevicePath) => Promise<void>;
 }

@@ -1,11 +1,12 @@
 import type { DevicePath } from '@shellhaul/workbench/transfers/device-files';
 import type { DeviceFolders, Item } from './device-folders';
-import { DOWNLOADS, folderOf, inside, WORK } from '@shellhaul/workbench/transfers/device-files';
+import { DOWNLOADS, folderOf, inside, lastName, WORK } from '@shellhaul/workbench/transfers/device-files';
 import { Directory, File, Paths } from 'expo-file-system';
 import { privateFolder } from './private-folder';
+import { partName, swapIn } from './swap-in';
 
 /** App storage on both systems, and picked folders on iOS. */
-export const plainFolders: DeviceFolders = { find, list, make, receive };
+export const plainFolders: DeviceFolders = { nameOf: item => item.name, find, list, make, receive };
 
 export function fileAt(path: DevicePath): File {
   return new File(uriOf(path));
@@ -44,13 +45,15 @@ function make(folder: DevicePath): void {
   new Directory(uriOf(folder)).create({ intermediates: true, idempotent: true });
 }
 
-/** Copies under another name first, so that nothing incomplete has the final one. */
 async function receive(from: DevicePath, to: DevicePath): Promise<void> {
-  const temporary = inside(folderOf(to), `.shellhaul-${crypto.randomUUID()}.part`);
+  const part = inside(folderOf(to), partName());
   try {
-    await fileAt(from).copy(fileAt(temporary));
-    await fileAt(temporary).move(fileAt(to), { overwrite: true });
+    await fileAt(from).copy(fileAt(part));
+    swapIn(fileAt(part), lastName(to), find(to), (item, name) => {
+      item.rename(name);
+      return fileAt(inside(folderOf(to), name));
+    });
   } finally {
-    find(temporary)?.delete();
+    find(part)?.delete();
   }
 }

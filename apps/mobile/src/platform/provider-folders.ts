@@ -1,14 +1,10 @@
 import type { DevicePath } from '@shellhaul/workbench/transfers/device-files';
-import type { File } from 'expo-file-system';
 import type { DeviceFolders, Item } from './device-folders';
-import { folderOf, inside, isInDownloads, lastName } from '@shellhaul/workbench/transfers/device-files';
-import { Directory } from 'expo-file-system';
-import { fileAt, makeScratchFolder, plainFolders } from './plain-folders';
-
-/** The phone's own storage and memory cards. Its URIs end in the name; others' need not. */
-const STORAGE_PROVIDER = 'content://com.android.externalstorage.documents/';
-/** A native copy first asks for each sibling's name, which is too slow for thousands of files. */
-const MAX_DIRECT_WRITE_BYTES = 1024 * 1024;
+import { folderOf, inside, lastName } from '@shellhaul/workbench/transfers/device-files';
+import { Directory, File } from 'expo-file-system';
+import { fileAt } from './plain-folders';
+import { providerDocuments } from './provider-documents';
+import { partName, swapIn } from './swap-in';
 
 /**
  * Android's picked folders. A child's URI cannot be built from its name, only found by listing, so
@@ -17,10 +13,8 @@ const MAX_DIRECT_WRITE_BYTES = 1024 * 1024;
 export class ProviderFolders implements DeviceFolders {
   private readonly listings = new Map<string, Map<string, Item>>();
 
-  static nameOf(folder: Directory): string {
-    const isNamed = folder.uri.startsWith(STORAGE_PROVIDER);
-    // A folder at the top of a volume reads as "primary:Documents".
-    return (isNamed && folder.name.split(':').at(-1)) || 'Folder';
+  nameOf(item: Item): string {
+    return providerDocuments().nameOf(item.uri);
   }
 
   forgetListings(): void {
@@ -36,7 +30,8 @@ export class ProviderFolders implements DeviceFolders {
   }
 
   list(folder: Directory): Map<string, Item> {
-    const listing = this.listings.get(folder.uri) ?? readListing(folder);
+    const listing = this.listings.get(folder.uri)
+      ?? new Map(folder.list().map(item => [this.nameOf(item), item]));
     this.listings.set(folder.uri, listing);
     return listing;
   }
@@ -55,80 +50,25 @@ export class ProviderFolders implements DeviceFolders {
     return folder;
   }
 
-  /** expo-file-system cannot rename here, so a copy that fails part-way is deleted instead. */
   async receive(from: DevicePath, to: DevicePath): Promise<void> {
-    const source = fileAt(from);
     const folder = this.make(folderOf(to));
-    this.find(to)?.delete();
-    if (source.size <= MAX_DIRECT_WRITE_BYTES) {
-      this.writeDirectly(source, folder, lastName(to));
-    } else {
-      await underName(from, lastName(to), named => this.copyNatively(named, folder, to));
-    }
-  }
-
-  private writeDirectly(source: File, folder: Directory, name: string): void {
+    const partPath = inside(folderOf(to), partName());
     // With any other type, the provider may add that type's extension to the name.
-    const file = folder.createFile(name, 'application/octet-stream');
+    const part = folder.createFile(lastName(partPath), 'application/octet-stream');
     try {
-      file.write(source.bytesSync());
+      await providerDocuments().copyContent(fileAt(from).uri, part.uri);
+      const placed = swapIn(part, lastName(to), this.find(to), rename);
+      this.list(folder).set(this.nameOf(placed), placed);
     } catch (error) {
-      file.delete();
-      throw error;
-    }
-    this.list(folder).set(name, file);
-  }
-
-  private async copyNatively(source: File, folder: Directory, to: DevicePath): Promise<void> {
-    if (this.findAfresh(folder, to)) {
-      throw new Error('Another file has taken the name.');
-    }
-    try {
-      await source.copy(folder);
+      // A rename may have changed URIs, so the part is looked up afresh.
       this.listings.delete(folder.uri);
-    } catch (error) {
-      this.findAfresh(folder, to)?.delete();
+      this.find(partPath)?.delete();
+      this.list(folder).delete(lastName(partPath));
       throw error;
     }
   }
-
-  private findAfresh(folder: Directory, path: DevicePath): Item | undefined {
-    this.listings.delete(folder.uri);
-    return this.find(path);
-  }
 }
 
-/**
- * Lends a file under another name, because a native copy keeps its source's. A part is moved there
- * and back, which takes no room. A kept download is copied, so that a crash cannot lose it.
- */
-async function underName(
-  path: DevicePath,
-  name: string,
-  work: (named: File) => Promise<void>,
-): Promise<void> {
-  const scratch = makeScratchFolder();
-  const named = fileAt(inside(scratch, name));
-  try {
-    await (isInDownloads(path) ? fileAt(path).copy(named) : fileAt(path).move(named));
-    await work(named);
-  } finally {
-    if (!fileAt(path).exists) {
-      await named.move(fileAt(path));
-    }
-    plainFolders.find(scratch)?.delete();
-  }
-}
-
-function readListing(folder: Directory): Map<string, Item> {
-  if (folder.uri.startsWith(STORAGE_PROVIDER)) {
-    return plainFolders.list(folder);
-  }
-  // Both calls make the same query, so they list in the same order.
-  const items = folder.list();
-  const names = folder.info().files ?? [];
-  if (names.length !== items.length) {
-    throw new Error('The app that holds this folder does not name its files.');
-  }
-  return new Map(items.map((item, index) => [names[index]!, item]));
+function rename(item: Item, name: string): File {
+  return new File(providerDocuments().rename(item.uri, name));
 }
