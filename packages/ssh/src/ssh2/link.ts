@@ -23,8 +23,9 @@ export class Link extends Lifespan<CloseReason> {
       socket.destroy();
       options.onClose(reason);
     });
-    socket.on('data', () => {
+    socket.prependListener('data', () => {
       this.chunksHeard += 1;
+      gatherWrites(socket);
     });
     client.on('error', () => this.end('dropped'));
     client.on('end', () => this.end('dropped'));
@@ -71,5 +72,13 @@ export class Link extends Lifespan<CloseReason> {
       }
     }, periodMs);
     return () => clearInterval(timer);
+  }
+}
+
+/** Has all that is sent in this turn leave in one write, which costs far less than one each. */
+function gatherWrites(socket: Duplex): void {
+  if (socket.writableCorked === 0) {
+    socket.cork();
+    setImmediate(() => socket.uncork());
   }
 }

@@ -13,6 +13,7 @@ import { bytesMatch, hashesMatch } from './compare';
 import { withReader } from './device-files';
 import { goneFromPhone, sourceChanged } from './failures';
 import { keepsTemporary, placeUpload } from './place-upload';
+import { readAhead } from './read-ahead';
 import { isUnchanged } from './transfer';
 
 const STARTED_AGAIN = 'It changed on this phone, so it was started again.';
@@ -90,8 +91,10 @@ async function fill(
   handle: SftpHandle,
   start: number,
 ): Promise<void> {
+  const readSource = readAhead(reader, size);
+
   function read(offset: number, length: number): Uint8Array {
-    const bytes = reader.read(offset, length);
+    const bytes = readSource(offset, length);
     if (bytes.length < length) {
       throw sourceChanged(label);
     }
