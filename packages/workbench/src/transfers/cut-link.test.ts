@@ -1,8 +1,8 @@
 import { randomBytes } from 'node:crypto';
 import fc from 'fast-check';
 import { expect, it } from 'vitest';
+import { onOpenSshAndDropbear } from '../../../../test/server-fixtures';
 import { answering, digestOf, startRig } from '../../../../test/transfers/rig';
-import { onOpenSshAndDropbear } from '../../../../test/transfers/servers';
 
 const SEED = 20270107;
 /** For each direction on each of the two servers, which makes 100. */

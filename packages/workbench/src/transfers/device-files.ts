@@ -101,6 +101,14 @@ export async function withReader<Result>(
   }
 }
 
+export function sha256OnPhone(
+  deviceFiles: DeviceFiles,
+  file: DevicePath,
+  length: number,
+): Promise<string> {
+  return withReader(deviceFiles, file, reader => reader.sha256(length));
+}
+
 /** Deletes all that transfers keep in app storage. Picked folders are left alone. */
 export async function eraseAppStorage(deviceFiles: DeviceFiles): Promise<void> {
   await deviceFiles.remove(DOWNLOADS);

@@ -9,7 +9,7 @@ import { statRegularFile, withReadHandle } from '../remote/regular-file';
 import { stopIfAborted } from '../remote/stop';
 import { bytesMatch, hashesMatch } from './compare';
 import { factsOf } from './conflicts';
-import { folderOf, inside, withReader, WORK } from './device-files';
+import { folderOf, inside, isInDownloads, sha256OnPhone, withReader, WORK } from './device-files';
 import { checkMaxBytes, sourceChanged } from './failures';
 import { saveDownload } from './save-download';
 import { isUnchanged } from './transfer';
@@ -36,8 +36,10 @@ export async function downloadFile(attempt: Attempt, entry: TransferEntry): Prom
     await withReadHandle(sftp, path, async (handle) => {
       const started = await findStart(attempt, entry, part, factsOf(await stat));
       const size = await fillPart(attempt, started, part, handle);
+      // Verify can read a file in Downloads when it is asked to. Any other goes out of reach.
+      const staysInReach = isInDownloads(entry.devicePath);
       const [sha256] = await Promise.all([
-        withReader(deviceFiles, part, reader => reader.sha256(size)),
+        staysInReach ? undefined : sha256OnPhone(deviceFiles, part, size),
         checkSource(attempt, started, part, handle, size),
       ]);
       ledger.updateEntry(entry.position, { size, doneBytes: size, sha256 });

@@ -3,9 +3,9 @@ import { execFileSync } from 'node:child_process';
 import { randomBytes } from 'node:crypto';
 import { appendFileSync, truncateSync, utimesSync, writeFileSync } from 'node:fs';
 import { expect, it } from 'vitest';
+import { onOpenSshAndDropbear } from '../../../../test/server-fixtures';
 import { kernelFile } from '../../../../test/transfers/kernel-file';
 import { digestOf, MB, startRig } from '../../../../test/transfers/rig';
-import { onOpenSshAndDropbear } from '../../../../test/transfers/servers';
 
 /** A quirk that runs `change` once, when the first bytes have been read. */
 function afterFirstRead(change) {

@@ -67,6 +67,40 @@ describeWith(['openssh'], 'where downloads go', () => {
     expect(await rig.downloads.list()).toEqual(['logs']);
   });
 
+  it('verifies the files as they are in Downloads now', async () => {
+    const rig = await startRig(server);
+    await Promise.all(['a', 'b', 'c'].map(name => rig.host.writeFile(name, 'same')));
+    const { id } = await rig.download(['a', 'b', 'c']);
+    await rig.downloads.writeFile('a', 'sane');
+    await rig.downloads.remove('b');
+
+    await rig.transfers.verify(id);
+
+    const entries = await rig.transfers.entries(id);
+    expect(entries.map(entry => entry.verdict)).toEqual(['different', 'unchecked', 'same']);
+  });
+
+  it('verifies a file in a picked folder that is out of reach by now', async () => {
+    const rig = await startRig(server);
+    await rig.host.writeFile('app.log', 'line');
+    rig.device.deviceFiles.willPick(rig.phone.home);
+    const { id } = await rig.downloadToPickedFolder(['app.log']);
+    rig.device.deviceFiles.refusesPickedFolders = true;
+
+    await rig.transfers.verify(id);
+
+    expect(rig.shown(id).verdicts).toMatchObject({ same: 1 });
+  });
+
+  it('says what to do when Downloads cannot be read', async () => {
+    const rig = await startRig(server);
+    await rig.downloads.writeFile('logs', 'not a folder');
+
+    await expect(rig.transfers.downloads.list(inside(DOWNLOADS, 'logs')))
+      .rejects
+      .toThrow('could not read the folder');
+  });
+
   it('shares a kept file after a restart', async () => {
     const rig = await startRig(server);
     await rig.host.writeFile('app.log', 'line');

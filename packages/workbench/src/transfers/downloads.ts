@@ -16,8 +16,7 @@ export class Downloads {
 
   /** Folders, then files, by name. In Downloads itself the newest file comes first. */
   async list(folder: DevicePath): Promise<Download[]> {
-    const entries = await this.deviceFiles.stat(folder) ? await this.deviceFiles.list(folder) : [];
-    const byName = sortByName(entries, entry => entry.name);
+    const byName = sortByName(await this.read(folder), entry => entry.name);
     const folders = byName.filter(entry => entry.kind === 'folder');
     const files = byName.filter(entry => entry.kind === 'file');
     if (folder.names.length === 0) {
@@ -53,6 +52,16 @@ export class Downloads {
       throw await toFailure(this.deviceFiles, error);
     }
     return folder.name;
+  }
+
+  /** Downloads is not there before its first file. */
+  private async read(folder: DevicePath): Promise<DeviceEntry[]> {
+    try {
+      return await this.deviceFiles.stat(folder) ? await this.deviceFiles.list(folder) : [];
+    } catch (cause) {
+      const message = 'This phone could not read the folder. Try again, or restart Shellhaul.';
+      throw new Failure('phone-error', message, { cause });
+    }
   }
 
   private async copy({ kind, path }: Download, to: DevicePath): Promise<void> {

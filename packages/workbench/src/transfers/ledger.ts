@@ -3,7 +3,7 @@ import type { Activity, NewEntry, StoredTransfer, Transfer, TransferEntry } from
 import pLimit from 'p-limit';
 import { isInDownloads } from './device-files';
 import { SpeedMeter } from './speed-meter';
-import { sumUp } from './transfer';
+import { countInto, NO_TOTALS } from './transfer';
 import { deleteTransfer, readEntries, writeTransfer } from './transfer-table';
 
 const SHOW_EVERY_MS = 250;
@@ -16,7 +16,9 @@ const BLANK = { kind: 'unlisted', state: 'pending', size: 0, modifiedMs: 0, done
  * reaches the screen and the database in batches.
  */
 export class Ledger {
-  private list: TransferEntry[] = [];
+  private readonly list: TransferEntry[] = [];
+  private readonly totals = { ...NO_TOTALS };
+  private temporaryFiles = 0;
   private loading: Promise<void> | undefined;
   private readonly unsaved = new Set<number>();
   private readonly inTurn = pLimit(1);
@@ -44,7 +46,7 @@ export class Ledger {
 
   load(): Promise<void> {
     this.loading ??= readEntries(this.core.database, this.stored.id).then((entries) => {
-      this.list = entries;
+      entries.forEach(entry => this.put(entry));
     });
     return this.loading;
   }
@@ -52,12 +54,12 @@ export class Ledger {
   add(entries: NewEntry[]): void {
     for (const entry of entries) {
       this.unsaved.add(this.list.length);
-      this.list.push({ ...BLANK, ...entry, position: this.list.length });
+      this.put({ ...BLANK, ...entry, position: this.list.length });
     }
   }
 
   updateEntry(position: number, changes: Partial<TransferEntry>): void {
-    this.list[position] = { ...this.list[position]!, ...changes };
+    this.put({ ...this.list[position]!, ...changes });
     this.unsaved.add(position);
     this.tick();
   }
@@ -115,6 +117,20 @@ export class Ledger {
     return this.inTurn(() => deleteTransfer(this.core.database, this.stored.id));
   }
 
+  private put(entry: TransferEntry): void {
+    const before = this.list[entry.position];
+    if (before) {
+      this.count(before, -1);
+    }
+    this.count(entry, 1);
+    this.list[entry.position] = entry;
+  }
+
+  private count(entry: TransferEntry, sign: 1 | -1): void {
+    countInto(this.totals, entry, sign);
+    this.temporaryFiles += entry.temporaryPath === undefined ? 0 : sign;
+  }
+
   private async write(): Promise<void> {
     const positions = [...this.unsaved];
     this.unsaved.clear();
@@ -132,7 +148,12 @@ export class Ledger {
     }
     this.shownAt = performance.now();
     if (this.list.length > 0) {
-      this.stored = { ...this.stored, ...summarise(this.list) };
+      this.stored = {
+        ...this.stored,
+        totals: { ...this.totals },
+        keptFile: keptFileOf(this.list),
+        hasLeftovers: this.temporaryFiles > 0,
+      };
     }
     this.onShow({ ...this.stored, activity: this.activity() });
   }
@@ -146,12 +167,8 @@ export class Ledger {
   }
 }
 
-function summarise(entries: TransferEntry[]): Partial<StoredTransfer> {
+function keptFileOf(entries: TransferEntry[]): StoredTransfer['keptFile'] {
   const only = entries.length === 1 ? entries[0] : undefined;
   const isKept = only?.kind === 'file' && only.state === 'done' && isInDownloads(only.devicePath);
-  return {
-    totals: sumUp(entries),
-    keptFile: isKept ? only.devicePath : undefined,
-    hasLeftovers: entries.some(entry => entry.temporaryPath !== undefined),
-  };
+  return isKept ? only.devicePath : undefined;
 }

@@ -2,11 +2,13 @@ import type { Connections } from '../connections/connections';
 import type { Core } from '../core';
 import type { LocalValue } from '../storage/local-value';
 import type { Ledger } from './ledger';
+import type { Ledgers } from './ledgers';
 import { isFailure } from '@shellhaul/model/failure';
 import pLimit from 'p-limit';
 import { z } from 'zod';
 import { openLocalValue } from '../storage/local-value';
 import { inside, WORK } from './device-files';
+import { isFinished } from './transfer';
 
 const leftoversSchema = z.array(z.object({ hostId: z.string(), path: z.string() }));
 type Leftover = z.infer<typeof leftoversSchema>[number];
@@ -50,12 +52,22 @@ export class Leftovers {
     await this.core.services.deviceFiles.remove(inside(WORK, id));
   }
 
-  /** Removes the work folders that a crash left without a transfer. */
-  async clearWorkExcept(isNeeded: (transferId: string) => boolean): Promise<void> {
+  /** Clears what the app was closed too soon to clear, as while it waited on a silent link. */
+  async clearAfterLaunch(ledgers: Ledgers): Promise<void> {
+    for (const ledger of ledgers.finished().filter(each => each.transfer.hasLeftovers)) {
+      await this.clear(ledger);
+    }
+    this.core.lifetime.background(this.clearUnusedWork(ledgers));
+  }
+
+  private async clearUnusedWork(ledgers: Ledgers): Promise<void> {
     const { deviceFiles } = this.core.services;
     const folders = await deviceFiles.stat(WORK) ? await deviceFiles.list(WORK) : [];
-    for (const { name } of folders.filter(folder => !isNeeded(folder.name))) {
-      await deviceFiles.remove(inside(WORK, name));
+    for (const { name } of folders) {
+      const transfer = ledgers.get(name)?.transfer;
+      if (!transfer || isFinished(transfer)) {
+        await deviceFiles.remove(inside(WORK, name));
+      }
     }
   }
 

@@ -34,11 +34,13 @@ export async function findFreeName(
 /** A name on the phone for each entry of one remote folder, no two alike. */
 export function namesForPhone(remoteNames: string[]): string[] {
   const taken = new Set<string>();
+  const lastNumbers = new Map<string, number>();
   return remoteNames.map(nameForPhone).map((name) => {
-    let number = 1;
+    let number = lastNumbers.get(foldName(name)) ?? 1;
     while (taken.has(foldName(numberedName(name, number)))) {
       number += 1;
     }
+    lastNumbers.set(foldName(name), number);
     taken.add(foldName(numberedName(name, number)));
     return numberedName(name, number);
   });

@@ -3,6 +3,7 @@ import { expect, it, vi } from 'vitest';
 import { openSshForSuite } from '../../../../test/server-fixtures';
 import { describeWith } from '../../../../test/servers/describe-with';
 import { digestOf, MB, startRig } from '../../../../test/transfers/rig';
+import { CONNECTION_LIMITS } from '../connections/limits';
 
 describeWith(['openssh'], 'the queue', () => {
   const server = openSshForSuite();
@@ -17,6 +18,11 @@ describeWith(['openssh'], 'the queue', () => {
       ids.push(await rig.startDownload([`${index}.txt`]));
     }
     return { rig, ids, states: () => ids.map(id => rig.shown(id).state) };
+  }
+
+  function pointHostElsewhere({ workbench: { library }, hostId }) {
+    const edited = { ...library.get('host', hostId).data, port: server.port };
+    return library.save('host', edited, { id: hostId });
   }
 
   it('runs three transfers of a host at once, and the rest in their turn', async () => {
@@ -50,8 +56,11 @@ describeWith(['openssh'], 'the queue', () => {
 
   it('fails on a link that has gone silent, and can then be retried', async () => {
     const { rig, ids: [id] } = await startStalled(1);
-    // A change of network makes the app probe the link, which is quicker than its keepalives.
+    vi.useFakeTimers({ toFake: ['setInterval'] });
+    // A change of network makes the app probe the link.
     rig.device.online.set(false);
+    await vi.advanceTimersByTimeAsync(2 * CONNECTION_LIMITS.probeMs);
+    vi.useRealTimers();
 
     const { failure } = await rig.transfers.whenStopped(id);
     await rig.relay.restore();
@@ -150,15 +159,25 @@ describeWith(['openssh'], 'the queue', () => {
     await expect.poll(() => rig.host.list()).toEqual([]);
   });
 
-  it('does not continue on another machine after the host is edited', async () => {
-    const { rig, ids: [id] } = await startStalled(1);
-    const { library } = rig.workbench;
-    const edited = { ...library.get('host', rig.hostId).data, port: server.port };
-    await expect.poll(() => rig.shown(id).route).toBeDefined();
-    await library.save('host', edited, { id: rig.hostId });
-    await rig.transfers.whenStopped(id);
+  it.each([
+    ['running', 0],
+    ['still queued', 3],
+  ])('does not take a transfer that was %s to another machine', async (_state, place) => {
+    const { rig, ids } = await startStalled(4);
+    await pointHostElsewhere(rig);
+    await rig.transfers.whenStopped(ids[place]);
 
-    expect((await rig.retry(id)).failure).toContain('address or account was changed');
+    expect((await rig.retry(ids[place])).failure).toContain('address or account was changed');
+  });
+
+  it('does not verify against another machine', async () => {
+    const rig = await startRig(server);
+    await rig.host.writeFile('notes.txt', 'hello');
+    const { id } = await rig.download(['notes.txt']);
+
+    await pointHostElsewhere(rig);
+
+    await expect(rig.transfers.verify(id)).rejects.toMatchObject({ kind: 'other-machine' });
   });
 
   it('clears only finished transfers from the list, for good', async () => {

@@ -1,12 +1,15 @@
 import type { Connections } from '../connections/connections';
 import type { Core } from '../core';
 import type { Ledger } from './ledger';
+import type { Leftovers } from './leftovers';
 import type { Transfer } from './transfer';
 import { describeError, isFailure } from '@shellhaul/model/failure';
 import { countOf } from '@shellhaul/model/wording';
 import pLimit from 'p-limit';
 import { Pacer } from '../remote/pacer';
 import { runAttempt } from './attempt';
+import { reconnect } from './reconnect';
+import { isFinished } from './transfer';
 
 /** More than one, so that a small file need not wait for a large one. */
 const MAX_ACTIVE_PER_HOST = 3;
@@ -14,8 +17,6 @@ const MAX_ACTIVE_PER_HOST = 3;
 const TICK_MS = 500;
 
 const DROPPED = 'The connection was lost. Retry continues where it stopped.';
-const OTHER_MACHINE = 'The host’s address or account was changed after this began. '
-  + 'Change it back to continue, or cancel this and start again.';
 
 type Ending = Pick<Transfer, 'state' | 'failure'>;
 
@@ -28,14 +29,14 @@ interface Running {
 export class Queue {
   private readonly waiting = new Set<Ledger>();
   private readonly running = new Map<Ledger, Running>();
+  private readonly idleListeners = new Set<(ledger: Ledger) => void>();
   private readonly placeInTurn = pLimit(1);
   private isClosed = false;
 
   constructor(
     private readonly core: Core,
     private readonly connections: Connections,
-    /** Called when a transfer has stopped, and nothing touches its files any more. */
-    private readonly onIdle: (ledger: Ledger) => Promise<void>,
+    private readonly leftovers: Leftovers,
   ) {}
 
   async add(ledger: Ledger): Promise<void> {
@@ -52,18 +53,39 @@ export class Queue {
     this.waiting.delete(ledger);
     await ledger.update({ failure: undefined, ...ending });
     if (!running) {
-      await this.onIdle(ledger);
+      await this.wrapUp(ledger);
     }
   }
 
-  isBusyWith(ledger: Ledger): boolean {
-    return this.waiting.has(ledger) || this.running.has(ledger);
+  /** Calls `listener` when a transfer has stopped, and nothing touches its files any more. */
+  onIdle(listener: (ledger: Ledger) => void): () => void {
+    this.idleListeners.add(listener);
+    return () => void this.idleListeners.delete(listener);
+  }
+
+  async whenIdle(ledger: Ledger): Promise<void> {
+    if (!this.isBusyWith(ledger)) {
+      return;
+    }
+    await new Promise<void>((resolve) => {
+      const stop = this.onIdle((idle) => {
+        if (idle === ledger) {
+          stop();
+          resolve();
+        }
+      });
+    });
   }
 
   close(): void {
     this.isClosed = true;
+    this.idleListeners.clear();
     this.waiting.clear();
     this.running.forEach(({ stop }) => stop.abort());
+  }
+
+  private isBusyWith(ledger: Ledger): boolean {
+    return this.waiting.has(ledger) || this.running.has(ledger);
   }
 
   private startWhatFits(): void {
@@ -100,7 +122,7 @@ export class Queue {
     lifetime.background(ledger.update(running.stop.signal.aborted ? {} : ending));
     this.startWhatFits();
     if (!this.isBusyWith(ledger)) {
-      await this.onIdle(ledger);
+      await this.wrapUp(ledger);
     }
   }
 
@@ -110,12 +132,7 @@ export class Queue {
     const { placeInTurn } = this;
     try {
       ledger.setActivity('connecting');
-      const connection = await this.connections.connectToFinish(hostId);
-      const { route = connection.route } = ledger.transfer;
-      if (route !== connection.route) {
-        return { state: 'failed', failure: OTHER_MACHINE };
-      }
-      this.core.lifetime.background(ledger.update({ route }));
+      const connection = await reconnect(this.connections, ledger.transfer);
       await runAttempt({ ledger, connection, deviceFiles, pacer, signal, placeInTurn });
       return judge(ledger);
     } catch (error) {
@@ -124,6 +141,16 @@ export class Queue {
         this.failWaitingIfDisconnected(hostId, failure);
       }
       return { state: 'failed', failure };
+    }
+  }
+
+  private async wrapUp(ledger: Ledger): Promise<void> {
+    try {
+      if (isFinished(ledger.transfer)) {
+        await this.leftovers.clear(ledger);
+      }
+    } finally {
+      this.idleListeners.forEach(listener => listener(ledger));
     }
   }
 

@@ -2,7 +2,7 @@ import type { DeviceAttributes, DeviceFiles, DevicePath } from './device-files';
 import type { Attempt } from './step';
 import type { TransferEntry } from './transfer';
 import { Failure, isFailure } from '@shellhaul/model/failure';
-import { DOWNLOADS, folderOf, inside, isInDownloads, lastName, withReader } from './device-files';
+import { DOWNLOADS, folderOf, inside, isInDownloads, lastName, sha256OnPhone } from './device-files';
 import { findFreeName } from './names';
 
 export async function makeFolderOnPhone(attempt: Attempt, entry: TransferEntry): Promise<void> {
@@ -43,7 +43,7 @@ async function place(files: DeviceFiles, entry: TransferEntry, part: DevicePath)
   } else if (isFree) {
     await files.copyFile(part, target);
     await files.remove(part);
-  } else if (!await isPlacedAlready(files, entry, existing)) {
+  } else if (!await isPlacedAlready(files, entry, part, existing)) {
     const message = `${lastName(target)} already exists on this phone, and was left as it is.`;
     throw new Failure('name-taken', message);
   }
@@ -58,12 +58,13 @@ async function keep(files: DeviceFiles, part: DevicePath, target: DevicePath): P
 /** The app may have been closed between placing a file and recording that. */
 async function isPlacedAlready(
   files: DeviceFiles,
-  { devicePath, size, sha256 }: TransferEntry,
+  { devicePath, size }: TransferEntry,
+  part: DevicePath,
   existing: DeviceAttributes,
 ): Promise<boolean> {
   return existing.kind === 'file'
     && existing.size === size
-    && sha256 === await withReader(files, devicePath, reader => reader.sha256(size));
+    && await sha256OnPhone(files, part, size) === await sha256OnPhone(files, devicePath, size);
 }
 
 /** Resolves to the entry's place in Downloads, or rethrows an error that is no refusal. */

@@ -26,7 +26,7 @@ export const entrySchema = z.object({
   problem: z.object({ kind: z.string(), message: z.string() }).optional(),
   /** What else the user should know, such as why it started again. */
   note: z.string().optional(),
-  /** Of the bytes on the phone, taken while they were still within reach. */
+  /** Of bytes on the phone that may be out of reach by the time of Verify. */
   sha256: z.string().optional(),
   verdict: z.enum(['same', 'different', 'unchecked']).optional(),
 });
@@ -45,12 +45,14 @@ const totalsSchema = z.object({
 });
 export type Totals = z.infer<typeof totalsSchema>;
 
+export const NO_TOTALS = { files: 0, doneFiles: 0, bytes: 0, doneBytes: 0, failed: 0, skipped: 0 };
+
 /** What one tap asked for: any number of files and folders, going one way. */
 export const transferSchema = z.object({
   id: z.string(),
   hostId: z.string(),
-  /** The account and machine that it began on. It continues on no other. */
-  route: z.string().optional(),
+  /** The account and machine that it was meant for. It runs on no other. */
+  route: z.string(),
   direction: z.enum(['up', 'down']),
   /** The name of the first thing that the user chose, and how many they chose. */
   firstName: z.string(),
@@ -101,18 +103,16 @@ export function isUnchanged(before: Stamp, now: Stamp): boolean {
   return before.size === now.size && before.modifiedMs === now.modifiedMs;
 }
 
-export function sumUp(entries: readonly TransferEntry[]): Totals {
-  const totals = { files: 0, doneFiles: 0, bytes: 0, doneBytes: 0, failed: 0, skipped: 0 };
-  for (const { kind, state, size, doneBytes } of entries) {
-    if (state === 'failed' || state === 'skipped') {
-      totals[state] += 1;
-    }
-    if (kind === 'file' && state !== 'skipped') {
-      totals.files += 1;
-      totals.doneFiles += state === 'done' ? 1 : 0;
-      totals.bytes += size;
-      totals.doneBytes += doneBytes;
-    }
+/** Adds an entry to `totals`, or with -1 takes it out again. */
+export function countInto(totals: Totals, entry: TransferEntry, sign: 1 | -1): void {
+  const { kind, state, size, doneBytes } = entry;
+  if (state === 'failed' || state === 'skipped') {
+    totals[state] += sign;
   }
-  return totals;
+  if (kind === 'file' && state !== 'skipped') {
+    totals.files += sign;
+    totals.doneFiles += state === 'done' ? sign : 0;
+    totals.bytes += sign * size;
+    totals.doneBytes += sign * doneBytes;
+  }
 }

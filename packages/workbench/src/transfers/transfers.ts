@@ -2,29 +2,27 @@ import type { Atom } from 'jotai/vanilla';
 import type { Connections } from '../connections/connections';
 import type { Core } from '../core';
 import type { AskConflict } from './conflicts';
-import type { Picked } from './device-files';
+import type { DeviceFiles, DevicePath, Picked } from './device-files';
 import type { Ends } from './plan';
-import type { NewEntry, StoredTransfer, Transfer, TransferEntry } from './transfer';
-import { Failure } from '@shellhaul/model/failure';
+import type { NewEntry, Transfer, TransferEntry } from './transfer';
 import { atom } from 'jotai/vanilla';
 import { v4 as randomId } from 'uuid';
+import { findRoute } from '../connections/route';
 import { parentOf } from '../files/remote-path';
-import { Board } from './board';
 import { keepBoth } from './conflicts';
 import { DOWNLOADS, inside, WORK } from './device-files';
 import { Downloads } from './downloads';
 import { toFailure } from './failures';
-import { Ledger } from './ledger';
+import { Ledgers } from './ledgers';
 import { Leftovers } from './leftovers';
 import { planDownload, planUpload } from './plan';
 import { Queue } from './queue';
+import { reconnect } from './reconnect';
 import { planRetry } from './retry';
-import { canContinue, isFinished, isLive, sumUp } from './transfer';
-import { readTransfers } from './transfer-table';
+import { canContinue, isFinished, isLive, NO_TOTALS } from './transfer';
 import { verifyEntries } from './verify';
 
 const MAX_FINISHED_KEPT = 100;
-const INTERRUPTED = 'Shellhaul was closed before this finished. Retry continues where it stopped.';
 
 export interface UploadRequest {
   hostId: string;
@@ -40,7 +38,10 @@ export interface DownloadRequest {
   ask: AskConflict;
 }
 
-type Heading = Pick<Transfer, 'hostId' | 'direction' | 'pickedFolder' | 'maxBytes' | 'wasRefused'>;
+type Heading = Pick<
+  Transfer,
+  'id' | 'hostId' | 'route' | 'direction' | 'pickedFolder' | 'maxBytes' | 'wasRefused'
+>;
 
 /**
  * The stored queue of uploads and downloads. A method that starts one resolves to its id as soon
@@ -54,32 +55,34 @@ export class Transfers {
   /** The host that files are being picked and copied for. Large ones take a while. */
   readonly pickingFor = atom<string | null>(null);
 
-  private readonly board: Board;
-  private readonly queue: Queue;
-  private readonly ledgers = new Map<string, Ledger>();
-  private readonly idleListeners = new Set<(ledger: Ledger) => void>();
+  private readonly deviceFiles: DeviceFiles;
 
   private constructor(
     private readonly core: Core,
     private readonly connections: Connections,
-    private readonly leftovers: Leftovers,
+    private readonly ledgers: Ledgers,
+    private readonly queue: Queue,
   ) {
-    this.downloads = new Downloads(core.services.deviceFiles);
-    this.board = new Board(core.store);
-    this.queue = new Queue(core, connections, ledger => this.wrapUp(ledger));
-    this.all = this.board.all;
-    this.liveCount = this.board.liveCount;
+    this.deviceFiles = core.services.deviceFiles;
+    this.downloads = new Downloads(this.deviceFiles);
+    this.all = ledgers.all;
+    this.liveCount = atom(get => get(ledgers.all).filter(isLive).length);
   }
 
   static async open(core: Core, connections: Connections): Promise<Transfers> {
-    const transfers = new Transfers(core, connections, await Leftovers.open(core, connections));
-    await transfers.restore();
-    core.lifetime.onClose(() => transfers.close());
-    return transfers;
+    const ledgers = await Ledgers.open(core);
+    const leftovers = await Leftovers.open(core, connections);
+    await leftovers.clearAfterLaunch(ledgers);
+    const queue = new Queue(core, connections, leftovers);
+    core.lifetime.onClose(() => {
+      queue.close();
+      return ledgers.close();
+    });
+    return new Transfers(core, connections, ledgers, queue);
   }
 
   one(id: string): Atom<Transfer | undefined> {
-    return this.board.one(id);
+    return this.ledgers.one(id);
   }
 
   async entries(id: string): Promise<TransferEntry[]> {
@@ -88,51 +91,38 @@ export class Transfers {
     return [...ledger?.entries ?? []];
   }
 
-  async uploadFiles(request: UploadRequest): Promise<string | null> {
-    const { store, services: { deviceFiles } } = this.core;
-    const id = randomId();
-    store.set(this.pickingFor, request.hostId);
-    try {
-      return await this.upload(request, await deviceFiles.pickFiles(inside(WORK, id)), id);
-    } catch (error) {
-      throw await toFailure(deviceFiles, error);
-    } finally {
-      store.set(this.pickingFor, null);
-      if (!this.ledgers.has(id)) {
-        await deviceFiles.remove(inside(WORK, id));
-      }
-    }
+  uploadFiles(request: UploadRequest): Promise<string | null> {
+    return this.upload(request, workFolder => this.deviceFiles.pickFiles(workFolder));
   }
 
-  async uploadFolder(request: UploadRequest): Promise<string | null> {
-    const picked = await this.core.services.deviceFiles.pickFolder();
-    return picked && this.upload(request, [picked], randomId());
+  uploadFolder(request: UploadRequest): Promise<string | null> {
+    return this.upload(request, async () => {
+      const picked = await this.deviceFiles.pickFolder();
+      return picked ? [picked] : [];
+    });
   }
 
   async download({ hostId, paths, to, ask }: DownloadRequest): Promise<string | null> {
-    const { deviceFiles } = this.core.services;
-    const picked = to === 'picked-folder' ? await deviceFiles.pickFolder() : null;
+    const heading = this.newHeading(hostId, 'down');
+    const picked = to === 'picked-folder' ? await this.deviceFiles.pickFolder() : null;
     const entries = await planDownload(this.ends(hostId, ask), paths, picked?.path ?? DOWNLOADS);
     if (!entries?.length) {
       return null;
     }
-    return this.start(randomId(), entries, {
-      hostId,
-      direction: 'down',
-      pickedFolder: picked?.name,
-      wasRefused: to === 'picked-folder' && !picked,
-    });
+    const wasRefused = to === 'picked-folder' && !picked;
+    return this.start({ ...heading, pickedFolder: picked?.name, wasRefused }, entries);
   }
 
   /** Downloads one file into Downloads, under a free name. More than `maxBytes` never moves. */
   async retrieve(request: { hostId: string; path: string; maxBytes: number }): Promise<string> {
     const { hostId, path, maxBytes } = request;
+    const heading = this.newHeading(hostId, 'down');
     const entries = await planDownload(this.ends(hostId, keepBoth), [path], DOWNLOADS);
-    return this.start(randomId(), entries!, { hostId, direction: 'down', maxBytes });
+    return this.start({ ...heading, maxBytes }, entries!);
   }
 
   async pause(id: string): Promise<void> {
-    const ledger = this.find(id);
+    const ledger = this.ledgers.require(id);
     if (isLive(ledger.transfer)) {
       await this.queue.stop(ledger, { state: 'paused' });
     }
@@ -140,7 +130,7 @@ export class Transfers {
 
   /** Continues a paused or failed transfer. With `position`, other failures stay as they are. */
   async retry(id: string, ask: AskConflict, position?: number): Promise<void> {
-    const ledger = await this.load(id);
+    const ledger = await this.ledgers.load(id);
     const changes = await planRetry(this.ends(ledger.transfer.hostId, ask), ledger, position);
     if (changes && canContinue(ledger.transfer)) {
       changes.forEach((change, at) => ledger.updateEntry(at, change));
@@ -150,17 +140,18 @@ export class Transfers {
 
   /** Files that have arrived stay. Those that are incomplete are removed. */
   async cancel(id: string): Promise<void> {
-    const ledger = await this.load(id);
+    const ledger = await this.ledgers.load(id);
     if (!isFinished(ledger.transfer)) {
       await this.queue.stop(ledger, { state: 'cancelled' });
     }
   }
 
   async verify(id: string): Promise<void> {
-    const ledger = await this.load(id);
+    const ledger = await this.ledgers.load(id);
     ledger.setActivity('verifying');
     try {
-      await verifyEntries(await this.connections.connect(ledger.transfer.hostId), ledger);
+      const connection = await reconnect(this.connections, ledger.transfer);
+      await verifyEntries(connection, this.deviceFiles, ledger);
     } finally {
       // A Retry may have begun meanwhile.
       if (!isLive(ledger.transfer)) {
@@ -173,36 +164,25 @@ export class Transfers {
   async clear(id: string): Promise<void> {
     const ledger = this.ledgers.get(id);
     if (ledger && isFinished(ledger.transfer)) {
-      this.ledgers.delete(id);
-      this.board.remove(id);
-      await ledger.delete();
+      await this.ledgers.delete(ledger);
     }
   }
 
   async clearFinished(keepNewest = 0): Promise<void> {
-    const finished = this.core.store.get(this.all).filter(isFinished);
-    await Promise.all(finished.slice(keepNewest).map(({ id }) => this.clear(id)));
+    const finished = this.ledgers.finished().slice(keepNewest);
+    await Promise.all(finished.map(ledger => this.ledgers.delete(ledger)));
   }
 
   /** Resolves when the transfer is no longer pending or active. */
   async whenStopped(id: string): Promise<Transfer> {
-    const ledger = this.find(id);
-    if (this.queue.isBusyWith(ledger)) {
-      await new Promise<void>((resolve) => {
-        const stop = this.onIdle((idle) => {
-          if (idle === ledger) {
-            stop();
-            resolve();
-          }
-        });
-      });
-    }
+    const ledger = this.ledgers.require(id);
+    await this.queue.whenIdle(ledger);
     return ledger.transfer;
   }
 
   /** Calls `listener` when a transfer is done, failed or cancelled. Returns what stops that. */
   onEnded(listener: (transfer: Transfer) => void): () => void {
-    return this.onIdle(({ transfer }) => {
+    return this.queue.onIdle(({ transfer }) => {
       if (transfer.state !== 'paused') {
         listener(transfer);
       }
@@ -211,7 +191,7 @@ export class Transfers {
 
   /** Calls `listener`, when an upload stops, for each folder that it may have changed. */
   onUploaded(listener: (hostId: string, folder: string) => void): () => void {
-    return this.onIdle(({ transfer, entries }) => {
+    return this.queue.onIdle(({ transfer, entries }) => {
       if (transfer.direction === 'up') {
         const folders = new Set(entries.map(entry => parentOf(entry.remotePath)));
         folders.forEach(folder => listener(transfer.hostId, folder));
@@ -219,95 +199,54 @@ export class Transfers {
     });
   }
 
-  private onIdle(listener: (ledger: Ledger) => void): () => void {
-    this.idleListeners.add(listener);
-    return () => void this.idleListeners.delete(listener);
-  }
-
-  private async upload(request: UploadRequest, from: Picked[], id: string): Promise<string | null> {
-    const { hostId, folder, ask } = request;
-    const entries = from.length > 0 ? await planUpload(this.ends(hostId, ask), from, folder) : null;
-    if (!entries?.length) {
-      return null;
+  private async upload(
+    { hostId, folder, ask }: UploadRequest,
+    pick: (workFolder: DevicePath) => Promise<Picked[]>,
+  ): Promise<string | null> {
+    const heading = this.newHeading(hostId, 'up');
+    const workFolder = inside(WORK, heading.id);
+    this.core.store.set(this.pickingFor, hostId);
+    try {
+      const picked = await pick(workFolder);
+      if (picked.length === 0) {
+        return null;
+      }
+      const entries = await planUpload(this.ends(hostId, ask), picked, folder);
+      return entries?.length ? await this.start(heading, entries) : null;
+    } catch (error) {
+      throw await toFailure(this.deviceFiles, error);
+    } finally {
+      this.core.store.set(this.pickingFor, null);
+      if (!this.ledgers.get(heading.id)) {
+        await this.deviceFiles.remove(workFolder);
+      }
     }
-    return this.start(id, entries, { hostId, direction: 'up' });
   }
 
-  private async start(id: string, entries: NewEntry[], heading: Heading): Promise<string> {
+  /** Comes before any picker or question, so that the answers are bound to this machine. */
+  private newHeading(hostId: string, direction: Transfer['direction']): Heading {
     this.core.gate.requireCore();
-    const ledger = this.track({
+    return { id: randomId(), hostId, route: findRoute(this.core.library, hostId).id, direction };
+  }
+
+  private async start(heading: Heading, entries: NewEntry[]): Promise<string> {
+    const ledger = this.ledgers.add({
       ...heading,
-      id,
       firstName: entries[0]!.label,
       remoteFolder: parentOf(entries[0]!.remotePath),
       itemCount: entries.length,
       createdAt: Date.now(),
       state: 'pending',
-      totals: sumUp([]),
+      totals: NO_TOTALS,
     });
     await ledger.load();
     ledger.add(entries);
     await this.queue.add(ledger);
     await this.clearFinished(MAX_FINISHED_KEPT);
-    return id;
-  }
-
-  private async wrapUp(ledger: Ledger): Promise<void> {
-    try {
-      if (isFinished(ledger.transfer)) {
-        await this.leftovers.clear(ledger);
-      }
-    } finally {
-      this.idleListeners.forEach(listener => listener(ledger));
-    }
-  }
-
-  private async restore(): Promise<void> {
-    for (const stored of await readTransfers(this.core.database)) {
-      const transfer: StoredTransfer = isLive(stored)
-        ? { ...stored, state: 'failed', failure: INTERRUPTED }
-        : stored;
-      const ledger = this.track(transfer);
-      this.board.show(transfer);
-      // The app was closed while a cancelled upload still waited on a silent link.
-      if (isFinished(transfer) && transfer.hasLeftovers) {
-        await this.leftovers.clear(ledger);
-      }
-    }
-    this.core.lifetime.background(this.leftovers.clearWorkExcept((id) => {
-      const transfer = this.ledgers.get(id)?.transfer;
-      return transfer ? !isFinished(transfer) : this.core.store.get(this.pickingFor) !== null;
-    }));
-  }
-
-  private async close(): Promise<void> {
-    this.idleListeners.clear();
-    this.queue.close();
-    await Promise.all([...this.ledgers.values()].map(ledger => ledger.close()));
-  }
-
-  private track(transfer: StoredTransfer): Ledger {
-    const ledger = new Ledger(this.core, transfer, shown => this.board.show(shown));
-    this.ledgers.set(transfer.id, ledger);
-    return ledger;
-  }
-
-  private find(id: string): Ledger {
-    const ledger = this.ledgers.get(id);
-    if (!ledger) {
-      throw new Failure('not-found', 'This transfer is no longer in the list.');
-    }
-    return ledger;
-  }
-
-  private async load(id: string): Promise<Ledger> {
-    const ledger = this.find(id);
-    await ledger.load();
-    return ledger;
+    return heading.id;
   }
 
   private ends(hostId: string, ask: AskConflict): Ends {
-    const { deviceFiles } = this.core.services;
-    return { connections: this.connections, deviceFiles, hostId, ask };
+    return { connections: this.connections, deviceFiles: this.deviceFiles, hostId, ask };
   }
 }

@@ -1,8 +1,8 @@
 import { randomBytes } from 'node:crypto';
 import { readlinkSync } from 'node:fs';
 import { expect, it, vi } from 'vitest';
+import { onOpenSshAndDropbear } from '../../../../test/server-fixtures';
 import { answering, digestOf, MB, startRig } from '../../../../test/transfers/rig';
-import { onOpenSshAndDropbear } from '../../../../test/transfers/servers';
 
 onOpenSshAndDropbear('uploading', (server) => {
   it('sends a large file byte for byte, and leaves nothing else at either end', async () => {
