@@ -23,12 +23,10 @@ export class MemoryFiles {
 
   async list(folder: DevicePath): Promise<DeviceEntry[]> {
     this.require(folder, 'folder');
-    const prefix = `${keyOf(folder)}/`;
-    return [...this.items]
-      .filter(([key]) => key.startsWith(prefix) && !key.includes('/', prefix.length))
-      .map(([key, item]) => {
-        return { name: decodeURIComponent(key.slice(prefix.length)), ...attributesOf(item) };
-      });
+    return this.keysBelow(folder)
+      .map(key => ({ key, names: key.split('/').slice(1).map(decodeURIComponent) }))
+      .filter(({ names }) => names.length === folder.names.length + 1)
+      .map(({ key, names }) => ({ name: names.at(-1)!, ...attributesOf(this.items.get(key)!) }));
   }
 
   async makeFolder(folder: DevicePath): Promise<void> {
@@ -42,7 +40,8 @@ export class MemoryFiles {
   }
 
   async remove(path: DevicePath): Promise<void> {
-    const doomed = [...this.items.keys()].filter(key => `${key}/`.startsWith(`${keyOf(path)}/`));
+    const isFile = this.items.get(keyOf(path))?.kind === 'file';
+    const doomed = [keyOf(path), ...isFile ? [] : this.keysBelow(path)];
     doomed.forEach(key => this.items.delete(key));
     await Promise.all(doomed.map(key => this.onChange(key)));
   }
@@ -99,6 +98,11 @@ export class MemoryFiles {
       this.require(file, 'file');
     }
     await this.set(file, { kind: 'file', size: bytes.length, modifiedMs: Date.now(), bytes });
+  }
+
+  private keysBelow(folder: DevicePath): string[] {
+    const prefix = `${keyOf(folder)}/`;
+    return [...this.items.keys()].filter(key => key.startsWith(prefix));
   }
 
   private async set(path: DevicePath, item: MemoryItem): Promise<void> {

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { Stack } from 'expo-router';
-import { useState } from 'react';
+import { useMemo, useState } from 'react';
 import { ScrollView, View } from 'react-native';
 import { KeyboardAvoidingView, KeyboardAwareScrollView, KeyboardStickyView, useKeyboardState } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -112,6 +112,10 @@ function Page({ children }: { children: ReactNode }): ReactNode {
 }
 
 function NativeHeader({ title, actions }: Pick<ScreenProps, 'title' | 'actions'>): ReactNode {
-  const headerRight = (): ReactNode => <View className="flex-row items-center">{actions}</View>;
-  return <Stack.Screen options={{ title, headerRight: actions ? headerRight : undefined }} />;
+  // New options redraw the whole stack, which a screen that shows progress must not cause.
+  const options = useMemo(() => {
+    const headerRight = (): ReactNode => <View className="flex-row items-center">{actions}</View>;
+    return { title, headerRight: actions ? headerRight : undefined };
+  }, [title, actions]);
+  return <Stack.Screen options={options} />;
 }

@@ -22,7 +22,7 @@ const LOOKS: Record<TransferEntry['state'], { icon: LucideIcon; iconTone: Tone }
 const VERDICTS = {
   same: 'SHA-256 matches.',
   different: 'It differs from the file that the host has now.',
-  unchecked: 'The host could not check it.',
+  unchecked: 'Not checked: it is gone or unreadable at one end.',
 };
 
 interface EntryRowProps {

@@ -1,6 +1,8 @@
 import type { Transfer, TransferEntry } from '@shellhaul/workbench/transfers/transfer';
 import type { ReactNode } from 'react';
 import type { Group } from '../../ui/card-list';
+import { progressOf } from '@shellhaul/workbench/transfers/describe';
+import { isLive } from '@shellhaul/workbench/transfers/transfer';
 import { useLocalSearchParams } from 'expo-router';
 import { useAtomValue } from 'jotai';
 import { useEffect, useMemo, useState } from 'react';
@@ -47,14 +49,22 @@ function TransferDetail({ transfer }: { transfer: Transfer }): ReactNode {
   );
 }
 
-/** Read again each time that the transfer changes. */
+/** Listing takes longer the more files there are, so a live transfer is read once a percent. */
 function useEntries(transfer: Transfer): TransferEntry[] {
   const { transfers, lifetime } = useWorkbench();
   const [entries, setEntries] = useState<TransferEntry[]>([]);
+  const { id } = transfer;
+  const version = isLive(transfer) ? coarseProgressOf(transfer) : transfer;
   useEffect(() => {
-    lifetime.background(transfers.entries(transfer.id).then(setEntries));
-  }, [transfers, lifetime, transfer]);
+    lifetime.background(transfers.entries(id).then(setEntries));
+  }, [transfers, lifetime, id, version]);
   return entries;
+}
+
+function coarseProgressOf(transfer: Transfer): string {
+  const { files, doneFiles, failed } = transfer.totals;
+  const fractions = [progressOf(transfer), doneFiles / files, failed / files];
+  return [files, ...fractions.map(fraction => Math.ceil(fraction * 100))].join();
 }
 
 function groupEntries(entries: TransferEntry[], state: Transfer['state']): Group<TransferEntry>[] {

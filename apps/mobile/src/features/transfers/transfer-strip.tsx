@@ -35,6 +35,7 @@ export function TransferStrip({ hostId }: { hostId: string }): ReactNode {
 
 function LeadingTransfer({ transfer, others }: { transfer: Transfer; others: number }): ReactNode {
   const { main, cancel } = useTransferActions(transfer);
+  const { failure } = transfer;
   const title = titleOf(transfer);
   return (
     <View className="flex-row items-center border-t border-rule bg-card pr-1">
@@ -47,7 +48,9 @@ function LeadingTransfer({ transfer, others }: { transfer: Transfer; others: num
         <View className="flex-1">
           <Text variant="detail" tone="ink" numberOfLines={1} className="font-medium">{title}</Text>
           <TransferProgress transfer={transfer} />
-          <Text variant="detail" numberOfLines={1}>{paceOf(transfer) ?? statusOf(transfer)}</Text>
+          <Text variant="detail" tone={failure ? 'danger' : undefined} numberOfLines={2}>
+            {failure ?? paceOf(transfer) ?? statusOf(transfer)}
+          </Text>
         </View>
         {others > 0 && <Badge label={`${others} more`} />}
       </Pressable>
