@@ -2,7 +2,9 @@ import type { RefusedEdit } from '@shellhaul/sync/replica';
 import type { ReactNode } from 'react';
 import { recordKey } from '@shellhaul/model/records';
 import { unreadableName } from '@shellhaul/sync/record-words';
-import { discardRefused, retryRefused } from '@shellhaul/sync/refused-edits';
+import { discardRefused, keepRefusedAsOwn, retryRefused } from '@shellhaul/sync/refused-edits';
+import { isShareable } from '@shellhaul/sync/sharing';
+import { PERSONAL_WORKSPACE } from '@shellhaul/sync/workspace-ids';
 import { useAtomValue } from 'jotai';
 import { CircleHelp } from 'lucide-react';
 import { Fragment } from 'react';
@@ -79,6 +81,9 @@ function RefusedCard({ record, reason }: RefusedEdit): ReactNode {
     <>
       <Button variant="caution" onPress={() => discardRefused(replica, record)}>Discard</Button>
       <Button onPress={() => retryRefused(replica, [record])}>Retry</Button>
+      {record.workspaceId !== PERSONAL_WORKSPACE && isShareable(record) && (
+        <Button onPress={() => keepRefusedAsOwn(replica, record)}>Keep as my own</Button>
+      )}
     </>
   );
   return <RecordCard record={record} detail={reason} actions={actions} />;

@@ -22,16 +22,19 @@ export class HostPlanner {
   private readonly savedLabels: Set<string>;
   private readonly savedByRoute: Map<string, Hop>;
   private readonly namedByRoute: Map<string, Stop>;
-  private readonly namedLabels: Set<string>;
   private readonly planned = new Map<string, PlannedHost>();
 
-  constructor(savedHosts: readonly Hop[], private readonly named: Stop[]) {
+  /** `names` also has those of the config's hosts that were skipped. */
+  constructor(
+    savedHosts: readonly Hop[],
+    private readonly named: Stop[],
+    private readonly names: Set<string>,
+  ) {
     const byId = new Map(savedHosts.map(host => [host.id, host]));
     this.savedIds = new Set(byId.keys());
     this.savedLabels = new Set(savedHosts.map(host => host.data.label));
     this.savedByRoute = new Map(savedHosts.map(host => [savedRouteOf(host, byId), host]));
     this.namedByRoute = new Map(named.toReversed().map(stop => [routeOf(stop), stop]));
-    this.namedLabels = new Set(named.map(stop => stop.data.label));
   }
 
   plan(): PlannedHost[] {
@@ -64,7 +67,7 @@ export class HostPlanner {
   /** The config's own host for a jump, or else a new one whose label is none of theirs. */
   private entryFor(jump: Stop): Stop {
     const { label } = jump.data;
-    const distinct = this.namedLabels.has(label) ? labelWithSuffix(label, ' (jump)') : label;
+    const distinct = this.names.has(label) ? labelWithSuffix(label, ' (jump)') : label;
     return this.namedByRoute.get(routeOf(jump))
       ?? { ...jump, data: { ...jump.data, label: distinct } };
   }

@@ -42,7 +42,7 @@ function planConfig(config: Config, options: ImportOptions): ImportPlan {
   const finder = new RouteFinder(config, options.defaultUsername);
   const { stops, skipped } = findRoutes(config, finder);
   return {
-    hosts: new HostPlanner(options.savedHosts, stops).plan(),
+    hosts: new HostPlanner(options.savedHosts, stops, new Set(config.named.keys())).plan(),
     skipped: [...skipped, ...skippedLines(config)],
     usesDefaultUsername: finder.hasUsedDefaultUsername,
     problem: config.named.size === 0 ? NO_HOSTS : undefined,
