@@ -112,10 +112,11 @@ describe('axe finds nothing serious', () => {
 
   it('on each page of the library, with its panel open', async () => {
     const { userId } = phone.account;
+    const template = { name: 'A', port: 22, username: '', tags: [], notes: '' };
     const key = { userId, fingerprint: 'SHA256:a', publicKey: 'ssh-ed25519 AAAA', label: 'A' };
     await addRecord(phone, 'savedCommand', commandData({ title: 'A' }));
     await addRecord(phone, 'variable', { name: 'A', value: '1', scope: 'global' });
-    await addRecord(phone, 'hostTemplate', { name: 'A', port: 1, username: '', tags: [], notes: '' });
+    await addRecord(phone, 'hostTemplate', template);
     await addRecord(phone, 'publishedKey', { ...key, provisionedHostIds: [hosts[0].id] });
 
     for (const name of ['Commands', 'Variables', 'Templates', 'Public keys']) {
@@ -133,7 +134,8 @@ describe('axe finds nothing serious', () => {
     await fill(page, { Port: 'none' });
     await tap(page, 'Save');
 
-    for (const opener of [page.getByLabel('Jump host'), button(page, 'More'), button(page, 'Tag')]) {
+    const openers = [page.getByLabel('Jump host'), button(page, 'More'), button(page, 'Tag')];
+    for (const opener of openers) {
       await opener.click();
       expect.soft(await seriousFaults(page)).toEqual([]);
       await page.keyboard.press('Escape');

@@ -177,8 +177,9 @@ it('imports a picked SSH config once, however often it is picked', async () => {
   const buffer = Buffer.from('\uFEFFHost db\r\n  User pg\r\n  ProxyJump ops@gate\r\n');
   async function pickConfig() {
     await tap(page, 'Import SSH config');
-    const [picker] = await Promise.all([page.waitForEvent('filechooser'), tap(page, 'Pick a file')]);
-    await picker.setFiles({ name: 'config', mimeType: 'text/plain', buffer });
+    const picker = page.waitForEvent('filechooser');
+    await tap(page, 'Pick a file');
+    await (await picker).setFiles({ name: 'config', mimeType: 'text/plain', buffer });
   }
 
   await pickConfig();

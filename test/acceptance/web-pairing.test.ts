@@ -92,7 +92,8 @@ it('can be installed as an app', async ({ onTestFinished }) => {
   const page = await profile.newPage();
   await page.goto(server.url);
   const devTools = await profile.newCDPSession(page);
+  const { manifest } = await devTools.send('Page.getAppManifest');
 
   expect(await devTools.send('Page.getInstallabilityErrors')).toEqual({ installabilityErrors: [] });
-  expect(await devTools.send('Page.getAppManifest')).toMatchObject({ manifest: { name: 'Shellhaul' } });
+  expect(manifest.name).toBe('Shellhaul');
 });

@@ -3,6 +3,7 @@ import { build } from 'vite';
 import { expect, it } from 'vitest';
 
 const REPOSITORY = join(import.meta.dirname, '../../..');
+const SSH_LIBRARY = /ssh|sftp|xterm|nacl|asn1|bcrypt|socket/i;
 
 it('holds no SSH code', async () => {
   const configFile = join(import.meta.dirname, '../vite.config.ts');
@@ -19,5 +20,5 @@ it('holds no SSH code', async () => {
 
   expect(new Set(ownPackages)).toEqual(new Set(['apps/web', 'packages/model', 'packages/sync']));
   expect(libraries).toContainEqual(expect.stringContaining('react-dom'));
-  expect(libraries.filter(file => /ssh|sftp|xterm|nacl|asn1|bcrypt|socket/i.test(file))).toEqual([]);
+  expect(libraries.filter(file => SSH_LIBRARY.test(file))).toEqual([]);
 });

@@ -1,3 +1,4 @@
+import type { ReactNode } from 'react';
 import { createRootRoute, createRoute, createRouter, Navigate } from '@tanstack/react-router';
 import { ChangesPage } from './changes/changes-page';
 import { CommandsPage } from './commands/commands-page';
@@ -11,10 +12,14 @@ import { Layout } from './shell/layout';
 import { TemplatesPage } from './templates/templates-page';
 import { VariablesPage } from './variables/variables-page';
 
+function GoHome(): ReactNode {
+  return <Navigate to="/" replace />;
+}
+
 const root = createRootRoute({
   component: Layout,
   validateSearch: panelRequestSchema,
-  notFoundComponent: () => <Navigate to="/" replace />,
+  notFoundComponent: GoHome,
 });
 const getParentRoute = (): typeof root => root;
 

@@ -1,5 +1,5 @@
-import type { Host, RecordRef, Variable } from '@shellhaul/model/records';
 import type { Hop } from '@shellhaul/model/jump-chain';
+import type { Host, RecordRef, Variable } from '@shellhaul/model/records';
 import type { Replica } from './replica';
 import type { Edit } from './replica-store';
 import { countOf, listNames } from '@shellhaul/model/wording';

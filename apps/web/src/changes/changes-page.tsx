@@ -19,7 +19,7 @@ import { useSyncStatus } from './sync-status';
 
 const MAX_SHOWN = 50;
 const NOTHING_WAITS = 'Nothing waits to be sent. Conflicts and refused changes would show here.';
-const UNREADABLE = 'A newer Shellhaul wrote this. Reload the page to read it.';
+const TOO_NEW = 'A newer Shellhaul wrote this. Reload the page to read it.';
 
 export function ChangesPage(): ReactNode {
   const { replica } = useSession();
@@ -50,7 +50,7 @@ export function ChangesPage(): ReactNode {
             {record => <RecordCard record={record} />}
           </Group>
           <Group title="Not readable here" items={unreadable} keyOf={recordKey}>
-            {each => <ItemCard icon={CircleHelp} title={unreadableName(each)} detail={UNREADABLE} />}
+            {each => <ItemCard icon={CircleHelp} title={unreadableName(each)} detail={TOO_NEW} />}
           </Group>
         </div>
       </div>

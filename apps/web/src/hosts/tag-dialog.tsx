@@ -28,7 +28,7 @@ function TagDialog({ hosts, onClose }: { hosts: Host[]; onClose: () => void }): 
     const edits = hosts
       .flatMap(({ id }) => replica.get('host', id) ?? [])
       .map(host => ({ ...host, data: { ...host.data, tags: change(host.data.tags) } }));
-    write(edits, announcement).then(onClose, (failure: unknown) => setError(describeError(failure)));
+    write(edits, announcement).then(onClose, failure => setError(describeError(failure)));
   }
 
   function add(event: SyntheticEvent): void {

@@ -1,14 +1,15 @@
+import type { LeftOut } from '@shellhaul/model/ssh-config/choice';
 import type { ChangeEvent, ReactNode } from 'react';
-import { MAX_CONFIG_BYTES } from '@shellhaul/model/ssh-config/config';
+import { Failure } from '@shellhaul/model/failure';
 import { chosenHosts } from '@shellhaul/model/ssh-config/choice';
+import { MAX_CONFIG_BYTES } from '@shellhaul/model/ssh-config/config';
 import { planImport } from '@shellhaul/model/ssh-config/plan-import';
 import { decodeTextFile } from '@shellhaul/model/text-file';
-import { Failure } from '@shellhaul/model/failure';
 import { countOf } from '@shellhaul/model/wording';
 import { importOf } from '@shellhaul/sync/host-edits';
 import { useNavigate } from '@tanstack/react-router';
 import { FolderOpen } from 'lucide-react';
-import { useMemo, useRef, useState } from 'react';
+import { useDeferredValue, useMemo, useRef, useState } from 'react';
 import { useWrite } from '../session/changes';
 import { useRecords } from '../session/context';
 import { attempt } from '../ui/action';
@@ -24,13 +25,17 @@ export function ImportPage(): ReactNode {
   const write = useWrite();
   // Absent until something is typed or picked, so that an empty file gets its message.
   const [text, setText] = useState<string>();
-  const [defaultUsername, setDefaultUsername] = useState('');
-  const [leftOutIds, setLeftOutIds] = useState<ReadonlySet<string>>(() => new Set());
+  const [username, setUsername] = useState('');
+  const [leftOut, setLeftOut] = useState<LeftOut>(() => new Set());
+  // A long config is slow to plan, so the preview trails the typing.
+  const plannedText = useDeferredValue(text);
+  const plannedUsername = useDeferredValue(username);
   const plan = useMemo(() => {
-    return planImport(text ?? '', { savedHosts, defaultUsername });
-  }, [text, savedHosts, defaultUsername]);
-  const chosen = chosenHosts(plan, leftOutIds);
+    return planImport(plannedText ?? '', { savedHosts, defaultUsername: plannedUsername });
+  }, [plannedText, savedHosts, plannedUsername]);
+  const chosen = chosenHosts(plan, leftOut);
   const amount = countOf(chosen.length, 'host');
+  const canImport = chosen.length > 0 && plannedText === text && plannedUsername === username;
   useDiscardGuard(Boolean(text));
 
   async function importChosen(): Promise<void> {
@@ -48,7 +53,7 @@ export function ImportPage(): ReactNode {
             label="SSH config"
             placeholder={'Host web-1\n  HostName web-1.example.org\n  User deploy'}
             hint="It is read in this browser. Only the hosts that you import are sent."
-            error={text === undefined ? undefined : plan.problem}
+            error={plannedText === undefined ? undefined : plan.problem}
             value={text ?? ''}
             onChange={setText}
           />
@@ -58,16 +63,16 @@ export function ImportPage(): ReactNode {
               isCode
               label="Username for hosts with no User"
               hint="ssh would take your username on this computer."
-              value={defaultUsername}
-              onChange={setDefaultUsername}
+              value={username}
+              onChange={setUsername}
             />
           )}
         </div>
-        <ImportPreview plan={plan} leftOutIds={leftOutIds} onLeaveOut={setLeftOutIds} />
+        <ImportPreview plan={plan} leftOut={leftOut} onLeaveOut={setLeftOut} />
       </div>
       <div className="flex justify-end gap-2 border-t p-2.5">
         <Button variant="plain" onPress={() => navigate({ to: '/' })}>Cancel</Button>
-        <Button variant="primary" disabled={chosen.length === 0} onPress={importChosen}>
+        <Button variant="primary" disabled={!canImport} onPress={importChosen}>
           Import {amount}
         </Button>
       </div>

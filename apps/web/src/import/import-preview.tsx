@@ -1,26 +1,27 @@
-import type { HostChoice } from '@shellhaul/model/ssh-config/choice';
+import type { HostChoice, LeftOut } from '@shellhaul/model/ssh-config/choice';
 import type { ImportPlan } from '@shellhaul/model/ssh-config/plan-import';
+import type { Skipped } from '@shellhaul/model/ssh-config/skipped-lines';
 import type { ReactNode } from 'react';
 import { addressOf } from '@shellhaul/model/host-list';
 import { choicesOf, toggled } from '@shellhaul/model/ssh-config/choice';
-import { clsx } from 'clsx';
 import { FileInput } from 'lucide-react';
+import { useState } from 'react';
 import { Badge } from '../ui/badge';
+import { Button } from '../ui/button';
 import { EmptyState } from '../ui/empty-state';
 import { Section } from '../ui/page';
 
 const INTRODUCTION = 'Paste or pick your ~/.ssh/config to see its hosts here. Nothing in it is '
   + 'run, and no key is read.';
-/** The browser lays out only the rows in view. */
-const ROW = '[contain-intrinsic-size:auto_3.5rem] [content-visibility:auto]';
+const FIRST_ROWS = 100;
 
 interface ImportPreviewProps {
   plan: ImportPlan;
-  leftOutIds: ReadonlySet<string>;
-  onLeaveOut: (ids: ReadonlySet<string>) => void;
+  leftOut: LeftOut;
+  onLeaveOut: (leftOut: LeftOut) => void;
 }
 
-export function ImportPreview({ plan, leftOutIds, onLeaveOut }: ImportPreviewProps): ReactNode {
+export function ImportPreview({ plan, leftOut, onLeaveOut }: ImportPreviewProps): ReactNode {
   const { hosts, skipped } = plan;
   if (hosts.length + skipped.length === 0) {
     return (
@@ -35,34 +36,42 @@ export function ImportPreview({ plan, leftOutIds, onLeaveOut }: ImportPreviewPro
       tabIndex={0}
       className="min-w-0 space-y-6 break-words p-4 !-outline-offset-2 md:overflow-auto"
     >
-      {skipped.length > 0 && (
-        <Section title="Skipped">
-          <ul className="divide-y rounded-xl border">
-            {skipped.map(({ line, subject, reason }) => (
-              <li key={`${line} ${subject}`} className={clsx(ROW, 'px-3 py-2 text-detail')}>
-                <p className="float-right pl-3 text-faint">Line {line}</p>
-                <p className="font-mono text-warn">{subject}</p>
-                <p className="text-soft">{reason}</p>
-              </li>
-            ))}
-          </ul>
-        </Section>
-      )}
-      {hosts.length > 0 && (
-        <Section title="Hosts">
-          <ul className="divide-y rounded-xl border">
-            {choicesOf(plan, leftOutIds).map(choice => (
-              <li key={choice.key} className={ROW}>
-                <HostRow
-                  choice={choice}
-                  onToggle={() => onLeaveOut(toggled(leftOutIds, choice.host.id))}
-                />
-              </li>
-            ))}
-          </ul>
-        </Section>
-      )}
+      <List title="Skipped" items={skipped} keyOf={({ line, subject }) => `${line} ${subject}`}>
+        {each => <SkippedRow {...each} />}
+      </List>
+      <List title="Hosts" items={choicesOf(plan, leftOut)} keyOf={choice => choice.key}>
+        {each => <HostRow choice={each} onToggle={() => onLeaveOut(toggled(leftOut, each.host))} />}
+      </List>
     </section>
+  );
+}
+
+interface ListProps<Item> {
+  title: string;
+  items: Item[];
+  keyOf: (item: Item) => string;
+  children: (item: Item) => ReactNode;
+}
+
+function List<Item>({ title, items, keyOf, children }: ListProps<Item>): ReactNode {
+  const [limit, setLimit] = useState(FIRST_ROWS);
+  return items.length > 0 && (
+    <Section title={title}>
+      <ul className="divide-y rounded-xl border">
+        {items.slice(0, limit).map(item => <li key={keyOf(item)}>{children(item)}</li>)}
+      </ul>
+      {items.length > limit && <Button onPress={() => setLimit(limit * 2)}>Show more</Button>}
+    </Section>
+  );
+}
+
+function SkippedRow({ line, subject, reason }: Skipped): ReactNode {
+  return (
+    <div className="px-3 py-2 text-detail">
+      <p className="float-right pl-3 text-faint">Line {line}</p>
+      <p className="font-mono text-warn">{subject}</p>
+      <p className="text-soft">{reason}</p>
+    </div>
   );
 }
 

@@ -53,7 +53,9 @@ export function KeysPage(): ReactNode {
       columns={columns}
       empty={<EmptyState icon={KeyRound} title="No published keys" message={HOW_TO_PUBLISH} />}
     >
-      {open && <KeyPanel key={openKey} record={open} member={memberOf(open)} hosts={hostsOf(open)} />}
+      {open && (
+        <KeyPanel key={openKey} record={open} member={memberOf(open)} hosts={hostsOf(open)} />
+      )}
     </ListPage>
   );
 }

@@ -42,7 +42,8 @@ export class Visit {
     while (Date.now() < expiresAtMs) {
       await new Promise(resolve => setTimeout(resolve, POLL_MS));
       // The code outlives a poll that fails, so the next one just asks again.
-      const state = await readPairingState(this.api).catch(() => ({ kind: 'waiting', id }) as const);
+      const state = await readPairingState(this.api)
+        .catch(() => ({ kind: 'waiting', id }) as const);
       if (state.kind === 'paired') {
         return state;
       }

@@ -30,7 +30,7 @@ const FILE_SORTS = [
 export function PreferencesPage(): ReactNode {
   return (
     <Page title="Preferences">
-      <div className="relative grid gap-12 overflow-auto p-6 lg:grid-cols-[repeat(2,minmax(0,28rem))]">
+      <div className="relative grid gap-12 overflow-auto p-6 lg:grid-cols-[26rem_24rem]">
         <PreferencesForm />
         <ShortcutList />
       </div>

@@ -17,7 +17,7 @@ interface PanelControl extends PanelRequest {
 }
 
 export function usePanel(): PanelControl {
-  const { panel, record } = useSearch({ from: '__root__' });
+  const { panel, record } = useSearch({ strict: false, select: (search: PanelRequest) => search });
   const navigate = useNavigate();
   return {
     panel,

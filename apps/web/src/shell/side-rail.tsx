@@ -1,5 +1,4 @@
 import type { RecordType } from '@shellhaul/model/records';
-import type { LinkProps } from '@tanstack/react-router';
 import type { LucideIcon } from 'lucide-react';
 import type { ReactNode } from 'react';
 import { Link } from '@tanstack/react-router';
@@ -31,7 +30,7 @@ export function SideRail(): ReactNode {
 }
 
 interface RailLinkProps {
-  to: LinkProps['to'];
+  to: string;
   label: string;
   icon: LucideIcon;
   iconColor?: string;

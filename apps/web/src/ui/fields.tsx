@@ -146,7 +146,7 @@ export function SwitchField(props: FieldWords & Bound<boolean>): ReactNode {
         className="w-10 rounded-full bg-outline p-0.5 disabled:opacity-50 aria-checked:bg-accent"
       >
         <Switch.Thumb
-          className="block size-5 rounded-full bg-card transition data-[state=checked]:translate-x-4"
+          className="block size-5 rounded-full bg-card transition-all data-[state=checked]:ml-4"
         />
       </Switch.Root>
     </div>

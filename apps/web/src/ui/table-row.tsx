@@ -76,9 +76,9 @@ export function TableRow<Item>(props: TableRowProps<Item>): ReactNode {
       aria-rowindex={index + 2}
       aria-selected={isSelected}
       className={clsx(
-        'absolute inset-x-0 flex cursor-default border-b border-rule/60 px-2 ring-inset ring-accent',
+        'absolute inset-x-0 flex cursor-default border-b border-rule/60 px-2',
         isSelected || isOpen ? 'bg-tint/60' : 'hover:bg-page/60',
-        isAtCursor && 'group-focus-visible:ring-2',
+        isAtCursor && 'ring-inset ring-accent group-focus-visible:ring-2',
       )}
       style={{ top: index * ROW_PIXELS, height: ROW_PIXELS }}
     >
@@ -101,7 +101,11 @@ export function TableRow<Item>(props: TableRowProps<Item>): ReactNode {
       ))}
       {menuOf && (
         <div role="gridcell" className={EDGE_CELL}>
-          <MenuButton label={`More for ${name}`} items={menuOf(item)} tabIndex={isAtCursor ? 0 : -1} />
+          <MenuButton
+            label={`More for ${name}`}
+            items={menuOf(item)}
+            tabIndex={isAtCursor ? 0 : -1}
+          />
         </div>
       )}
     </div>

@@ -1,6 +1,9 @@
 import type { PlannedHost } from './host-planner';
 import type { ImportPlan } from './plan-import';
 
+/** The labels that the user has unticked. Unlike ids, they outlast a change to an address. */
+export type LeftOut = ReadonlySet<string>;
+
 /** A row of the preview. */
 export interface HostChoice {
   key: string;
@@ -11,9 +14,9 @@ export interface HostChoice {
 }
 
 /** The new hosts to save. One that was left out stays in if a chosen one jumps through it. */
-export function chosenHosts(plan: ImportPlan, leftOutIds: ReadonlySet<string>): PlannedHost[] {
+export function chosenHosts(plan: ImportPlan, leftOut: LeftOut): PlannedHost[] {
   const newHosts = new Map(plan.hosts.filter(host => !host.isSaved).map(host => [host.id, host]));
-  const chosen = new Set([...newHosts.values()].filter(host => !leftOutIds.has(host.id)));
+  const chosen = new Set([...newHosts.values()].filter(host => !leftOut.has(host.data.label)));
   // A Set's loop also visits what is added to it meanwhile.
   for (const { data } of chosen) {
     const jumpHost = newHosts.get(data.jumpHostId ?? '');
@@ -24,8 +27,8 @@ export function chosenHosts(plan: ImportPlan, leftOutIds: ReadonlySet<string>): 
   return [...chosen];
 }
 
-export function choicesOf(plan: ImportPlan, leftOutIds: ReadonlySet<string>): HostChoice[] {
-  const chosen = new Set(chosenHosts(plan, leftOutIds));
+export function choicesOf(plan: ImportPlan, leftOut: LeftOut): HostChoice[] {
+  const chosen = new Set(chosenHosts(plan, leftOut));
   const neededIds = new Set(Array.from(chosen, host => host.data.jumpHostId));
   return plan.hosts.map((host) => {
     // Two names for one saved host share its id.
@@ -37,7 +40,7 @@ export function choicesOf(plan: ImportPlan, leftOutIds: ReadonlySet<string>): Ho
   });
 }
 
-export function toggled(leftOutIds: ReadonlySet<string>, id: string): ReadonlySet<string> {
-  const ids = new Set(leftOutIds);
-  return ids.delete(id) ? ids : ids.add(id);
+export function toggled(leftOut: LeftOut, { data: { label } }: PlannedHost): LeftOut {
+  const labels = new Set(leftOut);
+  return labels.delete(label) ? labels : labels.add(label);
 }

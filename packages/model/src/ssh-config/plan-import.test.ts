@@ -46,10 +46,9 @@ describe('a host that needs a proxy is never a direct one', () => {
   });
 
   it('when its jump host is left out of the choice', () => {
-    const planned = plan(BEHIND_BASTION);
-    const bastion = planned.hosts.find(host => host.data.label === 'bastion');
+    const chosen = chosenHosts(plan(`${BEHIND_BASTION}\nHost web`), new Set(['bastion', 'web']));
 
-    expect(chosenHosts(planned, new Set([bastion.id]))).toContain(bastion);
+    expect(labelsOf(chosen)).toEqual(['db', 'bastion']);
   });
 });
 

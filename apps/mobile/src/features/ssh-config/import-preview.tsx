@@ -1,4 +1,4 @@
-import type { HostChoice } from '@shellhaul/model/ssh-config/choice';
+import type { HostChoice, LeftOut } from '@shellhaul/model/ssh-config/choice';
 import type { PlannedHost } from '@shellhaul/model/ssh-config/host-planner';
 import type { ImportPlan } from '@shellhaul/model/ssh-config/plan-import';
 import type { Skipped } from '@shellhaul/model/ssh-config/skipped-lines';
@@ -34,12 +34,11 @@ interface ImportPreviewProps extends UsernameProps {
 
 export function ImportPreview(props: ImportPreviewProps): ReactNode {
   const { plan, onEditText, onImport, ...username } = props;
-  const [leftOutIds, setLeftOutIds] = useState<ReadonlySet<string>>(() => new Set());
-  const chosen = chosenHosts(plan, leftOutIds);
-  const toggle = (id: string): void => setLeftOutIds(toggled(leftOutIds, id));
+  const [leftOut, setLeftOut] = useState<LeftOut>(() => new Set());
+  const chosen = chosenHosts(plan, leftOut);
   const groups: Group<Line>[] = [
     { title: 'Skipped', items: plan.skipped },
-    { title: 'Hosts', items: choicesOf(plan, leftOutIds) },
+    { title: 'Hosts', items: choicesOf(plan, leftOut) },
   ];
 
   const footer = (
@@ -60,7 +59,7 @@ export function ImportPreview(props: ImportPreviewProps): ReactNode {
         keyOf={keyOf}
         header={plan.usesDefaultUsername ? <UsernameCard {...username} /> : undefined}
         renderRow={line => 'host' in line
-          ? <HostRow choice={line} onToggle={() => toggle(line.host.id)} />
+          ? <HostRow choice={line} onToggle={() => setLeftOut(toggled(leftOut, line.host))} />
           : <SkippedRow {...line} />}
       />
     </Screen>
