@@ -9,8 +9,8 @@ export const DATA_FOLDER = join(import.meta.dirname, '../.dev-data');
 
 export const WEB_EDITOR_COMMAND: ConcurrentlyCommandInput = {
   name: 'web',
-  command: 'vite',
-  cwd: join(import.meta.dirname, 'web'),
+  command: 'tsx start-web.ts',
+  cwd: import.meta.dirname,
 };
 
 export function expoCommand(
