@@ -33,12 +33,13 @@ export async function addSamples(workbench: Workbench, login: DemoLogin): Promis
 
   // A preview and a real phone reach the demo host at different addresses, so each has its record.
   const hostId = idFromName(`ssh://${hostname}:${port}`, idFromName.URL);
+  const address = { hostname, port, username };
   await addAsOld(library, [
     {
       type: 'host',
       id: hostId,
       workspaceId: PERSONAL_WORKSPACE,
-      data: { label: 'Demo host', hostname, port, username, authMethod: 'password', tags: ['demo'] },
+      data: { label: 'Demo host', ...address, authMethod: 'password', tags: ['demo'] },
     },
     {
       type: 'hostTemplate',

@@ -30,7 +30,12 @@ export function useCredentialActions(): CredentialActions {
       message: 'Pick one that they accept. Your other devices keep using their own.',
       choices: [
         ...ownKeys,
-        { value: '/keys/import', icon: FileKey, label: 'Import a key', detail: 'Then pick it here.' },
+        {
+          value: '/keys/import',
+          icon: FileKey,
+          label: 'Import a key',
+          detail: 'Then pick it here.',
+        },
         {
           value: '/keys',
           icon: Plus,
