@@ -1,6 +1,6 @@
 import { defineConfig } from 'vitest/config';
 
-const SERVER_TESTS = 'test/{api,sync}/**/*.test.ts';
+const SERVER_TESTS = 'test/{api,sync,teams}/**/*.test.ts';
 
 const shared = {
   testTimeout: 60_000,
