@@ -3,6 +3,8 @@ import { afterEach, describe, expect, it, vi } from 'vitest';
 import { inDays } from '../../../../dev/billing.fake';
 import { newEmail } from '../../../../test/api/client';
 import { MemoryServer } from '../../../../test/api/memory-server';
+import { startRealServer } from '../../../../test/api/real-server';
+import { addMember, memberPath, newTeam } from '../../../../test/api/teams';
 import { LAPSED, SUBSCRIBED } from '../../../../test/api/test-server';
 import { launchOnNewDevice } from '../../../../test/device/launch';
 import { endTrial, planOf } from '../../../../test/plans';
@@ -115,6 +117,21 @@ describe('a subscription', () => {
     device.foreground.set(true);
 
     await expect.poll(() => planOf(workbench)).toBe('subscribed');
+  });
+
+  it('is lent by a seat in a team, until the member is removed', async () => {
+    const server = await forThisTest(startRealServer());
+    const team = await newTeam(server);
+    const member = await addMember(server, team);
+    const { workbench } = await launchOnNewDevice({ defaultServerUrl: server.url });
+    await endTrial(workbench);
+
+    await signIn(workbench, server, member.account.email);
+    expect(planOf(workbench)).toBe('subscribed');
+
+    await team.owner.ask(`DELETE ${memberPath(team, member)}`);
+    await workbench.plans.restore();
+    expect(planOf(workbench)).toBe('expired');
   });
 });
 
