@@ -83,9 +83,21 @@ describeWith(['openssh'], 'what a host gets', () => {
     expect(stored).not.toContain('hunter2');
   });
 
-  it('needs its one-time value anew on "Run again"', async () => {
+  it('has the same one-time value on "Run again", and not the saved one', async () => {
+    const phone = await compose({ body: 'true {{VERSION}}' }, { server });
+    await phone.composer.values.save('VERSION', '1.0', 'all');
+    phone.composer.values.giveOnce('VERSION', '2.0');
+    const run = await runToEnd(phone);
+
+    await phone.composer.reviewAgain(run.source, [run.hostId], 'together');
+
+    expect(phone.review().targets[0].text).toBe('true 2.0');
+  });
+
+  it('needs its secret anew on "Run again", though a value of that name is saved', async () => {
     const phone = await compose({ body: 'true {{A}}' }, { server });
-    phone.composer.values.giveOnce('A', 'once');
+    await phone.composer.values.save('A', 'saved', 'all');
+    phone.composer.values.giveOnce('A', 'hunter2', { isSecret: true });
     const run = await runToEnd(phone);
 
     await phone.composer.reviewAgain(run.source, [run.hostId], 'together');

@@ -68,10 +68,11 @@ export class Composer {
     this.drafts.replace({ ...content, origin, command: { id, workspaceId } });
   }
 
-  /** Makes an earlier run the draft. Its variables are resolved afresh. */
+  /** Makes an earlier run the draft, with its one-time values. Saved ones are read afresh. */
   async reviewAgain(origin: RunSource, hostIds: string[], order: RunOrder): Promise<void> {
     await this.drafts.load();
-    this.drafts.replace({ body: origin.body, options: origin.options, origin, hostIds, order });
+    const { body, options, oneTimeValues = [] } = origin;
+    this.drafts.replace({ body, options, oneTimeValues, origin, hostIds, order });
   }
 
   /** Picks all of `hostIds`, or drops them if all are picked already. */

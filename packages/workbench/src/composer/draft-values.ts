@@ -1,8 +1,8 @@
+import type { OneTimeValue } from '@shellhaul/model/one-time-value';
 import type { Host } from '@shellhaul/model/records';
 import type { FindVariable } from '@shellhaul/model/resolve';
 import type { Atom } from 'jotai/vanilla';
 import type { Core } from '../core';
-import type { OneTimeValue } from './draft';
 import type { DraftVariable } from './draft-variables';
 import type { Drafts } from './drafts';
 import { escapeVariable } from '@shellhaul/model/placeholders';

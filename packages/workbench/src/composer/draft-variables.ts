@@ -25,7 +25,8 @@ export function valueFor(
   const once = draft.oneTimeValues.find(each => each.name === name);
   const saved = findSaved(name, hostId);
   if (once && (once.overridesSaved || !saved)) {
-    return { text: once.value, from: once.isSecret ? 'secret' : 'once' };
+    const from = once.isSecret ? 'secret' : 'once';
+    return once.value === undefined ? undefined : { text: once.value, from };
   }
   return saved && { text: saved.value, from: saved.scope };
 }

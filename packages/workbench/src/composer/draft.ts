@@ -1,17 +1,11 @@
 import type { RunSource } from '../runner/run-request';
 import { optionsOf } from '@shellhaul/model/command-form';
+import { oneTimeValueSchema } from '@shellhaul/model/one-time-value';
+import { findVariables } from '@shellhaul/model/placeholders';
 import { MAX_COMMAND_CHARACTERS, runOptionsSchema } from '@shellhaul/model/saved-command';
 import { countOf } from '@shellhaul/model/wording';
 import { z } from 'zod';
 import { runOrderSchema, runSourceSchema } from '../runner/run-request';
-
-const oneTimeValueSchema = z.object({
-  name: z.string(),
-  value: z.string(),
-  isSecret: z.boolean(),
-  /** False when it was given for the hosts that had no value: the others then keep their own. */
-  overridesSaved: z.boolean(),
-});
 
 export const draftSchema = z.object({
   body: z.string(),
@@ -25,7 +19,6 @@ export const draftSchema = z.object({
   command: z.object({ id: z.string(), workspaceId: z.string() }).optional(),
 });
 
-export type OneTimeValue = z.infer<typeof oneTimeValueSchema>;
 export type Draft = z.infer<typeof draftSchema>;
 
 export const EMPTY_DRAFT: Draft = {
@@ -64,11 +57,21 @@ export function lengthProblem(body: string): string | undefined {
     + `comes to ${body.length.toLocaleString('en-US')}.`;
 }
 
+/** Keeps which values were secret, so that they are asked for again, and as secrets. */
 export function withoutSecrets(draft: Draft): Draft {
-  return { ...draft, oneTimeValues: draft.oneTimeValues.filter(value => !value.isSecret) };
+  const oneTimeValues = draft.oneTimeValues
+    .map(each => each.isSecret ? { ...each, value: undefined } : each);
+  return { ...draft, oneTimeValues };
 }
 
 /** A rewritten command loses its title, which would mislead in the history of runs. */
-export function sourceOf({ body, options, origin }: Draft): RunSource {
-  return { title: body === origin?.body ? origin.title : undefined, body, options };
+export function sourceOf(draft: Draft): RunSource {
+  const { body, options, origin, oneTimeValues } = withoutSecrets(draft);
+  const names = findVariables(body, options);
+  return {
+    title: body === origin?.body ? origin.title : undefined,
+    body,
+    options,
+    oneTimeValues: oneTimeValues.filter(each => names.includes(each.name)),
+  };
 }

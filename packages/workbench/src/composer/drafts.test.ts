@@ -26,10 +26,11 @@ describe('a restart', () => {
     composer.drafts.replace({ body: 'second {{TOKEN}}' });
     composer.values.giveOnce('TOKEN', 'hunter2', { isSecret: true });
 
-    expect(await draftsAfterRestart(device)).toMatchObject({
-      current: { body: 'second {{TOKEN}}', oneTimeValues: [] },
-      earlier: [{ body: 'first {{TOKEN}}', oneTimeValues: [] }],
-    });
+    const { current, earlier } = await draftsAfterRestart(device);
+
+    const nameOnly = [{ name: 'TOKEN', isSecret: true, overridesSaved: false }];
+    expect([current.body, current.oneTimeValues]).toEqual(['second {{TOKEN}}', nameOnly]);
+    expect([earlier[0].body, earlier[0].oneTimeValues]).toEqual(['first {{TOKEN}}', nameOnly]);
   });
 
   it('on a locked phone loses nothing', async () => {

@@ -1,4 +1,5 @@
 import type { RunOptions } from '@shellhaul/model/saved-command';
+import { oneTimeValueSchema } from '@shellhaul/model/one-time-value';
 import { runOptionsSchema } from '@shellhaul/model/saved-command';
 import { z } from 'zod';
 
@@ -8,6 +9,7 @@ export const runSourceSchema = z.object({
   title: z.string().optional(),
   body: z.string(),
   options: runOptionsSchema,
+  oneTimeValues: z.array(oneTimeValueSchema).optional(),
 });
 
 /** `one-at-a-time` goes in the order of the targets, and stops at the first failure. */
