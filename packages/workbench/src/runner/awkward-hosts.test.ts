@@ -1,7 +1,7 @@
 import type { TestContext } from 'vitest';
 import type { OpenSshOptions } from '../../../../test/servers/openssh';
 import { chmod } from 'node:fs/promises';
-import { it } from 'vitest';
+import { it, vi } from 'vitest';
 import { RunnerPhone, waitForFile } from '../../../../test/runner';
 import { describeWith } from '../../../../test/servers/describe-with';
 import { startOpenSsh } from '../../../../test/servers/openssh';
@@ -11,6 +11,18 @@ async function launch(t: TestContext, options: OpenSshOptions = {}) {
   const server = await startOpenSsh({ unprivileged: true, ...options });
   t.onTestFinished(() => server.stop());
   return { server, phone: await RunnerPhone.launch(t, server, { greetingMs: 3000 }) };
+}
+
+/** A shell takes the session that a run frees when it learns that it cannot be supervised. */
+async function takeSessionAfterFirstTry({ workbench, hostId }: RunnerPhone) {
+  const connection = await workbench.connections.connect(hostId);
+  const { exec } = connection;
+  vi.spyOn(connection, 'exec')
+    .mockImplementationOnce(exec)
+    .mockImplementationOnce(async (...request) => {
+      await connection.shell({ columns: 80, rows: 24 }, { onData: () => {}, onClose: () => {} });
+      return exec(...request);
+    });
 }
 
 describeWith(['openssh', 'accounts'], 'a run on an awkward host', () => {
@@ -98,6 +110,14 @@ describeWith(['openssh', 'accounts'], 'a run on an awkward host', () => {
     t.expect((await phone.runToEnd('echo ok')).ending).toMatchObject({ kind: 'not-started' });
   });
 
+  it.concurrent('does not hang on a forced command that holds its terminal', async (t) => {
+    const { phone } = await launch(t, { config: ['ForceCommand cat'] });
+
+    const { ending } = await phone.runToEnd('echo ok', { needsTerminal: true });
+
+    t.expect(ending).toMatchObject({ kind: 'not-started' });
+  });
+
   it.concurrent('is no success when a login script exits before the command', async (t) => {
     const { server, phone } = await launch(t);
     await server.writeFile('.profile', 'exec sh\n');
@@ -119,6 +139,22 @@ describeWith(['openssh', 'accounts'], 'a run on an awkward host', () => {
     const run = await phone.runToEnd('echo ok; exit 7');
 
     t.expect(run).toMatchObject({ mode: 'plain', output: 'ok\n', ending: { code: 7 } });
+  });
+
+  it.concurrent.for([
+    { lack: 'sh', bashrc: 'PATH=/nowhere' },
+    { lack: 'folder for runs', bashrc: 'export XDG_STATE_HOME=~/.bashrc' },
+  ])('is never sent when cancelled as it waits, on a host with no $lack', async ({ bashrc }, t) => {
+    const { server, phone } = await launch(t, { config: ['MaxSessions 1'] });
+    await server.writeFile('.bashrc', bashrc);
+    await takeSessionAfterFirstTry(phone);
+    const runId = await phone.start('echo ran');
+    await phone.until(runId, run => run.wait?.kind === 'channel');
+
+    await phone.runner.cancel([runId]);
+
+    t.expect(await phone.ended(runId))
+      .toMatchObject({ ending: { kind: 'cancelled', confirmed: true }, output: '' });
   });
 
   it.concurrent('fails at once at a sudo prompt, and points to a terminal', async (t) => {

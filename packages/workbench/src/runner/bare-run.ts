@@ -18,11 +18,15 @@ export async function runBare(active: ActiveRun, command: Command): Promise<void
   }
   const connection = await active.connect();
   await active.markSent('plain');
+  // The text goes with the opening of its channel, so Cancel must end any wait for one.
+  const waiting = new AbortController();
+  active.controls = { cancel: () => waiting.abort(), release: () => waiting.abort() };
   const closed = deferred<ChannelEnd>();
   const channel = await connection.exec(command.text, {
     onData: bytes => active.append(bytes),
     onClose: closed.resolve,
-  }, active.waitOptions);
+  }, { ...active.waitOptions, signal: waiting.signal });
+  active.waitFor(undefined);
   channel.endInput();
 
   function close(): void {

@@ -16,7 +16,7 @@ const EXCERPT_LINES = 6;
 const MOST_URGENT_FIRST: RunState[]
   = ['failed', 'running', 'connecting', 'queued', 'cancelled', 'succeeded'];
 
-/** Hosts whose runs have the same outcome and the same output. */
+/** Hosts whose runs have the same outcome, artifact state and output. */
 export interface ResultGroup {
   key: string;
   runs: [Run, ...Run[]];
@@ -79,7 +79,7 @@ function groupRuns(runs: Run[], summaries: OutputSummary[]): ResultGroup[] {
   const groups = new Map<string, ResultGroup>();
   runs.forEach((run, index) => {
     const { digest, excerpt } = summaries[index]!;
-    const key = `${run.state} ${statusOf(run).label} ${digest}`;
+    const key = `${run.state} ${statusOf(run).label} ${run.artifact.state} ${digest}`;
     const group = groups.get(key);
     if (group) {
       group.runs.push(run);

@@ -1,5 +1,5 @@
 import type { ActiveRun } from './active-run';
-import type { Run } from './run';
+import type { Run, RunEnding } from './run';
 import type { Command } from './scripts/command';
 import { describeError, isFailure } from '@shellhaul/model/failure';
 import { runBare } from './bare-run';
@@ -14,8 +14,7 @@ export async function driveRun(active: ActiveRun, text: string | undefined): Pro
     await (text === undefined ? resume(active) : start(active, commandOf(active, text)));
   } catch (error) {
     if (!active.isReleased) {
-      const ending = { kind: failureKind(active.run, error), message: describeError(error) };
-      await active.parts.log.end(active.run.id, ending);
+      await active.parts.log.end(active.run.id, endingAfter(error, active.run));
     }
   }
 }
@@ -51,6 +50,8 @@ async function startBestWay(active: ActiveRun, command: Command): Promise<void> 
   if (active.run.cancelRequested) {
     return active.finish({ kind: 'cancelled', confirmed: true });
   }
+  // Nothing has started, so a Cancel from here on must keep the command from being sent.
+  active.parts.log.show(active.run.id, { state: 'connecting' });
   const runUnsupervised = result === 'no-sh' ? runBare : runPlain;
   return keepingAwake(active, () => runUnsupervised(active, command));
 }
@@ -77,10 +78,16 @@ function commandOf({ run: { options }, parts }: ActiveRun, text: string): Comman
   };
 }
 
-function failureKind(run: Run, error: unknown): 'unknown' | 'not-started' | 'not-connected' {
-  if (run.state === 'running') {
-    return 'unknown';
+function endingAfter(error: unknown, run: Run): RunEnding {
+  const message = describeError(error);
+  if (isFailure(error, 'cancelled') && run.cancelRequested) {
+    return { kind: 'cancelled', confirmed: true };
   }
-  const wasConnected = isFailure(error, 'host-changed', 'request-refused', 'no-free-channel');
-  return isFailure(error) && !wasConnected ? 'not-connected' : 'not-started';
+  if (isFailure(error, 'host-changed', 'request-refused', 'no-free-channel')) {
+    return { kind: 'not-started', message };
+  }
+  if (run.state === 'running') {
+    return { kind: 'unknown', message };
+  }
+  return { kind: isFailure(error) ? 'not-connected' : 'not-started', message };
 }

@@ -7,7 +7,7 @@ export interface HostReport {
   /** Something of the run was still alive after it had been told to stop. */
   survivors: boolean;
   diskFilled: boolean;
-  signal?: string;
+  likelySignal?: string;
   end?: HostEnd;
 }
 
@@ -34,7 +34,7 @@ export const CONNECTION_NEEDED: RunEnding = {
 export function endingOf(end: HostEnd, report: HostReport, run: Run): RunEnding {
   switch (end.kind) {
     case 'exit':
-      return { kind: 'exit', code: end.code, signal: report.signal };
+      return { kind: 'exit', code: end.code, likelySignal: report.likelySignal };
     case 'cancelled':
     case 'timeout':
       return { kind: end.kind, confirmed: !report.survivors };

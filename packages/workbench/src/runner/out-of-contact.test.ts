@@ -2,7 +2,7 @@ import { it } from 'vitest';
 import { RunnerPhone, RUNS_FOLDER, waitForFile } from '../../../../test/runner';
 import { openSshForSuite } from '../../../../test/server-fixtures';
 import { describeWith } from '../../../../test/servers/describe-with';
-import { statusOf } from './run-wording';
+import { durationOf, statusOf } from './run-wording';
 
 describeWith(['openssh'], 'a run that is out of contact', () => {
   const server = openSshForSuite();
@@ -143,5 +143,14 @@ describeWith(['openssh'], 'a run that is out of contact', () => {
 
     t.expect(phone.run(runId)).toMatchObject({ state: 'failed', ending: { kind: 'unknown' } });
     t.expect(phone.workbench.store.get(phone.runner.liveCount)).toBe(0);
+  });
+
+  it.concurrent('shows no duration when its end was never seen', async (t) => {
+    const phone = await RunnerPhone.launch(t, server);
+    const runId = await phone.startOnHost(waitForFile('never'));
+
+    await phone.runner.stopWatching(runId);
+
+    t.expect(durationOf(phone.run(runId)!)).toBeUndefined();
   });
 });

@@ -49,6 +49,7 @@ export async function runInTerminal(active: ActiveRun, command: Command): Promis
   const script = terminalScript(channel.marker, command);
   const loader = terminalLoader(channel.marker, new TextEncoder().encode(script).length);
   await channel.open(connection, loader, { ...active.waitOptions, terminal: TERMINAL_SIZE });
+  channel.unlessGreeted(active.parts.timing.greetingMs, () => channel.close());
   await Promise.race([channel.greeting.promise, channel.closed.promise]);
   if (channel.report.greeted) {
     await active.markSent('plain');

@@ -57,10 +57,10 @@ export class RunChannel {
     }
   }
 
-  /** A forced command may sit reading its input. Ending that lets it finish, and harms no run. */
-  expectGreeting(withinMs: number): void {
+  /** A forced command or a login script may sit waiting for input, and never start the script. */
+  unlessGreeted(withinMs: number, giveUp: () => void): void {
     if (this.isOpen && !this.report.greeted) {
-      this.greetingTimer = setTimeout(() => this.endInput(), withinMs);
+      this.greetingTimer = setTimeout(giveUp, withinMs);
     }
   }
 
@@ -124,7 +124,7 @@ export class RunChannel {
         this.listener.onPing?.();
         break;
       case 'signal':
-        this.report.signal = /^[A-Z]\w+$/.test(first) ? first : undefined;
+        this.report.likelySignal = /^[A-Z]\w+$/.test(first) ? first : undefined;
         break;
       case 'survivors':
         this.report.survivors = true;

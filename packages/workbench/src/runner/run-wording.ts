@@ -6,6 +6,8 @@ import { DEFAULT_RUN_OPTIONS } from './run-options';
 
 const MAY_STILL_RUN = 'The host did not confirm that everything stopped, so the command may still '
   + 'be running.';
+/** The phone knows only when it learned of these, which may be hours later. */
+const ENDINGS_WITHOUT_TIME: RunEnding['kind'][] = ['lost', 'unknown', 'not-started'];
 const WANTS_TERMINAL = new RegExp([
   'terminal is required',
   'no tty present',
@@ -56,12 +58,9 @@ function queuedStatus(run: Run): RunStatus {
 function runningStatus(run: Run): RunStatus {
   const { wait } = run;
   if (wait?.kind === 'contact') {
-    const next = run.cancelRequested
-      ? 'Your Cancel is delivered as soon as contact is back.'
-      : 'The run goes on there, and catches up here when contact is back.';
     return {
       label: `Out of contact since ${formatMoment(run.heardAt ?? run.createdAt)}`,
-      detail: `${wait.message ?? ''} ${next}`.trim(),
+      detail: `${wait.message ?? ''} ${whenContactIsBack(run)}`.trim(),
     };
   }
   if (run.cancelRequested) {
@@ -79,10 +78,19 @@ function runningStatus(run: Run): RunStatus {
   return { label: 'Running' };
 }
 
+function whenContactIsBack(run: Run): string {
+  if (run.cancelRequested) {
+    return 'Your Cancel is delivered as soon as contact is back.';
+  }
+  return run.hostStartedSeconds === undefined
+    ? 'The host has not confirmed the start. The command will not run twice.'
+    : 'The run goes on there, and catches up here when contact is back.';
+}
+
 function statusAfter(ending: RunEnding, run: Run): RunStatus {
   switch (ending.kind) {
     case 'exit':
-      return exitStatus(ending.code, ending.signal);
+      return exitStatus(ending.code, ending.likelySignal);
     case 'signal':
       return { label: `Failed: signal ${ending.signal}` };
     case 'timeout': {
@@ -111,12 +119,11 @@ function statusAfter(ending: RunEnding, run: Run): RunStatus {
   }
 }
 
-function exitStatus(code: number, signal: string | undefined): RunStatus {
-  if (signal !== undefined) {
-    const detail = `The exit code was ${code}, which is how a shell reports that signal.`;
-    return { label: `Failed: signal ${signal}`, detail };
-  }
-  return { label: code === 0 ? 'Succeeded' : `Failed: exit code ${code}` };
+function exitStatus(code: number, likelySignal: string | undefined): RunStatus {
+  return {
+    label: code === 0 ? 'Succeeded' : `Failed: exit code ${code}`,
+    detail: likelySignal && `This code often means that signal ${likelySignal} ended the command.`,
+  };
 }
 
 /** Whether a run's last words suggest that it failed for want of someone to ask. */
@@ -136,7 +143,8 @@ export function formatMoment(time: number): string {
 /** "0.4 s", "42 s", "3 min 5 s", "1 h 20 min". A live run has one only given `now`. */
 export function durationOf(run: Run, now?: number): string | undefined {
   const until = run.endedAt ?? now;
-  if (run.startedAt === undefined || until === undefined) {
+  const isUnknown = run.ending && ENDINGS_WITHOUT_TIME.includes(run.ending.kind);
+  if (run.startedAt === undefined || until === undefined || isUnknown) {
     return undefined;
   }
   const exact = Math.max(until - run.startedAt, 0) / 1000;

@@ -3,8 +3,8 @@ import { z } from 'zod';
 import { runOrderSchema, runSourceSchema } from './run-request';
 
 const endingSchema = z.discriminatedUnion('kind', [
-  /** A shell reports a signal as a code above 128. */
-  z.object({ kind: z.literal('exit'), code: z.int(), signal: z.string().optional() }),
+  /** A shell reports a signal as a code above 128, but a program may exit with that code too. */
+  z.object({ kind: z.literal('exit'), code: z.int(), likelySignal: z.string().optional() }),
   z.object({ kind: z.literal('signal'), signal: z.string() }),
   /** Unless `confirmed`, the command may still be running. */
   z.object({ kind: z.literal('timeout'), confirmed: z.boolean() }),

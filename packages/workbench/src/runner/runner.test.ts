@@ -4,6 +4,7 @@ import { RunnerPhone, runRequest, RUNS_FOLDER, waitForFile } from '../../../../t
 import { openSshForSuite } from '../../../../test/server-fixtures';
 import { describeWith } from '../../../../test/servers/describe-with';
 import { newsBetween } from './run-news';
+import { statusOf } from './run-wording';
 
 describeWith(['openssh'], 'the Runner', () => {
   const server = openSshForSuite();
@@ -28,18 +29,24 @@ describeWith(['openssh'], 'the Runner', () => {
       t.expect(output).toBe(awkward);
     });
 
-    it('names the signal that ended it', async (t) => {
+    it('names the signal that its exit code points to', async (t) => {
       const phone = await RunnerPhone.launch(t, server);
 
       const { ending } = await phone.runToEnd('kill -KILL $$');
 
-      t.expect(ending).toEqual({ kind: 'exit', code: 137, signal: 'KILL' });
+      t.expect(ending).toEqual({ kind: 'exit', code: 137, likelySignal: 'KILL' });
     });
 
-    it('keeps its exit code when it signals its own process group', async (t) => {
+    it('is not said to have been killed when it exits with 137', async (t) => {
       const phone = await RunnerPhone.launch(t, server);
 
-      const { ending } = await phone.runToEnd('trap "" TERM; kill 0; exit 4');
+      t.expect(statusOf(await phone.runToEnd('exit 137')).label).toBe('Failed: exit code 137');
+    });
+
+    it.for(['HUP', 'INT', 'TERM'])('can send %s to its own process group', async (name, t) => {
+      const phone = await RunnerPhone.launch(t, server);
+
+      const { ending } = await phone.runToEnd(`trap "" ${name}; kill -${name} 0; exit 4`);
 
       t.expect(ending).toMatchObject({ kind: 'exit', code: 4 });
     });

@@ -126,7 +126,8 @@ async function follow(active: ActiveRun, command: Command | undefined): Promise<
     command: active.run.cancelRequested ? undefined : command,
     timing,
   }));
-  channel.expectGreeting(timing.greetingMs);
+  // The end of its input lets a forced command finish, and harms no run.
+  channel.unlessGreeted(timing.greetingMs, () => channel.endInput());
   await Promise.race([channel.lastWord.promise, channel.closed.promise]);
   return channel;
 }

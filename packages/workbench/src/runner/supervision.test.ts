@@ -85,6 +85,16 @@ describeWith(['openssh', 'dropbear', 'accounts'], 'a supervised run', () => {
       t.expect(await server.readFile('drops-count')).toBe('ran\n');
     });
 
+    it('can be interrupted, as in a terminal', async (t) => {
+      const phone = await connectPhone(t, server);
+
+      const { output } = await phone.runToEnd(
+        `trap 'echo INT' INT; trap 'echo QUIT' QUIT; kill -INT $$; kill -QUIT $$`,
+      );
+
+      t.expect(output).toBe('INT\nQUIT\n');
+    });
+
     it('is not run again by a start that arrives after clean-up', async (t) => {
       const phone = await connectPhone(t, server);
       const { id } = await phone.runToEnd('echo ran >>late-count');

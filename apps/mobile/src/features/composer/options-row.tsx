@@ -1,7 +1,7 @@
 import type { RunOptions } from '@shellhaul/model/saved-command';
 import type { ReactNode } from 'react';
 import { optionsToForm, runOptionsFormSchema } from '@shellhaul/model/command-form';
-import { DEFAULT_RUN_OPTIONS } from '@shellhaul/workbench/runner/run-options';
+import { describeOptions } from '@shellhaul/workbench/runner/run-options';
 import { useAtomValue } from 'jotai';
 import SlidersHorizontal from 'lucide-react-native/icons/sliders-horizontal';
 import { useState } from 'react';
@@ -59,15 +59,4 @@ function OptionsSheet({ initial, onClose }: OptionsSheetProps): ReactNode {
       <RunOptionsFields value={form} onChange={setForm} />
     </Sheet>
   );
-}
-
-function describeOptions(given: RunOptions): string {
-  const options = { ...DEFAULT_RUN_OPTIONS, ...given };
-  return [
-    `${options.timeoutMinutes} min timeout`,
-    options.workingFolder && `in ${options.workingFolder}`,
-    options.artifactPath && `artifact ${options.artifactPath}`,
-    !options.loginShell && 'no login shell',
-    options.needsTerminal && 'needs a terminal',
-  ].filter(Boolean).join(' · ');
 }

@@ -9,21 +9,28 @@ import { Chip } from '../../ui/chip';
 import { CodeBlock } from '../../ui/code-block';
 import { Tile } from '../../ui/icon';
 import { Text } from '../../ui/text';
+import { ArtifactNote } from './artifact-note';
 import { routeOfRun } from './routes';
 import { lookOf } from './run-look';
 
+/** Hosts that could not connect each have a reason of their own. The rest are one tap away. */
+const MAX_DETAILS = 3;
+
 export function ResultGroupRow({ group: { runs, excerpt } }: { group: ResultGroup }): ReactNode {
   const { icon, tone } = lookOf(runs[0]);
-  const { label, detail } = statusOf(runs[0]);
-  const sharesDetail = detail !== undefined && runs.every(run => statusOf(run).detail === detail);
+  const { label } = statusOf(runs[0]);
+  const details = [...new Set(runs.flatMap(run => statusOf(run).detail ?? []))];
   return (
     <View className="gap-2 border-t border-rule px-4 pb-2 pt-3">
       <View className="flex-row items-center gap-3">
         <Tile icon={icon} tone={tone} size={30} />
-        <Text role="heading" className="flex-1 font-semibold">{label}</Text>
+        <Text role="heading" className="flex-1 font-semibold">
+          {label}
+          <ArtifactNote run={runs[0]} />
+        </Text>
         <Text variant="detail" tone="faint">{countOf(runs.length, 'host')}</Text>
       </View>
-      {sharesDetail && <Text variant="detail">{detail}</Text>}
+      {details.slice(0, MAX_DETAILS).map(text => <Text key={text} variant="detail">{text}</Text>)}
       {excerpt !== '' && <CodeBlock>{excerpt}</CodeBlock>}
       <View className="flex-row flex-wrap gap-x-2">
         {runs.map(run => (

@@ -1,7 +1,6 @@
 import type { Run } from '@shellhaul/workbench/runner/run';
 import type { ReactNode } from 'react';
-import { countOf } from '@shellhaul/model/wording';
-import { DEFAULT_RUN_OPTIONS } from '@shellhaul/workbench/runner/run-options';
+import { describeOptions } from '@shellhaul/workbench/runner/run-options';
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import ChevronUp from 'lucide-react-native/icons/chevron-up';
 import { useState } from 'react';
@@ -27,25 +26,10 @@ export function RunCommand({ run }: { run: Run }): ReactNode {
           <Text mono variant="detail" tone="ink" numberOfLines={expanded ? undefined : 2}>
             {run.commandText}
           </Text>
-          {expanded && <Text variant="detail" tone="faint">{describeOptions(run)}</Text>}
+          {expanded && <Text variant="detail" tone="faint">{describeOptions(run.options)}</Text>}
         </View>
         <Icon icon={expanded ? ChevronUp : ChevronDown} tone="faint" size={18} />
       </Pressable>
     </Card>
   );
-}
-
-function describeOptions({ options }: Run): string {
-  const {
-    workingFolder = '~',
-    timeoutMinutes = DEFAULT_RUN_OPTIONS.timeoutMinutes,
-    loginShell = DEFAULT_RUN_OPTIONS.loginShell,
-  } = options;
-  const facts = [
-    `In ${workingFolder}`,
-    `timeout ${countOf(timeoutMinutes, 'minute')}`,
-    loginShell && 'login shell',
-    options.needsTerminal && 'in a terminal',
-  ];
-  return facts.filter(Boolean).join(' · ');
 }

@@ -7,6 +7,7 @@ import { router } from 'expo-router';
 import { useCopy } from '../../ui/copy';
 import { Row } from '../../ui/row';
 import { Text } from '../../ui/text';
+import { ArtifactNote } from './artifact-note';
 import { routeOfBatch, routeOfRun } from './routes';
 import { lookOf } from './run-look';
 import { useRunActions } from './use-run-actions';
@@ -14,7 +15,6 @@ import { useRunActions } from './use-run-actions';
 export function RunRow({ run, showsHost }: { run: Run; showsHost: boolean }): ReactNode {
   const { icon, tone } = lookOf(run);
   const menu = useRunMenu(run);
-  const { state: artifactState } = run.artifact;
   const facts = [
     showsHost && run.hostLabel,
     formatMoment(run.startedAt ?? run.createdAt),
@@ -25,11 +25,7 @@ export function RunRow({ run, showsHost }: { run: Run; showsHost: boolean }): Re
     <>
       <Text variant="detail" tone={tone} numberOfLines={1}>
         {statusOf(run).label}
-        {artifactState !== 'none' && (
-          <Text variant="detail" tone={artifactState === 'missing' ? 'warn' : 'soft'}>
-            {` · artifact ${artifactState}`}
-          </Text>
-        )}
+        <ArtifactNote run={run} />
       </Text>
       <Text variant="detail" tone="faint" numberOfLines={1}>
         {facts.filter(Boolean).join(' · ')}

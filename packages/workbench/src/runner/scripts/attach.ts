@@ -10,10 +10,11 @@ import { supervisorScript } from './supervisor';
 const FOLLOW_BYTES_PER_SECOND = 128 * 1024;
 
 const START_IN_NEW_FOLDER = `
-# macOS and the BSDs have no setsid, but their job control works without a terminal.
+# A plain & would have INT and QUIT ignored for good. The second setsid, finding that it leads a
+# group, forks by itself. macOS and the BSDs have none, but their job control needs no terminal.
 detach() {
   if command -v setsid; then
-    setsid sh "$@" &
+    setsid setsid sh "$@"
   else
     sh -c 'set -m; sh "$@" &' sh "$@"
   fi
@@ -21,7 +22,7 @@ detach() {
 
 fill_new_folder() {
   printf %s "$recorder" >recorder && printf %s "$supervisor" >supervisor || return
-  now=$(date +%s) && true >"started.$now" && mkfifo output || return
+  now=$(date +%s) && echo "$now" >alive && true >"started.$now" && mkfifo output || return
   detach "$PWD/recorder"
   printf '%s\\n' "$text" | detach "$PWD/supervisor" "$user_umask" "$now" 3<&0
   # From here on only the supervisor can say whether the command ran.

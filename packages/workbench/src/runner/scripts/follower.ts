@@ -55,7 +55,7 @@ nap() {
 }
 
 shows_life() {
-  read -r group beat <alive
+  read -r beat <alive
   if [ "$beat" != "$last_beat" ]; then
     last_beat=$beat beat_at=$clock
   fi
@@ -77,8 +77,8 @@ is_drained() {
 }
 
 is_all_over() {
-  read -r group beat <alive
-  is_drained && ! has_survivors "$group"
+  read -r group watcher <pids
+  is_drained && ! has_survivors "$group" "$watcher"
 }
 
 # Waits up to $2 seconds for function $1 to succeed.
@@ -103,7 +103,7 @@ report_outcome() {
   esac
   send_output
   [ ! -e disk-full ] || say disk-full
-  say_signal_behind "$code"
+  say_likely_signal "$code"
   say end "$ending" "$code" $(($(date +%s) - ended))
 }
 

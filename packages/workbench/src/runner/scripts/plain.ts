@@ -7,7 +7,7 @@ run_and_report() {
   trap : INT TERM
   say started "$(date +%s)"
   run_command
-  say_signal_behind "$code"
+  say_likely_signal "$code"
   say end "$ending" "$code" 0
 }
 
@@ -28,7 +28,7 @@ greet
 trap : TERM
 { stop_when_asked <&4 >/dev/null 2>&1 & } 4<&0
 printf '%s\\n' "$text" | run_and_report 3<&0 </dev/null
-! has_survivors $$ || say survivors
+! has_survivors $$ $$ || say survivors
 exit`;
 
 const IN_TERMINAL = `
@@ -38,7 +38,7 @@ export PAGER=cat GIT_PAGER=cat SYSTEMD_PAGER=cat
 trap : TERM
 trap 'kill -TERM 0; sleep 1' INT
 { printf '%s\\n' "$text" | run_and_report 3<&0 <&4 4<&-; } 4<&0
-! has_survivors $$ || say survivors`;
+! has_survivors $$ $$ || say survivors`;
 
 /** What `sh -s` is sent to run a command on the channel itself, writing nothing on the host. */
 export function plainScript(marker: string, command: Command, graceSeconds: number): string {

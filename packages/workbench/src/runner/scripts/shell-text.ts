@@ -23,8 +23,8 @@ greet() {
   say hello
 }
 
-# Signal numbers differ between systems, so the host names them.
-say_signal_behind() {
+# A shell adds 128 to the number of a signal. Those numbers differ between systems.
+say_likely_signal() {
   if [ "$1" -gt 128 ] && [ "$1" -lt 160 ]; then
     say signal "$(kill -l "$1")"
   fi
@@ -42,9 +42,9 @@ note_outcome() {
 }`;
 
 export const HAS_SURVIVORS = `
-# Whether group $1 holds more than its leader and the leader's own helpers.
+# Whether group $1 holds more than our own process $2 and its children.
 has_survivors() {
-  ps -A -o pgid= -o pid= -o ppid= -o stat= 2>/dev/null | awk -v group="$1" '
-    $1 == group && $2 != group && $3 != group && $4 !~ /Z/ { found = 1 }
+  ps -A -o pgid= -o pid= -o ppid= -o stat= 2>/dev/null | awk -v group="$1" -v own="$2" '
+    $1 == group && $2 != own && $3 != own && $4 !~ /Z/ { found = 1 }
     END { exit !found }' 2>/dev/null
 }`;

@@ -3,12 +3,6 @@ import { commandVariables, RUN_COMMAND } from './command';
 import { OUTCOME_FILE, wholeScript } from './shell-text';
 
 const SUPERVISE = `
-work() {
-  trap : TERM
-  run_command
-  note_outcome "$ending" "$code"
-}
-
 # Only the supervisor's own group is ever signalled, so a reused pid can do no harm.
 stop_group() {
   note_outcome "$1" 0
@@ -19,10 +13,11 @@ stop_group() {
 
 # Clean-up takes the outcome away, and this script's file with it.
 keep_watch() {
+  exec 3<&- 4>&-
   while [ -e supervisor ] && ! has_outcome; do
     now=$(date +%s)
     # Written in place: it is never seen empty, and needs no new disk space.
-    echo "$$ $now" 1<>alive
+    echo "$now" 1<>alive
     if [ -e cancel ]; then
       stop_group cancelled
     elif [ $((now - started)) -gt "$timeout_seconds" ]; then
@@ -38,10 +33,13 @@ if ! kill -0 "-$$"; then
   note_outcome unsupervised 0
   exit
 fi
-trap : TERM
-work >&4 2>&4 4>&- &
-exec 3<&- 4>&-
-keep_watch`;
+trap '' HUP TERM
+keep_watch &
+echo "$$ $!" >pids
+# The command is in the foreground and inherits no ignored signal, just as in a terminal.
+trap : HUP INT QUIT TERM
+run_command >&4 2>&4 4>&-
+note_outcome "$ending" "$code"`;
 
 /**
  * Runs in the run's folder as the leader of a process group, and needs no phone. It is kept in a
