@@ -1,7 +1,7 @@
 import { expect, it } from 'vitest';
 import { openPhone } from '../browser/open-phone';
 import { startRun } from '../browser/runner-steps';
-import { addHost, button, importKey, openHub, shownText, tap, tapTab } from '../browser/steps';
+import { addHost, button, fill, importKey, openHub, shownText, tap, tapTab } from '../browser/steps';
 import { runRequest, waitForFile } from '../runner';
 import { openSshForSuite } from '../server-fixtures';
 import { describeWith } from '../servers/describe-with';
@@ -41,6 +41,24 @@ describeWith(['openssh'], 'the Runner', () => {
     expect(await shownText(page)).not.toContain('3999 4000');
     await tap(page, 'Jump to the end');
     await expect.poll(() => shownText(page)).toContain('3999 4000');
+  });
+
+  it('stays at a match when the search is closed and wrapping is turned off', async () => {
+    const { page } = await openPhone();
+    await openHub(page, server);
+    await startRun(page, `seq -f 'entry %g of a log whose lines are too long for a phone' 2000`);
+    await button(page, 'Run again').waitFor();
+    await tap(page, 'Search output');
+    await fill(page, { 'Find in output': 'entry 700 ' });
+    await expect.poll(() => shownText(page)).toContain('entry 701 ');
+
+    await tap(page, 'Done');
+    await tap(page, 'Run menu');
+    await page.getByText('Wrap lines').click();
+
+    await expect.poll(() => page.getByLabel('Output', { exact: true }).boundingBox())
+      .toSatisfy(box => box.width > page.viewportSize().width);
+    await expect.poll(() => shownText(page)).toContain('entry 701 ');
   });
 
   it('takes only the failed host of a batch back through review', async () => {

@@ -3,39 +3,53 @@ import type { FlashListRef } from '@shopify/flash-list';
 import type { ReactElement, ReactNode } from 'react';
 import { FlashList } from '@shopify/flash-list';
 import ArrowDown from 'lucide-react-native/icons/arrow-down';
-import { useRef } from 'react';
+import { useEffect, useRef } from 'react';
 import { ScrollView, useWindowDimensions, View } from 'react-native';
 import { IconButton } from '../../../ui/button';
 import { FLOATING, GUTTER_POINTS } from '../../../ui/theme';
 import { COLUMN_POINTS, OutputRow } from './output-row';
 import { useFollowing } from './use-following';
+import { useReadingPlace } from './use-reading-place';
 
 /** A longer line wraps even with wrapping off: a phone cannot draw a wider view. */
 const MAX_COLUMNS = 320;
+const ABOVE_MATCH_POINTS = 54;
 
 interface OutputListProps {
   blocks: MarkedBlock[];
-  /** A block to bring into view. */
-  shownIndex: number | undefined;
+  /** The block that starts at a search's current match. */
+  matchIndex: number | undefined;
   wraps: boolean;
 }
 
-export function OutputList({ blocks, shownIndex, wraps }: OutputListProps): ReactNode {
+export function OutputList({ blocks, matchIndex, wraps }: OutputListProps): ReactNode {
   const listRef = useRef<FlashListRef<MarkedBlock>>(null);
-  const { isFollowing, follow, listProps } = useFollowing(listRef, shownIndex);
+  const following = useFollowing(listRef, matchIndex !== undefined);
+  const place = useReadingPlace(listRef);
   const { fontScale } = useWindowDimensions();
   const width = wraps ? '100%' : unwrappedWidth(blocks, fontScale);
+  // Two matches that are a few lines apart have the same index, but not the same key.
+  const matchKey = matchIndex === undefined ? undefined : blocks[matchIndex]?.key;
+
+  useEffect(() => {
+    if (matchIndex !== undefined) {
+      const viewOffset = -ABOVE_MATCH_POINTS;
+      void listRef.current?.scrollToIndex({ index: matchIndex, viewOffset, animated: false });
+    }
+  }, [matchIndex, matchKey]);
 
   return (
     <View className="flex-1">
       <ScrollView
+        // Wrapping changes every row's height, so a new list measures them afresh.
+        key={String(wraps)}
         horizontal
         scrollEnabled={!wraps}
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={{ width, minWidth: '100%' }}
       >
         <FlashList
-          {...listProps}
+          {...following.listProps}
           ref={listRef}
           aria-label="Output"
           data={blocks}
@@ -43,11 +57,16 @@ export function OutputList({ blocks, shownIndex, wraps }: OutputListProps): Reac
           renderItem={renderBlock}
           contentContainerStyle={{ paddingHorizontal: GUTTER_POINTS, paddingVertical: 10 }}
           keyboardShouldPersistTaps="handled"
+          onLoad={following.isFollowing ? following.follow : () => void place.restore()}
+          onScroll={(event) => {
+            following.onScroll(event);
+            place.remember();
+          }}
         />
       </ScrollView>
-      {!isFollowing && (
+      {!following.isFollowing && (
         <View className="absolute bottom-3 right-4 rounded-full bg-float" style={FLOATING}>
-          <IconButton icon={ArrowDown} label="Jump to the end" onPress={follow} />
+          <IconButton icon={ArrowDown} label="Jump to the end" onPress={following.follow} />
         </View>
       )}
     </View>

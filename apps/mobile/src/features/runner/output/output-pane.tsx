@@ -54,7 +54,7 @@ function Content({ run, output, search, wraps }: OutputPaneProps): ReactNode {
   if (output.blocks.length === 0) {
     return <Blank message={isLive(run) ? 'No output yet.' : 'No output.'} />;
   }
-  return <OutputList blocks={search.blocks} shownIndex={search.currentIndex} wraps={wraps} />;
+  return <OutputList blocks={search.blocks} matchIndex={search.currentIndex} wraps={wraps} />;
 }
 
 function Blank({ message }: { message: string }): ReactNode {

@@ -1,34 +1,27 @@
 import type { FlashListProps, FlashListRef } from '@shopify/flash-list';
 import type { RefObject } from 'react';
 import type { NativeScrollEvent, NativeSyntheticEvent } from 'react-native';
-import { useEffect, useRef, useState } from 'react';
+import { useRef, useState } from 'react';
 
 const NEAR_END_POINTS = 12;
-const ABOVE_SHOWN_ROW_POINTS = 54;
 
 interface Following {
   isFollowing: boolean;
   follow: () => void;
+  onScroll: (event: NativeSyntheticEvent<NativeScrollEvent>) => void;
   listProps: Pick<
     FlashListProps<unknown>,
-    'maintainVisibleContentPosition' | 'onContentSizeChange' | 'onLayout' | 'onScroll'
+    'maintainVisibleContentPosition' | 'onContentSizeChange' | 'onLayout'
   >;
 }
 
-/** Keeps a list at its end as it grows, until the user scrolls up or `shownIndex` names a row. */
+/** Keeps a list at its end as it grows, until the user scrolls up or a match is shown. */
 export function useFollowing<Item>(
   listRef: RefObject<FlashListRef<Item> | null>,
-  shownIndex: number | undefined,
+  showsMatch: boolean,
 ): Following {
   const [isFollowing, setIsFollowing] = useState(true);
   const lastScrollRef = useRef({ offset: 0, height: 0 });
-
-  useEffect(() => {
-    if (shownIndex !== undefined) {
-      const viewOffset = -ABOVE_SHOWN_ROW_POINTS;
-      void listRef.current?.scrollToIndex({ index: shownIndex, viewOffset, animated: false });
-    }
-  }, [listRef, shownIndex]);
 
   function follow(): void {
     setIsFollowing(true);
@@ -36,7 +29,7 @@ export function useFollowing<Item>(
   }
 
   function keepUp(): void {
-    if (isFollowing && shownIndex === undefined) {
+    if (isFollowing && !showsMatch) {
       follow();
     }
   }
@@ -48,7 +41,7 @@ export function useFollowing<Item>(
     lastScrollRef.current = { offset, height };
     if (height - offset - nativeEvent.layoutMeasurement.height < NEAR_END_POINTS) {
       setIsFollowing(true);
-    } else if (offset < last.offset && height >= last.height) {
+    } else if (showsMatch || (offset < last.offset && height >= last.height)) {
       // When the content shrinks, the offset falls with no finger on the screen.
       setIsFollowing(false);
     }
@@ -57,11 +50,11 @@ export function useFollowing<Item>(
   return {
     isFollowing,
     follow,
+    onScroll,
     listProps: {
-      onScroll,
       onLayout: keepUp,
       onContentSizeChange: keepUp,
-      maintainVisibleContentPosition: { disabled: isFollowing || shownIndex !== undefined },
+      maintainVisibleContentPosition: { disabled: isFollowing || showsMatch },
     },
   };
 }

@@ -1,4 +1,4 @@
-import type { MarkedBlock } from '@shellhaul/workbench/runner/output/output-search';
+import type { MarkedBlock, OutputMatch } from '@shellhaul/workbench/runner/output/output-search';
 import type { OutputBlock } from '@shellhaul/workbench/runner/output/output-text';
 import { findMatches, markMatches } from '@shellhaul/workbench/runner/output/output-search';
 import { useDeferredValue, useMemo, useState } from 'react';
@@ -18,25 +18,30 @@ export interface OutputSearch {
   step: (by: 1 | -1) => void;
 }
 
-const CLOSED = { isOpen: false, query: '', position: 0 };
+interface SearchState extends Pick<OutputSearch, 'isOpen' | 'query' | 'position'> {
+  /** Its line still starts a block after the search is closed, so that the list does not move. */
+  lastMatch?: OutputMatch;
+}
+
+const CLOSED: SearchState = { isOpen: false, query: '', position: 0 };
 
 export function useOutputSearch(blocks: OutputBlock[]): OutputSearch {
   const [state, setState] = useState(CLOSED);
   const query = useDeferredValue(state.query);
   const matches = useMemo(() => findMatches(blocks, query), [blocks, query]);
   const position = Math.min(state.position, matches.length - 1);
-  const marked = useMemo(
-    () => markMatches(blocks, matches, matches[position]),
-    [blocks, matches, position],
-  );
+  const current = state.lastMatch ?? matches[position];
+  const marked = useMemo(() => markMatches(blocks, matches, current), [blocks, matches, current]);
 
   return {
-    ...state,
-    ...marked,
+    isOpen: state.isOpen,
+    query: state.query,
+    blocks: marked.blocks,
+    currentIndex: state.lastMatch ? undefined : marked.currentIndex,
     position,
     matchCount: matches.length,
-    open: () => setState({ ...CLOSED, isOpen: true }),
-    close: () => setState(CLOSED),
+    open: () => setState({ ...state, isOpen: true }),
+    close: () => setState({ ...CLOSED, lastMatch: current }),
     setQuery: typed => setState({ isOpen: true, query: typed, position: 0 }),
     step: by => setState({ ...state, position: (position + by + matches.length) % matches.length }),
   };
