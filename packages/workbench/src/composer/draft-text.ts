@@ -1,8 +1,10 @@
+import type { OneTimeValue } from '@shellhaul/model/one-time-value';
 import type { DraftText } from '../assistant/parts';
-import type { OneTimeValue } from './draft';
 import type { Drafts } from './drafts';
 import { placeholderOf } from '@shellhaul/model/placeholders';
 import { atom } from 'jotai/vanilla';
+
+type Secret = Required<OneTimeValue>;
 
 /** What the assistant is given of the draft: its text, and neither its hosts nor its values. */
 export function draftTextOf(drafts: Drafts): DraftText {
@@ -17,15 +19,15 @@ export function draftTextOf(drafts: Drafts): DraftText {
   };
 }
 
-function isSecret(given: OneTimeValue): boolean {
-  return given.isSecret && given.value !== '';
+function isSecret(given: OneTimeValue): given is Secret {
+  return given.isSecret && Boolean(given.value);
 }
 
-function longestFirst(left: OneTimeValue, right: OneTimeValue): number {
+function longestFirst(left: Secret, right: Secret): number {
   return right.value.length - left.value.length;
 }
 
-function conceal(text: string, [secret, ...others]: OneTimeValue[]): string {
+function conceal(text: string, [secret, ...others]: Secret[]): string {
   if (!secret) {
     return text;
   }

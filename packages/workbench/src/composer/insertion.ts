@@ -19,6 +19,14 @@ export function spacedAt(body: string, { start, end }: TextRange, words: string)
   return before + words + after;
 }
 
+/** A terminal's selection. It may be part of a path or a quote, so only words are kept apart. */
+export function selectionAt(body: string, { start, end }: TextRange, selection: string): string {
+  const gap = (left: string, right: string): string => /\w\w/.test(left + right) ? ' ' : '';
+  const before = gap(body.charAt(start - 1), selection.charAt(0));
+  const after = gap(selection.slice(-1), body.charAt(end));
+  return before + escapePlaceholders(selection) + after;
+}
+
 export function endOf(body: string): TextRange {
   return { start: body.length, end: body.length };
 }

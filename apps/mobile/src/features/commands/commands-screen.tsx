@@ -2,14 +2,13 @@ import type { SavedCommand } from '@shellhaul/model/records';
 import type { ReactNode } from 'react';
 import type { MenuItem } from '../../ui/menu';
 import { router } from 'expo-router';
-import Plus from 'lucide-react-native/icons/plus';
 import { useWorkbench } from '../../app-context';
-import { Button } from '../../ui/button';
 import { useDialogs } from '../../ui/dialogs/dialogs';
 import { Screen } from '../../ui/screen';
 import { useToast } from '../../ui/toast';
 import { useSharing } from '../teams/use-sharing';
 import { CommandList } from './command-list';
+import { NewCommandButton } from './new-command-button';
 
 export function CommandsScreen(): ReactNode {
   const { composer, library } = useWorkbench();
@@ -56,11 +55,8 @@ export function CommandsScreen(): ReactNode {
     ];
   }
 
-  const footer = (
-    <Button icon={Plus} label="New command" onPress={() => router.navigate('/commands/new')} />
-  );
   return (
-    <Screen title="Commands" footer={footer}>
+    <Screen title="Commands" footer={<NewCommandButton />}>
       <CommandList onPress={compose} menuOf={menuOf} />
     </Screen>
   );

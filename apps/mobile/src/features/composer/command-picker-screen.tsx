@@ -4,6 +4,7 @@ import { useWorkbench } from '../../app-context';
 import { goBack } from '../../ui/leaving';
 import { Screen } from '../../ui/screen';
 import { CommandList } from '../commands/command-list';
+import { NewCommandButton } from '../commands/new-command-button';
 
 export function CommandPickerScreen(): ReactNode {
   const { composer } = useWorkbench();
@@ -13,5 +14,9 @@ export function CommandPickerScreen(): ReactNode {
     goBack();
   }
 
-  return <Screen title="Saved commands"><CommandList onPress={pick} /></Screen>;
+  return (
+    <Screen title="Saved commands" footer={<NewCommandButton />}>
+      <CommandList onPress={pick} />
+    </Screen>
+  );
 }

@@ -4,9 +4,9 @@ import type { Workbench } from '@shellhaul/workbench/workbench';
 import type { Choice } from '../../ui/dialogs/choice-sheet';
 import { sortByName } from '@shellhaul/model/name-order';
 import { parseOrFail } from '@shellhaul/model/parse';
-import { escapePlaceholders, placeholderOf } from '@shellhaul/model/placeholders';
+import { placeholderOf } from '@shellhaul/model/placeholders';
 import { variableNameField } from '@shellhaul/model/variable';
-import { pathsAsWords, spacedAt } from '@shellhaul/workbench/composer/insertion';
+import { pathsAsWords, selectionAt, spacedAt } from '@shellhaul/workbench/composer/insertion';
 import { useWorkbench } from '../../app-context';
 import { useDialogs } from '../../ui/dialogs/dialogs';
 import { contextChoices } from './context-choices';
@@ -79,7 +79,7 @@ export function useInsertions(cursor: Cursor): Insertions {
 function contextOf(workbench: Workbench, host: Host, range: TextRange): Choice<string>[] {
   const { body } = workbench.composer.drafts.get();
   return contextChoices(workbench, host, {
-    folder: folder => spacedAt(body, range, pathsAsWords([folder])),
-    selection: escapePlaceholders,
+    folder: path => spacedAt(body, range, pathsAsWords([path])),
+    selection: text => selectionAt(body, range, text),
   });
 }
