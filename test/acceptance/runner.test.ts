@@ -1,7 +1,7 @@
 import { expect, it } from 'vitest';
 import { openPhone } from '../browser/open-phone';
 import { startRun } from '../browser/runner-steps';
-import { addHost, button, fill, importKey, openHub, shownText, tap, tapTab } from '../browser/steps';
+import { addHost, button, importKey, openHub, shownText, tap, tapTab } from '../browser/steps';
 import { runRequest, waitForFile } from '../runner';
 import { openSshForSuite } from '../server-fixtures';
 import { describeWith } from '../servers/describe-with';
@@ -49,7 +49,7 @@ describeWith(['openssh'], 'the Runner', () => {
     await startRun(page, `seq -f 'entry %g of a log whose lines are too long for a phone' 2000`);
     await button(page, 'Run again').waitFor();
     await tap(page, 'Search output');
-    await fill(page, { 'Find in output': 'entry 700 ' });
+    await page.getByRole('searchbox', { name: 'Find in output' }).fill('entry 700 ');
     await expect.poll(() => shownText(page)).toContain('entry 701 ');
 
     await tap(page, 'Done');

@@ -9,7 +9,6 @@ import { IconButton } from '../../ui/button';
 import { Card } from '../../ui/card';
 import { Row } from '../../ui/row';
 import { Text } from '../../ui/text';
-import { TransferCard } from '../transfers/transfer-card';
 
 const TONES = { none: 'soft', available: 'accent', retrieved: 'ok', missing: 'warn' } as const;
 
@@ -22,7 +21,6 @@ export function ArtifactCard({ run }: { run: Run }): ReactNode {
 
   const { label, detail, warning } = artifactStatusOf(run);
   const path = artifact.state === 'none' ? options.artifactPath : artifact.path;
-  const transferId = 'transferId' in artifact ? artifact.transferId : undefined;
   const subtitle = (
     <>
       <Text mono selectable variant="detail">{showName(path)}</Text>
@@ -34,17 +32,14 @@ export function ArtifactCard({ run }: { run: Run }): ReactNode {
     <IconButton icon={RefreshCw} label="Look again" onPress={() => artifacts.check(run.id)} />
   );
   return (
-    <>
-      <Card>
-        <Row
-          title={label}
-          subtitle={subtitle}
-          icon={Package}
-          iconTone={TONES[artifact.state]}
-          control={lookAgain}
-        />
-      </Card>
-      {transferId !== undefined && <TransferCard id={transferId} />}
-    </>
+    <Card>
+      <Row
+        title={label}
+        subtitle={subtitle}
+        icon={Package}
+        iconTone={TONES[artifact.state]}
+        control={lookAgain}
+      />
+    </Card>
   );
 }

@@ -56,7 +56,8 @@ function ResultTable({ runs, groups }: BatchResults): ReactNode {
 }
 
 function Overview({ runs }: { runs: Run[] }): ReactNode {
-  const { source, batch, createdAt } = runs[0]!;
+  const { source, commandText, batch, createdAt } = runs[0]!;
+  const command = runs.every(run => run.commandText === commandText) ? commandText : source.body;
   const order = batch?.order === 'together' ? 'all together' : 'one at a time';
   const tally = STATES
     .map(state => ({ state, count: runs.filter(run => run.state === state).length }))
@@ -65,7 +66,7 @@ function Overview({ runs }: { runs: Run[] }): ReactNode {
     <Card padded>
       <View className="gap-1">
         {source.title !== undefined && <Text variant="heading">{source.title}</Text>}
-        <Text mono variant="detail" tone="ink" numberOfLines={3}>{source.body}</Text>
+        <Text mono variant="detail" tone="ink" numberOfLines={3}>{command}</Text>
         <Text variant="detail" tone="faint">{`${formatMoment(createdAt)} · ${order}`}</Text>
       </View>
       <View aria-live="polite" className="flex-row flex-wrap gap-2">

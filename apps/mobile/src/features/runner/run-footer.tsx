@@ -3,8 +3,6 @@ import type { ReactNode } from 'react';
 import { isLive } from '@shellhaul/workbench/runner/run';
 import { MAX_ARTIFACT_BYTES } from '@shellhaul/workbench/runner/run-limits';
 import { useAtomValue } from 'jotai';
-import Download from 'lucide-react-native/icons/download';
-import RotateCw from 'lucide-react-native/icons/rotate-cw';
 import { useWorkbench } from '../../app-context';
 import { Button, ButtonRow } from '../../ui/button';
 import { AnswerBar } from './answer-bar';
@@ -43,20 +41,9 @@ function FinishedButtons({ run }: { run: Run }): ReactNode {
   const canRetrieve = useCanRetrieve(run);
   return (
     <ButtonRow>
-      <Button
-        grow
-        label="Run again"
-        icon={RotateCw}
-        variant="secondary"
-        onPress={() => runAgain([run])}
-      />
+      <Button grow label="Run again" variant="secondary" onPress={() => runAgain([run])} />
       {canRetrieve && (
-        <Button
-          grow
-          label="Retrieve artifact"
-          icon={Download}
-          onPress={() => runner.artifacts.retrieve(run.id)}
-        />
+        <Button grow label="Retrieve artifact" onPress={() => runner.artifacts.retrieve(run.id)} />
       )}
     </ButtonRow>
   );

@@ -7,6 +7,7 @@ import { useLocalSearchParams } from 'expo-router';
 import { useAtomValue } from 'jotai';
 import Search from 'lucide-react-native/icons/search';
 import { useMemo, useState } from 'react';
+import { useWindowDimensions, View } from 'react-native';
 import { useKeyboardState } from 'react-native-keyboard-controller';
 import { useWorkbench } from '../../app-context';
 import { IconButton } from '../../ui/button';
@@ -34,6 +35,8 @@ function RunDetail({ run }: { run: Run }): ReactNode {
   const search = useOutputSearch(blocks);
   const [wraps, setWraps] = useState(true);
   const isTyping = useKeyboardState(keyboard => keyboard.isVisible);
+  const { width, height } = useWindowDimensions();
+  const isLandscape = width > height;
   const wantsTerminal = seemsToWantTerminal(run, textOf(blocks.slice(-2)));
 
   const actions = (
@@ -54,8 +57,12 @@ function RunDetail({ run }: { run: Run }): ReactNode {
       actions={actions}
       footer={search.isOpen ? <OutputSearchBar search={search} /> : <RunFooter run={run} />}
     >
-      {!search.isOpen && !isTyping && <RunSummary run={run} wantsTerminal={wantsTerminal} />}
-      <OutputPane run={run} output={output} search={search} wraps={wraps} />
+      <View className="flex-1" style={{ flexDirection: isLandscape ? 'row' : 'column' }}>
+        {!search.isOpen && !isTyping && (
+          <RunSummary run={run} wantsTerminal={wantsTerminal} isBesideOutput={isLandscape} />
+        )}
+        <OutputPane run={run} output={output} search={search} wraps={wraps} />
+      </View>
     </Screen>
   );
 }

@@ -6,18 +6,28 @@ import { Tile } from '../../ui/icon';
 import { Text } from '../../ui/text';
 import { GUTTER_POINTS } from '../../ui/theme';
 import { useNow } from '../../ui/time';
+import { TransferCard } from '../transfers/transfer-card';
 import { ArtifactCard } from './artifact-card';
 import { RunCommand } from './run-command';
 import { lookOf } from './run-look';
 import { StatusNotice, TerminalHint } from './run-notices';
 
-/** What ran and how it stands. It scrolls by itself, so that the output always has room. */
-export function RunSummary(props: { run: Run; wantsTerminal: boolean }): ReactNode {
-  const { run, wantsTerminal } = props;
+const ABOVE_OUTPUT = { flexGrow: 0, maxHeight: '66%' } as const;
+const BESIDE_OUTPUT = { flexGrow: 0, width: '42%' } as const;
+
+interface RunSummaryProps {
+  run: Run;
+  wantsTerminal: boolean;
+  isBesideOutput: boolean;
+}
+
+/** What ran and how it stands, the most pressing first. It scrolls, so that the output has room. */
+export function RunSummary({ run, wantsTerminal, isBesideOutput }: RunSummaryProps): ReactNode {
+  const transferId = 'transferId' in run.artifact ? run.artifact.transferId : undefined;
   const { icon, tone } = lookOf(run);
   return (
     <ScrollView
-      style={{ flexGrow: 0, maxHeight: '66%' }}
+      style={isBesideOutput ? BESIDE_OUTPUT : ABOVE_OUTPUT}
       contentContainerStyle={{ gap: 10, padding: GUTTER_POINTS, paddingTop: 8, paddingBottom: 12 }}
     >
       <View className="flex-row items-center gap-3">
@@ -28,8 +38,9 @@ export function RunSummary(props: { run: Run; wantsTerminal: boolean }): ReactNo
         </View>
       </View>
       <StatusNotice run={run} />
-      <RunCommand run={run} />
       {wantsTerminal && <TerminalHint run={run} />}
+      {transferId !== undefined && <TransferCard id={transferId} />}
+      <RunCommand run={run} />
       <ArtifactCard run={run} />
     </ScrollView>
   );

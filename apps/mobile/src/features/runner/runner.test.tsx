@@ -64,7 +64,7 @@ describe('a run\'s screen', () => {
   it('says how much earlier output was dropped', async () => {
     await showOutput('cut\nthe end\n', 5_000_000);
 
-    expect(screen.getByText(/5 MB before was dropped/)).toBeOnTheScreen();
+    expect(screen.getByText('5 MB of earlier output was dropped.')).toBeOnTheScreen();
   });
 
   it('shares the output as plain text', async () => {

@@ -26,7 +26,7 @@ export function OutputList({ blocks, matchIndex, wraps }: OutputListProps): Reac
   const listRef = useRef<FlashListRef<MarkedBlock>>(null);
   const following = useFollowing(listRef, matchIndex !== undefined);
   const place = useReadingPlace(listRef);
-  const { fontScale } = useWindowDimensions();
+  const { fontScale, width: screenWidth } = useWindowDimensions();
   const width = wraps ? '100%' : unwrappedWidth(blocks, fontScale);
   // Two matches that are a few lines apart have the same index, but not the same key.
   const matchKey = matchIndex === undefined ? undefined : blocks[matchIndex]?.key;
@@ -41,8 +41,8 @@ export function OutputList({ blocks, matchIndex, wraps }: OutputListProps): Reac
   return (
     <View className="flex-1">
       <ScrollView
-        // Wrapping changes every row's height, so a new list measures them afresh.
-        key={String(wraps)}
+        // Wrapping and rotation change every row's height, so a new list measures them afresh.
+        key={`${wraps} ${screenWidth}`}
         horizontal
         scrollEnabled={!wraps}
         keyboardShouldPersistTaps="handled"

@@ -3,7 +3,6 @@ import type { Run } from '@shellhaul/workbench/runner/run';
 import type { ReactNode } from 'react';
 import type { OutputSearch } from './use-output-search';
 import { isLive } from '@shellhaul/workbench/runner/run';
-import { TAIL_BYTES } from '@shellhaul/workbench/runner/run-limits';
 import prettyBytes from 'pretty-bytes';
 import { View } from 'react-native';
 import { LoadingState } from '../../../ui/spinner';
@@ -26,9 +25,7 @@ export function OutputPane(props: OutputPaneProps): ReactNode {
   return (
     <View className="flex-1 border-t border-rule" style={{ backgroundColor }}>
       {droppedBytes > 0 && (
-        <Note>
-          {`The last ${TAIL_BYTES / 1024} KB. The ${prettyBytes(droppedBytes)} before was dropped.`}
-        </Note>
+        <Note>{`${prettyBytes(droppedBytes)} of earlier output was dropped.`}</Note>
       )}
       {run.diskFilled && <Note>The host’s disk filled up, so the output ends early.</Note>}
       <Content {...props} />
