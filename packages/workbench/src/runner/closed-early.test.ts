@@ -7,7 +7,7 @@ import { startRelay } from '../../../../test/servers/relay';
 
 const COUNT = 'echo ran >>count';
 
-/** Another command exits just as the channel for `opening` is opened, which Dropbear then closes. */
+/** Another command exits as the channel for `opening` is opened, so Dropbear closes that. */
 async function launch(t: TestContext, opening: string) {
   const server = await startDropbear();
   t.onTestFinished(() => server.stop());

@@ -57,7 +57,7 @@ export function OutputList({ blocks, matchIndex, wraps }: OutputListProps): Reac
           renderItem={renderBlock}
           contentContainerStyle={{ paddingHorizontal: GUTTER_POINTS, paddingVertical: 10 }}
           keyboardShouldPersistTaps="handled"
-          onLoad={following.isFollowing ? following.follow : () => void place.restore()}
+          onLoad={following.isFollowing ? following.follow : place.restore}
           onScroll={(event) => {
             following.onScroll(event);
             place.remember();

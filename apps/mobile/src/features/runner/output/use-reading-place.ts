@@ -4,10 +4,10 @@ import { useRef } from 'react';
 
 interface ReadingPlace {
   remember: () => void;
-  restore: () => Promise<void>;
+  restore: () => void;
 }
 
-/** The top of a list's view, as a row and a share of its height, which both outlast a new layout. */
+/** The top of a list's view, as a row and a share of its height. Both outlast a new layout. */
 export function useReadingPlace<Item>(listRef: RefObject<FlashListRef<Item> | null>): ReadingPlace {
   const placeRef = useRef({ index: 0, share: 0 });
 
@@ -21,12 +21,12 @@ export function useReadingPlace<Item>(listRef: RefObject<FlashListRef<Item> | nu
     }
   }
 
-  async function restore(): Promise<void> {
+  function restore(): void {
+    const list = listRef.current;
     const { index, share } = placeRef.current;
-    // A row's height is known only once it has been in view.
-    await listRef.current?.scrollToIndex({ index, animated: false });
-    const viewOffset = share * (listRef.current?.getLayout(index)?.height ?? 0);
-    await listRef.current?.scrollToIndex({ index, viewOffset, animated: false });
+    // The position lines up the same share of row and view. The offset moves that to the top.
+    const viewOffset = share * (list?.getWindowSize().height ?? 0);
+    void list?.scrollToIndex({ index, viewPosition: share, viewOffset, animated: false });
   }
 
   return { remember, restore };
