@@ -10,6 +10,6 @@ export interface DeviceFolders {
   /** By name. */
   list: (folder: Directory) => Map<string, Item>;
   make: (folder: DevicePath) => void;
-  /** Copies a file in from app storage. Only when whole does it take the name, from any old file. */
+  /** Copies a file in from app storage. It takes the name, from any old file, once whole. */
   receive: (from: DevicePath, to: DevicePath) => Promise<void>;
 }

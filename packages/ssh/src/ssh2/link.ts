@@ -15,7 +15,11 @@ const CHECKS_PER_SILENCE_LIMIT = 5;
 export class Link extends Lifespan<CloseReason> {
   private chunksHeard = 0;
 
-  constructor(readonly client: PatchedClient, socket: Duplex, options: ConnectOptions) {
+  constructor(
+    readonly client: PatchedClient,
+    private readonly socket: Duplex,
+    options: ConnectOptions,
+  ) {
     super((reason) => {
       if (reason === 'closed-by-us') {
         client.end();
@@ -25,12 +29,21 @@ export class Link extends Lifespan<CloseReason> {
     });
     socket.prependListener('data', () => {
       this.chunksHeard += 1;
-      gatherWrites(socket);
+      // What arrives may open a window, and ssh2 then sends all that had waited for it.
+      this.gatherWrites();
     });
     client.on('error', () => this.end('dropped'));
     client.on('end', () => this.end('dropped'));
     client.on('close', () => this.end('dropped'));
     this.watchForSilence(options.silenceLimitMs);
+  }
+
+  /** Has packets that are sent together leave in one write, which costs less than one each. */
+  gatherWrites(): void {
+    if (this.socket.writableCorked === 0) {
+      this.socket.cork();
+      queueMicrotask(() => this.socket.uncork());
+    }
   }
 
   sendKeepalive(): void {
@@ -72,13 +85,5 @@ export class Link extends Lifespan<CloseReason> {
       }
     }, periodMs);
     return () => clearInterval(timer);
-  }
-}
-
-/** Has all that is sent in this turn leave in one write, which costs far less than one each. */
-function gatherWrites(socket: Duplex): void {
-  if (socket.writableCorked === 0) {
-    socket.cork();
-    setImmediate(() => socket.uncork());
   }
 }

@@ -35,6 +35,7 @@ export function attachSftp(link: Link, channel: PatchedSftp, onClose: () => void
   channel.on('end', end);
 
   function ask<Value = void>(send: (reply: Reply<Value>) => void): Promise<Value> {
+    link.gatherWrites();
     return life.request(send, explainStatus);
   }
 

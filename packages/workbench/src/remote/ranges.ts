@@ -6,8 +6,6 @@ const MIN_READ_BYTES = 4096;
 /** The window is refilled once this much of it is free, so that requests share socket writes. */
 const REFILL_SHARE = 1 / 8;
 const MAX_REFILL_BYTES = 128 * 1024;
-/** OpenSSH takes in 2 MB at a time. Writes far beyond that would only wait in memory. */
-const MAX_WRITE_WINDOW_BYTES = 2.5 * 1024 * 1024;
 
 /** From `start` up to, but not including, `end`. */
 export interface ByteRange {
@@ -25,7 +23,6 @@ type Send = <Answer>(bytes: number, request: () => Promise<Answer>) => Promise<A
 
 interface Pipeline<Result> {
   maxPieceBytes: () => number;
-  maxWindowBytes?: number;
   move: (piece: ByteRange, send: Send) => Promise<Result>;
   /** Called in the file's order, whichever order the server answers in. */
   onMoved: (piece: ByteRange, result: Result) => 'continue' | 'stop';
@@ -113,7 +110,6 @@ export async function writeRange(
 ): Promise<void> {
   await runPipeline(range, flow, {
     maxPieceBytes: () => sftp.limits.maxWriteBytes,
-    maxWindowBytes: MAX_WRITE_WINDOW_BYTES,
     move: ({ start, end }, send) =>
       send(end - start, () => sftp.write(handle, start, read(start, end - start))),
     onMoved: ({ end }) => {
@@ -126,7 +122,7 @@ export async function writeRange(
 async function runPipeline<Result>(
   range: ByteRange,
   { pacer = new Pacer(), signal }: Flow,
-  { maxPieceBytes, maxWindowBytes = Infinity, move, onMoved }: Pipeline<Result>,
+  { maxPieceBytes, move, onMoved }: Pipeline<Result>,
 ): Promise<void> {
   const moving: { piece: ByteRange; outcome: Promise<[PromiseSettledResult<Result>]> }[] = [];
   const ended = new AbortController();
@@ -139,7 +135,7 @@ async function runPipeline<Result>(
   });
 
   function fillWindow(from: number): void {
-    const windowBytes = Math.min(pacer.windowBytes, maxWindowBytes);
+    const { windowBytes } = pacer;
     const freeBytes = windowBytes - (next - from);
     if (freeBytes < Math.min(windowBytes * REFILL_SHARE, MAX_REFILL_BYTES)) {
       return;
