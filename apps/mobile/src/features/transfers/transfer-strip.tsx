@@ -14,13 +14,13 @@ import { Text } from '../../ui/text';
 import { DIRECTION_ICONS, STATE_TONES, TransferProgress } from './transfer-progress';
 import { useTransferActions } from './use-transfer-actions';
 
-/** A host's unfinished transfers in one bar, led by the one that is moving. */
+/** A host's unfinished transfers in one bar, led by the oldest one that is moving. */
 export function TransferStrip({ hostId }: { hostId: string }): ReactNode {
   const { transfers } = useWorkbench();
   const pickingFor = useAtomValue(transfers.pickingFor);
   const all = useAtomValue(transfers.all);
   const open = all.filter(each => each.hostId === hostId && !isFinished(each));
-  const leading = open.find(each => each.state === 'active') ?? open[0];
+  const leading = open.findLast(each => each.state === 'active') ?? open[0];
 
   if (pickingFor === hostId) {
     return (
