@@ -38,7 +38,7 @@ export async function relayForTest(server: ServerLogin): Promise<Relay & ServerL
 
 type ServerForTest = (options?: DropbearOptions) => Promise<TestServer>;
 
-/** Runs `suite` on each. It gets one `server` for all its tests, and can start more of that kind. */
+/** Runs `suite` on each. It gets one `server` for all its tests, and can start more like it. */
 export function onOpenSshAndDropbear(
   title: string,
   suite: (server: TestServer, serverForTest: ServerForTest) => void,

@@ -88,13 +88,16 @@ export class Credentials {
     return this.rejection();
   }
 
-  /** Says what the server turned down, and which `methods` it would take. */
+  /** Says what the server turned down, and which other `methods` it would take. */
   private rejection(methods: string[] = []): SshFailure {
     const { hostname, username } = this.options;
     const rejected = (['key', 'password', 'answer'] as const)
       .filter(credential => this.rejections[credential] > 0)
       .join(' and ');
-    const wanted = methods.flatMap(method => METHOD_NAMES[method] ?? []).join(' or ');
+    const wanted = methods
+      .filter(method => method !== 'publickey' || this.rejections.key === 0)
+      .flatMap(method => METHOD_NAMES[method] ?? [])
+      .join(' or ');
     const advice = wanted ? `It asks for ${wanted}. ` : '';
     return new SshFailure(
       'login-rejected',

@@ -13,7 +13,7 @@ interface LandscapeHeaderProps {
   actions: ReactNode;
 }
 
-/** The header and the pills on one line. On its side, an iPhone's own header is too low for them. */
+/** The header and the pills on one line. On its side, an iPhone's header is too low for them. */
 export function LandscapeHeader({ host, pills, actions }: LandscapeHeaderProps): ReactNode {
   const { top } = useSafeAreaInsets();
   return (
