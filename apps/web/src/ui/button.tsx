@@ -18,7 +18,7 @@ const look = cva(
         secondary: 'bg-tint px-3.5 text-accent hover:bg-tint/70',
         danger: 'bg-danger px-3.5 text-on-fill hover:bg-danger/90',
         /** Leads to a destructive confirmation. */
-        caution: 'px-3 text-danger hover:bg-danger/10',
+        caution: 'px-3 text-danger hover:bg-danger-tint',
         plain: 'px-3 text-soft hover:bg-ink/5 hover:text-ink',
         icon: 'w-9 text-soft hover:bg-ink/5 hover:text-ink',
       },

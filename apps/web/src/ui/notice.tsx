@@ -4,8 +4,8 @@ import { CircleAlert, Info, TriangleAlert } from 'lucide-react';
 
 const TONES = {
   accent: { Icon: Info, colors: 'bg-tint text-accent' },
-  warn: { Icon: TriangleAlert, colors: 'bg-warn/15 text-warn' },
-  danger: { Icon: CircleAlert, colors: 'bg-danger/10 text-danger' },
+  warn: { Icon: TriangleAlert, colors: 'bg-warn-tint text-warn' },
+  danger: { Icon: CircleAlert, colors: 'bg-danger-tint text-danger' },
 };
 
 interface NoticeProps {
