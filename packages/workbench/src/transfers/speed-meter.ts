@@ -12,7 +12,9 @@ export class SpeedMeter {
       this.samples.shift();
     }
     const first = this.samples[0]!;
-    if (at - first.at < MIN_SPAN_MS) {
+    // The first bytes take a few round trips, which is no stall.
+    const neededMs = bytes > first.bytes ? MIN_SPAN_MS : SPAN_MS;
+    if (at - first.at < neededMs) {
       return undefined;
     }
     return Math.max(bytes - first.bytes, 0) * 1000 / (at - first.at);
