@@ -13,13 +13,14 @@ import { ArtifactNote } from './artifact-note';
 import { routeOfRun } from './routes';
 import { lookOf } from './run-look';
 
-/** Hosts that could not connect each have a reason of their own. The rest are one tap away. */
+/** Hosts that could not connect each have a reason of their own. Many would bury the table. */
 const MAX_DETAILS = 3;
 
 export function ResultGroupRow({ group: { runs, excerpt } }: { group: ResultGroup }): ReactNode {
   const { icon, tone } = lookOf(runs[0]);
   const { label } = statusOf(runs[0]);
   const details = [...new Set(runs.flatMap(run => statusOf(run).detail ?? []))];
+  const shownDetails = details.length <= MAX_DETAILS ? details : [];
   return (
     <View className="gap-2 border-t border-rule px-4 pb-2 pt-3">
       <View className="flex-row items-center gap-3">
@@ -30,7 +31,7 @@ export function ResultGroupRow({ group: { runs, excerpt } }: { group: ResultGrou
         </Text>
         <Text variant="detail" tone="faint">{countOf(runs.length, 'host')}</Text>
       </View>
-      {details.slice(0, MAX_DETAILS).map(text => <Text key={text} variant="detail">{text}</Text>)}
+      {shownDetails.map(text => <Text key={text} variant="detail">{text}</Text>)}
       {excerpt !== '' && <CodeBlock>{excerpt}</CodeBlock>}
       <View className="flex-row flex-wrap gap-x-2">
         {runs.map(run => (
