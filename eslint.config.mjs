@@ -154,7 +154,8 @@ export default antfu(
         'ts/switch-exhaustiveness-check': ['error', { considerDefaultExhaustiveForUnions: true }],
       },
     },
-    ignores: ['**/nativewind-env.d.ts', 'patches'],
+    // The preset takes any folder named output for a build's.
+    ignores: ['**/nativewind-env.d.ts', 'patches', '!**/output'],
   },
   {
     files: ['**/*.{ts,tsx,js,cjs,mjs}'],

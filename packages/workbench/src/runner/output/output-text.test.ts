@@ -68,7 +68,9 @@ describe('output as it is shown', () => {
 
 describe('searching output', () => {
   it('finds the typed characters in any case, and not as a pattern', () => {
-    expect(findMatches(blocksOf('a.c[ abc[ A.C['), 'a.c[').map(each => each.start)).toEqual([0, 10]);
+    const matches = findMatches(blocksOf('a.c[ abc[ A.C['), 'a.c[');
+
+    expect(matches.map(each => each.start)).toEqual([0, 10]);
   });
 
   it('starts a block at the line of the current match, and marks it', () => {

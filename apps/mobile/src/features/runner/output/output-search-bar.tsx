@@ -16,7 +16,12 @@ export function OutputSearchBar({ search }: { search: OutputSearch }): ReactNode
       <SearchBox autoFocus label="Find in output" value={query} onChange={search.setQuery} />
       <View className="flex-row items-center pl-4">
         <Text variant="detail" aria-live="polite" className="flex-1">{describeCount(search)}</Text>
-        <IconButton icon={ChevronUp} label="Previous match" disabled={none} onPress={() => step(-1)} />
+        <IconButton
+          icon={ChevronUp}
+          label="Previous match"
+          disabled={none}
+          onPress={() => step(-1)}
+        />
         <IconButton icon={ChevronDown} label="Next match" disabled={none} onPress={() => step(1)} />
         <Button label="Done" variant="plain" onPress={search.close} />
       </View>
