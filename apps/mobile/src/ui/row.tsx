@@ -69,7 +69,6 @@ function RowBody(props: RowProps): ReactNode {
     'flex-row items-center gap-3 py-2 pl-4',
     subtitle === undefined ? 'min-h-12' : 'min-h-[62px]',
     menu || control ? 'pr-1' : 'pr-4',
-    disabled && 'opacity-50',
   );
 
   if (!onPress) {
@@ -94,11 +93,14 @@ function RowBody(props: RowProps): ReactNode {
 
 function RowContent(props: RowProps & { busy: boolean }): ReactNode {
   const { title, subtitle, icon, mono, lines = 1, value, checked, destructive, busy } = props;
+  const enabledTone = destructive ? 'danger' : undefined;
+  // A disabled row is greyed and not dimmed, since its subtitle may say why it is disabled.
+  const tone = props.disabled ? 'faint' : enabledTone;
   return (
     <>
-      {icon && <Tile icon={icon} tone={destructive ? 'danger' : props.iconTone} />}
+      {icon && <Tile icon={icon} tone={tone ?? props.iconTone} />}
       <View className="flex-1">
-        <Text tone={destructive ? 'danger' : 'ink'} mono={mono === 'title'} numberOfLines={lines}>
+        <Text tone={tone ?? 'ink'} mono={mono === 'title'} numberOfLines={lines}>
           {title}
         </Text>
         {typeof subtitle === 'string' && (

@@ -40,7 +40,7 @@ export function useToast(): (message: string, options?: ToastOptions) => void {
   }, [setToast]);
 }
 
-/** Sits at the top, where neither the keyboard nor a sheet covers it. */
+/** Sits at the top, where neither the keyboard nor a sheet covers it, and clear of Back. */
 export function ToastHost(): ReactNode {
   const [toast, setToast] = useAtom(toastAtom);
   const { top } = useSafeAreaInsets();
@@ -57,7 +57,7 @@ export function ToastHost(): ReactNode {
   }
   return (
     <View
-      className="absolute inset-x-4 items-center"
+      className="absolute left-14 right-4 items-center"
       style={[{ top: top + 4 }, action ? styles.touchChildren : styles.touchNothing]}
     >
       <View

@@ -11,8 +11,8 @@ const MAX_LINE_CHARACTERS = 500;
 
 const SIDES = {
   both: { sign: ' ', spoken: 'Unchanged', tone: 'faint', ground: '' },
-  host: { sign: '−', spoken: 'On the host', tone: 'danger', ground: 'bg-danger/10' },
-  mine: { sign: '+', spoken: 'Yours', tone: 'ok', ground: 'bg-ok/10' },
+  host: { sign: '−', spoken: 'On the host', tone: 'danger', ground: 'bg-danger-tint' },
+  mine: { sign: '+', spoken: 'Yours', tone: 'ok', ground: 'bg-ok-tint' },
 } as const;
 
 export function DifferenceList({ rows }: { rows: DifferenceRow[] }): ReactNode {

@@ -76,7 +76,7 @@ function LogLine(props: { row: LogRow; marked: string; isTarget: boolean }): Rea
   const { row, marked, isTarget } = props;
   if (row.kind === 'rotation') {
     return (
-      <View className="bg-warn/10 px-4 py-1.5">
+      <View className="bg-warn-tint px-4 py-1.5">
         <Text variant="detail" tone="warn" className="text-center font-medium">
           The log was rotated or emptied here
         </Text>
