@@ -1,3 +1,4 @@
+import { useIsFocused } from 'expo-router';
 import { useEffect, useEffectEvent } from 'react';
 import { useServices } from '../app-context';
 
@@ -5,7 +6,9 @@ import { useServices } from '../app-context';
 export function useBackButton(enabled: boolean, onBack: () => void): void {
   const { interceptBack } = useServices();
   const handleBack = useEffectEvent(onBack);
+  // A screen stays mounted under the next one, and must not take that one's Back.
+  const intercepts = useIsFocused() && enabled;
   useEffect(() => {
-    return enabled ? interceptBack(() => handleBack()) : undefined;
-  }, [enabled, interceptBack]);
+    return intercepts ? interceptBack(() => handleBack()) : undefined;
+  }, [intercepts, interceptBack]);
 }

@@ -31,9 +31,12 @@ export function EditorScreen({ file, document, draftFrom }: EditorScreenProps): 
   const [finding, setFinding] = useState(false);
   const [status, setStatus] = useState<PageStatus | null>(null);
   const pageRef = useRef<PageHandle>(null);
-  // The handle has no methods until the page has started, which its first status shows.
   const isReady = status !== null;
-  const page = useCallback(() => isReady ? pageRef.current : null, [isReady]);
+  // The handle has no methods until its page has started. A caller from before a web view died
+  // still sees `isReady`, but reaches the handle of the new one.
+  const page = useCallback(() => {
+    return isReady && pageRef.current?.run ? pageRef.current : null;
+  }, [isReady]);
   const hasDialog = useAtomValue(openDialogsAtom).length > 0;
   const shared = { document, page, saving };
 

@@ -9,14 +9,20 @@ import { launchApp, press } from '../../../../../test/screens/render-app';
 
 const PATH = '/etc/app.conf';
 
+/** As Expo's does, it fills an empty ref at once, with a handle that has no methods yet. */
+function WebView({ ref, ...props }) {
+  ref.current ??= {};
+  return <View testID="web-view" handle={ref.current} {...props} />;
+}
+
 async function showFile(content: string | Uint8Array, mode = 0o644) {
   const { device, workbench, show } = await launchApp();
-  device.EditorView = ({ ref: _ref, ...props }) => <View testID="web-view" {...props} />;
+  device.EditorView = WebView;
   const host = device.ssh.addHost({});
   host.disk.writeFile(PATH, content, { mode });
   const file = await openLoaded(workbench, { hostId: await addHost(workbench, host), path: PATH });
   await show(`/editor/${file.id}`);
-  return workbench;
+  return { ...workbench, device };
 }
 
 async function webView() {
@@ -37,6 +43,32 @@ it('gives the edits to the web view that replaces one that died', async () => {
 
   expect(screen.getByTestId('web-view') === dead).toBe(false);
   expect(await (await webView()).load()).toMatchObject({ text: '# workers = 2' });
+});
+
+async function startFinding() {
+  const { handle, onStatus } = await webView();
+  Object.assign(handle, { run() {}, find() {} });
+  await act(async () => onStatus({ cursor: 0, line: 1, column: 1, lineCount: 1, matches: null }));
+  await press('Find and replace');
+}
+
+it('keeps Find open when the web view dies', async () => {
+  await showFile('workers = 2');
+  await startFinding();
+
+  await act(async () => screen.getByTestId('web-view').props.dom.onRenderProcessGone());
+
+  expect(screen.getByRole('button', { name: 'Close find' })).toBeTruthy();
+});
+
+it('leaves the back button to a screen that covers it', async () => {
+  const { device } = await showFile('workers = 2');
+  await startFinding();
+  await act(async () => router.push('/keys'));
+
+  await device.pressBack();
+
+  expect(screen.getByLabelText('Close find', { includeHiddenElements: true })).toBeTruthy();
 });
 
 it('sends the web view no props for a keystroke', async () => {

@@ -32,7 +32,7 @@ export function FilesPane({ hostId, visible }: { hostId: string; visible: boolea
       lifetime.background(browser.catchUp());
     }
   }, [browser, connected, inFront, lifetime]);
-  useStepBack(browser, inFront);
+  useStepBack(browser, visible);
 
   return (
     <View className="flex-1">
@@ -52,13 +52,13 @@ export function FilesPane({ hostId, visible }: { hostId: string; visible: boolea
 }
 
 /** Android's back button ends a selection, then a filter, then retraces the folders. */
-function useStepBack(browser: Browser, inFront: boolean): void {
+function useStepBack(browser: Browser, visible: boolean): void {
   const attempt = useAttempt();
   const selecting = useAtomValue(browser.view.selectedIds) !== null;
   const filtering = useAtomValue(browser.view.isFiltering);
   const canGoBack = useAtomValue(browser.canGoBack);
 
-  useBackButton(inFront && (selecting || filtering || canGoBack), () => {
+  useBackButton(visible && (selecting || filtering || canGoBack), () => {
     if (selecting) {
       browser.view.endSelection();
     } else if (filtering) {
