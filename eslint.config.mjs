@@ -104,6 +104,12 @@ const phoneRules = {
       selector: 'MemberExpression[property.name="groups"][object.name=/match/i]',
       message: 'On Hermes, matchAll results have no named groups. Use numbered ones.',
     }, {
+      selector: 'JSXOpeningElement[name.name="Text"] > [name.name="aria-live"]',
+      message: 'On a phone, Text ignores aria-live. Use accessibilityLiveRegion.',
+    }, {
+      selector: 'JSXOpeningElement[name.name=/^(Switch|ActivityIndicator)$/] > [name.name=/^aria/]',
+      message: 'On a phone, this component ignores aria props. Use accessibilityLabel.',
+    }, {
       selector: 'BinaryExpression[left.property.name="OS"][right.value="web"]',
       message: 'The preview is not a target. Hand in what it needs from dev/.',
     }],
@@ -114,7 +120,11 @@ const AI_IS_ASSISTIVE = 'The assistant has no way to reach a host. Hand it plain
 
 /** The folders of the assistant, each with all that it may import from the rest of the app. */
 const ASSISTANT_MAY_IMPORT = {
-  'packages/workbench/src/assistant': ['../storage/', '../cloud/server-address$'],
+  'packages/workbench/src/assistant': [
+    '../storage/',
+    '../cloud/server-address$',
+    '@shellhaul/sync/http-client$',
+  ],
   'apps/mobile/src/features/assistant': [
     '../../ui/',
     '../../app-context$',

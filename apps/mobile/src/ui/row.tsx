@@ -134,7 +134,7 @@ export function ToggleRow({ value, onChange, ...row }: ToggleRowProps): ReactNod
   const control = (
     <View className="pl-2 pr-4">
       <Switch
-        aria-label={row.title}
+        accessibilityLabel={row.title}
         value={value}
         disabled={row.disabled}
         onValueChange={next => attempt(() => onChange(next))}

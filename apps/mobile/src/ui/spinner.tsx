@@ -6,7 +6,7 @@ import { usePalette } from './theme';
 
 export function Spinner({ tone = 'accent' }: { tone?: Tone }): ReactNode {
   const palette = usePalette();
-  return <ActivityIndicator aria-label="Working" color={palette[tone]} />;
+  return <ActivityIndicator accessibilityLabel="Working" color={palette[tone]} />;
 }
 
 /** Fills a screen while it has nothing else to show. */

@@ -45,7 +45,9 @@ export function QuestionStep({ endpoint, listContext, failure }: QuestionStepPro
   const footer = (
     <>
       {outgoing.problem !== undefined && (
-        <Text aria-live="polite" variant="detail" className="text-center">{outgoing.problem}</Text>
+        <Text accessibilityLiveRegion="polite" variant="detail" className="text-center">
+          {outgoing.problem}
+        </Text>
       )}
       <Button
         icon={Sparkles}

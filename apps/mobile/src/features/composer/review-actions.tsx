@@ -55,7 +55,7 @@ export function ReviewActions({ review }: { review: Review }): ReactNode {
   return (
     <>
       {runProblem !== undefined && (
-        <Text aria-live="polite" variant="detail" tone="warn" className="text-center">
+        <Text accessibilityLiveRegion="polite" variant="detail" tone="warn" className="text-center">
           {runProblem}
         </Text>
       )}

@@ -20,7 +20,7 @@ export function SelectionHeader({ browser: { view } }: { browser: Browser }): Re
   const allSelected = useAtomValue(view.allSelected);
   return (
     <View className="min-h-12 flex-row items-center pl-5 pr-1">
-      <Text aria-live="polite" variant="heading" className="flex-1">
+      <Text accessibilityLiveRegion="polite" variant="heading" className="flex-1">
         {countOf(length, 'selected', 'selected')}
       </Text>
       <Button

@@ -33,7 +33,9 @@ export function RunSummary({ run, wantsTerminal, isBesideOutput }: RunSummaryPro
       <View className="flex-row items-center gap-3">
         <Tile icon={icon} tone={tone} size={40} />
         <View className="flex-1">
-          <Text role="heading" aria-live="polite" variant="heading">{statusOf(run).label}</Text>
+          <Text role="heading" accessibilityLiveRegion="polite" variant="heading">
+            {statusOf(run).label}
+          </Text>
           {run.endedAt === undefined ? <LiveFacts run={run} /> : <Facts run={run} />}
         </View>
       </View>

@@ -23,7 +23,7 @@ export function StatusCard(): ReactNode {
       <View className="flex-row gap-3">
         <Tile {...STATUS_LOOKS[kind]} size={44} />
         <View className="flex-1 gap-0.5">
-          <Text variant="heading" aria-live="polite">{title}</Text>
+          <Text variant="heading" accessibilityLiveRegion="polite">{title}</Text>
           <Text variant="detail">{detail}</Text>
           {syncedAt !== null && (
             <Text variant="detail" tone="faint">Last synced {timeAgo(syncedAt, now)}</Text>

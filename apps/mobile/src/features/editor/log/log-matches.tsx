@@ -17,7 +17,9 @@ interface LogMatchesProps {
 export function LogMatches({ search, isSearching, onPick }: LogMatchesProps): ReactNode {
   const header = (
     <View className="gap-2 px-4 py-3">
-      <Text variant="detail" aria-live="polite">{summaryOf(search, isSearching)}</Text>
+      <Text variant="detail" accessibilityLiveRegion="polite">
+        {summaryOf(search, isSearching)}
+      </Text>
       {isSearching && <ProgressBar label="Searched so far" fraction={search.share} />}
     </View>
   );

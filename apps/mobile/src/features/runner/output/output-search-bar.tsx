@@ -15,7 +15,9 @@ export function OutputSearchBar({ search }: { search: OutputSearch }): ReactNode
     <View>
       <SearchBox autoFocus label="Find in output" value={query} onChange={search.setQuery} />
       <View className="flex-row items-center pl-4">
-        <Text variant="detail" aria-live="polite" className="flex-1">{describeCount(search)}</Text>
+        <Text variant="detail" accessibilityLiveRegion="polite" className="flex-1">
+          {describeCount(search)}
+        </Text>
         <IconButton
           icon={ChevronUp}
           label="Previous match"
