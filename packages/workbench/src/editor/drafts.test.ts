@@ -1,33 +1,24 @@
-import type { TestServer } from '../../../../test/servers/test-server';
 import { readFile } from 'node:fs/promises';
-import { afterAll, beforeAll, describe, expect, it, onTestFinished } from 'vitest';
+import { describe, expect, it } from 'vitest';
 import { addHost } from '../../../../test/connect';
 import { launchOnNewDevice } from '../../../../test/device/launch';
 import { openLoaded, openText, typeOver } from '../../../../test/editor';
+import { openSshForSuite, relayForTest } from '../../../../test/server-fixtures';
 import { describeWith } from '../../../../test/servers/describe-with';
-import { startOpenSsh } from '../../../../test/servers/openssh';
-import { startRelay } from '../../../../test/servers/relay';
 import { FIXED_SECRETS } from '../storage/secure-store';
 import { Drafts } from './drafts';
 import { Editor } from './editor';
 import { EDITOR_LIMITS } from './editor-parts';
 
 describeWith(['openssh'], 'what the editor keeps on the phone', () => {
-  let host: TestServer;
-
-  beforeAll(async () => {
-    host = await startOpenSsh();
-  });
-
-  afterAll(() => host.stop());
+  const host = openSshForSuite();
 
   /** A phone on which "old-secret" in app.conf has been edited to "new-secret". */
   async function phoneWithEdits() {
     const { device, workbench } = await launchOnNewDevice();
-    const relay = await startRelay(host);
-    onTestFinished(relay.stop);
+    const relay = await relayForTest(host);
     await host.writeFile('app.conf', 'old-secret\r\n');
-    const hostId = await addHost(workbench, { ...host, port: relay.port });
+    const hostId = await addHost(workbench, relay);
     const file = { hostId, path: host.path('app.conf') };
     const document = await openText(workbench, hostId, file.path);
     typeOver(document, 'old', 'new');

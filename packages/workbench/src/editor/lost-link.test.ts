@@ -1,7 +1,8 @@
 import type { EditorPhone } from '../../../../test/editor-phone';
+import type { TestServer } from '../../../../test/servers/test-server';
 import type { SaveOptions } from './text-document';
 import fc from 'fast-check';
-import { describe, expect, it } from 'vitest';
+import { expect, it } from 'vitest';
 import { openText, typeOver } from '../../../../test/editor';
 import { phoneOn } from '../../../../test/editor-phone';
 import { describeWith } from '../../../../test/servers/describe-with';
@@ -68,55 +69,60 @@ describeWith(['openssh'], 'a save whose answer was lost', () => {
 });
 
 describeWith(['openssh', 'dropbear', 'accounts'], 'a link cut at 100 points of saves', () => {
-  describe.each([
-    ['OpenSSH', () => startOpenSsh(), {}],
-    ['Dropbear', () => startDropbear({ shell: 'busybox' }), {}],
-    ['SFTP only', () => startOpenSsh({ sftp: 'only' }), {}],
-    ['sudo', () => startOpenSsh({ sudo: 'without-password' }), { sudo: async () => null }],
-  ])('%s', (name, start, options) => {
-    it('leaves each file whole, and each save can be finished', async () => {
-      const phone = await phoneOn(start());
-      const { host, relay, edited } = phone;
-      const old = `start\nold${'o'.repeat(6000)}\nend\n`;
-      const cuts = fc.sample(fc.record({
-        direction: fc.constantFrom('up', 'down'),
-        percent: fc.noBias(fc.integer({ min: 0, max: 99 })),
-        insert: fc.constantFrom('n'.repeat(3000), 'n'.repeat(9000)),
-      }), { seed: SEED + name.length, numRuns: 4 * CUTS_PER_HOST });
-      const traffic = await trafficOfSave(phone, old, 'n'.repeat(9000), options);
-      let cutCount = 0;
+  // Most of the time goes to waiting for logins, so the hosts are cut side by side.
+  it('leaves each file whole, and each save can be finished', async () => {
+    const cutCounts = await Promise.all([
+      cutSaves('OpenSSH', startOpenSsh()),
+      cutSaves('Dropbear', startDropbear({ shell: 'busybox' })),
+      cutSaves('SFTP only', startOpenSsh({ sftp: 'only' })),
+      cutSaves('sudo', startOpenSsh({ sudo: 'without-password' }), { sudo: async () => null }),
+    ]);
 
-      for (const [index, { direction, percent, insert }] of cuts.entries()) {
-        const page = `${index}/page`;
-        await host.writeFile(page, old);
-        const document = await edited(page, insert);
-        typeOver(document, 'o'.repeat(6000), '');
-        const wanted = document.get().content.text;
-
-        relay.cutAfter(Math.floor(traffic[direction] * percent / 100), direction);
-        const outcome = await document.save(options);
-        await relay.restore();
-        if (name !== 'SFTP only') {
-          // The command on the host goes on without the phone, and clears up when it is done.
-          await expect.poll(() => host.list(`${index}`)).toEqual(['page']);
-        }
-        await expect.poll(() => host.readFile(page)).toBeOneOf([old, wanted]);
-
-        if (outcome.kind !== 'saved') {
-          cutCount++;
-          expect(await document.retry()).toEqual({ kind: 'saved' });
-        }
-        expect(await host.readFile(page)).toBe(wanted);
-        await expect.poll(() => host.list(`${index}`)).toEqual(['page']);
-        if (cutCount === CUTS_PER_HOST) {
-          break;
-        }
-      }
-
-      expect(cutCount).toBe(CUTS_PER_HOST);
-    }, CUTS_TIMEOUT_MS);
-  });
+    expect(cutCounts).toEqual([CUTS_PER_HOST, CUTS_PER_HOST, CUTS_PER_HOST, CUTS_PER_HOST]);
+  }, CUTS_TIMEOUT_MS);
 });
+
+/** Checks the file after each cut and after each retry. Resolves to how many saves were cut. */
+async function cutSaves(name: string, starting: Promise<TestServer>, options: SaveOptions = {}) {
+  const phone = await phoneOn(starting);
+  const { host, relay, edited } = phone;
+  const old = `start\nold${'o'.repeat(6000)}\nend\n`;
+  const cuts = fc.sample(fc.record({
+    direction: fc.constantFrom('up', 'down'),
+    percent: fc.noBias(fc.integer({ min: 0, max: 99 })),
+    insert: fc.constantFrom('n'.repeat(3000), 'n'.repeat(9000)),
+  }), { seed: SEED + name.length, numRuns: 4 * CUTS_PER_HOST });
+  const traffic = await trafficOfSave(phone, old, 'n'.repeat(9000), options);
+  let cutCount = 0;
+
+  for (const [index, { direction, percent, insert }] of cuts.entries()) {
+    const page = `${index}/page`;
+    await host.writeFile(page, old);
+    const document = await edited(page, insert);
+    typeOver(document, 'o'.repeat(6000), '');
+    const wanted = document.get().content.text;
+
+    relay.cutAfter(Math.floor(traffic[direction] * percent / 100), direction);
+    const outcome = await document.save(options);
+    await relay.restore();
+    if (name !== 'SFTP only') {
+      // The command on the host goes on without the phone, and clears up when it is done.
+      await expect.poll(() => host.list(`${index}`), { message: name }).toEqual(['page']);
+    }
+    await expect.poll(() => host.readFile(page), { message: name }).toBeOneOf([old, wanted]);
+
+    if (outcome.kind !== 'saved') {
+      cutCount++;
+      expect(await document.retry(), name).toEqual({ kind: 'saved' });
+    }
+    expect(await host.readFile(page), name).toBe(wanted);
+    await expect.poll(() => host.list(`${index}`), { message: name }).toEqual(['page']);
+    if (cutCount === CUTS_PER_HOST) {
+      break;
+    }
+  }
+  return cutCount;
+}
 
 /** How many bytes such a save moves when nothing goes wrong. */
 async function trafficOfSave(

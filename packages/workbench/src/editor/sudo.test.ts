@@ -72,6 +72,7 @@ describeWith(['openssh', 'dropbear', 'accounts'], 'sudo', () => {
     ['did not accept the password', { sudo: 'with-password' }, 'wrong'],
     ['is not allowed', { sudoers: ['Defaults !authenticate'] }, null],
     ['only in a terminal', { sudo: 'with-password', sudoers: ['Defaults requiretty'] }, null],
+    ['is not installed', { shell: 'busybox' }, null],
     ['cannot run commands', { sftp: 'only' }, null],
   ])('says "%s" when it fails for that reason', async (reason, options, password) => {
     const { host, document } = await editingRootsFile(startOpenSsh(options));
