@@ -76,4 +76,17 @@ describeWith(['openssh'], 'the viewer', () => {
 
     await expect.poll(() => shownText(page)).toContain('first line');
   });
+
+  it('keeps to the end of a followed log when the phone is turned', async () => {
+    const line = `${'GET /health 200 '.repeat(5)}\n`;
+    const { page, server } = await opened('access.log', line.repeat(30_000));
+    await tap(page, 'Follow');
+
+    for (const [width, height] of [[844, 390], [390, 844]]) {
+      await page.setViewportSize({ width, height });
+      await appendFile(server.path('access.log'), `${line.repeat(100)}turned to ${width}\n`);
+
+      await expect.poll(() => shownText(page)).toContain(`turned to ${width}`);
+    }
+  });
 });

@@ -25,6 +25,7 @@ export function DifferenceList({ rows }: { rows: DifferenceRow[] }): ReactNode {
       </View>
       <View className="overflow-hidden rounded-xl border border-rule bg-card py-1">
         {rows.slice(0, MAX_ROWS_SHOWN).map(row => <Line key={rows.indexOf(row)} row={row} />)}
+        {rows.length === 0 && <Line row={{ kind: 'note', text: 'No line differs.' }} />}
       </View>
       {leftOut > 0 && <Text variant="detail">And {countOf(leftOut, 'more line')}.</Text>}
     </View>

@@ -34,8 +34,8 @@ export function FindBar({ page, matches, onClose }: FindBarProps): ReactNode {
   useEffect(() => () => page()?.find(NO_QUERY), [page]);
 
   return (
-    <View className="-mr-2 gap-1">
-      <View className="flex-row items-end">
+    <View className="-mr-2 flex-row flex-wrap items-end gap-1">
+      <View className="grow basis-52 flex-row items-end">
         <View className="flex-1">
           <TextField
             autoFocus
@@ -53,7 +53,7 @@ export function FindBar({ page, matches, onClose }: FindBarProps): ReactNode {
         <IconButton icon={ChevronDown} label="Next match" {...command('findNext')} />
       </View>
       {replacing && (
-        <View className="flex-row items-end">
+        <View className="grow basis-52 flex-row items-end">
           <View className="flex-1">
             <TextField
               kind="code"
@@ -66,7 +66,7 @@ export function FindBar({ page, matches, onClose }: FindBarProps): ReactNode {
           <IconButton icon={ReplaceAll} label="Replace all" {...command('replaceAll')} />
         </View>
       )}
-      <View className="flex-row">
+      <View className="grow basis-72 flex-row">
         <View className="flex-1">
           <ChipRow>
             <Chip label="Replace" selected={replacing} onPress={() => setReplacing(!replacing)} />

@@ -34,7 +34,7 @@ export function saveQuestions(dialogs: Dialogs, names: FileNames): SaveQuestions
       ] as const,
     }),
     ownerWouldChange: () => dialogs.choose({
-      title: `Saving changes who owns “${name}”`,
+      title: `“${name}” would get a new owner`,
       message: `This account cannot run commands on ${host}, so a save puts a new file in this `
         + 'one\'s place. Nothing was written yet.',
       choices: [

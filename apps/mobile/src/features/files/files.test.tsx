@@ -59,6 +59,27 @@ it('ends a selection, and then leaves the folder, on Android’s back button', a
   expect(await screen.findByLabelText('More for logs')).toBeOnTheScreen();
 });
 
+it('shows every row again when the filter is cancelled', async () => {
+  await showFiles({ 'app.log': '', 'notes.txt': '' });
+  await screen.findByText('notes.txt');
+  await press('Filter');
+  await type('Filter this folder', '*.log');
+  expect(screen.queryByText('notes.txt')).toBeNull();
+
+  await press('Cancel');
+
+  expect(await screen.findByText('notes.txt')).toBeOnTheScreen();
+});
+
+it('leads from a folder’s size to what is in it', async () => {
+  await showFiles({ 'var/log/app.log': 'text' });
+
+  await pickFromMenu('More for var', 'Folder size');
+  await press(/^log/);
+
+  expect(await screen.findByLabelText('More for app.log')).toBeOnTheScreen();
+});
+
 it('hands a quoted path to the Composer', async () => {
   await showFiles({ 'two words.txt': '' });
 

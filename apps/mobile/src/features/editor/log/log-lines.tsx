@@ -5,7 +5,8 @@ import { lineText } from '@shellhaul/workbench/editor/log-rows';
 import { FlashList } from '@shopify/flash-list';
 import { useAtomValue } from 'jotai';
 import ScrollText from 'lucide-react-native/icons/scroll-text';
-import { View } from 'react-native';
+import { useState } from 'react';
+import { useWindowDimensions, View } from 'react-native';
 import { Button } from '../../../ui/button';
 import { classes } from '../../../ui/classes';
 import { EmptyState } from '../../../ui/empty-state';
@@ -21,6 +22,15 @@ export function LogLines({ viewer }: { viewer: LogViewer }): ReactNode {
   const { rows, start, end } = window;
   const marked = search?.text ?? '';
   const target = rowAt(rows, jump.offset);
+  const { width } = useWindowDimensions();
+  const [top, setTop] = useState<{ jumpCount: number; key: string | undefined }>();
+
+  /** Where a new list starts: where the user was reading, at a match, or else at the end. */
+  function firstIndex(): number | undefined {
+    const isReading = follow === 'off' && top?.jumpCount === jump.count;
+    const topIndex = isReading ? rows.findIndex(row => row.key === top.key) : -1;
+    return topIndex >= 0 ? topIndex : target && Math.max(rows.indexOf(target) - 2, 0);
+  }
 
   if (rows.length === 0) {
     return (
@@ -45,14 +55,17 @@ export function LogLines({ viewer }: { viewer: LogViewer }): ReactNode {
 
   return (
     <FlashList
-      // A new list starts at the right row, where an old one would have to find its way there.
-      key={jump.count}
+      // A new list starts at the right row. An old one loses its place when its lines wrap anew.
+      key={`${jump.count}:${width}`}
       data={rows}
       extraData={marked}
       keyExtractor={row => row.key}
       getItemType={row => row.kind}
       renderItem={({ item }) => <LogLine row={item} marked={marked} isTarget={item === target} />}
-      initialScrollIndex={target && Math.max(rows.indexOf(target) - 2, 0)}
+      initialScrollIndex={firstIndex()}
+      onViewableItemsChanged={({ viewableItems: [first] }) => {
+        setTop({ jumpCount: jump.count, key: first?.key });
+      }}
       maintainVisibleContentPosition={{
         startRenderingFromBottom: !target,
         autoscrollToBottomThreshold: follow === 'off' ? undefined : STICKY_END_SHARE,
