@@ -43,6 +43,7 @@ export class Composer {
       hosts: get(this.hosts),
       findSaved: get(this.values.findSaved),
       routeOf: hostId => findRouteId(library, hostId),
+      runTimeoutMinutes: get(library.preferences).runTimeoutMinutes,
     }));
   }
 

@@ -40,6 +40,8 @@ interface Circumstances {
   hosts: Host[];
   findSaved: FindVariable;
   routeOf: (hostId: string) => string | undefined;
+  /** The user's preference, for a command with no timeout of its own. */
+  runTimeoutMinutes: number;
 }
 
 export function reviewDraft(draft: Draft, now: Circumstances): Review {
@@ -95,6 +97,7 @@ function reviewTarget(draft: Draft, host: Host, now: Circumstances): ReviewedTar
     keptText: toKeep(draft.body),
     options: {
       ...draft.options,
+      timeoutMinutes: draft.options.timeoutMinutes ?? now.runTimeoutMinutes,
       ...workingFolder && { workingFolder: toKeep(workingFolder) },
       ...artifactPath && { artifactPath: toKeep(artifactPath) },
     } satisfies RunOptions,

@@ -2,7 +2,8 @@ import type { RunOptionsForm } from '@shellhaul/model/command-form';
 import type { ReactNode } from 'react';
 import type { TextFieldProps } from '../../ui/text-field';
 import { runOptionsFormSchema } from '@shellhaul/model/command-form';
-import { DEFAULT_RUN_OPTIONS } from '@shellhaul/workbench/runner/run-options';
+import { useAtomValue } from 'jotai';
+import { useWorkbench } from '../../app-context';
 import { Section } from '../../ui/card';
 import { ToggleRow } from '../../ui/row';
 import { TextField } from '../../ui/text-field';
@@ -16,6 +17,7 @@ interface RunOptionsFieldsProps {
 }
 
 export function RunOptionsFields({ title, value, onChange }: RunOptionsFieldsProps): ReactNode {
+  const { runTimeoutMinutes } = useAtomValue(useWorkbench().library.preferences);
   const issues = runOptionsFormSchema.safeParse(value).error?.issues ?? [];
   const bind = (name: TextOption): Partial<TextFieldProps> => ({
     value: value[name],
@@ -37,7 +39,7 @@ export function RunOptionsFields({ title, value, onChange }: RunOptionsFieldsPro
           {...bind('timeoutMinutes')}
           label="Timeout in minutes"
           kind="number"
-          placeholder={String(DEFAULT_RUN_OPTIONS.timeoutMinutes)}
+          placeholder={String(runTimeoutMinutes)}
         />
       </Section>
       <Section>

@@ -14,8 +14,10 @@ import { RunOptionsFields } from '../commands/run-options-fields';
 
 /** Sums up the draft's run options, and opens their form. */
 export function OptionsRow(): ReactNode {
-  const { drafts } = useWorkbench().composer;
+  const { composer: { drafts }, library } = useWorkbench();
   const { options } = useAtomValue(drafts.current);
+  const { runTimeoutMinutes } = useAtomValue(library.preferences);
+  const timeoutMinutes = options.timeoutMinutes ?? runTimeoutMinutes;
   const dialogs = useDialogs();
 
   async function edit(): Promise<void> {
@@ -32,7 +34,7 @@ export function OptionsRow(): ReactNode {
     <Row
       icon={SlidersHorizontal}
       title="Run options"
-      subtitle={describeOptions(options)}
+      subtitle={describeOptions({ ...options, timeoutMinutes })}
       lines={3}
       leadsOn
       onPress={edit}
