@@ -59,7 +59,8 @@ export class ApiClient {
   /** With `wait`, the server holds the request until it has a change, for up to 10 seconds. */
   pull(since: string, wait: boolean, signal?: AbortSignal): Promise<PullAnswer> {
     const query = { since, ...(wait && { wait: '1' }) };
-    return this.call({ method: 'GET', path: '/sync', query, answer: pullAnswerSchema, signal });
+    const answer = pullAnswerSchema;
+    return this.call({ method: 'GET', path: '/sync', query, answer, signal, isLarge: true });
   }
 
   push(records: PushedRecord[], cursor: string, signal?: AbortSignal): Promise<PushAnswer> {
@@ -74,6 +75,7 @@ export class ApiClient {
       query: { kind },
       body: document,
       answer: backupSummarySchema,
+      isLarge: true,
     });
   }
 
@@ -84,7 +86,8 @@ export class ApiClient {
 
   async readBackup(id: string): Promise<BackupDocument> {
     const answer = z.looseObject({});
-    return checkBackup(await this.call({ method: 'GET', path: `/backups/${id}`, answer }));
+    const path = `/backups/${id}`;
+    return checkBackup(await this.call({ method: 'GET', path, answer, isLarge: true }));
   }
 
   async call<Answer>(request: ApiRequest<Answer>): Promise<Answer> {

@@ -1,7 +1,8 @@
 import { once } from 'node:events';
 import { createServer } from 'node:http';
 import { inspect } from 'node:util';
-import { describe, expect, it, onTestFinished } from 'vitest';
+import { createBackup } from '@shellhaul/model/backup';
+import { describe, expect, it, onTestFinished, vi } from 'vitest';
 import { ApiClient } from './api-client';
 
 async function serve(listener) {
@@ -72,5 +73,49 @@ describe('a call to the server', () => {
 
     expect(failure.kind).toBe('unreachable');
     expect(inspect(failure, { depth: null })).not.toContain('the-token');
+  });
+});
+
+describe('a backup on a slow link', () => {
+  const backup = createBackup([], '2027-01-01T00:00:00.000Z');
+  const summary = {
+    id: crypto.randomUUID(),
+    kind: 'manual',
+    createdAt: backup.createdAt,
+    deviceName: 'Phone',
+    sizeBytes: 1,
+    counts: {},
+  };
+
+  /** Its link reports `progress` after each pause, and then answers with `data`. */
+  function slowClient(progress, pauseSeconds, data) {
+    vi.useFakeTimers();
+    onTestFinished(() => void vi.useRealTimers());
+    const adapter = async (config) => {
+      for (const seconds of pauseSeconds) {
+        vi.advanceTimersByTime(seconds * 1000);
+        config[progress]?.();
+      }
+      return { status: 200, headers: {}, data };
+    };
+    return new ApiClient({ serverUrl: '', adapter });
+  }
+
+  it('goes up for as long as its bytes move', async () => {
+    const client = slowClient('onUploadProgress', [14, 14, 14], summary);
+
+    expect(await client.createBackup(backup, 'manual')).toEqual(summary);
+  });
+
+  it('comes down for as long as its bytes move', async () => {
+    const client = slowClient('onDownloadProgress', [14, 14, 14], backup);
+
+    expect(await client.readBackup(summary.id)).toEqual(backup);
+  });
+
+  it('times out when nothing has moved for 15 seconds', async () => {
+    const client = slowClient('onUploadProgress', [14, 15], summary);
+
+    await expect(client.createBackup(backup, 'manual')).rejects.toMatchObject({ kind: 'timeout' });
   });
 });

@@ -3,6 +3,7 @@ import type { z } from 'zod';
 import { errorAnswerSchema } from '@shellhaul/model/api/errors';
 import { Failure } from '@shellhaul/model/failure';
 import axios from 'axios';
+import { Timeout } from './timeout';
 
 export const REQUEST_TIMEOUT_MS = 15_000;
 
@@ -23,6 +24,8 @@ export interface ApiRequest<Answer> {
   body?: unknown;
   answer: z.ZodType<Answer>;
   signal?: AbortSignal;
+  /** It may need minutes on a slow link, so it times out only when its bytes stop moving. */
+  isLarge?: boolean;
 }
 
 /**
@@ -48,11 +51,12 @@ export async function call<Answer>(
 
 async function send(
   { serverUrl, readToken, timeoutMs = REQUEST_TIMEOUT_MS, adapter }: Endpoint,
-  { method, path, query, body, signal }: ApiRequest<unknown>,
+  { method, path, query, body, signal, isLarge }: ApiRequest<unknown>,
 ): Promise<AxiosResponse<unknown>> {
   const headers = readToken ? { Authorization: `Bearer ${await readToken()}` } : {};
   // axios's own timeout limits only silence on iOS, and looks like a network error on Android.
-  const timeout = AbortSignal.timeout(timeoutMs);
+  const timeout = new Timeout(timeoutMs);
+  const onProgress = isLarge ? () => timeout.restart() : undefined;
   try {
     return await axios.request({
       baseURL: serverUrl,
@@ -64,16 +68,20 @@ async function send(
       adapter,
       maxRedirects: 0,
       validateStatus: null,
-      signal: signal ? AbortSignal.any([signal, timeout]) : timeout,
+      onUploadProgress: onProgress,
+      onDownloadProgress: onProgress,
+      signal: signal ? AbortSignal.any([signal, timeout.signal]) : timeout.signal,
     });
   } catch {
     // axios's error holds the request's headers, token included, so it is not kept as a cause.
     if (signal?.aborted) {
       throw new Failure('cancelled', 'Cancelled.');
     }
-    throw timeout.aborted
+    throw timeout.signal.aborted
       ? new Failure('timeout', 'The server took too long to answer. Try again.')
       : new Failure('unreachable', 'The server could not be reached. Check your connection.');
+  } finally {
+    timeout.stop();
   }
 }
 

@@ -1,0 +1,20 @@
+/** Like `AbortSignal.timeout`, but its time can be started again. */
+export class Timeout {
+  private readonly controller = new AbortController();
+  private timer: ReturnType<typeof setTimeout> | undefined;
+
+  readonly signal: AbortSignal = this.controller.signal;
+
+  constructor(private readonly milliseconds: number) {
+    this.restart();
+  }
+
+  restart(): void {
+    this.stop();
+    this.timer = setTimeout(() => this.controller.abort(), this.milliseconds);
+  }
+
+  stop(): void {
+    clearTimeout(this.timer);
+  }
+}
