@@ -13,6 +13,10 @@ type Setting = 'username' | 'port' | 'proxy';
 
 /** Switches may be bundled before the one flag that takes a value, as in `-Ap2222`. */
 const FLAG_WITH_VALUE = /^-[46ACGKMNTVXYafgknqstvxy]*([BDEFIJLO-SWbceilmopw])(.*)$/;
+/** A lone backslash continues the command, though a one-line field has taken its line break. */
+const SPACING = /(?:\s|(?<=\s)\\\s)+/g;
+/** A password may hold a slash, but digits before a slash are a port. */
+const URL_UP_TO_PASSWORD_END = /^(\w+:\/\/[^/:@[]*):(?!\d+\/).*@/;
 const SETTING_OF_FLAG = new Map<string, Setting>([
   ['l', 'username'],
   ['p', 'port'],
@@ -27,7 +31,9 @@ const SETTING_OF_OPTION = new Map<string, Setting>([
 
 /** Reads `deploy@example.org:2222`, `deploy@[::1]:22` or the same after `ssh://`. */
 export function parseDestination(text: string): SshTarget {
-  const destination = text.replace(/^(?:ssh|sftp):\/\/([^/]*)(?:\/.*)?$/i, '$1');
+  const destination = text
+    .replace(URL_UP_TO_PASSWORD_END, '$1@')
+    .replace(/^(?:ssh|sftp):\/\/([^/]*)(?:\/.*)?$/i, '$1');
   const at = destination.lastIndexOf('@');
   const address = destination.slice(at + 1);
   const parts = /^\[(.+)\](?::(\d+))?$/.exec(address) ?? /^([^:]+):(\d+)$/.exec(address);
@@ -38,7 +44,7 @@ export function parseDestination(text: string): SshTarget {
 
 /** Reads a pasted destination or a whole `ssh` command. Anything else gives `undefined`. */
 export function parseSshTarget(text: string): SshTarget | undefined {
-  const line = text.trim().replace(/\s+/g, ' ').replace(/^[$#%] /, '');
+  const line = text.trim().replace(SPACING, ' ').replace(/^[$#%] /, '');
   if (/^ssh /i.test(line)) {
     const words = splitWords(line);
     return words && parseArguments(words.slice(1));
