@@ -85,3 +85,12 @@ describe('the explanation', () => {
     expect(proseOf(read(text))).toEqual([text]);
   });
 });
+
+describe('the answer of a model that is stuck in a loop', () => {
+  it.each(['> ', '- ', '1. ', '**a** *a '])('stays plain text when it repeats "%s"', (part) => {
+    const text = `${part.repeat(8000)}end`;
+
+    expect(readAnswer({ text, isCutOff: false }, '').explanation)
+      .toEqual([{ kind: 'prose', spans: [{ style: 'plain', text }] }]);
+  });
+});

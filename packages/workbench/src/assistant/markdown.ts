@@ -3,6 +3,12 @@ import { Lexer } from 'marked';
 
 const CLOSING_FENCE = /\n\s*(?:`{3,}|~{3,})$/;
 
+// A model that is stuck in a loop repeats one mark thousands of times. marked then overflows the
+// stack on quotes and lists, and takes quadratic time over emphasis.
+const ENDLESS_NESTING = /^(?:[ \t]*(?:>|[-*+][ \t]|\d+[.)][ \t])){100}/m;
+const INLINE_MARKS = /[*_~`]+/g;
+const MAX_MARKS_IN_PARAGRAPH = 200;
+
 export interface Span {
   style: 'plain' | 'strong' | 'code';
   text: string;
@@ -17,9 +23,22 @@ export interface CodeBlock {
 
 export type Block = CodeBlock | { kind: 'prose'; spans: Span[] };
 
+class CautiousLexer extends Lexer {
+  override inlineTokens(text: string, tokens: Token[] = []): Token[] {
+    if ((text.match(INLINE_MARKS) ?? []).length <= MAX_MARKS_IN_PARAGRAPH) {
+      return super.inlineTokens(text, tokens);
+    }
+    tokens.push({ type: 'text', raw: text, text });
+    return tokens;
+  }
+}
+
 /** A model's Markdown as a flat list. Links, images and HTML stay text: nothing is fetched. */
 export function readMarkdown(text: string): Block[] {
-  return Lexer.lex(text).flatMap(blocksOf);
+  if (ENDLESS_NESTING.test(text)) {
+    return [{ kind: 'prose', spans: [{ style: 'plain', text }] }];
+  }
+  return new CautiousLexer().lex(text).flatMap(blocksOf);
 }
 
 function blocksOf(anyToken: Token): Block[] {
