@@ -82,7 +82,13 @@ export function FieldFrame(props: FieldFrameProps & { children: ReactNode }): Re
       <Text variant="detail" className="font-medium">{label}</Text>
       {children}
       {error !== undefined && (
-        <Text role="alert" accessibilityLiveRegion="polite" variant="detail" tone="danger" selectable>
+        <Text
+          role="alert"
+          accessibilityLiveRegion="polite"
+          variant="detail"
+          tone="danger"
+          selectable
+        >
           {error}
         </Text>
       )}

@@ -24,7 +24,12 @@ export function FollowBar({ viewer }: { viewer: LogViewer }): ReactNode {
   return (
     <View className="flex-row items-center gap-1">
       <View className="flex-1">
-        <Text variant="detail" tone={tone} accessibilityLiveRegion="polite" className="font-semibold">
+        <Text
+          variant="detail"
+          tone={tone}
+          accessibilityLiveRegion="polite"
+          className="font-semibold"
+        >
           {label}
         </Text>
         <Text variant="detail" tone="faint">{prettyBytes(size)}</Text>
