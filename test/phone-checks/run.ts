@@ -4,12 +4,14 @@ import { join } from 'node:path';
 import { checkBundles } from './bundles';
 import { checkNativeModules } from './native-modules';
 import { checkNativeProjects } from './native-projects';
+import { checkNativeStyles } from './native-styles';
 import { checkTerminalPage } from './terminal-page';
 
 // What can be checked of the phone app without Xcode or the Android SDK.
 const CHECKS = {
   'native-modules': checkNativeModules,
   'native-projects': checkNativeProjects,
+  'native-styles': checkNativeStyles,
   'bundles': checkBundles,
 };
 
