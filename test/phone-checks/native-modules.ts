@@ -1,7 +1,11 @@
 import assert from 'node:assert/strict';
-import { runInApp } from './app-project';
+import { readFileSync } from 'node:fs';
+import { join } from 'node:path';
+import { APP, runInApp } from './app-project';
 
 const CODEGEN = '../../node_modules/react-native/scripts/generate-codegen-artifacts.js';
+const ANDROID_SOCKETS = '../../node_modules/react-native-tcp-socket/android/src/main/java'
+  + '/com/asterinet/react/tcpsocket/TcpSocketModule.java';
 const SSH_NEEDS = [
   'react-native-nitro-modules',
   'react-native-quick-base64',
@@ -18,6 +22,9 @@ export function checkNativeModules(folder: string): void {
 
   const linked = runInApp('npx', 'expo-modules-autolinking', 'resolve', '--json', '-p', 'android');
   assert(linked.includes('ProviderDocumentsModule'), 'The app’s own module is linked on Android');
+
+  const sockets = readFileSync(join(APP, ANDROID_SOCKETS), 'utf8');
+  assert(!sockets.includes('newFixedThreadPool'), 'A stalled connect holds up no other');
 
   for (const platform of ['ios', 'android']) {
     const args = ['expo-modules-autolinking', 'react-native-config', '--json', '-p', platform];

@@ -24,20 +24,24 @@ vi.mock('react-native-tcp-socket', async () => {
 
 const client = createSsh2Client(openSocket);
 const NOWHERE = { hostname: 'refused.invalid', port: 22, username: 'deploy' };
-const ANDROID_FAILED = 'failed to connect to refused.invalid/192.0.2.1 (port 22) '
+const NOT_RESOLVED = 'Unable to resolve host "refused.invalid": '
+  + 'No address associated with hostname';
+const NOT_CONNECTED = 'failed to connect to refused.invalid/192.0.2.1 (port 22) '
   + 'from /192.0.2.2 (port 40000) after 20000ms';
 
 afterEach(() => vi.restoreAllMocks());
 
+// The sentences are those of CocoaAsyncSocket on iOS, and of libcore on Android.
 it.each([
   ['iOS', 'unknown-name', 'nodename nor servname provided, or not known'],
   ['iOS', 'refused', 'Connection refused'],
   ['iOS', 'unreachable', 'No route to host'],
+  ['iOS', 'unreachable', 'Host is down'],
   ['iOS', 'timeout', 'Attempt to connect to host timed out'],
-  ['Android', 'unknown-name', 'Unable to resolve host "refused.invalid": No address associated'],
-  ['Android', 'refused', `${ANDROID_FAILED}: isConnected failed: ECONNREFUSED`],
-  ['Android', 'unreachable', `${ANDROID_FAILED}: connect failed: ENETUNREACH`],
-  ['Android', 'timeout', ANDROID_FAILED],
+  ['Android', 'unknown-name', NOT_RESOLVED],
+  ['Android', 'refused', `${NOT_CONNECTED}: isConnected failed: ECONNREFUSED (Connection refused)`],
+  ['Android', 'unreachable', `${NOT_CONNECTED}: connect failed: EHOSTUNREACH (No route to host)`],
+  ['Android', 'timeout', NOT_CONNECTED],
 ])('names a failure on %s as %s', async (_system, kind, error) => {
   vi.spyOn(TcpSockets, 'connect').mockImplementation(id => sendNativeEvent('error', id, { error }));
 

@@ -6,7 +6,7 @@ import { fromByteArray } from 'react-native-quick-base64';
 import TcpSocket from 'react-native-tcp-socket';
 import { Duplex } from 'readable-stream';
 
-/** Android connects and closes on the same few threads, so no attempt may hold one for long. */
+/** The system counts this, so it also holds while Android has stopped the app's own timers. */
 const CONNECT_TIMEOUT_MS = 20_000;
 
 export function openSocket(address: Address, signal: AbortSignal): Promise<NodeDuplex> {
