@@ -123,7 +123,7 @@ const ASSISTANT_MAY_IMPORT = {
   'packages/workbench/src/assistant': [
     '../storage/',
     '../cloud/server-address$',
-    '@shellhaul/sync/http-client$',
+    '@shellhaul/sync/fetch-adapter$',
   ],
   'apps/mobile/src/features/assistant': [
     '../../ui/',

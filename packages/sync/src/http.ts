@@ -3,9 +3,11 @@ import type { z } from 'zod';
 import { errorAnswerSchema } from '@shellhaul/model/api/errors';
 import { Failure } from '@shellhaul/model/failure';
 import axios from 'axios';
+import { fetchAdapter } from './fetch-adapter';
 import { Timeout } from './timeout';
 
 export const REQUEST_TIMEOUT_MS = 15_000;
+const SLOWEST_UPLOAD_BYTES_PER_SECOND = 8000;
 
 /** A server, and how to prove who is asking. */
 export interface Endpoint {
@@ -24,7 +26,7 @@ export interface ApiRequest<Answer> {
   body?: unknown;
   answer: z.ZodType<Answer>;
   signal?: AbortSignal;
-  /** It may need minutes on a slow link, so it times out only when its bytes stop moving. */
+  /** It may need minutes on a slow link, so its time grows with the bytes that it moves. */
   isLarge?: boolean;
 }
 
@@ -50,13 +52,11 @@ export async function call<Answer>(
 }
 
 async function send(
-  { serverUrl, readToken, timeoutMs = REQUEST_TIMEOUT_MS, adapter }: Endpoint,
+  { serverUrl, readToken, timeoutMs = REQUEST_TIMEOUT_MS, adapter = fetchAdapter }: Endpoint,
   { method, path, query, body, signal, isLarge }: ApiRequest<unknown>,
 ): Promise<AxiosResponse<unknown>> {
   const headers = readToken ? { Authorization: `Bearer ${await readToken()}` } : {};
-  // axios's own timeout limits only silence on iOS, and looks like a network error on Android.
-  const timeout = new Timeout(timeoutMs);
-  const onProgress = isLarge ? () => timeout.restart() : undefined;
+  const timeout = new Timeout(isLarge ? timeoutMs + uploadMs(body) : timeoutMs);
   try {
     return await axios.request({
       baseURL: serverUrl,
@@ -66,10 +66,8 @@ async function send(
       data: body,
       headers,
       adapter,
-      maxRedirects: 0,
       validateStatus: null,
-      onUploadProgress: onProgress,
-      onDownloadProgress: onProgress,
+      onDownloadProgress: isLarge ? () => timeout.restart(timeoutMs) : undefined,
       signal: signal ? AbortSignal.any([signal, timeout.signal]) : timeout.signal,
     });
   } catch {
@@ -83,6 +81,11 @@ async function send(
   } finally {
     timeout.stop();
   }
+}
+
+/** fetch does not tell how an upload is going, so it gets the time that a slow link needs. */
+function uploadMs(body: unknown = null): number {
+  return Math.floor(JSON.stringify(body).length / SLOWEST_UPLOAD_BYTES_PER_SECOND) * 1000;
 }
 
 function badAnswer(status: number): Failure {

@@ -5,13 +5,13 @@ export class Timeout {
 
   readonly signal: AbortSignal = this.controller.signal;
 
-  constructor(private readonly milliseconds: number) {
-    this.restart();
+  constructor(milliseconds: number) {
+    this.restart(milliseconds);
   }
 
-  restart(): void {
+  restart(milliseconds: number): void {
     this.stop();
-    this.timer = setTimeout(() => this.controller.abort(), this.milliseconds);
+    this.timer = setTimeout(() => this.controller.abort(), milliseconds);
   }
 
   stop(): void {

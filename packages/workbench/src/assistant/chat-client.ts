@@ -2,6 +2,7 @@ import type { AxiosResponse } from 'axios';
 import type { Message } from './question';
 import type { AiEndpoint } from './setup-form';
 import { Failure } from '@shellhaul/model/failure';
+import { fetchAdapter } from '@shellhaul/sync/fetch-adapter';
 import axios, { AxiosError, isAxiosError } from 'axios';
 import { z } from 'zod';
 import { explainRefusal } from './refusal';
@@ -56,13 +57,9 @@ async function post(request: ChatRequest): Promise<AxiosResponse<unknown>> {
   try {
     return await axios.post(`${url}/chat/completions`, { model, messages, stream: false }, {
       headers: { Authorization: `Bearer ${key}` },
-      // XHR, the default on a phone, follows every redirect. Expo's fetch can be told not to, but
-      // only through `fetchOptions`: React Native's Request drops what `maxRedirects` sets.
-      adapter: 'fetch',
-      fetchOptions: { redirect: 'manual' },
+      adapter: fetchAdapter,
       withCredentials: false,
       maxContentLength: MAX_RESPONSE_BYTES,
-      validateStatus: null,
       signal: AbortSignal.any([signal, timeout]),
     });
   } catch (error) {
