@@ -78,9 +78,10 @@ export class Composer {
 
   /** Picks all of `hostIds`, or drops them if all are picked already. */
   toggleHosts(hostIds: string[]): void {
-    const picked = this.drafts.get().hostIds;
-    const added = hostIds.filter(id => !picked.includes(id));
-    const others = picked.filter(id => !hostIds.includes(id));
+    const picked = new Set(this.drafts.get().hostIds);
+    const toggled = new Set(hostIds);
+    const added = hostIds.filter(id => !picked.has(id));
+    const others = [...picked].filter(id => !toggled.has(id));
     this.drafts.edit({ hostIds: added.length > 0 ? [...picked, ...added] : others });
   }
 

@@ -65,7 +65,9 @@ export function groupAlike(targets: ReviewedTarget[]): ReviewedTarget[][] {
   const groups = new Map<string, ReviewedTarget[]>();
   for (const target of targets) {
     const key = JSON.stringify([target.text, target.keptText, target.options]);
-    groups.set(key, [...groups.get(key) ?? [], target]);
+    const group = groups.get(key) ?? [];
+    group.push(target);
+    groups.set(key, group);
   }
   return [...groups.values()];
 }
