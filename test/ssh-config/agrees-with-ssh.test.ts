@@ -17,7 +17,8 @@ const folder = mkdtempSync(join(tmpdir(), 'shellhaul-config-'));
 afterAll(() => rmSync(folder, { recursive: true }));
 
 function ourRoutes(text, names) {
-  const { hosts } = planImport(text, { savedHosts: [], defaultUsername: userInfo().username });
+  const defaultUsername = userInfo().username;
+  const { hosts } = planImport(text, { savedHosts: [], ignoredIncludes: [], defaultUsername });
   return names.map((name) => {
     const host = hosts.find(each => each.data.label === name);
     return host && jumpChain(host, id => hosts.find(each => each.id === id))

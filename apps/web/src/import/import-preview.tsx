@@ -5,7 +5,7 @@ import type { ReactNode } from 'react';
 import { addressOf } from '@shellhaul/model/host-list';
 import { choicesOf, toggled } from '@shellhaul/model/ssh-config/choice';
 import { FileInput } from 'lucide-react';
-import { useState } from 'react';
+import { memo, useState } from 'react';
 import { Badge } from '../ui/badge';
 import { Button } from '../ui/button';
 import { EmptyState } from '../ui/empty-state';
@@ -21,7 +21,8 @@ interface ImportPreviewProps {
   onLeaveOut: (leftOut: LeftOut) => void;
 }
 
-export function ImportPreview({ plan, leftOut, onLeaveOut }: ImportPreviewProps): ReactNode {
+export const ImportPreview = memo((props: ImportPreviewProps): ReactNode => {
+  const { plan, leftOut, onLeaveOut } = props;
   const { hosts, skipped } = plan;
   if (hosts.length + skipped.length === 0) {
     return (
@@ -44,7 +45,7 @@ export function ImportPreview({ plan, leftOut, onLeaveOut }: ImportPreviewProps)
       </List>
     </section>
   );
-}
+});
 
 interface ListProps<Item> {
   title: string;

@@ -133,7 +133,7 @@ export function SwitchField(props: FieldWords & Bound<boolean>): ReactNode {
   const id = useId();
   return (
     <div className="flex items-center gap-4">
-      <div className="flex-1">
+      <div className="min-w-0 flex-1 break-words">
         <label htmlFor={id}>{label}</label>
         <p id={`${id}-hint`} className="text-xs text-faint">{hint}</p>
       </div>

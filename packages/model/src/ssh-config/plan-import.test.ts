@@ -3,10 +3,10 @@ import { describe, expect, it } from 'vitest';
 import { hostData } from '../../../../test/samples';
 import { hostSchema } from '../host';
 import { chosenHosts } from './choice';
-import { planImport } from './plan-import';
+import { NO_ANSWERS, planImport } from './plan-import';
 
 function plan(text, options = {}) {
-  return planImport(text, { savedHosts: [], defaultUsername: 'ada', ...options });
+  return planImport(text, { ...NO_ANSWERS, savedHosts: [], defaultUsername: 'ada', ...options });
 }
 
 const labelsOf = hosts => hosts.map(host => host.data.label);
@@ -27,6 +27,9 @@ describe('a host that needs a proxy is never a direct one', () => {
     ],
     ['a Match on the computer’s user', 'Match user root\n ProxyJump gate\nHost db', 'may need'],
     ['an Include of its own', 'Host db\n Include via-gate.conf', 'Include on line 2'],
+    ['an Include at the top', 'Include work/*\nHost db', 'Include on line 1'],
+    ['an Include under Host *', 'Host db\nHost *\n Include work/*', 'Include on line 3'],
+    ['an Include under Match all', 'Host db\nMatch all\n Include work/*', 'Include on line 3'],
     ['a circle of jump hosts', 'Host db\nHost *\n ProxyJump gate', 'circle'],
     [
       'a jump host with a ProxyCommand',
@@ -49,6 +52,22 @@ describe('a host that needs a proxy is never a direct one', () => {
     const chosen = chosenHosts(plan(`${BEHIND_BASTION}\nHost web`), new Set(['bastion', 'web']));
 
     expect(labelsOf(chosen)).toEqual(['db', 'bastion']);
+  });
+});
+
+describe('an Include that the user ignores', () => {
+  const ignoringColima = text => labelsOf(imported(text, { ignoredIncludes: ['colima'] }));
+
+  it('holds no host back', () => {
+    expect(ignoringColima('Include colima\nHost db')).toEqual(['db']);
+  });
+
+  it('does not stand for another Include', () => {
+    expect(ignoringColima('Include colima\nInclude work\nHost db')).toEqual([]);
+  });
+
+  it('still holds back a host that it was written under', () => {
+    expect(ignoringColima('Host web db\nHost d*\n Include colima')).toEqual(['web']);
   });
 });
 

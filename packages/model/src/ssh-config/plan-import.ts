@@ -6,6 +6,7 @@ import type { Skipped } from './skipped-lines';
 import { isFailure } from '../failure';
 import { readConfig } from './config';
 import { HostPlanner } from './host-planner';
+import { generalIncludes, withoutIncludes } from './includes';
 import { RouteFinder } from './route';
 import { skippedLines } from './skipped-lines';
 
@@ -16,14 +17,24 @@ export interface ImportPlan {
   skipped: Skipped[];
   /** Whether any host names no User, and so takes `defaultUsername`. */
   usesDefaultUsername: boolean;
+  /** The paths included for every host. No host is imported until all are ignored. */
+  generalIncludes: string[];
   /** What is wrong with the text as a whole. */
   problem?: string;
 }
 
-export interface ImportOptions {
-  savedHosts: readonly Hop[];
+/** What a config leaves open, and only the user knows. */
+export interface ImportAnswers {
   /** Stands for the computer's own username, which `ssh` would take. It may be empty. */
   defaultUsername: string;
+  /** Those of the plan's `generalIncludes` that hold nothing for its hosts. */
+  ignoredIncludes: readonly string[];
+}
+
+export const NO_ANSWERS: ImportAnswers = { defaultUsername: '', ignoredIncludes: [] };
+
+interface ImportOptions extends ImportAnswers {
+  savedHosts: readonly Hop[];
 }
 
 /** What importing an OpenSSH client config would add. It reads nothing but `text`. */
@@ -34,17 +45,25 @@ export function planImport(text: string, options: ImportOptions): ImportPlan {
     if (!isFailure(error, 'bad-config', 'too-large')) {
       throw error;
     }
-    return { hosts: [], skipped: [], usesDefaultUsername: false, problem: error.message };
+    const problem = error.message;
+    return { hosts: [], skipped: [], usesDefaultUsername: false, generalIncludes: [], problem };
   }
 }
 
+export function ignoresIncludes(plan: ImportPlan, answers: ImportAnswers): boolean {
+  const ignored = new Set(answers.ignoredIncludes);
+  return plan.generalIncludes.every(path => ignored.has(path));
+}
+
 function planConfig(config: Config, options: ImportOptions): ImportPlan {
-  const finder = new RouteFinder(config, options.defaultUsername);
+  const { savedHosts, defaultUsername, ignoredIncludes } = options;
+  const finder = new RouteFinder(withoutIncludes(config, ignoredIncludes), defaultUsername);
   const { stops, skipped } = findRoutes(config, finder);
   return {
-    hosts: new HostPlanner(options.savedHosts, stops, new Set(config.named.keys())).plan(),
+    hosts: new HostPlanner(savedHosts, stops, new Set(config.named.keys())).plan(),
     skipped: [...skipped, ...skippedLines(config)],
     usesDefaultUsername: finder.hasUsedDefaultUsername,
+    generalIncludes: generalIncludes(config),
     problem: config.named.size === 0 ? NO_HOSTS : undefined,
   };
 }

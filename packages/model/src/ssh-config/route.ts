@@ -97,7 +97,7 @@ function requireKnownAddress(settings: HostSettings): void {
   const { certain, doubtful, hostname, user = '' } = settings;
   const include = certain.include ?? doubtful.include;
   if (include) {
-    throw notImportable(`It takes settings from the Include on line ${include.line.number}.`);
+    throw notImportable(`The Include on line ${include.line.number} may give it a proxy.`);
   }
   const isShort = hostname.split('.').length - 1 <= Number(certain.canonicalDots?.value ?? 1);
   if (settings.canonicalizes && certain.canonicalDomains && isShort && !hostname.includes(':')) {

@@ -68,9 +68,7 @@ export class HostSettings {
 
   private take(block: Block, into: Settings): void {
     for (const setting of block.settings) {
-      // An Include that is for every host says nothing about this one.
-      const isGeneralInclude = setting.slot === 'include' && isForEveryHost(block);
-      if (!isSettled(this.certain[setting.slot], setting) && !isGeneralInclude) {
+      if (!isSettled(this.certain[setting.slot], setting)) {
         into[setting.slot] = moreTelling(into[setting.slot], setting);
       }
     }
@@ -111,10 +109,4 @@ function moreTelling(earlier: Setting | undefined, later: Setting): Setting {
 
 function asksForFinalPass({ condition }: Block): boolean {
   return condition.kind === 'match' && condition.criteria.some(({ name }) => name === 'final');
-}
-
-function isForEveryHost({ condition }: Block): boolean {
-  return condition.kind === 'host'
-    ? condition.patterns.every(pattern => pattern === '*')
-    : condition.criteria.every(({ name }) => name === 'all');
 }

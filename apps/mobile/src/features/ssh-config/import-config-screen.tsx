@@ -1,8 +1,8 @@
 import type { PlannedHost } from '@shellhaul/model/ssh-config/host-planner';
-import type { ImportPlan } from '@shellhaul/model/ssh-config/plan-import';
+import type { ImportAnswers, ImportPlan } from '@shellhaul/model/ssh-config/plan-import';
 import type { ReactNode } from 'react';
 import { MAX_CONFIG_BYTES } from '@shellhaul/model/ssh-config/config';
-import { planImport } from '@shellhaul/model/ssh-config/plan-import';
+import { NO_ANSWERS, planImport } from '@shellhaul/model/ssh-config/plan-import';
 import { decodeTextFile } from '@shellhaul/model/text-file';
 import { countOf } from '@shellhaul/model/wording';
 import { importOf } from '@shellhaul/sync/host-edits';
@@ -25,7 +25,7 @@ export function ImportConfigScreen(): ReactNode {
   const { library, services, store } = useWorkbench();
   const toast = useToast();
   const [text, setText] = useState('');
-  const [defaultUsername, setDefaultUsername] = useState('');
+  const [answers, setAnswers] = useState(NO_ANSWERS);
   const [plan, setPlan] = useState<ImportPlan>();
   const leave = useDiscardGuard(text !== '');
 
@@ -34,11 +34,11 @@ export function ImportConfigScreen(): ReactNode {
     setPlan(undefined);
   }
 
-  function preview(config: string, username: string = defaultUsername): void {
+  function preview(config: string, given: ImportAnswers = answers): void {
     const savedHosts = store.get(library.all('host'));
     setText(config);
-    setDefaultUsername(username);
-    setPlan(planImport(config, { savedHosts, defaultUsername: username }));
+    setAnswers(given);
+    setPlan(planImport(config, { ...given, savedHosts }));
   }
 
   async function paste(): Promise<void> {
@@ -62,8 +62,8 @@ export function ImportConfigScreen(): ReactNode {
     return (
       <ImportPreview
         plan={plan}
-        defaultUsername={defaultUsername}
-        onDefaultUsername={username => preview(text, username)}
+        answers={answers}
+        onAnswer={answer => preview(text, { ...answers, ...answer })}
         onEditText={() => setPlan(undefined)}
         onImport={importHosts}
       />

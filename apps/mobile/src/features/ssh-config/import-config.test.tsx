@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 import { launchApp, press, type } from '../../../../../test/screens/render-app';
 
 async function pickConfig(content) {
@@ -19,6 +19,15 @@ describe('importing an SSH config', () => {
     await press('Import 2 hosts');
 
     expect(await screen.findByText('ada@192.0.2.5')).toBeOnTheScreen();
+  });
+
+  it('offers the hosts below an Include once the user has ruled it out', async () => {
+    await pickConfig('Include colima\nHost db\n  User pg');
+    await screen.findByText('Import 0 hosts');
+
+    fireEvent(screen.getByLabelText('Import without the included files'), 'valueChange', true);
+
+    expect(await screen.findByText('Import 1 host')).toBeOnTheScreen();
   });
 
   it('says why a host is skipped', async () => {

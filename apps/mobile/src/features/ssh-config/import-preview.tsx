@@ -1,39 +1,32 @@
 import type { HostChoice, LeftOut } from '@shellhaul/model/ssh-config/choice';
 import type { PlannedHost } from '@shellhaul/model/ssh-config/host-planner';
-import type { ImportPlan } from '@shellhaul/model/ssh-config/plan-import';
 import type { Skipped } from '@shellhaul/model/ssh-config/skipped-lines';
 import type { ReactNode } from 'react';
 import type { Group } from '../../ui/card-list';
+import type { QuestionsProps } from './import-questions';
 import { addressOf } from '@shellhaul/model/host-list';
 import { choicesOf, chosenHosts, toggled } from '@shellhaul/model/ssh-config/choice';
 import { countOf } from '@shellhaul/model/wording';
-import UserRound from 'lucide-react-native/icons/user-round';
 import { useState } from 'react';
 import { Button, ButtonRow } from '../../ui/button';
-import { Card } from '../../ui/card';
 import { GroupedList } from '../../ui/card-list';
-import { useDialogs } from '../../ui/dialogs/dialogs';
 import { Row } from '../../ui/row';
 import { Screen } from '../../ui/screen';
 import { Text } from '../../ui/text';
+import { ImportQuestions } from './import-questions';
 
 type Line = HostChoice | Skipped;
 
 const keyOf = (line: Line): string => 'host' in line ? line.key : `${line.line} ${line.subject}`;
 
-interface UsernameProps {
-  defaultUsername: string;
-  onDefaultUsername: (username: string) => void;
-}
-
-interface ImportPreviewProps extends UsernameProps {
-  plan: ImportPlan;
+interface ImportPreviewProps extends QuestionsProps {
   onEditText: () => void;
   onImport: (hosts: PlannedHost[]) => Promise<void>;
 }
 
 export function ImportPreview(props: ImportPreviewProps): ReactNode {
-  const { plan, onEditText, onImport, ...username } = props;
+  const { plan, onEditText, onImport, ...questions } = props;
+  const hasQuestions = plan.usesDefaultUsername || plan.generalIncludes.length > 0;
   const [leftOut, setLeftOut] = useState<LeftOut>(() => new Set());
   const chosen = chosenHosts(plan, leftOut);
   const groups: Group<Line>[] = [
@@ -57,41 +50,12 @@ export function ImportPreview(props: ImportPreviewProps): ReactNode {
       <GroupedList
         groups={groups}
         keyOf={keyOf}
-        header={plan.usesDefaultUsername ? <UsernameCard {...username} /> : undefined}
+        header={hasQuestions ? <ImportQuestions plan={plan} {...questions} /> : undefined}
         renderRow={line => 'host' in line
           ? <HostRow choice={line} onToggle={() => setLeftOut(toggled(leftOut, line.host))} />
           : <SkippedRow {...line} />}
       />
     </Screen>
-  );
-}
-
-function UsernameCard({ defaultUsername, onDefaultUsername }: UsernameProps): ReactNode {
-  const dialogs = useDialogs();
-
-  async function ask(): Promise<void> {
-    await dialogs.askText({
-      title: 'Hosts with no User',
-      message: 'For these, ssh would take your username on the computer.',
-      label: 'Username',
-      kind: 'code',
-      initial: defaultUsername,
-      confirmLabel: 'Use',
-      submit: async username => onDefaultUsername(username),
-    });
-  }
-
-  return (
-    <Card>
-      <Row
-        icon={UserRound}
-        iconTone={defaultUsername ? 'accent' : 'warn'}
-        title="Hosts with no User"
-        subtitle={defaultUsername ? `Log in as ${defaultUsername}` : 'Give a username for them'}
-        leadsOn
-        onPress={ask}
-      />
-    </Card>
   );
 }
 
