@@ -10,12 +10,16 @@ interface SelectionBarProps<Item> {
 
 export function SelectionBar<Item>({ selection, children }: SelectionBarProps<Item>): ReactNode {
   return (
-    <div role="group" aria-label="Selection" className="flex items-center gap-2 border-t p-2.5">
+    <div
+      role="group"
+      aria-label="Selection"
+      className="flex flex-wrap items-center gap-2 border-t p-2.5"
+    >
       <IconButton icon={X} label="Clear the selection" onPress={selection.clear} />
       <p role="status" className="mr-2 font-medium">
         {selection.items.length.toLocaleString('en-US')} selected
       </p>
-      {children}
+      <div className="flex gap-2">{children}</div>
     </div>
   );
 }

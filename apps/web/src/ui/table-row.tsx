@@ -6,14 +6,15 @@ import { clsx } from 'clsx';
 import { MenuButton } from './menu';
 
 export const ROW_PIXELS = 40;
-const CELL = 'flex min-w-0 items-center gap-1.5 overflow-hidden px-2';
+/** In less room, the table scrolls sideways. */
+export const LEAST_WIDTH = 'min-w-[28rem]';
 const EDGE_CELL = 'flex w-10 shrink-0 items-center justify-center';
 
 export interface Column<Item> {
   title: string;
   /** Its part of the table's width, against the other columns'. */
   share: number;
-  /** Whether it gives way to an open panel. */
+  /** Whether it gives way to an open panel, and in a narrow window. */
   isMinor?: boolean;
   isCode?: boolean;
   cell: (item: Item) => ReactNode;
@@ -27,13 +28,20 @@ export interface RowOptions<Item> {
   selection?: Selection<Item>;
 }
 
+function cellLook({ isMinor }: { isMinor?: boolean }): string {
+  return clsx('flex min-w-0 items-center gap-1.5 overflow-hidden px-2', isMinor && 'max-md:hidden');
+}
+
 export function HeaderRow<Item>(props: RowOptions<Item> & { items: readonly Item[] }): ReactNode {
   const { columns, menuOf, selection, items } = props;
   return (
     <div
       role="row"
       aria-rowindex={1}
-      className="sticky top-0 z-10 flex border-b bg-card px-2 text-xs font-medium text-faint"
+      className={clsx(
+        'sticky top-0 z-10 flex border-b bg-card px-2 text-xs font-medium text-faint',
+        LEAST_WIDTH,
+      )}
       style={{ height: ROW_PIXELS }}
     >
       {selection && (
@@ -45,8 +53,15 @@ export function HeaderRow<Item>(props: RowOptions<Item> & { items: readonly Item
           />
         </div>
       )}
-      {columns.map(({ title, share }) => (
-        <div key={title} role="columnheader" className={CELL} style={{ flex: share }}>{title}</div>
+      {columns.map(column => (
+        <div
+          key={column.title}
+          role="columnheader"
+          className={cellLook(column)}
+          style={{ flex: column.share }}
+        >
+          {column.title}
+        </div>
       ))}
       {menuOf && (
         <div role="columnheader" className={EDGE_CELL}><span className="sr-only">More</span></div>
@@ -91,7 +106,7 @@ export function TableRow<Item>(props: TableRowProps<Item>): ReactNode {
         <div
           key={column.title}
           role={place === 0 ? 'rowheader' : 'gridcell'}
-          className={clsx(CELL, place === 0 ? 'font-medium' : 'text-detail text-soft')}
+          className={clsx(cellLook(column), place === 0 ? 'font-medium' : 'text-detail text-soft')}
           style={{ flex: column.share }}
           onClick={props.onOpen}
         >

@@ -1,9 +1,11 @@
 import type { KeyboardEvent, ReactNode, RefObject } from 'react';
 import type { RowOptions } from './table-row';
 import { useVirtualizer } from '@tanstack/react-virtual';
-import { useId, useLayoutEffect, useState } from 'react';
+import { clsx } from 'clsx';
+import { useId, useLayoutEffect } from 'react';
 import { attempt } from './action';
-import { HeaderRow, ROW_PIXELS, TableRow } from './table-row';
+import { useRowCursor } from './row-cursor';
+import { HeaderRow, LEAST_WIDTH, ROW_PIXELS, TableRow } from './table-row';
 
 const ROWS_IN_A_PAGE = 15;
 const MOVES: Record<string, number> = {
@@ -33,8 +35,7 @@ export function Table<Item>(props: TableProps<Item>): ReactNode {
   const { ref, label, items, keyOf, openKey, resetOn, onOpen, onDelete, ...rowOptions } = props;
   const { selection } = rowOptions;
   const id = useId();
-  const [place, setPlace] = useState({ index: 0, resetOn });
-  const cursor = place.resetOn === resetOn ? Math.min(place.index, items.length - 1) : 0;
+  const [cursor, setCursor] = useRowCursor(items, keyOf, resetOn);
   const rows = useVirtualizer({
     count: items.length,
     getScrollElement: () => ref.current,
@@ -50,7 +51,7 @@ export function Table<Item>(props: TableProps<Item>): ReactNode {
     if (extendsSelection) {
       selection?.set(items.slice(Math.min(cursor, index), Math.max(cursor, index) + 1), true);
     }
-    setPlace({ index, resetOn });
+    setCursor(index);
     rows.scrollToIndex(index);
   }
 
@@ -103,7 +104,11 @@ export function Table<Item>(props: TableProps<Item>): ReactNode {
       className="group min-h-0 flex-1 overflow-auto outline-none"
     >
       <HeaderRow {...rowOptions} items={items} />
-      <div role="rowgroup" className="relative" style={{ height: rows.getTotalSize() }}>
+      <div
+        role="rowgroup"
+        className={clsx('relative', LEAST_WIDTH)}
+        style={{ height: rows.getTotalSize() }}
+      >
         {drawn.map(({ index }) => (
           <TableRow
             key={keyOf(items[index]!)}
