@@ -73,7 +73,9 @@ describe('an Include that the user ignores', () => {
 
 describe('what is skipped', () => {
   it('names each Include and Match, with its line', () => {
-    const { skipped } = plan('Include work/*\nMatch exec "on-vpn"\n Port 2\nMatch all\nHost web');
+    const text = 'Include work/*\nMatch exec "on-vpn"\n Port 2\nMatch all\nHost web';
+
+    const { skipped } = plan(text, { ignoredIncludes: ['work/*'] });
 
     expect(skipped).toMatchObject([
       { line: 1, subject: 'Include work/*' },
