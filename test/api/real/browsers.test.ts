@@ -1,11 +1,13 @@
+import { DAY_MS } from '@shellhaul/model/access';
 import { afterAll, beforeAll, describe, expect, it } from 'vitest';
 import { newSubscriber, secondPhone } from '../client';
 import { ApiBrowser, pairedBrowser } from '../pairing';
 import { startRealServer } from '../real-server';
 
 let server;
+let nowMs = Date.now();
 beforeAll(async () => {
-  server = await startRealServer();
+  server = await startRealServer({ now: () => new Date(nowMs) });
 });
 afterAll(() => server.stop());
 
@@ -50,6 +52,18 @@ it('leaves no browser behind when a phone is revoked as it confirms', async () =
   }
 
   expect(await phone.ask('GET /devices')).toMatchObject({ devices: [{ isCurrent: true }] });
+});
+
+it.each([
+  [89, 'paired'],
+  [91, 'unpaired'],
+])('counts a browser that stayed away for %i days as %s', async (days, kind) => {
+  const browser = await pairedBrowser(await newSubscriber(server));
+
+  nowMs += days * DAY_MS;
+  await server.purge();
+
+  expect(await browser.send('GET /pairing')).toMatchObject({ body: { kind } });
 });
 
 describe.each([

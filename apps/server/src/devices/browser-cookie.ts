@@ -3,7 +3,8 @@ import type { Settings } from '../settings';
 import { DAY_MS } from '@shellhaul/model/access';
 import { requireSameOrigin } from '../http/same-origin';
 
-const COOKIE_LIFETIME_MS = 90 * DAY_MS;
+/** A browser stays paired for this long after its last visit. */
+export const BROWSER_LIFETIME_DAYS = 90;
 
 function isHttps({ PUBLIC_URL }: Settings): boolean {
   return new URL(PUBLIC_URL).protocol === 'https:';
@@ -29,6 +30,6 @@ export function setBrowserToken(response: Response, settings: Settings, token: s
     httpOnly: true,
     sameSite: 'strict',
     secure: isHttps(settings),
-    maxAge: COOKIE_LIFETIME_MS,
+    maxAge: BROWSER_LIFETIME_DAYS * DAY_MS,
   });
 }

@@ -1,6 +1,6 @@
 import type { Database } from '../database/database';
 import type { Services } from '../services';
-import { purgeExpiredRows, purgeLapsedAccounts, purgeLapsedTeams } from './sql';
+import { purgeExpiredRows, purgeLapsedAccounts, purgeLapsedTeams, revokeIdleBrowsers } from './sql';
 
 const PURGE_EVERY_MS = 60 * 60 * 1000;
 
@@ -9,6 +9,7 @@ export async function purge(database: Database, now: Date): Promise<void> {
   await purgeLapsedAccounts(database, now);
   await purgeLapsedTeams(database, now);
   await purgeExpiredRows(database, now);
+  await revokeIdleBrowsers(database, now);
 }
 
 /** Purges now and each hour. The returned function stops that, and waits for a purge under way. */

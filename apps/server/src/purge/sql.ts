@@ -1,6 +1,7 @@
 import type { Database, Queries } from '../database/database';
 import { CLOUD_RETENTION_DAYS, DAY_MS } from '@shellhaul/model/access';
 import { lockUser } from '../accounts/sql';
+import { BROWSER_LIFETIME_DAYS } from '../devices/browser-cookie';
 import { resetCursors } from '../sync/sql';
 
 /** A device that stays away for longer gets a reset, which costs it one full sync. */
@@ -84,6 +85,14 @@ export function purgeLapsedTeams(database: Database, now: Date): Promise<void> {
       await queries.query('DELETE FROM audit_events WHERE workspace_id = $1', [id]);
     }
   });
+}
+
+/** Their cookies have expired, but a copy of one would go on working. */
+export async function revokeIdleBrowsers(queries: Queries, now: Date): Promise<void> {
+  await queries.query(`
+    UPDATE devices SET revoked_at = $1
+    WHERE kind = 'browser' AND revoked_at IS NULL AND last_seen_at < $2
+  `, [now, daysBefore(now, BROWSER_LIFETIME_DAYS)]);
 }
 
 export async function purgeExpiredRows(queries: Queries, now: Date): Promise<void> {
