@@ -3,9 +3,9 @@ import { newSubscriber } from '../api/client';
 import { addRecord, changeRecord, dataOnServer } from '../api/library';
 import { startRealServer } from '../api/real-server';
 import { seriousFaults } from '../browser/axe';
-import { openTab, openWebEditor } from '../browser/open-web-editor';
+import { openWebEditor } from '../browser/open-web-editor';
 import { button, field, fill, tap } from '../browser/steps';
-import { goTo, openRow, shownPairingCode } from '../browser/web-steps';
+import { goTo, openRow, row, shownPairingCode } from '../browser/web-steps';
 import { commandData } from '../samples';
 
 const MAX_TAB_STOPS = 40;
@@ -88,6 +88,16 @@ describe('by keyboard alone', () => {
     await onServer('host').toHaveLength(3);
   });
 
+  it('stays on its row when another device adds one above', async () => {
+    await press('ArrowDown');
+    await phone.push([phone.host({ label: 'api' })]);
+    await row(page, 'api').waitFor();
+
+    await press('Enter');
+
+    expect(await field(page, 'Label').inputValue()).toBe('web-1');
+  });
+
   it('goes to another page, is led to a field at fault, and saves a command', async () => {
     await tabTo(page.getByRole('link', { name: 'Commands' }));
     await press('Enter');
@@ -103,11 +113,11 @@ describe('by keyboard alone', () => {
 
 describe('axe finds nothing serious', () => {
   it('on the pairing page', async () => {
-    const unpaired = await openTab();
-    await unpaired.goto(server.url);
-    await shownPairingCode(unpaired);
+    await page.context().clearCookies();
+    await page.reload();
+    await shownPairingCode(page);
 
-    expect(await seriousFaults(unpaired)).toEqual([]);
+    expect(await seriousFaults(page)).toEqual([]);
   });
 
   it('on each page of the library, with its panel open', async () => {
@@ -145,6 +155,8 @@ describe('axe finds nothing serious', () => {
   it('in the preview of an import', async () => {
     await tap(page, 'Import SSH config');
     await fill(page, { 'SSH config': 'Include a\nHost web-1\n User a\n ProxyJump b@c\nHost d' });
+    await page.getByRole('switch', { name: 'Import without the included files' }).click();
+    await button(page, 'Import 2 hosts').waitFor();
 
     expect(await seriousFaults(page)).toEqual([]);
   });

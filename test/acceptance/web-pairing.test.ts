@@ -1,3 +1,4 @@
+import { createHash } from 'node:crypto';
 import { chromium } from 'playwright-core';
 import { afterAll, beforeAll, beforeEach, expect, it } from 'vitest';
 import { newSubscriber } from '../api/client';
@@ -8,7 +9,7 @@ import { findChromium } from '../browser/chromium';
 import { openTab, openWebEditor } from '../browser/open-web-editor';
 import { shownText, tap } from '../browser/steps';
 import { tapInSheet } from '../browser/sync-steps';
-import { goTo, rowNames, shownPairingCode } from '../browser/web-steps';
+import { goTo, pairWith, rowNames, shownPairingCode } from '../browser/web-steps';
 import { hostData } from '../samples';
 
 let server;
@@ -57,7 +58,8 @@ it('signs out', async () => {
 });
 
 it('stays paired over a reload, with nothing kept where a script could read it', async () => {
-  const page = await openWebEditor(phone);
+  const page = await openTab();
+  await pairWith(page, phone);
   await goTo(page, 'Commands');
 
   await page.reload();
@@ -83,6 +85,16 @@ it('comes with a policy that allows nothing inline and nothing from elsewhere', 
 
   expect(headers.get('Content-Security-Policy')).toContain('default-src \'none\'');
   expect(headers.get('Content-Security-Policy')).not.toMatch(/unsafe|https?:|data:|\*/);
+});
+
+it('comes with a policy that holds the hashes of its inline styles, and no others', async () => {
+  const page = await openWebEditor(phone);
+  const { headers } = await fetch(server.url);
+
+  const styles = ['', ...await page.locator('style').allTextContents()];
+
+  expect(headers.get('Content-Security-Policy').match(/(?<=sha256-)[^']+/g))
+    .toEqual(styles.map(style => createHash('sha256').update(style).digest('base64')));
 });
 
 it('can be installed as an app', async ({ onTestFinished }) => {

@@ -1,8 +1,8 @@
 import type { Page } from 'playwright-core';
 import type { ApiDevice } from '../api/client';
 import { onTestFinished } from 'vitest';
+import { pairedBrowser } from '../api/pairing';
 import { browser } from './open-phone';
-import { pairWith } from './web-steps';
 
 /** A desktop's tab for the current test. An uncaught error or a broken policy fails the test. */
 export async function openTab(): Promise<Page> {
@@ -31,8 +31,13 @@ export async function openTab(): Promise<Page> {
   return page;
 }
 
+/** It is paired through the API beforehand, which spares each test the wait for the page's poll. */
 export async function openWebEditor(phone: ApiDevice): Promise<Page> {
-  const page = await openTab();
-  await pairWith(page, phone);
+  const [page, paired] = await Promise.all([openTab(), pairedBrowser(phone)]);
+  const [name = '', value = ''] = paired.headers.Cookie!.split('=');
+  const scope = { domain: new URL(phone.url).hostname, path: '/', secure: true };
+  await page.context().addCookies([{ name, value, ...scope }]);
+  await page.goto(phone.url);
+  await page.getByRole('heading', { name: 'Hosts' }).waitFor();
   return page;
 }

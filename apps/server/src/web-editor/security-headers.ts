@@ -4,7 +4,7 @@ import helmet from 'helmet';
 const SELF = '\'self\'';
 const NONE = '\'none\'';
 
-/** sonner adds an empty `<style>` and then fills it. The browser tests fail if these go stale. */
+/** sonner adds an empty `<style>` and then fills it. A browser test prints the right hashes. */
 const TOAST_STYLES = [
   '\'sha256-47DEQpj8HBSa+/TImW+5JCeuQeRkm5NMpJWZG3hSuFU=\'',
   '\'sha256-StEaX+se6YS7pqjzrzMIA0KaX9zF/8zAhvQXZAe5epY=\'',
