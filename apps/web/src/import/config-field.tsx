@@ -32,7 +32,7 @@ export function ConfigField({ error, onChange }: ConfigFieldProps): ReactNode {
             placeholder={EXAMPLE}
             autoComplete="off"
             spellCheck={false}
-            className={clsx(CONTROL, 'h-40 font-mono text-detail md:h-[45dvh]')}
+            className={clsx(CONTROL, 'h-40 font-mono text-detail md:h-[30dvh]')}
             onChange={event => onChange(event.target.value)}
           />
         )}

@@ -29,7 +29,7 @@ export function PairingPage({ visit }: { visit: Visit }): ReactNode {
         </div>
         <ol className="space-y-3 border-t p-6">
           {STEPS.map((step, index) => (
-            <li key={step} className="flex items-center gap-3">
+            <li key={step} className="grid grid-cols-[auto_1fr] items-center gap-3">
               <span className="size-6 rounded-lg bg-tint text-center leading-6 text-accent">
                 {index + 1}
               </span>

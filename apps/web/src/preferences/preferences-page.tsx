@@ -30,9 +30,11 @@ const FILE_SORTS = [
 export function PreferencesPage(): ReactNode {
   return (
     <Page title="Preferences">
-      <div className="relative grid gap-12 overflow-auto p-6 lg:grid-cols-[26rem_24rem]">
-        <PreferencesForm />
-        <ShortcutList />
+      <div className="relative overflow-auto">
+        <div className="grid gap-12 p-6 lg:grid-cols-[26rem_24rem]">
+          <PreferencesForm />
+          <ShortcutList />
+        </div>
       </div>
     </Page>
   );

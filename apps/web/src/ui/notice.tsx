@@ -21,13 +21,13 @@ export function Notice({ tone = 'accent', message, children }: NoticeProps): Rea
   return (
     <div
       role={tone === 'accent' ? 'status' : 'alert'}
-      className={clsx('flex items-center gap-2.5 rounded-xl py-1.5 pl-3 pr-1.5', colors)}
+      className={clsx('flex flex-wrap items-center gap-x-2.5 rounded-xl p-1.5 pl-3', colors)}
     >
       <Icon size={16} className="shrink-0" />
-      <p className="min-w-0 flex-1 whitespace-pre-line break-words py-1 text-detail text-ink">
+      <p className="min-w-40 flex-1 whitespace-pre-line break-words py-1 text-detail text-ink">
         {message}
       </p>
-      {children}
+      <div className="ml-auto empty:hidden">{children}</div>
     </div>
   );
 }

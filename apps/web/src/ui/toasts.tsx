@@ -12,5 +12,12 @@ const COLORS = {
 export function Toasts(): ReactNode {
   // sonner would show them again to whoever pairs next.
   useEffect(() => () => void toast.dismiss(), []);
-  return <Toaster position="bottom-center" offset={ABOVE_FOOTER} style={COLORS} />;
+  return (
+    <Toaster
+      position="bottom-center"
+      offset={ABOVE_FOOTER}
+      mobileOffset={ABOVE_FOOTER}
+      style={COLORS}
+    />
+  );
 }
