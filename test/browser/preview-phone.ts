@@ -23,7 +23,11 @@ export class PreviewPhone {
     private readonly url: string,
   ) {}
 
-  static async open(browser: Browser, url: string, options: PhoneOptions): Promise<PreviewPhone> {
+  static async open(
+    browser: Pick<Browser, 'newContext'>,
+    url: string,
+    options: PhoneOptions,
+  ): Promise<PreviewPhone> {
     const { width = 390, height = 844, demoLogin, skipsOnboarding = true, ...rest } = options;
     const bridge = await startBridge({ pageOrigin: url, demoLogin });
     const context = await browser.newContext({
