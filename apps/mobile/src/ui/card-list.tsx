@@ -85,7 +85,10 @@ function CardSlice(props: { first: boolean; last: boolean; children: ReactNode }
   const corners = { 'rounded-t-2xl border-t': props.first, 'rounded-b-2xl border-b': props.last };
   return (
     <View className={classes('overflow-hidden border-x border-rule/60 bg-card', corners)}>
-      <View className={props.first ? '-mt-px' : 'mt-0'}>{props.children}</View>
+      {/* The card's border adds no height: FlashList would ignore a change of one point. */}
+      <View className={classes({ '-mt-px': props.first, '-mb-px': props.last })}>
+        {props.children}
+      </View>
     </View>
   );
 }
