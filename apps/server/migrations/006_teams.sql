@@ -1,9 +1,9 @@
--- Each holds a seat. It names an address, since the person may have no account yet.
+-- Each holds a seat until it expires. It names an address, since the person may have no account yet.
 CREATE TABLE invitations (
   id uuid PRIMARY KEY DEFAULT gen_random_uuid(),
   workspace_id uuid NOT NULL REFERENCES workspaces ON DELETE CASCADE,
   email text NOT NULL,
-  invited_at timestamptz NOT NULL,
+  expires_at timestamptz NOT NULL,
   UNIQUE (workspace_id, email)
 );
 

@@ -1,4 +1,5 @@
 import type { Services } from '../services';
+import { INVITATION_DAYS } from '@shellhaul/model/api/teams';
 
 interface Invitation {
   to: string;
@@ -14,7 +15,7 @@ export async function mailInvitation(
   const text = [
     `${from} invites you to the team “${teamName}” in Shellhaul.`,
     `Sign in to the app as ${to}, on the server ${settings.PUBLIC_URL}. Then open Settings and `
-    + 'Teams to accept or decline. You need no subscription of your own.',
+    + `Teams to answer within ${INVITATION_DAYS} days. You need no subscription of your own.`,
     'A team shares commands and host templates. Your hosts, passwords and private keys stay yours.',
   ].join('\n\n');
   try {

@@ -1,30 +1,36 @@
 import type { ReceivedInvitation, Seats, SentInvitation } from '@shellhaul/model/api/teams';
 import type { Actor, TeamChange } from '../activity/sql';
 import type { Queries } from '../database/database';
+import { DAY_MS } from '@shellhaul/model/access';
 import { notFound, refusal } from '@shellhaul/model/api/errors';
-import { seatProblem } from '@shellhaul/model/api/teams';
+import { INVITATION_DAYS, seatProblem } from '@shellhaul/model/api/teams';
 import { logEvent } from '../activity/sql';
 import { announceToUser } from '../sync/change-feed';
 import { listMembers } from './members';
 import { lockTeam, readTeam } from './teams';
 
-export function listSent(queries: Queries, teamId: string): Promise<SentInvitation[]> {
+export function listSent(queries: Queries, teamId: string, now: Date): Promise<SentInvitation[]> {
   return queries.query<SentInvitation>(`
-    SELECT id, email, invited_at AS "invitedAt" FROM invitations
-    WHERE workspace_id = $1
-    ORDER BY invited_at, id
-  `, [teamId]);
+    SELECT id, email, expires_at AS "expiresAt" FROM invitations
+    WHERE workspace_id = $1 AND expires_at > $2
+    ORDER BY expires_at, id
+  `, [teamId, now]);
 }
 
-export function listReceived(queries: Queries, email: string): Promise<ReceivedInvitation[]> {
+export function listReceived(
+  queries: Queries,
+  email: string,
+  now: Date,
+): Promise<ReceivedInvitation[]> {
   return queries.query<ReceivedInvitation>(`
-    SELECT invitations.id, workspace_id AS "teamId", name AS "teamName", users.email AS "ownerEmail"
+    SELECT invitations.id, workspace_id AS "teamId", name AS "teamName",
+      users.email AS "ownerEmail", expires_at AS "expiresAt"
     FROM invitations
     JOIN workspaces ON workspaces.id = workspace_id
     JOIN users ON users.id = owner_id
-    WHERE invitations.email = $1
-    ORDER BY invited_at, invitations.id
-  `, [email]);
+    WHERE invitations.email = $1 AND expires_at > $2
+    ORDER BY expires_at, invitations.id
+  `, [email, now]);
 }
 
 function requireFreeSeat(seats: Seats): void {
@@ -39,15 +45,18 @@ export async function invite(
   email: string,
 ): Promise<{ id: string; teamName: string }> {
   const { queries, teamId, now } = change;
-  const seated = [...await listMembers(queries, teamId), ...await listSent(queries, teamId)];
+  const seated = [...await listMembers(queries, teamId), ...await listSent(queries, teamId, now)];
   if (seated.some(each => each.email === email)) {
     throw refusal('already-seated', `${email} is already a member or invited.`);
   }
   const team = await readTeam(change);
   requireFreeSeat(team);
+  // A conflict is with an expired invitation that the purge has yet to delete.
   const [invitation] = await queries.query<{ id: string }>(`
-    INSERT INTO invitations (workspace_id, email, invited_at) VALUES ($1, $2, $3) RETURNING id
-  `, [teamId, email, now]);
+    INSERT INTO invitations (workspace_id, email, expires_at) VALUES ($1, $2, $3)
+    ON CONFLICT (workspace_id, email) DO UPDATE SET expires_at = $3
+    RETURNING id
+  `, [teamId, email, new Date(now.getTime() + INVITATION_DAYS * DAY_MS)]);
   await logEvent(change, 'member.invited', email);
   return { id: invitation!.id, teamName: team.name };
 }
@@ -75,10 +84,11 @@ export async function takeInvitation(
   now: Date,
 ): Promise<TeamChange> {
   const [invitation] = await queries.query<{ teamId: string }>(`
-    SELECT workspace_id AS "teamId" FROM invitations WHERE id = $1 AND email = $2
-  `, [id, actor.email]);
+    SELECT workspace_id AS "teamId" FROM invitations
+    WHERE id = $1 AND email = $2 AND expires_at > $3
+  `, [id, actor.email, now]);
   if (!invitation) {
-    throw notFound('invitation');
+    throw refusal('not-found', 'This invitation has expired or was withdrawn. Ask for a new one.');
   }
   const change = { queries, teamId: invitation.teamId, actor, now };
   await lockTeam(queries, change.teamId);

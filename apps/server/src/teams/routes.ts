@@ -65,10 +65,10 @@ export function teamRoutes(services: Services): Handlers<TeamRoute> {
       const teams: Team[] = [];
       for (const team of await listTeams(database, account.userId, now())) {
         const members = await listMembers(database, team.id);
-        const invitations = isManager(team.role) ? await listSent(database, team.id) : [];
+        const invitations = isManager(team.role) ? await listSent(database, team.id, now()) : [];
         teams.push({ ...team, members, invitations });
       }
-      response.json({ teams, invitations: await listReceived(database, account.email) });
+      response.json({ teams, invitations: await listReceived(database, account.email, now()) });
     },
 
     'POST /teams': async (request, response, { account }) => {

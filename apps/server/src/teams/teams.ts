@@ -10,7 +10,8 @@ import { resetCursors } from '../sync/sql';
 const SEAT_COLUMNS = `
   CASE WHEN subscription_active_until > $2 THEN seats ELSE 0 END AS seats,
   (SELECT count(*) FROM memberships WHERE workspace_id = teams.id)
-    + (SELECT count(*) FROM invitations WHERE workspace_id = teams.id) AS "seatsUsed"
+    + (SELECT count(*) FROM invitations WHERE workspace_id = teams.id AND expires_at > $2)
+    AS "seatsUsed"
 `;
 
 /** Makes the changes to one team take turns, its pushes too. Seats are counted under it. */
@@ -63,9 +64,13 @@ export async function createTeam(
 
 export async function renameTeam(change: TeamChange, name: string): Promise<void> {
   const { queries, teamId } = change;
-  await queries.query('UPDATE workspaces SET name = $2 WHERE id = $1', [teamId, name]);
-  await logEvent(change, 'team.renamed', name);
-  await resyncMembers(change);
+  const renamed = await queries.query(`
+    UPDATE workspaces SET name = $2 WHERE id = $1 AND name <> $2 RETURNING id
+  `, [teamId, name]);
+  if (renamed.length > 0) {
+    await logEvent(change, 'team.renamed', name);
+    await resyncMembers(change);
+  }
 }
 
 export async function deleteTeam({ queries, teamId }: TeamChange): Promise<void> {

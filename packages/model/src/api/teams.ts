@@ -4,6 +4,9 @@ import { roleField } from '../roles';
 import { countOf } from '../wording';
 import { emailField } from './sign-in';
 
+/** How long an invitation can be accepted, and holds its seat. */
+export const INVITATION_DAYS = 14;
+
 export const teamNameField = requiredLineField('Name');
 
 const memberSchema = z.object({
@@ -13,13 +16,14 @@ const memberSchema = z.object({
   joinedAt: timeField,
 });
 
-const sentInvitationSchema = z.object({ id: idField, email: z.string(), invitedAt: timeField });
+const sentInvitationSchema = z.object({ id: idField, email: z.string(), expiresAt: timeField });
 
 const receivedInvitationSchema = z.object({
   id: idField,
   teamId: idField,
   teamName: z.string(),
   ownerEmail: z.string(),
+  expiresAt: timeField,
 });
 
 /** A team is a Pro workspace. */

@@ -102,7 +102,7 @@ export function InvitedRow(props: { team: Team; invitation: SentInvitation }): R
       icon={Mail}
       iconTone="soft"
       title={invitation.email}
-      subtitle={`Invited ${formatDate(invitation.invitedAt)}`}
+      subtitle={`Expires ${formatDate(invitation.expiresAt)}`}
       lines={2}
       menu={[{ label: 'Withdraw invitation', destructive: true, onPress: withdraw }]}
     />

@@ -16,6 +16,7 @@ import { EmptyState } from '../../ui/empty-state';
 import { Row } from '../../ui/row';
 import { ScrollScreen } from '../../ui/screen';
 import { Text } from '../../ui/text';
+import { formatDate } from '../../ui/time';
 import { useToast } from '../../ui/toast';
 import { NotLoaded } from '../sync/not-loaded';
 import { StaleNotice } from './team-notices';
@@ -99,7 +100,7 @@ function InvitationCard({ invitation }: { invitation: ReceivedInvitation }): Rea
   const { teams } = useWorkbench();
   const dialogs = useDialogs();
   const toast = useToast();
-  const { id, teamId, teamName, ownerEmail } = invitation;
+  const { id, teamId, teamName, ownerEmail, expiresAt } = invitation;
 
   async function accept(): Promise<void> {
     await teams.answer(id, 'accept');
@@ -129,6 +130,7 @@ function InvitationCard({ invitation }: { invitation: ReceivedInvitation }): Rea
       <View>
         <Text variant="heading">{teamName}</Text>
         <Text variant="detail">Owned by {ownerEmail}</Text>
+        <Text variant="detail">Expires {formatDate(expiresAt)}</Text>
       </View>
       <ButtonRow>
         <Button grow variant="secondary" label="Decline" onPress={decline} />
