@@ -169,6 +169,18 @@ describe('a key that is published to the team', () => {
     expect(JSON.stringify([records, await activityOf(team)])).not.toMatch(/private/i);
   });
 
+  it('names both machines once it is installed on a host whose address has changed', async () => {
+    await phone.library.save('host', hostData({ hostname: 'new.test' }), { id: hostId });
+
+    await phone.publishedKeys.reportInstall(key, hostId);
+    await phone.keys.noteInstalled(key.id, hostId);
+    await phone.sync.now();
+
+    const { records } = await team.owner.pull();
+    expect(records[1].data.provisionedOn)
+      .toMatchObject([{ hostname: 'web.test' }, { hostname: 'new.test' }]);
+  });
+
   it('still names a host that the member has deleted from their list', async () => {
     await phone.library.delete(phone.library.get('host', hostId));
     await phone.keys.rename(key.id, 'Old phone');

@@ -25,3 +25,9 @@ it('sees the same content in fields of another order', () => {
 it('sees a difference inside a list', () => {
   expect(hasSameContent({ data: { tags: ['a'] } }, { data: { tags: ['b'] } })).toBe(false);
 });
+
+it('sees a difference inside the logins of a published key', () => {
+  const keyOn = hostname => ({ data: { provisionedOn: [{ hostname }] } });
+
+  expect(hasSameContent(keyOn('web.test'), keyOn('db.test'))).toBe(false);
+});

@@ -3,6 +3,7 @@ import type { Core } from '../core';
 import type { KeyRecord } from '../keys/key-table';
 import type { Keys } from '../keys/keys';
 import type { Account } from './account';
+import { addressOf } from '@shellhaul/model/host-list';
 import { PERSONAL_WORKSPACE } from '../library/library';
 
 type Publisher = Pick<PublishedKeyData, 'userId' | 'publishedBy' | 'provisionedOn'>;
@@ -38,14 +39,28 @@ export class PublishedKeys {
    * since the key is still on that machine.
    */
   provisionsOf(key: KeyRecord, reported: Provision[] = []): Provision[] {
-    return key.installedHostIds.flatMap((hostId) => {
-      const login = reported.find(each => each.hostId === hostId)
-        ?? this.core.library.get('host', hostId)?.data;
-      if (!login) {
-        return [];
+    const unreported = key.installedHostIds
+      .filter(hostId => !reported.some(each => each.hostId === hostId));
+    return [...reported, ...unreported.flatMap(hostId => this.loginOf(hostId) ?? [])];
+  }
+
+  /** Tells the key's teams the host's present address. They may know the host by an earlier one. */
+  async reportInstall(key: KeyRecord, hostId: string): Promise<void> {
+    const { library, store } = this.core;
+    const login = this.loginOf(hostId);
+    const records = store.get(library.all('publishedKey')).filter(({ id }) => id === key.id);
+    for (const record of records) {
+      const reported = record.data.provisionedOn;
+      if (login && reported && !reported.map(addressOf).includes(addressOf(login))) {
+        const data = { ...record.data, provisionedOn: [...reported, login] };
+        await library.write([{ ...record, data }]);
       }
-      return [{ hostId, hostname: login.hostname, port: login.port, username: login.username }];
-    });
+    }
+  }
+
+  private loginOf(hostId: string): Provision | undefined {
+    const host = this.core.library.get('host', hostId)?.data;
+    return host && { hostId, hostname: host.hostname, port: host.port, username: host.username };
   }
 
   private publicPart(key: KeyRecord, earlier: Publisher): PublishedKeyData {

@@ -1,3 +1,4 @@
+import type { PublishedKeys } from '../cloud/published-keys';
 import type { Connections } from '../connections/connections';
 import type { KeyRecord } from './key-table';
 import type { Keys } from './keys';
@@ -30,8 +31,14 @@ export function publicKeyLine(key: KeyRecord): string {
   return `${key.publicKey} ${key.label}`;
 }
 
+interface InstallParts {
+  connections: Connections;
+  keys: Keys;
+  publishedKeys: PublishedKeys;
+}
+
 export async function installKey(
-  { connections, keys }: { connections: Connections; keys: Keys },
+  { connections, keys, publishedKeys }: InstallParts,
   key: KeyRecord,
   hostId: string,
 ): Promise<'added' | 'already-there'> {
@@ -44,6 +51,7 @@ export async function installKey(
     const reason = new TextDecoder().decode(stderr).trim();
     throw new Failure('key-not-installed', `The key could not be added. The host said: ${reason}`);
   }
+  await publishedKeys.reportInstall(key, hostId);
   await keys.noteInstalled(key.id, hostId);
   connections.rejectedKeys.forget(hostId);
   return status === 0 ? 'added' : 'already-there';
