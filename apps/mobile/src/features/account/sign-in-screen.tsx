@@ -9,6 +9,9 @@ import { useToast } from '../../ui/toast';
 import { CodeStep } from './code-step';
 import { EmailStep } from './email-step';
 
+/** The routes that go on once the user is signed in. From any other, the next step is Sync. */
+const RETURNS_TO = ['welcome', 'plan', 'teams/index'];
+
 export function SignInScreen(): ReactNode {
   const { account, services: { defaultServerUrl }, store, welcomed } = useWorkbench();
   const [stateOnOpening] = useState(() => store.get(account.state));
@@ -28,7 +31,7 @@ export function SignInScreen(): ReactNode {
     await welcomed.set(true);
     toast('Signed in');
     const opener = navigation.getState()?.routes.at(-2)?.name;
-    if (opener === 'welcome' || opener === 'plan') {
+    if (opener !== undefined && RETURNS_TO.includes(opener)) {
       router.back();
     } else {
       router.dismissTo('/sync');
