@@ -1,5 +1,6 @@
 import type { Entitlement } from '@shellhaul/model/access';
 import type { VerifyAnswer } from '@shellhaul/model/api/sign-in';
+import type { Actor } from '@shellhaul/server/activity/sql';
 import type { ServerOptions } from '@shellhaul/server/server';
 import type { CaughtMail, MailCatcher } from '../../dev/server/mail-catcher';
 import type { ServerInstance } from './server-instance';
@@ -11,6 +12,8 @@ import { findCaller } from '@shellhaul/server/devices/admit';
 import { addPhone } from '@shellhaul/server/devices/sql';
 import { purge } from '@shellhaul/server/purge/purge';
 import { newCode, sealCode, storeCode } from '@shellhaul/server/sign-in/codes';
+import { invite } from '@shellhaul/server/teams/invitations';
+import { lockTeam } from '@shellhaul/server/teams/teams';
 import { pino } from 'pino';
 import { startMailCatcher } from '../../dev/server/mail-catcher';
 import { startAsChild, startInThisProcess } from './server-instance';
@@ -89,6 +92,15 @@ export class RealServer implements TestServer {
     await storeCode(this.backDoor, sealed, this.now());
     await this.forgetRateLimits();
     return code;
+  }
+
+  /** Invites without mailing, and resolves to the invitation's id. */
+  issueInvitation(teamId: string, actor: Actor, email: string): Promise<string> {
+    return this.backDoor.transaction(async (queries) => {
+      await lockTeam(queries, teamId);
+      const { id } = await invite({ queries, teamId, actor, now: this.now() }, email);
+      return id;
+    });
   }
 
   purge(): Promise<void> {

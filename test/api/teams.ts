@@ -3,34 +3,35 @@ import type { Team } from '@shellhaul/model/api/teams';
 import type { PublishedKey, SavedCommand } from '@shellhaul/model/records';
 import type { Role } from '@shellhaul/model/roles';
 import type { SavedCommandData } from '@shellhaul/model/saved-command';
-import type { ListeningServer } from './client';
+import type { RealServer } from './real-server';
 import { randomUUID } from 'node:crypto';
 import { activityPageSchema } from '@shellhaul/model/api/activity';
-import { createdTeamSchema, inviteAnswerSchema, teamListSchema } from '@shellhaul/model/api/teams';
+import { createdTeamSchema, teamListSchema } from '@shellhaul/model/api/teams';
 import { commandData } from '../samples';
 import { ApiDevice, newEmail, newSubscriber, stamp } from './client';
 
 export interface TestTeam {
   id: string;
   owner: ApiDevice;
+  server: RealServer;
 }
 
 /** A new subscriber's team, called Ops. Only the real server has teams. */
-export async function newTeam(server: ListeningServer, { seats = 5 } = {}): Promise<TestTeam> {
+export async function newTeam(server: RealServer, { seats = 5 } = {}): Promise<TestTeam> {
   const owner = await newSubscriber(server);
   await server.grant(owner.account.email, { seats });
   const { id } = createdTeamSchema.parse(await owner.ask('POST /teams', { name: 'Ops' }));
-  return { id, owner };
+  return { id, owner, server };
 }
 
 /** The phone of an account that has no plan. */
-export async function newUser(server: ListeningServer, email = newEmail()): Promise<ApiDevice> {
+export async function newUser(server: RealServer, email = newEmail()): Promise<ApiDevice> {
   return new ApiDevice(server.url, await server.addPhone(email));
 }
 
 /** Resolves to the invitation's id. */
-export async function invite({ id, owner }: TestTeam, email = newEmail()): Promise<string> {
-  return inviteAnswerSchema.parse(await owner.ask(`POST /teams/${id}/invitations`, { email })).id;
+export function invite({ id, owner, server }: TestTeam, email = newEmail()): Promise<string> {
+  return server.issueInvitation(id, owner.account, email);
 }
 
 export async function seat(team: TestTeam, phone: ApiDevice): Promise<void> {
@@ -42,13 +43,15 @@ export function memberPath({ id }: TestTeam, { account }: ApiDevice): string {
 }
 
 export async function addMember(
-  server: ListeningServer,
+  server: RealServer,
   team: TestTeam,
   role: Role = 'member',
 ): Promise<ApiDevice> {
   const phone = await newUser(server);
   await seat(team, phone);
-  await team.owner.ask(`PATCH ${memberPath(team, phone)}`, { role });
+  if (role !== 'member') {
+    await team.owner.ask(`PATCH ${memberPath(team, phone)}`, { role });
+  }
   return phone;
 }
 

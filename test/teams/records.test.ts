@@ -155,6 +155,13 @@ describe('activity', () => {
     expect(await logged()).toEqual(before);
   });
 
+  it('gains an event only from a renaming that changes the name', async () => {
+    await owner.ask(`PATCH /teams/${team.id}`, { name: 'Ops' });
+    await owner.ask(`PATCH /teams/${team.id}`, { name: 'Platform' });
+
+    expect(await logged({ action: 'team.renamed' })).toEqual(['team.renamed Platform']);
+  });
+
   it('that cannot be written takes its change with it', async () => {
     const alter = change => server.database.query(`ALTER TABLE audit_events ${change}`);
     await alter('ADD CONSTRAINT unwritable CHECK (false) NOT VALID');

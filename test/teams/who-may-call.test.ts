@@ -98,7 +98,7 @@ function call(route, { team, bystander, invitationId, caller }) {
 }
 
 function countEvents() {
-  return server.database.query('SELECT count(*) FROM audit_events');
+  return server.backDoor.query('SELECT count(*) FROM audit_events');
 }
 
 it('has a row for every team route', () => {
@@ -108,14 +108,16 @@ it('has a row for every team route', () => {
 describe.each(Object.keys(CALLERS))('%s', (kind) => {
   const column = Object.keys(CALLERS).indexOf(kind);
   const cases = Object.entries(STATUSES).map(([route, statuses]) => [route, statuses[column]]);
-  // A refusal changes nothing, so one scene serves them all.
+  // Reads and refusals change nothing, so one scene serves them all.
   let untouched;
   beforeAll(async () => {
     untouched = await newScene(kind);
   });
 
   it.each(cases.filter(([, status]) => status < 400))('may call %s', async (route, status) => {
-    expect(await call(route, await newScene(kind))).toMatchObject({ status });
+    const scene = route.startsWith('GET') ? untouched : await newScene(kind);
+
+    expect(await call(route, scene)).toMatchObject({ status });
   });
 
   it.each(cases.filter(([, status]) => status >= 400))('is refused %s', async (route, status) => {
