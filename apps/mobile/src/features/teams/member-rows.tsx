@@ -34,7 +34,8 @@ export function MemberRow({ team, member }: { team: Team; member: Member }): Rea
       return { title: `Hand ${team.name} to ${member.email}?`, message, confirmLabel: 'Hand over' };
     }
     const message = 'Only the owner or another admin could give you the role back.';
-    return isSelf ? { title: 'Stop being an admin?', message, confirmLabel: 'Stop' } : undefined;
+    const warning = { title: 'Stop being an admin?', message, confirmLabel: 'Step down' };
+    return isSelf ? warning : undefined;
   }
 
   async function changeRole(): Promise<void> {
@@ -81,7 +82,7 @@ export function MemberRow({ team, member }: { team: Team; member: Member }): Rea
       icon={ROLE_LOOKS[member.role].icon}
       title={member.email}
       subtitle={`${ROLE_NAMES[member.role]} · ${remark}`}
-      lines={2}
+      lines={0}
       menu={isManager(team.role) && member.role !== 'owner' ? menu : undefined}
     />
   );
@@ -103,7 +104,7 @@ export function InvitedRow(props: { team: Team; invitation: SentInvitation }): R
       iconTone="soft"
       title={invitation.email}
       subtitle={`Expires ${formatDate(invitation.expiresAt)}`}
-      lines={2}
+      lines={0}
       menu={[{ label: 'Withdraw invitation', destructive: true, onPress: withdraw }]}
     />
   );
