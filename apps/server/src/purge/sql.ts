@@ -99,6 +99,7 @@ export async function purgeExpiredRows(queries: Queries, now: Date): Promise<voi
   const markCutoff = daysBefore(now, MARK_RETENTION_DAYS);
   await queries.query('DELETE FROM sign_in_codes WHERE expires_at < $1', [now]);
   await queries.query('DELETE FROM pairing_codes WHERE expires_at < $1', [now]);
+  await queries.query('DELETE FROM invitations WHERE expires_at <= $1', [now]);
   await queries.query('DELETE FROM rate_limits WHERE expire < $1', [now.getTime()]);
   await queries.query('DELETE FROM earlier_marks WHERE replaced_at < $1', [markCutoff]);
   await queries.query(`
