@@ -72,7 +72,8 @@ describe('editing', () => {
     await onServer('variable').toEqual([{ name: 'ROWS', value: '50', scope: 'global' }]);
   });
 
-  it('saves preferences', async () => {
+  it('saves preferences, in a narrow window too', async () => {
+    await page.setViewportSize({ width: 360, height: 560 });
     await goTo(page, 'Preferences');
     await fill(page, { 'Run timeout in minutes': '90' });
     await page.getByRole('switch', { name: 'Show hidden files' }).click();
@@ -148,11 +149,13 @@ describe('a change made offline', () => {
   });
 
   it('makes the browser ask before closing', async () => {
-    const question = page.waitForEvent('dialog');
+    const asking = page.waitForEvent('dialog');
 
     await page.close({ runBeforeUnload: true });
+    const question = await asking;
+    await question.dismiss();
 
-    expect((await question).type()).toBe('beforeunload');
+    expect(question.type()).toBe('beforeunload');
   });
 
   it('is sent when the connection returns', async () => {
