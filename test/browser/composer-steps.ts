@@ -15,12 +15,3 @@ export async function reviewCommand(
   }
   await tap(page, 'Review');
 }
-
-/** In the Composer or in review, while no host is chosen. */
-export async function chooseHosts(page: Page, labels: string[]): Promise<void> {
-  await tap(page, /^Choose hosts/);
-  for (const label of labels) {
-    await page.getByRole('checkbox', { name: label }).click();
-  }
-  await tap(page, 'Done');
-}

@@ -11,7 +11,7 @@ const APPEARANCE = { scheme: 'dark', fontSize: 13, screenReader: false };
 const ASK_CURSOR_POSITION = '\x1B[6n';
 
 /** Exported pages are named by their hashes. The terminal's is the one with xterm's styles. */
-export function findTerminalPage(exportFolder: string): string {
+function findTerminalPage(exportFolder: string): string {
   const folder = join(exportFolder, 'www.bundle');
   const files = readdirSync(folder, { recursive: true, encoding: 'utf8' });
   const holding = (ending: string, text: string): string | undefined => files.find(file =>

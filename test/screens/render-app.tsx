@@ -20,7 +20,7 @@ afterEach(async () => {
 });
 
 /** A phone whose real routes draw on React Native's test renderer, with hosts in memory. */
-export class ScreenDevice extends TestDevice implements Services {
+class ScreenDevice extends TestDevice implements Services {
   override ssh: FakeSshClient = createFakeSshClient();
   Menu = NativeMenu;
   // Web views cannot mount here.

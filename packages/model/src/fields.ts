@@ -1,7 +1,7 @@
 import { z } from 'zod';
 
 export const MAX_LABEL_CHARACTERS = 60;
-export const MAX_TAGS = 20;
+const MAX_TAGS = 20;
 export const DEFAULT_SSH_PORT = 22;
 
 const PRIVATE_KEY_BLOCK = /BEGIN [A-Z0-9 ]{0,40}PRIVATE KEY|PuTTY-User-Key-File-\d/;

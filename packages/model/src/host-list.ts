@@ -14,7 +14,7 @@ export function addressOf(host: Pick<HostData, 'hostname' | 'port' | 'username'>
   return `${host.username}@${endpointOf(host)}`;
 }
 
-export function endpointOf({ hostname, port }: Pick<HostData, 'hostname' | 'port'>): string {
+function endpointOf({ hostname, port }: Pick<HostData, 'hostname' | 'port'>): string {
   if (port === DEFAULT_SSH_PORT) {
     return hostname;
   }

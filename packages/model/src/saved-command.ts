@@ -3,7 +3,7 @@ import { requiredLineField, textField } from './fields';
 import { variableNameField } from './variable';
 
 export const MAX_COMMAND_CHARACTERS = 8000;
-export const MAX_TIMEOUT_MINUTES = 24 * 60;
+const MAX_TIMEOUT_MINUTES = 24 * 60;
 const MAX_PATH_CHARACTERS = 1024;
 const MAX_VARIABLES = 200;
 const TIMEOUT_MESSAGE = `Timeout must be 1–${MAX_TIMEOUT_MINUTES} minutes`;

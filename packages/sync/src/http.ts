@@ -6,7 +6,7 @@ import axios from 'axios';
 import { fetchAdapter } from './fetch-adapter';
 import { Timeout } from './timeout';
 
-export const REQUEST_TIMEOUT_MS = 15_000;
+const REQUEST_TIMEOUT_MS = 15_000;
 const SLOWEST_UPLOAD_BYTES_PER_SECOND = 8000;
 
 /** A server, and how to prove who is asking. */

@@ -2,7 +2,7 @@ import { createContext, use } from 'react';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { GUTTER_POINTS } from './theme';
 
-export const TAB_BAR_POINTS = 72;
+const TAB_BAR_POINTS = 72;
 
 /** What lies at the bottom of the screen: the floating tab bar, a footer, or only the home bar. */
 export const BottomEdgeContext = createContext<'tab-bar' | 'footer' | 'home-bar'>('home-bar');

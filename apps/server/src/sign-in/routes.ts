@@ -12,9 +12,9 @@ import { codeMail } from './code-mail';
 import { newCode, redeemCode, sealCode, storeCode } from './codes';
 import { requireSignedCode } from './identity';
 
-export const HOURLY_CODES_FOR_AN_ADDRESS = 10;
-export const HOURLY_CODES_FOR_A_CLIENT = 60;
-export const HOURLY_TRIES_FOR_A_CLIENT = 120;
+const HOURLY_CODES_FOR_AN_ADDRESS = 10;
+const HOURLY_CODES_FOR_A_CLIENT = 60;
+const HOURLY_TRIES_FOR_A_CLIENT = 120;
 
 /** Resolves to nothing if the code is wrong, so that the try which it cost is still committed. */
 function signIn(services: Services, request: VerifyRequest): Promise<VerifyAnswer | undefined> {

@@ -19,7 +19,7 @@ import { changeRole, listMembers, removeMember, startRetention } from './members
 import { requireRole } from './roles';
 import { createTeam, deleteTeam, listTeams, lockTeam, renameTeam } from './teams';
 
-export const HOURLY_INVITATIONS_FOR_A_USER = 100;
+const HOURLY_INVITATIONS_FOR_A_USER = 100;
 
 export function teamRoutes(services: Services): Handlers<TeamRoute> {
   const { database, now } = services;

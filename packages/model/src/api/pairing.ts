@@ -4,7 +4,7 @@ import { idField, timeField } from '../fields';
 import { refusal } from './errors';
 
 export const PAIRING_CODE_CHARACTERS = 8;
-export const PAIRING_LIFETIME_MINUTES = 5;
+const PAIRING_LIFETIME_MINUTES = 5;
 export const PAIRING_LIFETIME_MS = PAIRING_LIFETIME_MINUTES * 60_000;
 /** No two of these look alike, and without vowels they spell no word. */
 export const PAIRING_ALPHABET = 'CDFGHJKMNPRTVWXY3479';

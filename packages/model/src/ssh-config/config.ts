@@ -7,7 +7,7 @@ import { readCriteria } from './match';
 import { isPlainName } from './patterns';
 
 export const MAX_CONFIG_BYTES = 1_000_000;
-export const MAX_CONFIG_HOSTS = 5000;
+const MAX_CONFIG_HOSTS = 5000;
 /** Each host is tried against each of these. */
 const MAX_CONFIG_PATTERNS = 1000;
 

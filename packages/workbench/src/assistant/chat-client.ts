@@ -7,7 +7,7 @@ import axios, { AxiosError, isAxiosError } from 'axios';
 import { z } from 'zod';
 import { explainRefusal } from './refusal';
 
-export const ANSWER_TIMEOUT_MS = 120_000;
+const ANSWER_TIMEOUT_MS = 120_000;
 const MAX_RESPONSE_BYTES = 256 * 1024;
 
 /** Some servers give the content in parts, with the model's reasoning as a part of its own. */

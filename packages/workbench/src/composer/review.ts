@@ -12,7 +12,7 @@ import { countOf, listNames } from '@shellhaul/model/wording';
 import { isBlank, lengthProblem, sourceOf } from './draft';
 import { draftVariables, valueFor } from './draft-variables';
 
-export const MAX_RESOLVED_CHARACTERS = 24_000;
+const MAX_RESOLVED_CHARACTERS = 24_000;
 
 export interface ReviewedPiece extends Piece {
   isSecret: boolean;

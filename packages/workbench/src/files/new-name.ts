@@ -6,7 +6,7 @@ import { joinPath } from './remote-path';
 const MAX_NAME_BYTES = 255;
 
 /** A name that the user types for a new or renamed entry. */
-export const newNameField = z
+const newNameField = z
   .string()
   .trim()
   .min(1, 'Enter a name')

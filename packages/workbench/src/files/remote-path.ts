@@ -17,7 +17,7 @@ export function nameOf(path: string): string {
 }
 
 /** SFTP knows no `~`: only a shell expands it. */
-export function expandHome(path: string, home: string): string {
+function expandHome(path: string, home: string): string {
   if (path === '~') {
     return home;
   }

@@ -12,7 +12,7 @@ export function foldName(name: string): string {
 }
 
 /** `app.log`, `app (2).log`, `app (3).log` and so on. */
-export function numberedName(name: string, number: number): string {
+function numberedName(name: string, number: number): string {
   if (number === 1) {
     return name;
   }

@@ -7,10 +7,8 @@ import { useAtomValue } from 'jotai';
 import KeyRound from 'lucide-react-native/icons/key-round';
 import { useWorkbench } from '../../app-context';
 import { Section } from '../../ui/card';
-import { useCopy } from '../../ui/copy';
-import { useDialogs } from '../../ui/dialogs/dialogs';
 import { Row } from '../../ui/row';
-import { useToast } from '../../ui/toast';
+import { usePublishedKeyMenu } from '../keys/published-key-menu';
 
 /** Tells which hosts a lost phone can still log in to. */
 export function OtherPhonesKeys(): ReactNode {
@@ -27,26 +25,9 @@ export function OtherPhonesKeys(): ReactNode {
 
 function KeyRow({ record }: { record: PublishedKey }): ReactNode {
   const { library } = useWorkbench();
-  const dialogs = useDialogs();
-  const copy = useCopy();
-  const toast = useToast();
+  const menu = usePublishedKeyMenu(record);
   const hosts = record.data.provisionedHostIds
     .map(id => library.get('host', id)?.data.label ?? 'a deleted host');
-
-  async function unpublish(): Promise<void> {
-    const confirmed = await dialogs.confirm({
-      title: `Unpublish ${recordName(record)}?`,
-      message: 'Hosts go on accepting this key until you remove its line from their '
-        + '~/.ssh/authorized_keys.',
-      code: record.data.publicKey,
-      confirmLabel: 'Unpublish',
-      destructive: true,
-    });
-    if (confirmed) {
-      await library.delete(record);
-      toast('Public key unpublished');
-    }
-  }
 
   return (
     <Row
@@ -54,10 +35,7 @@ function KeyRow({ record }: { record: PublishedKey }): ReactNode {
       title={recordName(record)}
       subtitle={hosts.length > 0 ? `Installed on ${hosts.join(', ')}` : 'No install is recorded'}
       lines={0}
-      menu={[
-        { label: 'Copy public key', onPress: () => copy('Public key', record.data.publicKey) },
-        { label: 'Unpublish', destructive: true, onPress: unpublish },
-      ]}
+      menu={menu}
     />
   );
 }

@@ -4,24 +4,20 @@ import { addressOf } from '@shellhaul/model/host-list';
 import { countOf, listNames } from '@shellhaul/model/wording';
 import { recordName } from '@shellhaul/sync/record-words';
 import KeyRound from 'lucide-react-native/icons/key-round';
-import { useWorkbench } from '../../app-context';
 import { Button } from '../../ui/button';
 import { Section } from '../../ui/card';
-import { useCopy } from '../../ui/copy';
 import { useDialogs } from '../../ui/dialogs/dialogs';
 import { Sheet } from '../../ui/dialogs/sheet';
 import { Row } from '../../ui/row';
-import { useToast } from '../../ui/toast';
+import { usePublishedKeyMenu } from '../keys/published-key-menu';
 
 const SOURCE = 'As the member’s phone reported when it installed the key. No host is checked.';
 
 export function PublishedKeyRow({ record }: { record: PublishedKey }): ReactNode {
-  const { library } = useWorkbench();
   const dialogs = useDialogs();
-  const toast = useToast();
-  const copy = useCopy();
+  const menu = usePublishedKeyMenu(record);
   const name = recordName(record);
-  const { fingerprint, publicKey, publishedBy, provisionedOn = [] } = record.data;
+  const { fingerprint, publishedBy, provisionedOn = [] } = record.data;
   const hostnames = [...new Set(provisionedOn.map(login => login.hostname))];
 
   function open(): void {
@@ -40,19 +36,6 @@ export function PublishedKeyRow({ record }: { record: PublishedKey }): ReactNode
     ));
   }
 
-  async function unpublish(): Promise<void> {
-    const confirmed = await dialogs.confirm({
-      title: `Unpublish ${name} of ${publishedBy}?`,
-      message: 'It leaves this list. Hosts that have it in authorized_keys go on letting it in.',
-      confirmLabel: 'Unpublish',
-      destructive: true,
-    });
-    if (confirmed) {
-      await library.delete(record);
-      toast('Public key unpublished');
-    }
-  }
-
   return (
     <Row
       icon={KeyRound}
@@ -61,10 +44,7 @@ export function PublishedKeyRow({ record }: { record: PublishedKey }): ReactNode
       subtitle={hostnames.length > 0 ? `On ${listNames(hostnames)}` : 'Not provisioned'}
       lines={2}
       onPress={open}
-      menu={[
-        { label: 'Copy public key', onPress: () => copy('Public key', publicKey) },
-        { label: 'Unpublish', destructive: true, onPress: unpublish },
-      ]}
+      menu={menu}
     />
   );
 }
