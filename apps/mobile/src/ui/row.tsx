@@ -16,6 +16,9 @@ import { Spinner } from './spinner';
 import { Text } from './text';
 import { usePalette } from './theme';
 
+/** Long names often differ only at their end, so a title wraps. */
+const TITLE_LINES = 3;
+
 export interface RowProps {
   title: string;
   /** A second line. A string is set in the detail style. */
@@ -93,6 +96,7 @@ function RowBody(props: RowProps): ReactNode {
 
 function RowContent(props: RowProps & { busy: boolean }): ReactNode {
   const { title, subtitle, icon, mono, lines = 1, value, checked, destructive, busy } = props;
+  const titleLines = props.lines ?? TITLE_LINES;
   const enabledTone = destructive ? 'danger' : undefined;
   // A disabled row is greyed and not dimmed, since its subtitle may say why it is disabled.
   const tone = props.disabled ? 'faint' : enabledTone;
@@ -100,7 +104,7 @@ function RowContent(props: RowProps & { busy: boolean }): ReactNode {
     <>
       {icon && <Tile icon={icon} tone={tone ?? props.iconTone} />}
       <View className="flex-1">
-        <Text tone={tone ?? 'ink'} mono={mono === 'title'} numberOfLines={lines}>
+        <Text tone={tone ?? 'ink'} mono={mono === 'title'} numberOfLines={titleLines}>
           {title}
         </Text>
         {typeof subtitle === 'string' && (

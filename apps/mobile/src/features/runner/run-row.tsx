@@ -37,6 +37,7 @@ export function RunRow({ run, showsHost }: { run: Run; showsHost: boolean }): Re
       title={titleOf(run)}
       mono={run.source.title === undefined ? 'title' : undefined}
       subtitle={subtitle}
+      lines={2}
       icon={icon}
       iconTone={tone}
       menu={menu}
