@@ -56,6 +56,7 @@ export function Chip(props: ChipProps): ReactNode {
           tone={tone}
           mono={mono}
           numberOfLines={1}
+          ellipsizeMode="middle"
           className="shrink font-medium"
         >
           {label}

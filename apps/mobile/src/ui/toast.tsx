@@ -8,6 +8,7 @@ import { useCallback, useEffect } from 'react';
 import { AccessibilityInfo, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Button } from './button';
+import { classes } from './classes';
 import { feelSuccess } from './haptics';
 import { Icon } from './icon';
 import { Text } from './text';
@@ -43,7 +44,7 @@ export function useToast(): (message: string, options?: ToastOptions) => void {
 /** Sits at the top, where neither the keyboard nor a sheet covers it, and clear of Back. */
 export function ToastHost(): ReactNode {
   const [toast, setToast] = useAtom(toastAtom);
-  const { top } = useSafeAreaInsets();
+  const { top, left, right } = useSafeAreaInsets();
   const { tone = 'ok', action, brief = tone === 'ok' && !action } = toast ?? {};
   const shownMs = brief ? BRIEF_MS : LONG_MS;
 
@@ -57,8 +58,11 @@ export function ToastHost(): ReactNode {
   }
   return (
     <View
-      className="absolute left-14 right-4 items-center"
-      style={[{ top: top + 4 }, action ? styles.touchChildren : styles.touchNothing]}
+      className="absolute left-14 right-2 items-center"
+      style={[
+        { top: top + 4, marginLeft: left, marginRight: right },
+        action ? styles.touchChildren : styles.touchNothing,
+      ]}
     >
       <View
         role="status"
@@ -66,7 +70,13 @@ export function ToastHost(): ReactNode {
         style={FLOATING}
       >
         <Icon icon={ICONS[tone]} tone={tone} size={18} />
-        <Text className="shrink py-3 pl-2.5 pr-4">{toast.message}</Text>
+        <Text
+          variant={action ? 'detail' : 'body'}
+          tone="ink"
+          className={classes('shrink py-3 pl-2.5', !action && 'pr-4')}
+        >
+          {toast.message}
+        </Text>
         {action && (
           <Button
             variant="plain"

@@ -35,13 +35,14 @@ export function ResultGroupRow({ group: { runs, excerpt } }: { group: ResultGrou
       {excerpt !== '' && <CodeBlock>{excerpt}</CodeBlock>}
       <View className="flex-row flex-wrap gap-x-2">
         {runs.map(run => (
-          <Chip
-            key={run.id}
-            label={run.hostLabel}
-            spokenLabel={`Open the run on ${run.hostLabel}`}
-            icon={Server}
-            onPress={() => router.push(routeOfRun(run.id))}
-          />
+          <View key={run.id} className="max-w-full">
+            <Chip
+              label={run.hostLabel}
+              spokenLabel={`Open the run on ${run.hostLabel}`}
+              icon={Server}
+              onPress={() => router.push(routeOfRun(run.id))}
+            />
+          </View>
         ))}
       </View>
     </View>
