@@ -3,7 +3,9 @@ import type { ReactNode } from 'react';
 import type { Tone } from './theme';
 import SearchX from 'lucide-react-native/icons/search-x';
 import { View } from 'react-native';
+import { classes } from './classes';
 import { Tile } from './icon';
+import { useIsLandscapePhone } from './orientation';
 import { Text } from './text';
 
 interface EmptyStateProps {
@@ -18,9 +20,11 @@ interface EmptyStateProps {
 
 /** Fills its space. Put it in a `ScrollArea` or a list, so that it holds in landscape. */
 export function EmptyState({ icon, tone, title, message, children }: EmptyStateProps): ReactNode {
+  // In landscape the tile would push the next step out of sight.
+  const isRoomy = !useIsLandscapePhone();
   return (
-    <View className="grow items-center justify-center px-4 py-10">
-      <Tile icon={icon} tone={tone} size={60} />
+    <View className={classes('grow items-center justify-center px-4', isRoomy ? 'py-10' : 'pb-4')}>
+      {isRoomy && <Tile icon={icon} tone={tone} size={60} />}
       <Text role="heading" variant="heading" className="mt-4 text-center">{title}</Text>
       <Text tone="soft" className="mt-1 w-full max-w-80 text-center">{message}</Text>
       {Boolean(children) && <View className="mt-6 w-full max-w-72 gap-2">{children}</View>}

@@ -9,6 +9,7 @@ import { KeyboardController, useKeyboardState } from 'react-native-keyboard-cont
 import { useWorkbench } from '../../app-context';
 import { IconButton } from '../../ui/button';
 import { GoneScreen } from '../../ui/gone-screen';
+import { useIsLandscapePhone } from '../../ui/orientation';
 import { PillSwitch } from '../../ui/pill-switch';
 import { Screen, Toolbar } from '../../ui/screen';
 import { FilesPane } from '../files/files-pane';
@@ -29,8 +30,6 @@ const TABS: { value: SessionTab; label: string }[] = [
 
 /** Below this height, the pills give their room to the terminal while the keyboard is open. */
 const SHORT_WINDOW_POINTS = 700;
-/** A phone on its side is lower than this, and a tablet is not. */
-const LANDSCAPE_PHONE_POINTS = 500;
 
 export function SessionScreen(): ReactNode {
   const { id, tab } = useLocalSearchParams<{ id: string; tab?: string }>();
@@ -42,8 +41,8 @@ export function SessionScreen(): ReactNode {
 function SessionHub({ host, tab }: { host: Host; tab: SessionTab }): ReactNode {
   const { connections, terminals } = useWorkbench();
   const keyboardOpen = useKeyboardState(keyboard => keyboard.isVisible);
-  const { width, height } = useWindowDimensions();
-  const landscape = height < LANDSCAPE_PHONE_POINTS && width > LANDSCAPE_PHONE_POINTS;
+  const { height } = useWindowDimensions();
+  const landscape = useIsLandscapePhone();
   const cramped = height < SHORT_WINDOW_POINTS && keyboardOpen;
 
   useLayoutEffect(() => {
