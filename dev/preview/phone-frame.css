@@ -24,3 +24,21 @@ textarea {
 * {
   scrollbar-width: none;
 }
+
+/*
+ * A phone's own header shortens its title to clear the buttons, and sets it in the same typeface as
+ * all other text. The header that is drawn in a browser does neither.
+ */
+h1[aria-level='1'] {
+  font-family: -apple-system, BlinkMacSystemFont, 'Segoe UI', Roboto, Helvetica, Arial, sans-serif !important;
+}
+
+div:has(> h1[aria-level='1']) {
+  flex-shrink: 1;
+  margin-inline: 4px !important;
+}
+
+div:has(+ div > h1[aria-level='1']),
+div:has(> h1[aria-level='1']) + div {
+  min-width: max-content;
+}
