@@ -1,5 +1,5 @@
 import { spawnSync } from 'node:child_process';
-import { existsSync } from 'node:fs';
+import { existsSync, readFileSync } from 'node:fs';
 import { delimiter, join } from 'node:path';
 import process from 'node:process';
 
@@ -36,8 +36,17 @@ function missingAccount(): string | undefined {
   return spawnSync('id', [TEST_ACCOUNT]).status === 0 ? undefined : '.ci/accounts has not been run';
 }
 
+/** sshd hands each terminal to the tty group, which takes root unless the mount has done it. */
+function missingTerminals(): string | undefined {
+  if (process.platform !== 'linux' || process.getuid?.() === 0) {
+    return undefined;
+  }
+  const hasGroup = / \/dev\/pts devpts \S*gid=/.test(readFileSync('/proc/mounts', 'utf8'));
+  return hasGroup ? undefined : 'sshd takes root where /dev/pts is mounted without the tty group';
+}
+
 const CHECKS: Record<Need, () => string | undefined> = {
-  openssh: () => missingProgram('sshd', 'sftp-server', 'ssh-keygen'),
+  openssh: () => missingProgram('sshd', 'sftp-server', 'ssh-keygen') ?? missingTerminals(),
   dropbear: () => missingProgram('dropbear', 'dropbearconvert', 'sftp-server') ?? missingAccount(),
   accounts: () => missingAccount() ?? missingProgram(...ACCOUNT_PROGRAMS),
   puttygen: () => missingProgram('puttygen'),
