@@ -2,6 +2,7 @@ import type { TestServer } from '../../../../test/servers/test-server';
 import { readFileSync } from 'node:fs';
 import { stat } from 'node:fs/promises';
 import process from 'node:process';
+import { retryIfClosedEarly } from '@shellhaul/ssh/closed-early';
 import pLimit from 'p-limit';
 import { afterAll, beforeAll, describe, it, vi } from 'vitest';
 import { QUICK_TIMING, RunnerPhone, RUNS_FOLDER, waitForFile } from '../../../../test/runner';
@@ -35,6 +36,11 @@ async function connectPhone(...settings: Parameters<typeof RunnerPhone.launch>) 
   const phone = await RunnerPhone.launch(...settings);
   await fewAtOnce(() => phone.workbench.connections.connect(phone.hostId));
   return phone;
+}
+
+/** As the Runner sends one: Dropbear closes a new session if another ends at that moment. */
+function sendScript(connection, script: Uint8Array) {
+  return retryIfClosedEarly(() => connection.capture(START_SH, { input: script }));
 }
 
 function isAlive(pid: string) {
@@ -101,7 +107,7 @@ describeWith(['openssh', 'dropbear', 'accounts'], 'a supervised run', () => {
       await t.expect.poll(() => server.exists(`${RUNS_FOLDER}/${id}/supervisor`)).toBe(false);
       const connection = await phone.workbench.connections.connect(phone.hostId);
 
-      await connection.capture(START_SH, { input: startScript(id, 'echo ran >>late-count') });
+      await sendScript(connection, startScript(id, 'echo ran >>late-count'));
 
       t.expect(await server.exists(`${RUNS_FOLDER}/${id}/supervisor`)).toBe(false);
       t.expect(await server.readFile('late-count')).toBe('ran\n');
@@ -185,7 +191,7 @@ describeWith(['openssh', 'dropbear', 'accounts'], 'a supervised run', () => {
       const script = startScript('cut-short', 'touch cut-ran');
 
       for (let length = script.length - 2; length > 0; length -= 499) {
-        await connection.capture(START_SH, { input: script.subarray(0, length) });
+        await sendScript(connection, script.subarray(0, length));
       }
 
       t.expect(await server.exists(`${RUNS_FOLDER}/cut-short`)).toBe(false);
