@@ -47,7 +47,7 @@ export function ServerBackups(): ReactNode {
         <Row icon={CloudUpload} title="Backup now" onPress={() => backUpNow().then(reload)} />
         <ToggleRow
           icon={CalendarClock}
-          title="Back up daily"
+          title="Daily backup"
           subtitle="When something changed"
           value={isDaily}
           onChange={setDaily}
