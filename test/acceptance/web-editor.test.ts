@@ -153,7 +153,8 @@ describe('a change made offline', () => {
 
     await page.close({ runBeforeUnload: true });
     const question = await asking;
-    await question.dismiss();
+    // The tab is let go: after a refused close, Chromium can hang at its next navigation.
+    await Promise.all([page.waitForEvent('close'), question.accept()]);
 
     expect(question.type()).toBe('beforeunload');
   });
