@@ -29,7 +29,7 @@ export class Lane {
   private busyUntil = 0;
   private isHeld = false;
   private timer?: ReturnType<typeof setTimeout>;
-  private tripwire?: { atBytes: number; trip: () => void };
+  private tripwire?: { atBytes: number; trip: (receiver: Socket) => void };
   private readonly pausedSenders = new Set<Socket>();
 
   constructor(private readonly shape: LinkShape) {}
@@ -50,7 +50,7 @@ export class Lane {
   }
 
   /** Calls `trip` when exactly `bytes` more have been delivered. */
-  tripAfter(bytes: number, trip: () => void): void {
+  tripAfter(bytes: number, trip: (receiver: Socket) => void): void {
     this.tripwire = { atBytes: this.deliveredBytes + bytes, trip };
   }
 
@@ -119,7 +119,7 @@ export class Lane {
     this.deliveredBytes += allowed.length;
     if (this.deliveredBytes === tripwire?.atBytes) {
       this.tripwire = undefined;
-      tripwire.trip();
+      tripwire.trip(to);
     }
   }
 }

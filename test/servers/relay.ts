@@ -53,6 +53,16 @@ export async function startRelay(target: { port: number }, shape: LinkShape = {}
     bothLanes.forEach(lane => lane.discard());
   }
 
+  // Destroying the receiver's socket too would drop bytes that count as delivered but are unread.
+  function cutOnceRead(receiver: Socket): void {
+    sockets.delete(receiver);
+    cut();
+    sockets.add(receiver);
+    receiver.removeAllListeners('data');
+    receiver.resume();
+    receiver.end();
+  }
+
   function refuse(): void {
     listener.close();
   }
@@ -61,7 +71,7 @@ export async function startRelay(target: { port: number }, shape: LinkShape = {}
     hostname: HOSTNAME,
     port,
     cut,
-    cutAfter: (bytes, direction) => lanes[direction].tripAfter(bytes, cut),
+    cutAfter: (bytes, direction) => lanes[direction].tripAfter(bytes, cutOnceRead),
     goSilent: () => bothLanes.forEach(lane => lane.hold()),
     refuse,
     async restore() {
