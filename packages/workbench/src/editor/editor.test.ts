@@ -2,6 +2,7 @@ import type { TestServer } from '../../../../test/servers/test-server';
 import type { Workbench } from '../workbench';
 import { execFileSync, spawn } from 'node:child_process';
 import { link, lstat, stat, utimes } from 'node:fs/promises';
+import process from 'node:process';
 import { afterAll, beforeAll, describe, expect, it, onTestFinished } from 'vitest';
 import { addHost } from '../../../../test/connect';
 import { TestDevice } from '../../../../test/device/test-device';
@@ -60,9 +61,11 @@ function describeEditing(start: () => Promise<TestServer>) {
     });
 
     it('reads a file in /proc, which reports no size', async () => {
-      const document = await openText(workbench, hostId, '/proc/version');
+      const ownLimits = `/proc/${process.pid}/limits`;
 
-      expect(document.get().content.text).toBe(await host.readFile('/proc/version'));
+      const document = await openText(workbench, hostId, ownLimits);
+
+      expect(document.get().content.text).toBe(await host.readFile(ownLimits));
     });
 
     it('refuses a named pipe', async () => {
