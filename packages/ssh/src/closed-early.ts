@@ -1,3 +1,4 @@
+import { pause } from '@shellhaul/model/cancellation';
 import { isSshFailure } from './failure';
 
 /** The process that a lost attempt started must exit first, or it would undo the next one too. */
@@ -17,7 +18,7 @@ export async function retryIfClosedEarly<Opened>(open: () => Promise<Opened>): P
         throw error;
       }
     }
-    await new Promise(resolve => setTimeout(resolve, pauseMs));
+    await pause(pauseMs);
   }
   return open();
 }

@@ -7,12 +7,13 @@ import type { Batch, Waiting } from './push';
 import type { Replica } from './replica';
 import type { Checkpoint } from './replica-store';
 import { MAX_PUSH_RECORDS } from '@shellhaul/model/api/sync';
+import { pause } from '@shellhaul/model/cancellation';
 import { describeError, Failure, isFailure } from '@shellhaul/model/failure';
 import { atom } from 'jotai/vanilla';
 import pLimit from 'p-limit';
-import { pause, retryDelayMs } from './pause';
 import { applyPage, personalIdOf } from './pull';
 import { applyPushAnswer, packBatch } from './push';
+import { retryDelayMs } from './retry-delay';
 
 /** Keeps a server that answers a long poll at once, with nothing, from being asked in a loop. */
 const SHORTEST_EMPTY_POLL_MS = 1000;

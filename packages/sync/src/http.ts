@@ -1,6 +1,7 @@
 import type { AxiosAdapter, AxiosResponse } from 'axios';
 import type { z } from 'zod';
 import { errorAnswerSchema } from '@shellhaul/model/api/errors';
+import { cancelled } from '@shellhaul/model/cancellation';
 import { Failure } from '@shellhaul/model/failure';
 import axios from 'axios';
 import { fetchAdapter } from './fetch-adapter';
@@ -73,7 +74,7 @@ async function send(
   } catch {
     // axios's error holds the request's headers, token included, so it is not kept as a cause.
     if (signal?.aborted) {
-      throw new Failure('cancelled', 'Cancelled.');
+      throw cancelled();
     }
     throw timeout.signal.aborted
       ? new Failure('timeout', 'The server took too long to answer. Try again.')

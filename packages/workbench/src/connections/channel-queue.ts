@@ -1,7 +1,8 @@
 import type { WaitOptions } from './host-connection';
+import { stopIfAborted } from '@shellhaul/model/cancellation';
 import { Failure } from '@shellhaul/model/failure';
 import { countOf } from '@shellhaul/model/wording';
-import { isSshFailure, SshFailure } from '@shellhaul/ssh/failure';
+import { isSshFailure } from '@shellhaul/ssh/failure';
 
 export type ChannelUse = 'shell' | 'command' | 'sftp';
 
@@ -131,9 +132,7 @@ async function unlessRefused<Opened>(
   attempt: () => Promise<Opened>,
   signal: AbortSignal | undefined,
 ): Promise<Opened | null> {
-  if (signal?.aborted) {
-    throw new SshFailure('cancelled', 'Cancelled.');
-  }
+  stopIfAborted(signal);
   try {
     return await attempt();
   } catch (error) {

@@ -1,6 +1,7 @@
 import type { Channel, ChannelListener } from '@shellhaul/ssh/client';
 import type { CaptureOptions, CommandResult } from './host-connection';
 import { Buffer } from 'buffer';
+import { cancelled } from '@shellhaul/model/cancellation';
 import { Failure } from '@shellhaul/model/failure';
 import { SshFailure } from '@shellhaul/ssh/failure';
 
@@ -38,7 +39,7 @@ export function gatherOutput(
     signal?.addEventListener('abort', cancel);
 
     function cancel(): void {
-      giveUp(new SshFailure('cancelled', 'Cancelled.'));
+      giveUp(cancelled());
     }
 
     function giveUp(error: unknown): void {

@@ -1,6 +1,7 @@
 import type { Account, HostFile } from './account';
 import type { EditorLimits } from './editor-parts';
 import type { LogPage } from './log-pages';
+import { pause } from '@shellhaul/model/cancellation';
 import { isFailure } from '@shellhaul/model/failure';
 import { unlessMissing } from '../remote/regular-file';
 import { catchUp } from './log-pages';
@@ -41,7 +42,7 @@ export class LogFollower {
         }
         const isMissing = error.kind === 'not-found';
         onChange(this.page, isMissing ? 'waiting-for-file' : 'reconnecting');
-        await this.pause(isMissing ? limits.followIntervalMs : limits.reconnectMs);
+        await pause(isMissing ? limits.followIntervalMs : limits.reconnectMs, signal);
       }
     }
   }
@@ -59,7 +60,7 @@ export class LogFollower {
         return;
       }
       onChange(this.page, goesOn ? 'live' : 'waiting-for-file');
-      await this.pause(limits.followIntervalMs);
+      await pause(limits.followIntervalMs, signal);
     }
   }
 
@@ -68,18 +69,5 @@ export class LogFollower {
     const page = await catchUp(file, this.page);
     this.page = page ?? this.page;
     return page !== null;
-  }
-
-  private pause(ms: number): Promise<void> {
-    const { signal } = this.following;
-    return new Promise((resolve) => {
-      const timer = setTimeout(end, signal.aborted ? 0 : ms);
-      function end(): void {
-        clearTimeout(timer);
-        signal.removeEventListener('abort', end);
-        resolve();
-      }
-      signal.addEventListener('abort', end);
-    });
   }
 }

@@ -1,8 +1,8 @@
 import type { Account } from './account';
 import { Buffer } from 'buffer';
+import { stopIfAborted } from '@shellhaul/model/cancellation';
 import { Failure, isFailure } from '@shellhaul/model/failure';
 import { quote } from 'shlex';
-import { stopIfAborted } from '../remote/stop';
 import { lineAround, lineText } from './log-rows';
 
 export const MAX_MATCHES = 200;

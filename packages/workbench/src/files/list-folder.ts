@@ -1,8 +1,8 @@
 import type { DirectoryEntry, Sftp, SftpHandle } from '@shellhaul/ssh/sftp';
+import { stopIfAborted } from '@shellhaul/model/cancellation';
 import { Failure } from '@shellhaul/model/failure';
 import { countOf } from '@shellhaul/model/wording';
 import { isSshFailure } from '@shellhaul/ssh/failure';
-import { stopIfAborted } from '../remote/stop';
 
 const MAX_FOLDER_ENTRIES = 250_000;
 

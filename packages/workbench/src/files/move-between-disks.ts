@@ -1,8 +1,8 @@
 import type { HostConnection } from '../connections/host-connection';
 import type { Move } from './move-entry';
+import { stopIfAborted } from '@shellhaul/model/cancellation';
 import { Failure, isFailure } from '@shellhaul/model/failure';
 import { diskFull } from '../remote/explain-failure';
-import { stopIfAborted } from '../remote/stop';
 import { temporaryPathIn } from '../remote/temporary-file';
 import { showName } from './remote-name';
 import { nameOf, parentOf } from './remote-path';

@@ -1,8 +1,8 @@
 import type { DirectoryEntry, Sftp } from '@shellhaul/ssh/sftp';
 import type { Entry, LinkEnd } from './entry';
+import { stopIfAborted } from '@shellhaul/model/cancellation';
 import pLimit from 'p-limit';
 import { explainFailure } from '../remote/explain-failure';
-import { stopIfAborted } from '../remote/stop';
 import { pathOf, toEntry } from './entry';
 import { isCircular, lookUpLink } from './links';
 import { listFolder } from './list-folder';

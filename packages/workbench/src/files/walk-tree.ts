@@ -1,7 +1,7 @@
 import type { DirectoryEntry, Sftp } from '@shellhaul/ssh/sftp';
+import { stopIfAborted } from '@shellhaul/model/cancellation';
 import { Failure, isFailure } from '@shellhaul/model/failure';
 import pLimit from 'p-limit';
-import { stopIfAborted } from '../remote/stop';
 import { listFolder } from './list-folder';
 import { nameProblem } from './remote-name';
 import { joinPath } from './remote-path';

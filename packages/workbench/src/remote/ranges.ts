@@ -1,6 +1,6 @@
 import type { Sftp, SftpHandle } from '@shellhaul/ssh/sftp';
+import { stopIfAborted } from '@shellhaul/model/cancellation';
 import { Pacer } from './pacer';
-import { stopIfAborted } from './stop';
 
 const MIN_READ_BYTES = 4096;
 /** The window is refilled once this much of it is free, so that requests share socket writes. */

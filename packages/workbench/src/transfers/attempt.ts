@@ -1,8 +1,8 @@
 import type { Attempt, Finish, Step, Steps } from './step';
 import type { Transfer, TransferEntry } from './transfer';
+import { stopIfAborted } from '@shellhaul/model/cancellation';
 import { isFailure } from '@shellhaul/model/failure';
 import { parentOf } from '../files/remote-path';
-import { stopIfAborted } from '../remote/stop';
 import { isInDownloads } from './device-files';
 import { downloadFile } from './download-file';
 import { checkRoomOnPhone, toFailure } from './failures';

@@ -1,7 +1,7 @@
 import type { Attempt } from './step';
 import type { NewEntry, TransferEntry } from './transfer';
+import { stopIfAborted } from '@shellhaul/model/cancellation';
 import { joinPath } from '../files/remote-path';
-import { stopIfAborted } from '../remote/stop';
 import { inside } from './device-files';
 import { goneFromPhone, tooManyEntries } from './failures';
 import { MAX_ENTRIES } from './transfer';

@@ -1,0 +1,27 @@
+import { Failure } from './failure';
+
+export function cancelled(): Failure<'cancelled'> {
+  return new Failure('cancelled', 'Cancelled.');
+}
+
+export function stopIfAborted(signal: AbortSignal | undefined): void {
+  if (signal?.aborted) {
+    throw cancelled();
+  }
+}
+
+/** Resolves after `delayMs`, or as soon as `signal` aborts. */
+export async function pause(delayMs: number, signal?: AbortSignal): Promise<void> {
+  if (signal?.aborted || delayMs <= 0) {
+    return;
+  }
+  await new Promise<void>((resolve) => {
+    const timer = setTimeout(end, delayMs);
+    function end(): void {
+      clearTimeout(timer);
+      signal?.removeEventListener('abort', end);
+      resolve();
+    }
+    signal?.addEventListener('abort', end);
+  });
+}
