@@ -10,6 +10,8 @@ const shared = {
 
 export default defineConfig({
   test: {
+    // Tests mostly wait for servers. By default, two cores would get a single worker.
+    maxWorkers: '100%',
     projects: [
       {
         test: {
