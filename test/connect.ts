@@ -2,6 +2,7 @@ import type { HostData } from '@shellhaul/model/host';
 import type { HostConnection } from '@shellhaul/workbench/connections/host-connection';
 import type { Prompt, PromptKind } from '@shellhaul/workbench/connections/prompts';
 import type { Workbench } from '@shellhaul/workbench/workbench';
+import { findRoute } from '@shellhaul/workbench/connections/route';
 
 /** How to log in to a test server. With both a key and a password, the key is used. */
 export interface ServerLogin {
@@ -87,4 +88,14 @@ export function nextPrompt<Kind extends PromptKind>(
     }
     check();
   });
+}
+
+/** Gives a host another port, which may be another machine's. Resolves to its new route. */
+export async function moveHost(
+  { library }: Pick<Workbench, 'library'>,
+  hostId: string,
+  port: number,
+): Promise<string> {
+  await library.save('host', { ...library.get('host', hostId)!.data, port }, { id: hostId });
+  return findRoute(library, hostId).id;
 }

@@ -9,6 +9,7 @@ import type { Review } from './review';
 import { optionsOf } from '@shellhaul/model/command-form';
 import { Failure } from '@shellhaul/model/failure';
 import { atom } from 'jotai/vanilla';
+import { findMove } from '../connections/destination';
 import { findRouteId } from '../connections/route';
 import { aimedAt, lengthProblem } from './draft';
 import { DraftValues } from './draft-values';
@@ -130,8 +131,8 @@ export class Composer {
 
   private requireSameHosts({ targets }: Review): void {
     const { library } = this.core;
-    const changed = targets.find(({ hostId, route }) =>
-      !library.get('host', hostId) || findRouteId(library, hostId) !== route);
+    const changed = targets
+      .find(target => !library.get('host', target.hostId) || findMove(library, target));
     if (changed) {
       const message = `${changed.host.data.label} was changed or deleted after this review, so `
         + 'nothing was sent. Update the review first.';

@@ -6,6 +6,7 @@ import type { KeyRecord } from '../keys/key-table';
 import type { Keys } from '../keys/keys';
 import type { LocalValue } from '../storage/local-value';
 import type { ConnectionState } from './connection-states';
+import type { Destination } from './destination';
 import type { HostConnection } from './host-connection';
 import type { KeyChoices } from './key-choices';
 import type { ConnectionLimits } from './limits';
@@ -18,6 +19,7 @@ import pLimit from 'p-limit';
 import { z } from 'zod';
 import { openLocalValue } from '../storage/local-value';
 import { ConnectionStates, DISCONNECTED } from './connection-states';
+import { destinationOf, requireUnmoved } from './destination';
 import { openKeyChoices } from './key-choices';
 import { KnownHosts } from './known-hosts';
 import { CONNECTION_LIMITS } from './limits';
@@ -26,6 +28,12 @@ import { Passwords } from './passwords';
 import { Prompts } from './prompts';
 import { RejectedKeys } from './rejected-keys';
 import { findRoute, findRouteId } from './route';
+
+/**
+ * A host's id reaches the host as it is now. A destination reaches only its own machine: once the
+ * host has moved, it fails as `host-changed` before any login.
+ */
+type Target = string | Destination;
 
 const FAILURES_FOR_THE_USER = [
   'cancelled',
@@ -104,14 +112,14 @@ export class Connections {
   }
 
   /** Resolves to the host's connection, logging in first if need be. That may ask the user. */
-  async connect(hostId: string): Promise<HostConnection> {
+  async connect(target: Target): Promise<HostConnection> {
     this.core.gate.requireCore();
-    return this.obtain(hostId, true);
+    return this.obtain(target, true);
   }
 
   /** As `connect`, for work that has begun. That may finish after the user's plan has lapsed. */
-  connectToFinish(hostId: string): Promise<HostConnection> {
-    return this.obtain(hostId, true);
+  connectToFinish(target: Target): Promise<HostConnection> {
+    return this.obtain(target, true);
   }
 
   /** As `connect`, but this one login offers `key`, whatever the host is set to. */
@@ -127,12 +135,8 @@ export class Connections {
   }
 
   /** For work that no tap started. Where `connect` would ask, this fails as `needs-user`. */
-  async connectQuietly(hostId: string): Promise<HostConnection> {
-    if (this.heldForUser.has(hostId) && !this.links.has(hostId)) {
-      const { label } = findRoute(this.core.library, hostId).host.data;
-      throw new Failure('needs-user', `Connect to ${label} to go on.`);
-    }
-    return this.obtain(hostId, false);
+  connectQuietly(target: Target): Promise<HostConnection> {
+    return this.obtain(target, false);
   }
 
   /** Also gives up a login that is under way, and ends the connections that jump through it. */
@@ -156,10 +160,18 @@ export class Connections {
     await this.knownHosts.trust(findRoute(this.core.library, hostId).machine, key);
   }
 
-  private async obtain(hostId: string, attended: boolean): Promise<HostConnection> {
+  private async obtain(target: Target, attended: boolean): Promise<HostConnection> {
+    const { library } = this.core;
+    const destination = typeof target === 'string' ? destinationOf(library, target) : target;
+    const { hostId } = destination;
     const probing = this.links.get(hostId)?.probing;
     if (probing) {
       await probing;
+    }
+    requireUnmoved(library, destination);
+    if (!attended && this.heldForUser.has(hostId) && !this.links.has(hostId)) {
+      const { label } = findRoute(library, hostId).host.data;
+      throw new Failure('needs-user', `Connect to ${label} to go on.`);
     }
     const link = this.linkTo(hostId);
     link.usedItself = true;

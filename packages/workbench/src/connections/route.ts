@@ -1,7 +1,13 @@
+import type { HostData } from '@shellhaul/model/host';
 import type { Host } from '@shellhaul/model/records';
 import type { Library } from '../library/library';
 import { Failure, isFailure } from '@shellhaul/model/failure';
+import { addressOf } from '@shellhaul/model/host-list';
 import { jumpChain } from '@shellhaul/model/jump-chain';
+import { z } from 'zod';
+import { jsonColumn } from '../storage/json-column';
+
+const routeIdSchema = jsonColumn(z.array(z.tuple([z.string(), z.string()])));
 
 /** One machine. The same private address behind two jump hosts is two of them. */
 export interface Machine {
@@ -15,7 +21,7 @@ export interface Machine {
 export interface Route {
   host: Host;
   machine: Machine;
-  /** Names the username, hostname and port of every hop. Passwords are bound to it. */
+  /** Names the username, hostname and port of every hop. It is stored, so its form is fixed. */
   id: string;
 }
 
@@ -44,6 +50,20 @@ export function findRouteId(library: Library, hostId: string): string | undefine
     }
     throw error;
   }
+}
+
+/** The hops that a route's id names, the host itself last. */
+export function hopsOf(routeId: string): Pick<HostData, 'username' | 'hostname' | 'port'>[] {
+  return routeIdSchema.parse(routeId).map(([username, address]) => {
+    const colon = address.lastIndexOf(':');
+    const hostname = address.slice(0, colon).replace(/^\[|\]$/g, '');
+    return { username, hostname, port: Number(address.slice(colon + 1)) };
+  });
+}
+
+/** "deploy@10.0.0.5 through ana@bastion". */
+export function describeRoute(routeId: string): string {
+  return hopsOf(routeId).map(addressOf).reverse().join(' through ');
 }
 
 export function machineAddress({ hostname, port }: { hostname: string; port: number }): string {

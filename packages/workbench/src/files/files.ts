@@ -1,10 +1,10 @@
 import type { Connections } from '../connections/connections';
 import type { Core } from '../core';
 import type { Transfers } from '../transfers/transfers';
+import type { Connect } from './host-access';
 import type { StoredPlaces } from './places';
 import { findRouteId } from '../connections/route';
 import { Browser } from './browser';
-import { connectOnRoute } from './host-access';
 import { HostPlaces, openStoredPlaces } from './places';
 
 /** Every host's file browser. */
@@ -24,14 +24,14 @@ export class Files {
     return files;
   }
 
-  /** A host gets a new browser when its address or account is edited. */
+  /** A host that has moved gets a new browser: one machine's rows are not acted on at another. */
   browser(hostId: string): Browser {
     const route = findRouteId(this.core.library, hostId);
     const known = this.browsers.get(hostId);
     if (known && known.route === route) {
       return known.browser;
     }
-    const connect = connectOnRoute(this.connections, hostId, route);
+    const connect: Connect = () => this.connections.connect({ hostId, route });
     const browser = new Browser(this.core, connect, new HostPlaces(this.places, hostId));
     this.browsers.set(hostId, { browser, route });
     return browser;

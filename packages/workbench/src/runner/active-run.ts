@@ -56,17 +56,12 @@ export class ActiveRun {
   /** Only a run that has not started may ask the user for anything: a tap is behind that one. */
   async connect(): Promise<HostConnection> {
     const { connections } = this.parts;
-    const { hostId, hostLabel, route, state } = this.run;
     await this.loadOutput();
     this.requireHeld();
-    const connection = state === 'running'
-      ? await connections.connectQuietly(hostId)
-      : await connections.connectToFinish(hostId);
+    const connection = this.run.state === 'running'
+      ? await connections.connectQuietly(this.run)
+      : await connections.connectToFinish(this.run);
     this.requireHeld();
-    if (connection.route !== route) {
-      const message = `The address or account of ${hostLabel} has changed since the review.`;
-      throw new Failure('host-changed', message);
-    }
     return connection;
   }
 

@@ -5,7 +5,7 @@ import type { RunnerParts } from './active-run';
 import type { Artifact, Run } from './run';
 import { describeError, Failure, isFailure } from '@shellhaul/model/failure';
 import { isSshFailure } from '@shellhaul/ssh/failure';
-import { findRouteId } from '../connections/route';
+import { requireUnmoved } from '../connections/destination';
 import { resolvePath } from '../files/remote-path';
 import { MAX_ARTIFACT_BYTES } from './run-limits';
 
@@ -32,13 +32,14 @@ export class Artifacts {
   }
 
   async check(runId: string): Promise<void> {
-    const run = this.requireSameHost(runId);
-    await this.look(run, await this.parts.connections.connect(run.hostId));
+    const run = this.require(runId);
+    await this.look(run, await this.parts.connections.connect(run));
   }
 
   /** Queues the download. The artifact is `retrieved` once that is done. */
   async retrieve(runId: string): Promise<void> {
-    const { artifact, hostId } = this.requireSameHost(runId);
+    const { artifact, hostId, route } = this.require(runId);
+    requireUnmoved(this.parts.core.library, { hostId, route });
     if (artifact.state === 'none' || artifact.state === 'missing') {
       throw new Failure('no-artifact', 'This run has no artifact to retrieve.');
     }
@@ -61,8 +62,7 @@ export class Artifacts {
 
   private async checkUnasked(run: Run): Promise<void> {
     try {
-      this.requireSameHost(run.id);
-      await this.look(run, await this.parts.connections.connectQuietly(run.hostId));
+      await this.look(run, await this.parts.connections.connectQuietly(run));
     } catch (error) {
       if (!isFailure(error, 'connection-lost') && this.isConnected(run)) {
         const problem = describeError(error);
@@ -92,11 +92,10 @@ export class Artifacts {
     }
   }
 
-  private requireSameHost(runId: string): Run {
+  private require(runId: string): Run {
     const run = this.parts.log.get(runId);
-    if (!run || findRouteId(this.parts.core.library, run.hostId) !== run.route) {
-      const message = 'This run\'s host was deleted, or now has another address or account.';
-      throw new Failure('host-changed', message);
+    if (!run) {
+      throw new Failure('no-artifact', 'This run was deleted.');
     }
     return run;
   }

@@ -100,6 +100,12 @@ export class Runner {
     this.scheduler.advance();
   }
 
+  /** For when the user says that the host's new route leads to the same machine. */
+  async redirect(runId: string, route: string): Promise<void> {
+    await this.parts.log.save(runId, { route });
+    this.scheduler.activeRun(runId)?.controls.retry?.();
+  }
+
   /** A run that was sent ends when its host has stopped it. Offline, the request is kept. */
   async cancel(runIds: string[]): Promise<void> {
     await Promise.all(runIds.map(id => this.cancelOne(id)));

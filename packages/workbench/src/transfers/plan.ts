@@ -1,5 +1,6 @@
 import type { Sftp } from '@shellhaul/ssh/sftp';
 import type { Connections } from '../connections/connections';
+import type { Destination } from '../connections/destination';
 import type { AskConflict, Facts } from './conflicts';
 import type { DeviceFiles, DevicePath, Picked } from './device-files';
 import type { NewEntry } from './transfer';
@@ -15,7 +16,7 @@ import { nameForPhone } from './names';
 export interface Ends {
   connections: Connections;
   deviceFiles: DeviceFiles;
-  hostId: string;
+  host: Destination;
   ask: AskConflict;
 }
 
@@ -72,9 +73,9 @@ export async function planDownload(
 
 /** The user is waiting, so this does not queue behind running transfers. */
 async function withSftp<Result>(
-  { connections, hostId }: Ends,
+  { connections, host }: Ends,
   work: (sftp: Sftp) => Promise<Result>,
 ): Promise<Result> {
-  const connection = await connections.connectToFinish(hostId);
+  const connection = await connections.connectToFinish(host);
   return connection.withSftp('browse', work);
 }

@@ -167,7 +167,7 @@ describeWith(['openssh'], 'the queue', () => {
     await pointHostElsewhere(rig);
     await rig.transfers.whenStopped(ids[place]);
 
-    expect((await rig.retry(ids[place])).failure).toContain('address or account was changed');
+    expect((await rig.retry(ids[place])).failure).toContain('meant for its earlier address');
   });
 
   it('does not verify against another machine', async () => {
@@ -177,7 +177,7 @@ describeWith(['openssh'], 'the queue', () => {
 
     await pointHostElsewhere(rig);
 
-    await expect(rig.transfers.verify(id)).rejects.toMatchObject({ kind: 'other-machine' });
+    await expect(rig.transfers.verify(id)).rejects.toMatchObject({ kind: 'host-changed' });
   });
 
   it('clears only finished transfers from the list, for good', async () => {

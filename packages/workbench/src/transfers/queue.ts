@@ -8,7 +8,6 @@ import { countOf } from '@shellhaul/model/wording';
 import pLimit from 'p-limit';
 import { Pacer } from '../remote/pacer';
 import { runAttempt } from './attempt';
-import { reconnect } from './reconnect';
 import { isFinished } from './transfer';
 
 /** More than one, so that a small file need not wait for a large one. */
@@ -132,7 +131,7 @@ export class Queue {
     const { placeInTurn } = this;
     try {
       ledger.setActivity('connecting');
-      const connection = await reconnect(this.connections, ledger.transfer);
+      const connection = await this.connections.connectToFinish(ledger.transfer);
       await runAttempt({ ledger, connection, deviceFiles, pacer, signal, placeInTurn });
       return judge(ledger);
     } catch (error) {

@@ -51,7 +51,7 @@ export const NO_TOTALS = { files: 0, doneFiles: 0, bytes: 0, doneBytes: 0, faile
 export const transferSchema = z.object({
   id: z.string(),
   hostId: z.string(),
-  /** The account and machine that it was meant for. It runs on no other. */
+  /** The account and machine that it was meant for. Only the user points it at another. */
   route: z.string(),
   direction: z.enum(['up', 'down']),
   /** The name of the first thing that the user chose, and how many they chose. */

@@ -1,5 +1,6 @@
 import type { Atom } from 'jotai/vanilla';
 import type { Connections } from '../connections/connections';
+import type { Destination } from '../connections/destination';
 import type { Core } from '../core';
 import type { AskConflict } from './conflicts';
 import type { DeviceFiles, DevicePath, Picked } from './device-files';
@@ -17,7 +18,6 @@ import { Ledgers } from './ledgers';
 import { Leftovers } from './leftovers';
 import { planDownload, planUpload } from './plan';
 import { Queue } from './queue';
-import { reconnect } from './reconnect';
 import { planRetry } from './retry';
 import { canContinue, isFinished, isLive, NO_TOTALS } from './transfer';
 import { verifyEntries } from './verify';
@@ -105,7 +105,7 @@ export class Transfers {
   async download({ hostId, paths, to, ask }: DownloadRequest): Promise<string | null> {
     const heading = this.newHeading(hostId, 'down');
     const picked = to === 'picked-folder' ? await this.deviceFiles.pickFolder() : null;
-    const entries = await planDownload(this.ends(hostId, ask), paths, picked?.path ?? DOWNLOADS);
+    const entries = await planDownload(this.ends(heading, ask), paths, picked?.path ?? DOWNLOADS);
     if (!entries?.length) {
       return null;
     }
@@ -117,7 +117,7 @@ export class Transfers {
   async retrieve(request: { hostId: string; path: string; maxBytes: number }): Promise<string> {
     const { hostId, path, maxBytes } = request;
     const heading = this.newHeading(hostId, 'down');
-    const entries = await planDownload(this.ends(hostId, keepBoth), [path], DOWNLOADS);
+    const entries = await planDownload(this.ends(heading, keepBoth), [path], DOWNLOADS);
     return this.start({ ...heading, maxBytes }, entries!);
   }
 
@@ -131,11 +131,17 @@ export class Transfers {
   /** Continues a paused or failed transfer. With `position`, other failures stay as they are. */
   async retry(id: string, ask: AskConflict, position?: number): Promise<void> {
     const ledger = await this.ledgers.load(id);
-    const changes = await planRetry(this.ends(ledger.transfer.hostId, ask), ledger, position);
+    const changes = await planRetry(this.ends(ledger.transfer, ask), ledger, position);
     if (changes && canContinue(ledger.transfer)) {
       changes.forEach((change, at) => ledger.updateEntry(at, change));
       await this.queue.add(ledger);
     }
+  }
+
+  /** For when the user says that the host's new route leads to the same machine. */
+  async redirect(id: string, route: string): Promise<void> {
+    const ledger = await this.ledgers.load(id);
+    await ledger.update({ route });
   }
 
   /** Files that have arrived stay. Those that are incomplete are removed. */
@@ -150,7 +156,7 @@ export class Transfers {
     const ledger = await this.ledgers.load(id);
     ledger.setActivity('verifying');
     try {
-      const connection = await reconnect(this.connections, ledger.transfer);
+      const connection = await this.connections.connectToFinish(ledger.transfer);
       await verifyEntries(connection, this.deviceFiles, ledger);
     } finally {
       // A Retry may have begun meanwhile.
@@ -211,7 +217,7 @@ export class Transfers {
       if (picked.length === 0) {
         return null;
       }
-      const entries = await planUpload(this.ends(hostId, ask), picked, folder);
+      const entries = await planUpload(this.ends(heading, ask), picked, folder);
       return entries?.length ? await this.start(heading, entries) : null;
     } catch (error) {
       throw await toFailure(this.deviceFiles, error);
@@ -246,7 +252,7 @@ export class Transfers {
     return heading.id;
   }
 
-  private ends(hostId: string, ask: AskConflict): Ends {
-    return { connections: this.connections, deviceFiles: this.deviceFiles, hostId, ask };
+  private ends(host: Destination, ask: AskConflict): Ends {
+    return { connections: this.connections, deviceFiles: this.deviceFiles, host, ask };
   }
 }
