@@ -17,6 +17,7 @@ import { useSave } from '../records/use-save';
 import { useRecords } from '../session/context';
 import { checkedBy, useAppForm } from '../ui/form';
 import { Notice } from '../ui/notice';
+import { LoginFields } from './login-fields';
 import { useHostChoices } from './use-hosts';
 
 const AUTH_METHODS = [{ value: 'key', label: 'Key' }, { value: 'password', label: 'Password' }];
@@ -63,14 +64,7 @@ export function HostEditor({ record, original }: EditorProps<Host>): ReactNode {
           />
         )}
       </form.AppField>
-      <div className="grid grid-cols-[3fr_2fr] gap-3">
-        <form.AppField name="username">
-          {field => <field.Text isCode label="Username" />}
-        </form.AppField>
-        <form.AppField name="port">
-          {field => <field.Text isCode label="Port" inputMode="numeric" />}
-        </form.AppField>
-      </div>
+      <LoginFields form={form} fields={{ username: 'username', port: 'port' }} />
       <form.AppField name="label">
         {field => <field.Text label="Label" placeholder="The hostname" />}
       </form.AppField>

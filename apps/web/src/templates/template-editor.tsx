@@ -7,6 +7,7 @@ import { parseOrFail } from '@shellhaul/model/parse';
 import { copyInto } from '@shellhaul/sync/sharing';
 import { PERSONAL_WORKSPACE } from '@shellhaul/sync/workspace-ids';
 import { z } from 'zod';
+import { LoginFields } from '../hosts/login-fields';
 import { EditorForm } from '../records/editor-form';
 import { useWorkspaceChoices } from '../records/sharing';
 import { useSave } from '../records/use-save';
@@ -44,14 +45,7 @@ export function TemplateEditor({ record, original }: EditorProps<HostTemplate>):
       )}
       <hr />
       <Section title="A new host starts with">
-        <div className="grid grid-cols-[3fr_2fr] gap-3">
-          <form.AppField name="username">
-            {field => <field.Text isCode label="Username" />}
-          </form.AppField>
-          <form.AppField name="port">
-            {field => <field.Text isCode label="Port" inputMode="numeric" />}
-          </form.AppField>
-        </div>
+        <LoginFields form={form} fields={{ username: 'username', port: 'port' }} />
         <form.AppField name="tags">
           {field => <field.Text label="Tags" placeholder="production, web" />}
         </form.AppField>

@@ -32,7 +32,7 @@ function Switch(props: FieldWords): ReactNode {
 }
 
 /** A TanStack form whose `AppField`s have `field.Text`, `field.Select` and so on. */
-export const { useAppForm } = createFormHook({
+export const { useAppForm, withFieldGroup } = createFormHook({
   fieldContext,
   formContext,
   fieldComponents: { Text, Select, Picker, Switch },

@@ -1,15 +1,13 @@
 import type { ReactNode } from 'react';
 import { CODE_DIGITS, CODE_LIFETIME_MINUTES } from '@shellhaul/model/api/sign-in';
-import { describeError } from '@shellhaul/model/failure';
-import { useState } from 'react';
 import { View } from 'react-native';
-import { useSingleAttempt } from '../../ui/action';
 import { Button } from '../../ui/button';
 import { Section } from '../../ui/card';
 import { ScrollScreen } from '../../ui/screen';
 import { Text } from '../../ui/text';
 import { TextField } from '../../ui/text-field';
 import { useToast } from '../../ui/toast';
+import { useCodeEntry } from '../../ui/use-code-entry';
 
 interface CodeStepProps {
   email: string;
@@ -19,23 +17,12 @@ interface CodeStepProps {
 }
 
 export function CodeStep({ email, onSubmit, onResend, onChangeEmail }: CodeStepProps): ReactNode {
-  const [code, setCode] = useState('');
-  const [problem, setProblem] = useState<string>();
-  const { attempt, busy } = useSingleAttempt();
+  const { field, busy, submit, clear } = useCodeEntry(onSubmit);
   const toast = useToast();
-
-  function type(text: string): void {
-    setCode(text);
-    setProblem(undefined);
-  }
-
-  function submit(): void {
-    attempt(() => onSubmit(code).catch(error => setProblem(describeError(error))));
-  }
 
   async function resend(): Promise<void> {
     await onResend();
-    type('');
+    clear();
     toast('New code sent');
   }
 
@@ -54,11 +41,7 @@ export function CodeStep({ email, onSubmit, onResend, onChangeEmail }: CodeStepP
           kind="number"
           autoComplete="one-time-code"
           hint={`It works for ${CODE_LIFETIME_MINUTES} minutes.`}
-          className="text-center text-[22px] tracking-[4px]"
-          value={code}
-          error={problem}
-          onChangeText={type}
-          onSubmitEditing={submit}
+          {...field}
         />
       </Section>
       <View>

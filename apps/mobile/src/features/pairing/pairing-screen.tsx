@@ -1,12 +1,9 @@
 import type { AskingBrowser } from '@shellhaul/model/api/pairing';
 import type { ReactNode } from 'react';
 import { PAIRING_CODE_CHARACTERS } from '@shellhaul/model/api/pairing';
-import { describeError } from '@shellhaul/model/failure';
 import { confirmPairing, lookUpPairing } from '@shellhaul/sync/pairing-api';
 import { useAtomValue } from 'jotai';
-import { useState } from 'react';
 import { useWorkbench } from '../../app-context';
-import { useSingleAttempt } from '../../ui/action';
 import { Button } from '../../ui/button';
 import { Section } from '../../ui/card';
 import { useDialogs } from '../../ui/dialogs/dialogs';
@@ -16,6 +13,7 @@ import { ScrollScreen } from '../../ui/screen';
 import { Text } from '../../ui/text';
 import { TextField } from '../../ui/text-field';
 import { useToast } from '../../ui/toast';
+import { useCodeEntry } from '../../ui/use-code-entry';
 import { useSyncActions } from '../sync/use-sync-actions';
 
 const WARNING = 'It will be able to read and change your hosts and commands, but no password or '
@@ -30,31 +28,20 @@ export function PairingScreen(): ReactNode {
   const { turnOn } = useSyncActions();
   const dialogs = useDialogs();
   const toast = useToast();
-  const { attempt, busy } = useSingleAttempt();
-  const [code, setCode] = useState('');
-  const [problem, setProblem] = useState<string>();
+  const { field, busy, submit } = useCodeEntry(pair);
 
   function askAbout({ name, networkAddress }: AskingBrowser): Promise<boolean> {
     const message = `It asks from ${networkAddress}. ${WARNING}`;
     return dialogs.confirm({ title: `Pair ${name}?`, message, confirmLabel: 'Pair' });
   }
 
-  async function pair(): Promise<void> {
+  async function pair(code: string): Promise<void> {
     const browser = await lookUpPairing(account.api(), code);
     if (await askAbout(browser)) {
       await confirmPairing(account.api(), code);
       toast(`${browser.name} is paired`);
       goBack();
     }
-  }
-
-  function submit(): void {
-    attempt(() => pair().catch(error => setProblem(describeError(error))));
-  }
-
-  function type(text: string): void {
-    setCode(text);
-    setProblem(undefined);
   }
 
   const address = state.kind === 'signed-out' ? 'the web editor' : state.serverUrl;
@@ -73,11 +60,7 @@ export function PairingScreen(): ReactNode {
           kind="code"
           autoCapitalize="characters"
           hint={`${PAIRING_CODE_CHARACTERS} letters and digits, in any case.`}
-          className="text-center text-[22px] tracking-[4px]"
-          value={code}
-          error={problem}
-          onChangeText={type}
-          onSubmitEditing={submit}
+          {...field}
         />
       </Section>
       {!isSyncOn && (
