@@ -1,4 +1,5 @@
 import { expect, it, vi } from 'vitest';
+import { captureCommand } from '../../../../test/capture-command';
 import { connectTo } from '../../../../test/connect';
 import { launchOnNewDevice } from '../../../../test/device/launch';
 import { openSshForSuite, openSshForTest, relayForTest } from '../../../../test/server-fixtures';
@@ -27,7 +28,7 @@ describeWith(['openssh'], 'a server that allows two sessions, with a shell in on
     await connection.shell(SIZE, UNHEARD);
     await connection.withSftp('browse', readHome);
 
-    expect(await connection.capture('true')).toMatchObject(SUCCESS);
+    expect(await captureCommand(connection, 'true')).toMatchObject(SUCCESS);
     expect(await connection.withSftp('browse', readHome)).toBe(server.home);
   });
 
@@ -47,7 +48,7 @@ describeWith(['openssh'], 'a server that allows two sessions, with a shell in on
     let running;
 
     await connection.withSftp('transfer', async () => {
-      running = connection.capture('true');
+      running = captureCommand(connection, 'true');
       await expect.poll(state).toMatchObject({ crowded: true });
     });
 
@@ -60,7 +61,7 @@ describeWith(['openssh'], 'a server that allows two sessions, with a shell in on
     await connection.shell(SIZE, { ...UNHEARD, onClose });
 
     await Promise.all([1, 2, 3].flatMap(() => [
-      connection.capture('true'),
+      captureCommand(connection, 'true'),
       connection.withSftp('browse', readHome),
       connection.withSftp('transfer', readHome),
     ]));
@@ -92,7 +93,7 @@ describeWith(['openssh'], 'a server that allows one session', () => {
     const { connection } = await connect(server, 0);
     const shell = await connection.shell(SIZE, UNHEARD);
 
-    const result = await connection.capture('true', { onWaiting: () => shell.close() });
+    const result = await captureCommand(connection, 'true', { onWaiting: () => shell.close() });
 
     expect(result).toMatchObject(SUCCESS);
   });
@@ -114,7 +115,7 @@ describeWith(['openssh'], 'a server that allows one session', () => {
     const { connection } = await connect(relay);
     await connection.shell(SIZE, UNHEARD);
 
-    const running = connection.capture('true', { onWaiting: relay.cut });
+    const running = captureCommand(connection, 'true', { onWaiting: relay.cut });
 
     await expect(running).rejects.toMatchObject({ kind: 'connection-lost' });
   });

@@ -52,8 +52,6 @@ export interface HostConnection {
     listener: ChannelListener,
     options?: WaitOptions & { terminal?: TerminalSize },
   ) => Promise<Channel>;
-  /** Runs a short command in the login shell and gathers its output. A lost connection rejects. */
-  capture: (command: string, options?: CaptureOptions) => Promise<CommandResult>;
   /**
    * Runs a POSIX script in `sh`, whatever the login shell. A script that is cut short on its way
    * runs nothing. Its standard input holds `input` and then ends.

@@ -1,4 +1,5 @@
 import { expect, it } from 'vitest';
+import { captureCommand } from '../../../../test/capture-command';
 import { addHost } from '../../../../test/connect';
 import { launchOnNewDevice } from '../../../../test/device/launch';
 import { onOpenSshAndDropbear, relayForTest } from '../../../../test/server-fixtures';
@@ -22,7 +23,7 @@ onOpenSshAndDropbear('jump hosts', (bastion, serverForTest) => {
     const target = await serverForTest();
     const { connections, hostId } = await addChain(bastion, target);
 
-    const { stdout } = await (await connections.connect(hostId)).capture('printf %s "$HOME"');
+    const { stdout } = await captureCommand(await connections.connect(hostId), 'printf %s "$HOME"');
 
     expect(new TextDecoder().decode(stdout)).toBe(target.home);
   });

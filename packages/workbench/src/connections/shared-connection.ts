@@ -4,7 +4,6 @@ import type { HostConnection, WaitOptions } from './host-connection';
 import type { ConnectionLimits } from './limits';
 import { captureScript } from './capture-script';
 import { ChannelQueue } from './channel-queue';
-import { gatherOutput } from './gather-output';
 import { startScript } from './posix-script';
 import { SftpChannels } from './sftp-channels';
 
@@ -50,15 +49,6 @@ export function shareConnection(ssh: SshConnection, options: SharingOptions): Ho
 
     exec: (command, listener, { terminal, ...wait } = {}) =>
       openChannel('command', counted => ssh.exec(command, counted, terminal), listener, wait),
-
-    capture: (command, capture = {}) => gatherOutput(hostLabel, async (listener) => {
-      const channel = await connection.exec(command, listener, capture);
-      if (capture.input) {
-        channel.write(capture.input);
-      }
-      channel.endInput();
-      return channel;
-    }, capture),
 
     execScript: (script, listener, run = {}) =>
       startScript((command, own) => connection.exec(command, own, run), script, listener, run),

@@ -1,4 +1,5 @@
 import { expect, it } from 'vitest';
+import { captureCommand } from '../../../../test/capture-command';
 import { launchBrowser } from '../../../../test/files/browsing';
 import { fillFolder } from '../../../../test/files/fill-folder';
 import { openSshForTest, relayForTest } from '../../../../test/server-fixtures';
@@ -11,7 +12,7 @@ async function browseThroughRelay(server) {
 }
 
 async function runsCommands({ connections }, hostId) {
-  const { end } = await (await connections.connectQuietly(hostId)).capture('true');
+  const { end } = await captureCommand(await connections.connectQuietly(hostId), 'true');
   return end.code === 0;
 }
 

@@ -1,5 +1,6 @@
 import { spawnSync } from 'node:child_process';
 import { beforeAll, describe, it } from 'vitest';
+import { captureCommand } from '../../../../test/capture-command';
 import { RunnerPhone, runRequest, RUNS_FOLDER, waitForFile } from '../../../../test/runner';
 import { openSshForSuite } from '../../../../test/server-fixtures';
 import { describeWith } from '../../../../test/servers/describe-with';
@@ -62,7 +63,7 @@ describeWith(['openssh'], 'the Runner', () => {
     it('has the account\'s umask, though its folder is private', async (t) => {
       const phone = await RunnerPhone.launch(t, server);
       const connection = await phone.workbench.connections.connect(phone.hostId);
-      const usual = new TextDecoder().decode((await connection.capture('umask')).stdout);
+      const usual = new TextDecoder().decode((await captureCommand(connection, 'umask')).stdout);
 
       const { id, output } = await phone.runToEnd('umask', { loginShell: false });
 

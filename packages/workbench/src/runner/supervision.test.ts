@@ -5,6 +5,7 @@ import process from 'node:process';
 import { retryIfClosedEarly } from '@shellhaul/ssh/closed-early';
 import pLimit from 'p-limit';
 import { afterAll, beforeAll, describe, it, vi } from 'vitest';
+import { captureCommand } from '../../../../test/capture-command';
 import { QUICK_TIMING, RunnerPhone, RUNS_FOLDER, waitForFile } from '../../../../test/runner';
 import { describeWith } from '../../../../test/servers/describe-with';
 import { startDropbear } from '../../../../test/servers/dropbear';
@@ -40,7 +41,7 @@ async function connectPhone(...settings: Parameters<typeof RunnerPhone.launch>) 
 
 /** As the Runner sends one: Dropbear closes a new session if another ends at that moment. */
 function sendScript(connection, script: Uint8Array) {
-  return retryIfClosedEarly(() => connection.capture(START_SH, { input: script }));
+  return retryIfClosedEarly(() => captureCommand(connection, START_SH, { input: script }));
 }
 
 function isAlive(pid: string) {
