@@ -1,5 +1,6 @@
 import type { Browser } from '@shellhaul/workbench/files/browser';
 import type { Entry } from '@shellhaul/workbench/files/entry';
+import type { Outcome } from '@shellhaul/workbench/files/tally';
 import type { Workbench } from '@shellhaul/workbench/workbench';
 import type { ServerLogin } from '../connect';
 import type { TestDevice } from '../device/test-device';
@@ -59,6 +60,10 @@ export async function launchBrowser(login: ServerLogin): Promise<Browsing> {
     names: () => rows().map(row => row.name),
     row: name => rows().find(row => row.name === name)!,
   };
+}
+
+export function refusalKinds(outcome: Outcome): string[] {
+  return outcome.refused.map(({ failure }) => failure.kind);
 }
 
 interface BrowsingOnServer extends Browsing {
