@@ -1,5 +1,6 @@
 import type { CommandResult } from '../connections/host-connection';
 import type { Account } from './account';
+import type { Patch } from './patch';
 import type { SaveRequest, SaveResult } from './save-request';
 import { Failure, isFailure } from '@shellhaul/model/failure';
 import { quote } from 'shlex';
@@ -8,13 +9,14 @@ import { checkCopyOver, copyOverScript } from '../remote/place-by-copy';
 import { HASH_INPUT } from '../remote/sha256';
 import { temporaryPathIn } from '../remote/temporary-file';
 import { findConflict } from './conflict';
+import { patchBetween } from './patch';
 
 /** For when the file's own folder is full or not writable. Commands start in the home folder. */
 const SPARE_FOLDERS = ['/tmp', '.'];
 
 /**
- * Puts the new content together in a temporary file, from the unchanged start and end of the target
- * and what comes on standard input. Input that a lost link cut short fails the checks, and the
+ * Puts the new content together in a temporary file, from the unchanged parts of the target and
+ * what comes on standard input. Input that a lost link cut short fails the checks, and the
  * script clears up by itself. An empty digest matches any file.
  */
 const STAGE = `
@@ -26,6 +28,13 @@ has_digest() { [ -z "$2" ] || hash_input < "$1" | grep -q "^$2"; }
 give_up() { rm -f -- "$temporary" 2> /dev/null; echo "shellhaul:$1"; exit 1; }
 assemble() {
   [ "$head" -eq 0 ] || head -c "$head" < "$target" || return
+  set -- $gaps
+  while [ $# -gt 0 ]; do
+    # Only dd takes no more from a pipe than it is asked for. cat tells why a write failed.
+    dd bs=1 count="$1" 2> /dev/null | cat || return
+    head -c "$3" < "$target" | tail -c $(($3 - $2)) || return
+    shift 3
+  done
   cat || return
   [ "$tail" -eq 0 ] || tail -c "$tail" < "$target"
 }
@@ -51,19 +60,15 @@ rm -f -- "$temporary"
 echo shellhaul:copied
 `;
 
-/** How much the host is trusted to have: bytes to keep at each end, and the digests to check. */
-interface Patch {
-  head: number;
-  tail: number;
+/** With the digests that the host checks before it trusts what it has put together. */
+interface CheckedPatch extends Patch {
   oldDigest: string;
   newDigest: string;
 }
 
-const WHOLE_FILE: Patch = { head: 0, tail: 0, oldDigest: '', newDigest: '' };
-
 /**
  * Saves with one command on the host, which checks for a conflict and then copies over the file.
- * Only the edited stretch crosses the link.
+ * Only the edited stretches cross the link.
  */
 export async function replaceByCommand(
   account: Account,
@@ -77,7 +82,7 @@ export async function replaceByCommand(
     return conflict;
   }
   // The file is unchanged, so this host has no tool for SHA-256. Reading it was the check.
-  if (await copyOver(account, request, WHOLE_FILE)) {
+  if (await copyOver(account, request, wholeFileOf(request))) {
     return { kind: 'saved' };
   }
   throw new Failure('incomplete', 'Only part of the text reached the host. Nothing was changed.');
@@ -86,7 +91,7 @@ export async function replaceByCommand(
 export async function createByCommand(account: Account, request: SaveRequest): Promise<void> {
   const { id, path } = request;
   const temporary = temporaryPathIn(parentOf(path), id);
-  const result = await stageThen(LINK_AS_NEW, account, request, WHOLE_FILE, temporary);
+  const result = await stageThen(LINK_AS_NEW, account, request, wholeFileOf(request), temporary);
   if (said(result, 'name-taken')) {
     throw new Failure('name-taken', `${path} already exists, and was left as it is.`);
   }
@@ -97,7 +102,7 @@ export async function createByCommand(account: Account, request: SaveRequest): P
 async function copyOver(
   account: Account,
   request: SaveRequest,
-  patch: Patch,
+  patch: CheckedPatch,
   [folder, ...spareFolders]: string[] = [parentOf(request.path), ...SPARE_FOLDERS],
 ): Promise<boolean> {
   const temporary = temporaryPathIn(folder!, request.id);
@@ -124,29 +129,24 @@ function stageThen(
   place: string,
   account: Account,
   { path, bytes, base }: SaveRequest,
-  { head, tail, oldDigest, newDigest }: Patch,
+  { head, tail, gaps, sent, oldDigest, newDigest }: CheckedPatch,
   temporary: string,
 ): Promise<CommandResult> {
   const settings = `
     target=${quote(path)} temporary=${quote(temporary)} mode=${base.mode.toString(8)}
     head=${head} tail=${tail} size=${bytes.length} old_digest=${oldDigest} new_digest=${newDigest}
+    gaps='${gaps.map(({ sentBefore, start, end }) => `${sentBefore} ${start} ${end}`).join(' ')}'
   `;
-  const input = bytes.subarray(head, bytes.length - tail);
-  return account.run(settings + STAGE + place, { input });
+  return account.run(settings + STAGE + place, { input: sent });
 }
 
-function patchOf({ bytes, digest, base }: SaveRequest): Patch {
-  const old = base.bytes;
-  const reusable = base.isGenerated ? 0 : Math.min(old.length, bytes.length);
-  let head = 0;
-  while (head < reusable && old[head] === bytes[head]) {
-    head++;
-  }
-  let tail = 0;
-  while (head + tail < reusable && old[old.length - 1 - tail] === bytes[bytes.length - 1 - tail]) {
-    tail++;
-  }
-  return { head, tail, oldDigest: base.digest, newDigest: digest };
+function patchOf({ bytes, digest, base }: SaveRequest): CheckedPatch {
+  const reusable = base.isGenerated ? new Uint8Array() : base.bytes;
+  return { ...patchBetween(reusable, bytes), oldDigest: base.digest, newDigest: digest };
+}
+
+function wholeFileOf({ bytes }: SaveRequest): CheckedPatch {
+  return { head: 0, tail: 0, gaps: [], sent: bytes, oldDigest: '', newDigest: '' };
 }
 
 function said({ stdout }: CommandResult, word: string): boolean {

@@ -1,5 +1,6 @@
 import { lstat, stat } from 'node:fs/promises';
 import { describe, expect, it } from 'vitest';
+import { typeOver } from '../../../../test/editor';
 import { phoneOn } from '../../../../test/editor-phone';
 import { describeWith } from '../../../../test/servers/describe-with';
 import { ROOT } from '../../../../test/servers/home';
@@ -133,5 +134,20 @@ describeWith(['openssh', 'accounts'], 'saving on awkward hosts', () => {
 
     const after = relay.traffic();
     expect(after.up + after.down - before.up - before.down).toBeLessThan(10_000);
+  });
+
+  it.each(['bash', 'busybox'])('sends only the edits that lie far apart, to %s', async (shell) => {
+    const { host, relay, edited } = await phoneOn(startOpenSsh({ shell }));
+    const filler = Array.from({ length: 20_000 }, (_, index) => `line ${index}\n`).join('');
+    await host.writeFile('page', `old${filler}middle${filler}last`);
+    const document = await edited('page');
+    typeOver(document, 'middle', '');
+    typeOver(document, 'last', 'the very énd');
+    const before = relay.traffic();
+
+    await document.save();
+
+    expect(await host.readFile('page')).toBe(`new${filler}${filler}the very énd`);
+    expect(relay.traffic().up - before.up).toBeLessThan(10_000);
   });
 });
