@@ -29,6 +29,9 @@ export class RouteFinder {
   /** Whether a host had no User, where `ssh` would take the computer's own. */
   hasUsedDefaultUsername = false;
 
+  /** Many hosts share a few jump hosts. */
+  private readonly waysThrough = new Map<string, Stop>();
+
   constructor(private readonly config: Config, private readonly defaultUsername: string) {}
 
   /** Fails as `not-importable` if the phone could not go the way that `ssh` does. */
@@ -46,7 +49,10 @@ export class RouteFinder {
     if (depth === MAX_JUMP_HOSTS || isItself(nearest, stop.data)) {
       throw notImportable(`Its jump hosts lead in a circle, or are more than ${MAX_JUMP_HOSTS}.`);
     }
-    return { ...stop, via: this.follow(nearest, jumps.slice(0, -1), depth + 1) };
+    const key = JSON.stringify([jumps, depth]);
+    const via = this.waysThrough.get(key) ?? this.follow(nearest, jumps.slice(0, -1), depth + 1);
+    this.waysThrough.set(key, via);
+    return { ...stop, via };
   }
 
   private describe(
