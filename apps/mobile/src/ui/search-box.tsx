@@ -1,11 +1,10 @@
 import type { ReactNode } from 'react';
 import Search from 'lucide-react-native/icons/search';
 import X from 'lucide-react-native/icons/x';
-import { TextInput, View } from 'react-native';
+import { View } from 'react-native';
 import { IconButton } from './button';
 import { Icon } from './icon';
-import { UNCORRECTED } from './text-field';
-import { usePalette } from './theme';
+import { Input, UNCORRECTED } from './input';
 
 interface SearchBoxProps {
   /** Also the placeholder, such as "Search hosts". */
@@ -18,17 +17,14 @@ interface SearchBoxProps {
 
 export function SearchBox(props: SearchBoxProps): ReactNode {
   const { label, value, onChange, onSubmit, autoFocus } = props;
-  const palette = usePalette();
   return (
     <View className="flex-row items-center gap-2 rounded-full border border-rule/60 bg-card pl-4">
       <Icon icon={Search} tone="faint" size={18} />
-      <TextInput
+      <Input
         {...UNCORRECTED}
         role="searchbox"
         aria-label={label}
         placeholder={label}
-        placeholderTextColor={palette.faint}
-        cursorColor={palette.accent}
         enterKeyHint="search"
         autoFocus={autoFocus}
         value={value}

@@ -1,27 +1,18 @@
 import type { ReactNode, Ref } from 'react';
-import type { TextInputProps } from 'react-native';
+import type { TextInput, TextInputProps } from 'react-native';
 import { useState } from 'react';
-import { Platform, TextInput, View } from 'react-native';
+import { View } from 'react-native';
 import { classes } from './classes';
+import { Input, UNCORRECTED } from './input';
 import { Text } from './text';
-import { MONOSPACE, usePalette } from './theme';
-
-export const UNCORRECTED: TextInputProps = {
-  autoCapitalize: 'none',
-  autoComplete: 'off',
-  autoCorrect: false,
-  smartInsertDelete: false,
-  spellCheck: false,
-};
+import { MONOSPACE } from './theme';
 
 const KINDS = {
-  text: {},
-  /** Commands, paths and names. These keyboards are the ones without smart quotes or prediction. */
-  code: {
-    ...UNCORRECTED,
-    keyboardType: Platform.select({ ios: 'ascii-capable', android: 'visible-password' } as const),
-  },
-  /** A file's name may be in any script, which the `code` keyboards cannot type. */
+  /** Labels and titles, which are full of words that no dictionary has. */
+  text: { autoCorrect: false, spellCheck: false },
+  prose: {},
+  /** Commands and paths. They are monospaced. */
+  code: UNCORRECTED,
   fileName: UNCORRECTED,
   secret: { ...UNCORRECTED, secureTextEntry: true },
   number: { inputMode: 'numeric' },
@@ -42,14 +33,11 @@ export interface TextFieldProps extends FieldFrameProps, Omit<TextInputProps, 's
 
 export function TextField(props: TextFieldProps): ReactNode {
   const { label, hint, error, kind = 'text', className, ...input } = props;
-  const palette = usePalette();
   const [focused, setFocused] = useState(false);
   return (
     <FieldFrame label={label} hint={hint} error={error}>
-      <TextInput
+      <Input
         aria-label={label}
-        placeholderTextColor={palette.faint}
-        cursorColor={palette.accent}
         textAlignVertical={input.multiline ? 'top' : 'center'}
         {...KINDS[kind]}
         {...input}

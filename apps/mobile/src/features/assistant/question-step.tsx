@@ -90,6 +90,7 @@ function RequestFields(): ReactNode {
       </View>
       <TextField
         multiline
+        kind="prose"
         label={needsRequest(question.task) ? 'Request' : 'Request (optional)'}
         placeholder={TASKS.find(({ task }) => task === question.task)?.example}
         className="min-h-16"

@@ -89,7 +89,14 @@ function TemplateEditor({ target, initial }: TemplateEditorProps): ReactNode {
           {field => <field.Text label="Tags" placeholder="production, web" autoCapitalize="none" />}
         </form.AppField>
         <form.AppField name="notes">
-          {field => <field.Text multiline label="Notes" hint="Notes sync, so keep secrets out." />}
+          {field => (
+            <field.Text
+              multiline
+              kind="prose"
+              label="Notes"
+              hint="Notes sync, so keep secrets out."
+            />
+          )}
         </form.AppField>
       </Section>
     </ScrollScreen>
