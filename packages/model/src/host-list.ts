@@ -34,7 +34,7 @@ export function groupByTag(hosts: readonly Host[]): HostGroup[] {
   const byTag = new Map<string, HostGroup>();
   for (const host of hosts) {
     for (const tag of host.data.tags) {
-      // Titles are shown in capitals, so "Web" and "web" would look like one group listed twice.
+      // A phone's keyboard easily turns "web" into "Web", and both mean one group.
       const group = byTag.get(tag.toLowerCase()) ?? { title: tag, items: [] };
       if (group.items.at(-1) !== host) {
         group.items.push(host);

@@ -8,6 +8,8 @@ import { SectionTitle } from './card';
 import { classes } from './classes';
 import { GUTTER_POINTS } from './theme';
 
+const AS_TYPED = 'text-[13px] normal-case leading-[18px] tracking-[0px]';
+
 type ScrollProps = Pick<
   FlashListProps<unknown>,
   'extraData' | 'onEndReached' | 'onRefresh' | 'onScroll' | 'refreshing'
@@ -51,10 +53,17 @@ type Line<Item>
   = | { kind: 'title'; key: string; title: string }
     | { kind: 'row'; key: string; item: Item; first: boolean; last: boolean };
 
+interface GroupedListProps<Item> extends ListProps<Item> {
+  groups: Group<Item>[];
+  /** For titles that hold the user's own text, which is never set in capitals. */
+  keepsCase?: boolean;
+}
+
 /** As `CardList`, with a titled card for each group. An item may be in several. */
-export function GroupedList<Item>(props: ListProps<Item> & { groups: Group<Item>[] }): ReactNode {
-  const { groups, keyOf, renderRow, ...list } = props;
+export function GroupedList<Item>(props: GroupedListProps<Item>): ReactNode {
+  const { groups, keepsCase, keyOf, renderRow, ...list } = props;
   const lines = useMemo(() => linesOf(groups, keyOf), [groups, keyOf]);
+  const look = classes('py-2', keepsCase && AS_TYPED);
   return (
     <PageList
       {...list}
@@ -62,7 +71,7 @@ export function GroupedList<Item>(props: ListProps<Item> & { groups: Group<Item>
       keyOf={line => line.key}
       getItemType={line => line.kind}
       renderItem={({ item: line, index }) => line.kind === 'title'
-        ? <SectionTitle className={index === 0 ? 'py-2' : 'pb-2 pt-5'}>{line.title}</SectionTitle>
+        ? <SectionTitle className={classes(look, index > 0 && 'pt-5')}>{line.title}</SectionTitle>
         : <CardSlice first={line.first} last={line.last}>{renderRow(line.item)}</CardSlice>}
     />
   );

@@ -47,6 +47,7 @@ function HostList({ hosts }: { hosts: Host[] }): ReactNode {
         <SearchBox label="Search hosts" value={query} onChange={setQuery} />
       </Toolbar>
       <GroupedList
+        keepsCase
         groups={groups}
         keyOf={idOf}
         renderRow={host => <HostRow host={host} />}

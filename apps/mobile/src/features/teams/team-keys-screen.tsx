@@ -65,6 +65,7 @@ function TeamKeys({ team }: { team: Workspace }): ReactNode {
   return (
     <Screen title="Public keys" footer={footer}>
       <GroupedList
+        keepsCase
         groups={groupByMember(published, members)}
         keyOf={recordKey}
         header={<SyncOffNotice />}

@@ -48,6 +48,7 @@ function VariableList({ variables }: { variables: Variable[] }): ReactNode {
     <>
       <Toolbar><SearchBox label="Search variables" value={query} onChange={setQuery} /></Toolbar>
       <GroupedList
+        keepsCase
         groups={groups}
         keyOf={recordKey}
         empty={<NoMatches query={query} />}
