@@ -1,4 +1,5 @@
 import { generateEd25519Key } from '@shellhaul/ssh/generate-key';
+import { destinationOf } from '@shellhaul/workbench/connections/destination';
 import { afterAll, beforeAll, expect, it } from 'vitest';
 import { createDevApp } from '../../dev/server/dev-app';
 import { startRealServer } from '../api/real-server';
@@ -27,7 +28,8 @@ describeWith(['openssh'], 'a lost phone', () => {
     const login = { hostname, port, username, authMethod: 'key', keyId: lostKey.id };
     const hostId = await lost.library.save('host', hostData({ label: 'web-1', ...login }));
     await lost.library.save('host', hostData({ label: 'web-2', ...login }));
-    await lost.publishedKeys.publish({ ...lostKey, installedHostIds: [hostId] });
+    const installs = [destinationOf(lost.library, hostId)];
+    await lost.publishedKeys.publish({ ...lostKey, installs });
     await lost.sync.now();
     const { page } = await openPhone({ serverUrl: server.url });
 

@@ -1,4 +1,5 @@
 import type { Availability, SecureStore } from '@shellhaul/workbench/storage/secure-store';
+import { NAME_SERIES } from '@shellhaul/workbench/storage/secret-names';
 
 /** Keeps expo-secure-store's rules: its names, and that a locked phone refuses most reads. */
 export class FakeSecureStore implements SecureStore {
@@ -22,8 +23,9 @@ export class FakeSecureStore implements SecureStore {
     this.items.delete(checkName(name));
   }
 
+  /** Every secret. The count of their names is none. */
   values(): string[] {
-    return Array.from(this.items.values(), item => item.value);
+    return [...this.items].filter(([name]) => name !== NAME_SERIES).map(([, item]) => item.value);
   }
 }
 

@@ -1,4 +1,5 @@
 import { keepRefusedAsOwn } from '@shellhaul/sync/refused-edits';
+import { destinationOf } from '@shellhaul/workbench/connections/destination';
 import { afterAll, beforeAll, beforeEach, describe, expect, it } from 'vitest';
 import { newEmail, stamp } from '../api/client';
 import { startRealServer } from '../api/real-server';
@@ -157,7 +158,7 @@ describe('a key that is published to the team', () => {
     await phone.library.save('host', hostData({ hostname: 'private.test' }));
     key = await phone.keys.generate('Phone');
     await phone.publishedKeys.publish(key, team.id);
-    await phone.keys.noteInstalled(key.id, hostId);
+    await phone.keys.noteInstalled(key.id, destinationOf(phone.library, hostId));
     await phone.sync.now();
   });
 
@@ -172,13 +173,23 @@ describe('a key that is published to the team', () => {
   it('names both machines once it is installed on a host whose address has changed', async () => {
     await phone.library.save('host', hostData({ hostname: 'new.test' }), { id: hostId });
 
-    await phone.publishedKeys.reportInstall(key, hostId);
-    await phone.keys.noteInstalled(key.id, hostId);
+    await phone.keys.noteInstalled(key.id, destinationOf(phone.library, hostId));
     await phone.sync.now();
 
     const { records } = await team.owner.pull();
     expect(records[1].data.provisionedOn)
       .toMatchObject([{ hostname: 'web.test' }, { hostname: 'new.test' }]);
+  });
+
+  it('does not name an address that the host got between the install and publishing', async () => {
+    await phone.publishedKeys.unpublish(key, team.id);
+    await phone.library.save('host', hostData({ hostname: 'new.test' }), { id: hostId });
+
+    await phone.publishedKeys.publish(phone.keys.get(key.id), team.id);
+    await phone.sync.now();
+
+    const { records } = await team.owner.pull();
+    expect(records[1].data.provisionedOn).toMatchObject([{ hostname: 'web.test' }]);
   });
 
   it('still names a host that the member has deleted from their list', async () => {

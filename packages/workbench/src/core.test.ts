@@ -1,6 +1,7 @@
 import { rmSync } from 'node:fs';
 import { describe, expect, it } from 'vitest';
 import { launchOnNewDevice } from '../../../test/device/launch';
+import { hostData } from '../../../test/samples';
 import { FIXED_SECRETS } from './storage/secure-store';
 
 describe('opening the workbench', () => {
@@ -13,6 +14,18 @@ describe('opening the workbench', () => {
     await device.launch();
 
     expect(await device.secureStore.get(FIXED_SECRETS.aiKey)).toBeNull();
+  });
+
+  it('clears the private keys and passwords of an earlier installation too', async () => {
+    const { device, workbench: { connections, keys, library } } = await launchOnNewDevice();
+    const hostId = await library.save('host', hostData());
+    await Promise.all([keys.generate('Old'), connections.passwords.remember(hostId, 'hunter2')]);
+    await device.quit();
+    rmSync(device.databasePath);
+
+    await device.launch();
+
+    expect([...device.secureStore.items.keys()]).toEqual([]);
   });
 
   it('keeps secrets across an ordinary restart', async () => {

@@ -7,7 +7,7 @@ import { Gate } from './plans/gate';
 import { openDatabase } from './storage/database';
 import { migrate, readVersion } from './storage/migrate';
 import { Sealer } from './storage/sealer';
-import { clearFixedSecrets } from './storage/secure-store';
+import { clearSecrets, SecretNames } from './storage/secret-names';
 
 export type Store = ReturnType<typeof createStore>;
 
@@ -19,6 +19,7 @@ export interface Core {
   store: Store;
   library: Library;
   sealer: Sealer;
+  secretNames: SecretNames;
   gate: Gate;
   lifetime: Lifetime;
 }
@@ -26,7 +27,8 @@ export interface Core {
 export async function openCore(services: WorkbenchServices): Promise<Core> {
   const database = await openDatabase(await services.openDatabase());
   if (await readVersion(database) === 0) {
-    await clearFixedSecrets(services.secureStore);
+    // iOS keeps keychain items after an uninstall.
+    await clearSecrets(services.secureStore);
   }
   await migrate(database);
 
@@ -37,6 +39,7 @@ export async function openCore(services: WorkbenchServices): Promise<Core> {
     store,
     library: await Library.open(database, store, services.now),
     sealer: new Sealer(services.secureStore),
+    secretNames: new SecretNames(services.secureStore),
     gate: await Gate.open({ database, store }),
     lifetime: new Lifetime(store),
   };

@@ -1,8 +1,8 @@
 import type { PublishedKey } from '@shellhaul/model/records';
 import type { ReactNode } from 'react';
 import type { Column } from '../ui/table-row';
-import { addressOf } from '@shellhaul/model/host-list';
 import { sortByName } from '@shellhaul/model/name-order';
+import { nameInstalls } from '@shellhaul/model/published-key';
 import { recordKey } from '@shellhaul/model/records';
 import { filterByWords } from '@shellhaul/model/search';
 import { listNames } from '@shellhaul/model/wording';
@@ -21,17 +21,12 @@ const HOW_TO_PUBLISH = 'On your phone, open a key in the Library and publish it.
 export function KeysPage(): ReactNode {
   const { user } = useSession();
   const keys = useRecords('publishedKey');
-  const hostLabels = new Map(useRecords('host').map(({ id, data }) => [id, data.label]));
+  const hosts = new Map(useRecords('host').map(({ id, data }) => [id, data]));
   const openKey = usePanel().record;
   const open = keys.find(key => recordKey(key) === openKey);
 
   const memberOf = ({ data }: PublishedKey): string => data.publishedBy ?? user.email;
-
-  /** A team knows a member's hosts only by their addresses. */
-  function hostsOf({ data }: PublishedKey): string[] {
-    return data.provisionedOn?.map(addressOf)
-      ?? data.provisionedHostIds.map(id => hostLabels.get(id) ?? 'A deleted host');
-  }
+  const hostsOf = ({ data }: PublishedKey): string[] => nameInstalls(data, id => hosts.get(id));
 
   function search(all: readonly PublishedKey[], query: string): PublishedKey[] {
     return filterByWords(sortByName(all, recordName), query, (key) => {

@@ -1,7 +1,10 @@
+import { nameInstalls } from '@shellhaul/model/published-key';
 import { afterAll, beforeAll, describe, expect, it } from 'vitest';
 import { MemoryServer } from '../../../../test/api/memory-server';
-import { addHosts } from '../../../../test/sync/hosts';
+import { hostData } from '../../../../test/samples';
+import { addHosts, editHost } from '../../../../test/sync/hosts';
 import { syncInTurn, twoPhones } from '../../../../test/sync/phones';
+import { destinationOf } from '../connections/destination';
 
 let server;
 beforeAll(async () => server = await new MemoryServer().listen());
@@ -31,9 +34,23 @@ describe('a published key', () => {
     const { phone, key, seenElsewhere } = await phoneWithPublishedKey();
     const [hostId] = await addHosts(phone, 1);
 
-    await phone.keys.noteInstalled(key.id, hostId);
+    await phone.keys.noteInstalled(key.id, destinationOf(phone.library, hostId));
 
     expect(await seenElsewhere()).toMatchObject([{ provisionedHostIds: [hostId] }]);
+  });
+
+  it.each([
+    ['its label', { label: 'renamed' }, 'renamed'],
+    ['its earlier address', { hostname: 'new.test' }, 'deploy@old.test:1'],
+  ])('names an edited host by %s', async (_what, change, name) => {
+    const { phone, other, key, seenElsewhere } = await phoneWithPublishedKey();
+    const hostId = await phone.library.save('host', hostData({ hostname: 'Old.test' }));
+    await phone.keys.noteInstalled(key.id, destinationOf(phone.library, hostId));
+
+    await editHost(phone, hostId, change);
+
+    const [published] = await seenElsewhere();
+    expect(nameInstalls(published, id => other.library.get('host', id)?.data)).toEqual([name]);
   });
 
   it('goes when it is unpublished', async () => {

@@ -3,7 +3,8 @@ import type { Core } from '../core';
 import type { KeyRecord } from '../keys/key-table';
 import type { Keys } from '../keys/keys';
 import type { Account } from './account';
-import { addressOf } from '@shellhaul/model/host-list';
+import { isSameLogin } from '@shellhaul/model/published-key';
+import { hopsOf } from '../connections/route';
 import { PERSONAL_WORKSPACE } from '../library/library';
 
 type Publisher = Pick<PublishedKeyData, 'userId' | 'publishedBy' | 'provisionedOn'>;
@@ -34,42 +35,25 @@ export class PublishedKeys {
     return this.core.library.delete({ type: 'publishedKey', id, workspaceId });
   }
 
-  /**
-   * Where a key lets the user in. What was `reported` stands when a host is edited or deleted here,
-   * since the key is still on that machine.
-   */
+  /** Where a key lets the user in: the addresses that it was installed at, and those `reported`. */
   provisionsOf(key: KeyRecord, reported: Provision[] = []): Provision[] {
-    const unreported = key.installedHostIds
-      .filter(hostId => !reported.some(each => each.hostId === hostId));
-    return [...reported, ...unreported.flatMap(hostId => this.loginOf(hostId) ?? [])];
-  }
-
-  /** Tells the key's teams the host's present address. They may know the host by an earlier one. */
-  async reportInstall(key: KeyRecord, hostId: string): Promise<void> {
-    const { library, store } = this.core;
-    const login = this.loginOf(hostId);
-    const records = store.get(library.all('publishedKey')).filter(({ id }) => id === key.id);
-    for (const record of records) {
-      const reported = record.data.provisionedOn;
-      if (login && reported && !reported.map(addressOf).includes(addressOf(login))) {
-        const data = { ...record.data, provisionedOn: [...reported, login] };
-        await library.write([{ ...record, data }]);
+    const provisions = [...reported];
+    for (const { hostId, route } of key.installs) {
+      const login = route === undefined ? undefined : hopsOf(route).at(-1);
+      if (login && !provisions.some(each => each.hostId === hostId && isSameLogin(each, login))) {
+        provisions.push({ hostId, ...login });
       }
     }
-  }
-
-  private loginOf(hostId: string): Provision | undefined {
-    const host = this.core.library.get('host', hostId)?.data;
-    return host && { hostId, hostname: host.hostname, port: host.port, username: host.username };
+    return provisions;
   }
 
   private publicPart(key: KeyRecord, earlier: Publisher): PublishedKeyData {
-    const { label, fingerprint, publicKey, installedHostIds } = key;
-    const { userId, publishedBy, provisionedOn } = earlier;
-    const data = { userId, label, fingerprint, publicKey, provisionedHostIds: installedHostIds };
-    return publishedBy === undefined
-      ? data
-      : { ...data, publishedBy, provisionedOn: this.provisionsOf(key, provisionedOn) };
+    const { label, fingerprint, publicKey, installs } = key;
+    const { userId, publishedBy } = earlier;
+    const provisionedHostIds = [...new Set(installs.map(install => install.hostId))];
+    const provisionedOn = this.provisionsOf(key, earlier.provisionedOn);
+    const data = { userId, label, fingerprint, publicKey, provisionedHostIds, provisionedOn };
+    return publishedBy === undefined ? data : { ...data, publishedBy };
   }
 
   private async follow(before: KeyRecord[], now: KeyRecord[]): Promise<void> {

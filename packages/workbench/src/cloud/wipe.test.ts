@@ -6,6 +6,7 @@ import { openSqliteDriver } from '../../../../test/device/sqlite-driver';
 import { hostData } from '../../../../test/samples';
 import { editHost, hostLabels } from '../../../../test/sync/hosts';
 import { restart, twoPhones } from '../../../../test/sync/phones';
+import { destinationOf } from '../connections/destination';
 import { DOWNLOADS, inside, WORK } from '../transfers/device-files';
 import { wipeDevice } from './wipe';
 
@@ -22,7 +23,7 @@ async function wipedPhone() {
   await editHost(phone, hostId, { port: 2 });
   await phone.connections.passwords.remember(hostId, 'hunter2');
   const key = await phone.keys.generate(MARK);
-  await phone.keys.noteInstalled(key.id, hostId);
+  await phone.keys.noteInstalled(key.id, destinationOf(phone.library, hostId));
   await phone.sealer.seal(new Uint8Array(1));
   await phone.backups.exportFile();
   for (const folder of [DOWNLOADS, WORK]) {

@@ -3,7 +3,7 @@ import type { Database } from '../storage/database';
 import type { SecureStore } from '../storage/secure-store';
 import { z } from 'zod';
 import { openDatabase } from '../storage/database';
-import { clearFixedSecrets } from '../storage/secure-store';
+import { clearSecrets } from '../storage/secret-names';
 import { eraseAppStorage } from '../transfers/device-files';
 
 const namedRow = z.object({ name: z.string() });
@@ -37,7 +37,7 @@ async function deleteSecrets(database: Database, secureStore: SecureStore): Prom
       await secureStore.delete(secret.name);
     }
   }
-  await clearFixedSecrets(secureStore);
+  await clearSecrets(secureStore);
 }
 
 async function emptyTables(database: Database): Promise<void> {

@@ -255,10 +255,10 @@ export class Connections {
     }
   }
 
-  // Sync can delete a host while the phone, and so its secure store, is locked.
+  // Sync can change a host while the phone, and so its secure store, is locked.
   private sweepPasswords(): void {
     if (this.core.services.foreground.get()) {
-      this.core.lifetime.background(this.passwords.forgetDeletedHosts());
+      this.core.lifetime.background(this.passwords.sweep());
     }
   }
 }

@@ -1,11 +1,12 @@
+import { randomBytes } from 'node:crypto';
 import { describe, expect, it } from 'vitest';
 import { addHost, moveHost } from '../../../../test/connect';
 import { launchOnNewDevice } from '../../../../test/device/launch';
-import { RunnerPhone, waitForFile } from '../../../../test/runner';
+import { RunnerPhone, runRequest, waitForFile } from '../../../../test/runner';
 import { hostData } from '../../../../test/samples';
 import { openSshForSuite, relayForTest } from '../../../../test/server-fixtures';
 import { describeWith } from '../../../../test/servers/describe-with';
-import { startRig } from '../../../../test/transfers/rig';
+import { MB, startRig } from '../../../../test/transfers/rig';
 import { destinationOf, findMove } from './destination';
 
 describe('a move', () => {
@@ -50,7 +51,7 @@ describeWith(['openssh'], 'work whose host has moved', () => {
     return { workbench, destination, other };
   }
 
-  it.each(['connect', 'connectToFinish', 'connectQuietly'])('starts no login by %s', async (way) => {
+  it.each(['connect', 'connectToFinish', 'connectQuietly'])('gets no login by %s', async (way) => {
     const { workbench, destination, other } = await movedHost();
 
     const connecting = workbench.connections[way](destination);
@@ -94,6 +95,34 @@ describeWith(['openssh'], 'work whose host has moved', () => {
     await rig.retry(id);
 
     expect(await rig.downloads.readFile('notes.txt')).toBe('hello');
+  });
+
+  it('clears what a cancelled upload left only on its own machine', async () => {
+    const rig = await startRig(server, { bytesPerSecond: MB });
+    const { workbench, hostId } = rig;
+    await rig.phone.writeFile('dump.bin', randomBytes(4 * MB));
+    const id = await rig.startUpload(['dump.bin']);
+    await expect.poll(() => rig.shown(id).totals.doneBytes).toBeGreaterThan(0);
+    await moveHost(workbench, hostId, server.port);
+    await rig.transfers.whenStopped(id);
+    await rig.transfers.cancel(id);
+
+    await rig.download(['missing.txt']);
+    expect(await rig.host.list()).toHaveLength(1);
+
+    await moveHost(workbench, hostId, rig.relay.port);
+    await workbench.connections.connect(hostId);
+    await expect.poll(() => rig.host.list()).toEqual([]);
+  });
+
+  it('tells again what a first run leaves on the host', async (t) => {
+    const phone = await RunnerPhone.launch(t, server);
+    await phone.runToEnd('true');
+
+    await moveHost(phone.workbench, phone.hostId, server.port);
+
+    expect(phone.runner.notesBefore(runRequest([phone.hostId], 'true')))
+      .toMatchObject([{ kind: 'first-run' }]);
   });
 
   it('tells a run that is under way why it is out of contact', async (t) => {

@@ -86,6 +86,8 @@ export class Login {
       await passwords.rememberFor(this.route, this.typed.password);
     } else if (this.savedPasswordFailed) {
       await passwords.forget(this.route.host.id);
+    } else {
+      await passwords.forgetUnlessFor(this.route);
     }
   }
 

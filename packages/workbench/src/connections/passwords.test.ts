@@ -1,11 +1,19 @@
-import { describe, expect, it } from 'vitest';
-import { nextPrompt, saveHost } from '../../../../test/connect';
+import { DAY_MS } from '@shellhaul/model/access';
+import { afterEach, describe, expect, it, vi } from 'vitest';
+import { MemoryServer } from '../../../../test/api/memory-server';
+import { moveHost, nextPrompt, saveHost } from '../../../../test/connect';
 import { launchOnNewDevice } from '../../../../test/device/launch';
 import { hostData } from '../../../../test/samples';
 import { relayForTest, serverForSuite } from '../../../../test/server-fixtures';
 import { describeWith } from '../../../../test/servers/describe-with';
 import { startDropbear } from '../../../../test/servers/dropbear';
+import { forThisTest } from '../../../../test/servers/for-this-test';
 import { startOpenSsh } from '../../../../test/servers/openssh';
+import { syncInTurn, twoPhones } from '../../../../test/sync/phones';
+import { HISTORY_DAYS } from '../library/history-table';
+import { findRoute } from './route';
+
+afterEach(() => vi.useRealTimers());
 
 describeWith(['openssh', 'accounts'], 'passwords on OpenSSH', () => testPasswords(startOpenSsh));
 describeWith(['dropbear', 'accounts'], 'passwords on Dropbear', () => testPasswords(startDropbear));
@@ -69,6 +77,17 @@ function testPasswords(startServer) {
 
     await expect(connections.connectQuietly(hostId)).rejects.toMatchObject({ kind: 'needs-user' });
   });
+
+  it('forgets the password of an earlier address after a login at the new one', async () => {
+    const phone = await addTrustedHost({ saved: 'for the old machine' });
+    const { connections, device, hostId, type } = phone;
+    await moveHost(phone, hostId, (await relayForTest(server)).port);
+    await connections.trustHostKey(hostId, server.hostKeys()[0]);
+
+    await Promise.all([connections.connect(hostId), type(server.password, false)]);
+
+    expect(device.secureStore.values()).toEqual([]);
+  });
 }
 
 describe('a saved password', () => {
@@ -112,6 +131,61 @@ describe('a saved password', () => {
     await edit(hostId, { label: 'renamed' });
 
     expect(isNeeded()).toBe(false);
+  });
+
+  async function sweepAfterDays({ passwords }, days) {
+    await passwords.sweep();
+    vi.setSystemTime(Date.now() + days * DAY_MS);
+    await passwords.sweep();
+  }
+
+  it('serves again when an edit of the address is undone', async () => {
+    const { connections, library, hostId, edit } = await saveOne();
+    await edit(hostId, { username: 'mistake' });
+    await sweepAfterDays(connections, HISTORY_DAYS - 1);
+
+    await edit(hostId, { username: 'deploy' });
+    await sweepAfterDays(connections, HISTORY_DAYS);
+
+    expect(await connections.passwords.read(findRoute(library, hostId))).toBe('hunter2');
+  });
+
+  it('goes when an edit of the address can no longer be undone', async () => {
+    const { connections, device, hostId, edit } = await saveOne();
+    await edit(hostId, { username: 'root' });
+
+    await sweepAfterDays(connections, HISTORY_DAYS);
+
+    expect(device.secureStore.values()).toEqual([]);
+  });
+
+  describe('whose host another device deletes', () => {
+    async function deletedElsewhere() {
+      const [phone, other] = await twoPhones(await forThisTest(new MemoryServer().listen()));
+      const hostId = await phone.library.save('host', hostData());
+      await phone.connections.passwords.remember(hostId, 'hunter2');
+      await syncInTurn(phone, other);
+      await other.library.delete(other.library.get('host', hostId));
+      await syncInTurn(other, phone);
+      return { ...phone, hostId };
+    }
+
+    it('serves again when the host is brought back', async () => {
+      const { connections, library, hostId } = await deletedElsewhere();
+      await sweepAfterDays(connections, 1);
+
+      await library.write(await library.recentlyDeleted());
+
+      expect(await connections.passwords.read(findRoute(library, hostId))).toBe('hunter2');
+    });
+
+    it('goes when the host can no longer be brought back', async () => {
+      const { connections, device } = await deletedElsewhere();
+
+      await sweepAfterDays(connections, HISTORY_DAYS);
+
+      expect(device.secureStore.values()).not.toContain('hunter2');
+    });
   });
 
   it('can be forgotten', async () => {

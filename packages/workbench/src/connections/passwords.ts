@@ -1,13 +1,20 @@
 import type { Atom } from 'jotai/vanilla';
 import type { Core } from '../core';
 import type { Route } from './route';
+import { DAY_MS } from '@shellhaul/model/access';
 import { atom } from 'jotai/vanilla';
 import pLimit from 'p-limit';
-import { v4 as randomId } from 'uuid';
 import { z } from 'zod';
-import { findRoute } from './route';
+import { HISTORY_DAYS } from '../library/history-table';
+import { findRoute, findRouteId } from './route';
 
-const credentialRow = z.object({ hostId: z.string(), route: z.string(), secretRef: z.string() });
+const credentialRow = z.object({
+  hostId: z.string(),
+  route: z.string(),
+  secretRef: z.string(),
+  /** When its host was found deleted, or on another route. */
+  strandedAt: z.int().nullable(),
+});
 
 export type Credential = z.infer<typeof credentialRow>;
 
@@ -47,8 +54,8 @@ export class Passwords {
   rememberFor(route: Route, password: string): Promise<void> {
     return this.inTurn(async () => {
       await this.remove(route.host.id);
-      // The row comes first: the secure store cannot be listed, so a secret without one stays.
-      const secretRef = `password.${randomId()}`;
+      const secretRef = await this.core.secretNames.next();
+      // The row comes first: only a wipe finds a secret without one.
       await this.core.database.run(
         'INSERT OR REPLACE INTO credentials (host_id, route, secret_ref) VALUES (?, ?, ?)',
         [route.host.id, route.id, secretRef],
@@ -62,14 +69,52 @@ export class Passwords {
     return this.inTurn(() => this.remove(hostId));
   }
 
-  forgetDeletedHosts(): Promise<void> {
+  /** A login on `route` has worked, so the edit that gave the host that route was no mistake. */
+  forgetUnlessFor(route: Route): Promise<void> {
     return this.inTurn(async () => {
-      for (const hostId of this.core.store.get(this.saved).keys()) {
-        if (!this.core.library.get('host', hostId)) {
+      if (this.core.store.get(this.saved).get(route.host.id)?.route !== route.id) {
+        await this.remove(route.host.id);
+      }
+    });
+  }
+
+  /**
+   * Deleting a host on this phone takes its password along. After any other change that strands a
+   * password, it stays for as long as that change can be undone.
+   */
+  sweep(): Promise<void> {
+    return this.inTurn(async () => {
+      const stranded = await this.markStranded();
+      if (stranded.length === 0) {
+        return;
+      }
+      const deleted = await this.core.library.recentlyDeleted();
+      const deletedHere = new Set(deleted.filter(each => each.cause === 'edit').map(({ id }) => id));
+      for (const { hostId, strandedAt } of stranded) {
+        if (deletedHere.has(hostId) || Date.now() - strandedAt! >= HISTORY_DAYS * DAY_MS) {
           await this.remove(hostId);
         }
       }
     });
+  }
+
+  /** Brings each `strandedAt` up to date, and resolves to the credentials that have one. */
+  private async markStranded(): Promise<Credential[]> {
+    const { database, library, store } = this.core;
+    const changed = [...store.get(this.saved).values()].filter((credential) => {
+      const isStranded = findRouteId(library, credential.hostId) !== credential.route;
+      return isStranded !== (credential.strandedAt !== null);
+    });
+    for (const { hostId, strandedAt } of changed) {
+      await database.run(
+        'UPDATE credentials SET stranded_at = ? WHERE host_id = ?',
+        [strandedAt === null ? Date.now() : null, hostId],
+      );
+    }
+    if (changed.length > 0) {
+      await this.reload();
+    }
+    return [...store.get(this.saved).values()].filter(({ strandedAt }) => strandedAt !== null);
   }
 
   private async remove(hostId: string): Promise<void> {
@@ -84,7 +129,8 @@ export class Passwords {
   private async reload(): Promise<void> {
     const rows = await this.core.database.all(
       credentialRow,
-      'SELECT host_id AS hostId, route, secret_ref AS secretRef FROM credentials',
+      `SELECT host_id AS hostId, route, secret_ref AS secretRef, stranded_at AS strandedAt
+       FROM credentials`,
     );
     this.core.store.set(this.credentials, new Map(rows.map(row => [row.hostId, row])));
   }

@@ -23,7 +23,12 @@ export interface DraftEntry extends FileRef {
   editedAt: number;
 }
 
-const bytes = z.instanceof(Uint8Array);
+const rowSchema = z.object({
+  edited_at: z.int(),
+  route: z.string().nullable(),
+  sealed_edits: z.instanceof(Uint8Array),
+  sealed_base: z.instanceof(Uint8Array),
+});
 const entrySchema = z.object({ hostId: z.string(), path: z.string(), editedAt: z.int() });
 const editsSchema = jsonColumn(z.object({
   content: z.object({ text: z.string(), format: textFormatSchema }),
@@ -48,11 +53,11 @@ export class Drafts {
     return drafts;
   }
 
-  read({ hostId, path }: FileRef): Promise<{ draft: Draft; editedAt: number } | null> {
+  read({ hostId, path }: FileRef): Promise<DraftEntry & { draft: Draft } | null> {
     const { database, sealer } = this.core;
     return this.inTurn(async () => {
       const [row] = await database.all(
-        z.object({ edited_at: z.int(), sealed_edits: bytes, sealed_base: bytes }),
+        rowSchema,
         'SELECT * FROM editor_drafts WHERE host_id = ? AND path = ?',
         [hostId, path],
       );
@@ -62,18 +67,20 @@ export class Drafts {
       const json = new TextDecoder().decode(await sealer.unseal(row.sealed_edits));
       const edits = editsSchema.parse(json);
       const base = { ...edits.base, bytes: await sealer.unseal(row.sealed_base) };
-      return { draft: { ...edits, base }, editedAt: row.edited_at };
+      const route = row.route ?? undefined;
+      return { hostId, path, route, editedAt: row.edited_at, draft: { ...edits, base } };
     });
   }
 
-  write({ hostId, path }: FileRef, draft: Draft): Promise<void> {
+  write({ hostId, path, route }: FileRef, draft: Draft): Promise<void> {
     const { database, sealer } = this.core;
     return this.inTurn(async () => {
       const { bytes: baseBytes, ...base } = draft.base;
       const edits = new TextEncoder().encode(JSON.stringify({ ...draft, base }));
+      const sealed = [await sealer.seal(edits), await sealer.seal(baseBytes)];
       await database.run(
-        'INSERT OR REPLACE INTO editor_drafts VALUES (?, ?, ?, ?, ?)',
-        [hostId, path, Date.now(), await sealer.seal(edits), await sealer.seal(baseBytes)],
+        'INSERT OR REPLACE INTO editor_drafts VALUES (?, ?, ?, ?, ?, ?)',
+        [hostId, path, Date.now(), ...sealed, route ?? null],
       );
       await this.list();
     });

@@ -30,7 +30,7 @@ export class Editor {
     limits: EditorLimits = EDITOR_LIMITS,
   ): Promise<Editor> {
     const drafts = await Drafts.open(core);
-    const lastSaves = new LastSaves(core);
+    const lastSaves = await LastSaves.open(core);
     const editor = new Editor({ core, connections, drafts, lastSaves, limits });
 
     // Off the screen, the app may be ended at any moment, and its timers stop.
@@ -72,7 +72,7 @@ export class Editor {
 
   /** Makes a path that was typed for "Save as" absolute. A bare name stays beside `file`. */
   async findFreePath(file: FileRef, typed: string): Promise<string> {
-    const connection = await this.parts.connections.connectToFinish(file.hostId);
+    const connection = await this.parts.connections.connectToFinish(file);
     return connection.withSftp('browse', async (sftp) => {
       const from = { home: await sftp.realpath('.'), folder: parentOf(file.path) };
       const path = resolvePath(requireUtf8(typed.trim()), from);

@@ -5,18 +5,29 @@ import { z } from 'zod';
 
 const MAX_FILES_KEPT = 20;
 
+const hostRow = z.object({ host_id: z.string() }).transform(row => row.host_id);
 const rowSchema = z.object({ sealed: z.instanceof(Uint8Array) });
 
 /** What each file held before its last save from this phone, sealed, so that it can be undone. */
 export class LastSaves {
-  constructor(private readonly core: Core) {}
+  private constructor(private readonly core: Core) {}
 
-  async record({ hostId, path }: FileRef, digest: string, replaced: Uint8Array): Promise<void> {
+  static async open(core: Core): Promise<LastSaves> {
+    const { database, library } = core;
+    const hostIds = await database.all(hostRow, 'SELECT DISTINCT host_id FROM editor_last_saves');
+    for (const hostId of await library.hostsGoneForGood(hostIds)) {
+      await database.run('DELETE FROM editor_last_saves WHERE host_id = ?', [hostId]);
+    }
+    return new LastSaves(core);
+  }
+
+  async record(file: FileRef, digest: string, replaced: Uint8Array): Promise<void> {
+    const { hostId, path, route = null } = file;
     const { database, sealer } = this.core;
     const sealedDigest = await sealer.seal(new TextEncoder().encode(digest));
     await database.run(
-      'INSERT OR REPLACE INTO editor_last_saves VALUES (?, ?, ?, ?, ?)',
-      [hostId, path, Date.now(), sealedDigest, await sealer.seal(replaced)],
+      'INSERT OR REPLACE INTO editor_last_saves VALUES (?, ?, ?, ?, ?, ?)',
+      [hostId, path, Date.now(), sealedDigest, await sealer.seal(replaced), route],
     );
     await database.run(`
       DELETE FROM editor_last_saves WHERE rowid NOT IN
@@ -35,13 +46,14 @@ export class LastSaves {
   }
 
   private async read(
-    { hostId, path }: FileRef,
+    { hostId, path, route }: FileRef,
     column: 'sealed_digest' | 'sealed_replaced',
   ): Promise<Uint8Array | null> {
     const [row] = await this.core.database.all(
       rowSchema,
-      `SELECT ${column} AS sealed FROM editor_last_saves WHERE host_id = ? AND path = ?`,
-      [hostId, path],
+      `SELECT ${column} AS sealed FROM editor_last_saves
+       WHERE host_id = ? AND path = ? AND route = ?`,
+      [hostId, path, route ?? null],
     );
     try {
       return row ? await this.core.sealer.unseal(row.sealed) : null;

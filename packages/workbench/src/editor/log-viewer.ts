@@ -91,14 +91,14 @@ export class LogViewer {
     const jump = { offset: null, count: this.get().jump.count + 1 };
     return this.perform({ follow: 'live', jump }, async (signal, show) => {
       const { connections, limits } = this.parts;
-      const { hostId, path } = this.file;
+      const { file } = this;
       // The tap may lead to a login's questions. Later reconnections may not.
       await this.connect(signal);
       await new LogFollower(this.get(), {
-        path,
+        path: file.path,
         limits,
         signal,
-        getAccount: async () => this.accountOn(await connections.connectQuietly(hostId), signal),
+        getAccount: async () => this.accountOn(await connections.connectQuietly(file), signal),
         onChange: ({ window, size }, follow) => show({ window, size, follow }),
       }).run();
     });
@@ -165,7 +165,7 @@ export class LogViewer {
   }
 
   private async connect(signal: AbortSignal): Promise<Account> {
-    return this.accountOn(await this.parts.connections.connect(this.file.hostId), signal);
+    return this.accountOn(await this.parts.connections.connect(this.file), signal);
   }
 
   private accountOn(connection: HostConnection, signal: AbortSignal): Promise<Account> {

@@ -12,12 +12,19 @@ import { openAccount } from './root-account';
 import { contentOf, TextDocument } from './text-document';
 import { decodeContent } from './text-format';
 
+/** A file as one machine gave it. */
+interface Reading {
+  file: FileRef;
+  snapshot: Snapshot;
+  needsSudo: boolean;
+}
+
 export type FileView
   = | { kind: 'loading' }
     /** `draftFrom` is when the edits were made, if they come from a stored draft. */
     | { kind: 'editing'; document: TextDocument; draftFrom?: number }
     | { kind: 'viewing'; viewer: LogViewer }
-    | { kind: 'not-text'; reason: 'not-utf8' | 'binary'; snapshot: Snapshot; needsSudo: boolean }
+    | { kind: 'not-text'; reason: 'not-utf8' | 'binary' } & Reading
     | { kind: 'denied' | 'failed' | 'unreadable-draft'; message: string };
 
 export interface LoadOptions {
@@ -106,8 +113,8 @@ export class OpenFile {
       throw new Failure('edited-meanwhile', 'You typed during the reload, so your text was kept.');
     }
     if (document && fresh.kind === 'editing') {
-      const { base, baseContent, canUndoSave } = fresh.document.get();
-      await document.reset({ base, baseContent, canUndoSave });
+      const { file, base, baseContent, canUndoSave } = fresh.document.get();
+      await document.reset({ file, base, baseContent, canUndoSave });
       this.show({ kind: 'editing', document });
     } else {
       await document?.reset();
@@ -119,20 +126,21 @@ export class OpenFile {
     const view = this.get();
     if (view.kind === 'not-text') {
       const content = decodeContent(view.snapshot.bytes, 'latin-1');
-      this.show(await this.startEditing(view.snapshot, content, view.needsSudo));
+      this.show(await this.startEditing(view, content));
     }
   }
 
   private async restore(): Promise<FileView | null> {
-    const { file, parts, unsaved } = this;
+    const { parts, unsaved } = this;
     if (unsaved) {
       return { kind: 'editing', document: unsaved };
     }
     await this.storeDraft();
-    const stored = await parts.drafts.read(file);
+    const stored = await parts.drafts.read(this.file);
     if (!stored) {
       return null;
     }
+    const file = { ...this.file, route: stored.route };
     const { base, content } = stored.draft;
     const document = new TextDocument(parts, {
       ...stored.draft,
@@ -146,14 +154,16 @@ export class OpenFile {
   private async read({ sudo, follow }: LoadOptions, encoding: Encoding): Promise<FileView> {
     const { hostId, path } = this.file;
     requireUtf8(path);
-    const account = await openAccount(await this.parts.connections.connect(hostId), sudo);
+    const connection = await this.parts.connections.connect(hostId);
+    const file = { hostId, path, route: connection.route };
+    const account = await openAccount(connection, sudo);
     try {
       const snapshot = follow ? null : await unlessTooLarge(account.readWhole(path));
       if (snapshot) {
         account.close();
-        return await this.viewOf(snapshot, encoding, account.isRoot);
+        return await this.viewOf({ file, snapshot, needsSudo: account.isRoot }, encoding);
       }
-      const viewer = await LogViewer.open(this.parts, this.file, account, sudo);
+      const viewer = await LogViewer.open(this.parts, file, account, sudo);
       if (follow) {
         void viewer.follow();
       }
@@ -164,26 +174,20 @@ export class OpenFile {
     }
   }
 
-  private async viewOf(
-    snapshot: Snapshot,
-    encoding: Encoding,
-    needsSudo: boolean,
-  ): Promise<FileView> {
+  private async viewOf(reading: Reading, encoding: Encoding): Promise<FileView> {
+    const { bytes } = reading.snapshot;
     // UTF-16 and many binary files pass for UTF-8, but for their NUL bytes.
-    const isBinary = encoding === 'utf-8' && snapshot.bytes.includes(0);
-    const content = isBinary ? null : decodeContent(snapshot.bytes, encoding);
+    const isBinary = encoding === 'utf-8' && bytes.includes(0);
+    const content = isBinary ? null : decodeContent(bytes, encoding);
     if (!content) {
-      return { kind: 'not-text', reason: isBinary ? 'binary' : 'not-utf8', snapshot, needsSudo };
+      return { kind: 'not-text', reason: isBinary ? 'binary' : 'not-utf8', ...reading };
     }
-    return this.startEditing(snapshot, content, needsSudo);
+    return this.startEditing(reading, content);
   }
 
-  private async startEditing(
-    base: Snapshot,
-    content: Content,
-    needsSudo: boolean,
-  ): Promise<FileView> {
-    const { file, parts } = this;
+  private async startEditing(reading: Reading, content: Content): Promise<FileView> {
+    const { file, snapshot: base, needsSudo } = reading;
+    const { parts } = this;
     const canUndoSave = await parts.lastSaves.left(file, base.digest);
     const start = { file, base, content, baseContent: content, needsSudo, canUndoSave };
     return { kind: 'editing', document: new TextDocument(parts, { ...start, unanswered: [] }) };

@@ -1,12 +1,14 @@
+import type { Destination } from '../connections/destination';
 import { Buffer } from 'buffer';
 
 export const MAX_EDITABLE_BYTES = 2 * 1024 * 1024;
 
-export interface FileRef {
-  hostId: string;
+/** Once the file has been read, `route` is where from. */
+export interface FileRef extends Destination {
   path: string;
 }
 
+/** A host's path has one draft, whichever address the host had. */
 export function isSameFile(left: FileRef, right: FileRef): boolean {
   return left.hostId === right.hostId && left.path === right.path;
 }

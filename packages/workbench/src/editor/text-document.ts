@@ -11,6 +11,7 @@ import type { Content, Encoding } from './text-format';
 import { describeError, Failure, isFailure } from '@shellhaul/model/failure';
 import { atom } from 'jotai/vanilla';
 import { v4 as randomId } from 'uuid';
+import { requireUnmoved } from '../connections/destination';
 import { differenceOf } from './difference';
 import { DraftKeeper } from './draft-keeper';
 import { withAccount } from './root-account';
@@ -103,6 +104,12 @@ export class TextDocument {
     return this.get().save;
   }
 
+  /** Aims the text at the host's new route, by the user's choice. A save still checks there. */
+  async redirect(route: string): Promise<void> {
+    this.update({ file: { ...this.get().file, route }, canUndoSave: false });
+    await this.keeper.storeNow();
+  }
+
   /** Tries the last save again, with the user's answer to whatever stopped it. */
   retry(answer: SaveOptions = {}): Promise<SaveState> {
     return this.save({ ...this.lastOptions, ...answer });
@@ -134,7 +141,8 @@ export class TextDocument {
   /** Saves what the last save replaced. It is a save like any other, and can itself be undone. */
   async undoSave(options: Pick<SaveOptions, 'sudo'> = {}): Promise<SaveState> {
     const replaced = await this.parts.lastSaves.replaced(this.get().file);
-    const { canUndoSave, content, revision } = this.get();
+    const { canUndoSave, content, file, revision } = this.get();
+    requireUnmoved(this.parts.core.library, file);
     if (!replaced || !canUndoSave) {
       throw new Failure('nothing-to-undo', 'This phone has no earlier version of this file.');
     }
@@ -175,7 +183,7 @@ export class TextDocument {
     const outgoing = { path, bytes, digest: await digestOf(bytes), mayChangeOwner };
     const write = newPath === undefined ? replaceFile : createFile;
 
-    const connection = await this.parts.connections.connectToFinish(file.hostId);
+    const connection = await this.parts.connections.connectToFinish(file);
     return withAccount(connection, sudo, async (account) => {
       let result = await this.attempt(write, account, outgoing);
       if (result.kind === 'changed' && this.wasSentFromHere(result.theirs, outgoing.digest)) {
@@ -255,7 +263,7 @@ export class TextDocument {
   }
 }
 
-type HostVersion = Pick<DocumentState, 'base' | 'baseContent' | 'canUndoSave'>;
+type HostVersion = Pick<DocumentState, 'file' | 'base' | 'baseContent' | 'canUndoSave'>;
 type Outgoing = Pick<SaveRequest, 'path' | 'bytes' | 'digest' | 'mayChangeOwner'>;
 
 /** For another version of an open file. Latin-1 holds any bytes, and gives the same ones back. */

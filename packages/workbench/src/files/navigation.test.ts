@@ -54,6 +54,17 @@ describeWith(['openssh'], 'moving between folders', () => {
     expect(store.get(files.browser(otherId).places.all).bookmarks).toEqual([]);
   });
 
+  it('still has the bookmarks of a deleted host that is brought back', async () => {
+    const { device, workbench, hostId, browser } = await launchBrowser(server);
+    await browser.places.toggleBookmark('/var/log');
+    await workbench.library.delete(workbench.library.get('host', hostId));
+    const { files, library, store } = await device.launch();
+
+    await library.write(await library.recentlyDeleted());
+
+    expect(store.get(files.browser(hostId).places.all).bookmarks).toEqual(['/var/log']);
+  });
+
   it('goes back to where it went up from', async () => {
     const { workbench, hostId, browser } = await launchBrowser(server);
     await browser.open(server.path('app/logs'));

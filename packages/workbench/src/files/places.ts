@@ -23,10 +23,10 @@ const NO_PLACES: Places = { bookmarks: [], recent: [] };
 
 export async function openStoredPlaces(core: Core): Promise<StoredPlaces> {
   const stored = await openLocalValue(core, 'file-places', z.record(z.string(), placesSchema), {});
-  const all = Object.entries(stored.get());
-  const ofLiveHosts = all.filter(([hostId]) => core.library.get('host', hostId));
-  if (ofLiveHosts.length < all.length) {
-    await stored.set(Object.fromEntries(ofLiveHosts));
+  const gone = new Set(await core.library.hostsGoneForGood(Object.keys(stored.get())));
+  if (gone.size > 0) {
+    const kept = Object.entries(stored.get()).filter(([hostId]) => !gone.has(hostId));
+    await stored.set(Object.fromEntries(kept));
   }
   return stored;
 }

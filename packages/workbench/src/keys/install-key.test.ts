@@ -3,6 +3,7 @@ import { addHost } from '../../../../test/connect';
 import { launchOnNewDevice } from '../../../../test/device/launch';
 import { openSshForTest } from '../../../../test/server-fixtures';
 import { describeWith } from '../../../../test/servers/describe-with';
+import { destinationOf } from '../connections/destination';
 import { installKey, publicKeyLine } from './install-key';
 import { logInWithKey } from './key-use';
 
@@ -13,7 +14,8 @@ async function hostAndNewKey(label = 'My phone') {
   const { workbench } = await launchOnNewDevice();
   const hostId = await addHost(workbench, server);
   const key = await workbench.keys.generate(label);
-  return { server, workbench, hostId, key, install: () => installKey(workbench, key, hostId) };
+  const install = () => installKey(workbench, key, destinationOf(workbench.library, hostId));
+  return { server, workbench, hostId, key, install };
 }
 
 describeWith(['openssh', 'accounts'], 'installing a key', () => {

@@ -1,5 +1,5 @@
-import type { PublishedKeys } from '../cloud/published-keys';
 import type { Connections } from '../connections/connections';
+import type { Destination } from '../connections/destination';
 import type { KeyRecord } from './key-table';
 import type { Keys } from './keys';
 import { Failure } from '@shellhaul/model/failure';
@@ -34,15 +34,14 @@ export function publicKeyLine(key: KeyRecord): string {
 interface InstallParts {
   connections: Connections;
   keys: Keys;
-  publishedKeys: PublishedKeys;
 }
 
 export async function installKey(
-  { connections, keys, publishedKeys }: InstallParts,
+  { connections, keys }: InstallParts,
   key: KeyRecord,
-  hostId: string,
+  destination: Destination,
 ): Promise<'added' | 'already-there'> {
-  const connection = await connections.connect(hostId);
+  const connection = await connections.connect(destination);
   const args = [key.publicKey.split(' ')[1]!, publicKeyLine(key)];
   const { end, stderr } = await connection.captureScript(INSTALL_SCRIPT, { args });
 
@@ -51,8 +50,7 @@ export async function installKey(
     const reason = new TextDecoder().decode(stderr).trim();
     throw new Failure('key-not-installed', `The key could not be added. The host said: ${reason}`);
   }
-  await publishedKeys.reportInstall(key, hostId);
-  await keys.noteInstalled(key.id, hostId);
-  connections.rejectedKeys.forget(hostId);
+  await keys.noteInstalled(key.id, destination);
+  connections.rejectedKeys.forget(destination.hostId);
   return status === 0 ? 'added' : 'already-there';
 }

@@ -1,6 +1,12 @@
+import type { Destination } from '../connections/destination';
 import type { Queries } from '../storage/database';
 import { z } from 'zod';
 import { jsonColumn } from '../storage/json-column';
+
+const installSchema = z.object({
+  hostId: z.string(),
+  route: z.string().nullable().transform(route => route ?? undefined),
+});
 
 const keyRow = z.object({
   id: z.string(),
@@ -13,8 +19,8 @@ const keyRow = z.object({
   secretRef: z.string(),
   hasPassphrase: z.coerce.boolean(),
   createdAt: z.number(),
-  /** The hosts that "Install on host" put it on. */
-  installedHostIds: jsonColumn(z.array(z.string())),
+  /** Where "Install on host" put it. It stays there when the host is edited or deleted. */
+  installs: jsonColumn(z.array(installSchema)),
 });
 
 export type KeyRecord = z.infer<typeof keyRow>;
@@ -23,7 +29,10 @@ export function readKeys(queries: Queries): Promise<KeyRecord[]> {
   return queries.all(keyRow, `
     SELECT id, label, type, fingerprint, public_key AS publicKey, secret_ref AS secretRef,
       has_passphrase AS hasPassphrase, created_at AS createdAt,
-      (SELECT json_group_array(host_id) FROM key_installs WHERE key_id = id) AS installedHostIds
+      (
+        SELECT json_group_array(json_object('hostId', host_id, 'route', route))
+        FROM key_installs WHERE key_id = id
+      ) AS installs
     FROM keys
   `);
 }
@@ -53,6 +62,7 @@ export function deleteKey(queries: Queries, id: string): Promise<void> {
   return queries.run('DELETE FROM keys WHERE id = ?', [id]);
 }
 
-export function insertInstall(queries: Queries, id: string, hostId: string): Promise<void> {
-  return queries.run('INSERT OR IGNORE INTO key_installs VALUES (?, ?)', [id, hostId]);
+export function insertInstall(queries: Queries, id: string, on: Destination): Promise<void> {
+  const row = [id, on.hostId, on.route ?? null];
+  return queries.run('INSERT OR IGNORE INTO key_installs VALUES (?, ?, ?)', row);
 }

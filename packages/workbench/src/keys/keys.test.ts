@@ -63,6 +63,25 @@ describe('keys', () => {
     expect(store.get(keys.all)).toEqual([]);
   });
 
+  it('keeps no private half of a key that the database refused', async () => {
+    const { device, workbench: { database, keys } } = await launchOnNewDevice();
+    await database.exec('PRAGMA query_only = ON');
+
+    await expect(keys.generate('Lost')).rejects.toThrow('readonly');
+
+    expect(device.secureStore.values()).toEqual([]);
+  });
+
+  it('does not take a new key for the missing half of one on a restored phone', async () => {
+    const { device, key } = await phoneWithKey();
+    device.secureStore.items.clear();
+    const { keys } = await device.launch();
+
+    await keys.generate('New phone');
+
+    await expect(keys.unlock(key.id)).rejects.toMatchObject({ kind: 'key-missing' });
+  });
+
   it('needs the passphrase again after a restart', async () => {
     const { device, workbench } = await launchOnNewDevice({ ssh: createFakeSshClient() });
     const privateKey = fakePrivateKey('laptop', 'open sesame');

@@ -1,5 +1,6 @@
 import type { UnlockedKey } from '@shellhaul/ssh/client';
 import type { Atom } from 'jotai/vanilla';
+import type { Destination } from '../connections/destination';
 import type { Core } from '../core';
 import type { KeyRecord } from './key-table';
 import { Failure } from '@shellhaul/model/failure';
@@ -24,6 +25,8 @@ export interface KeyToImport {
   /** Without one, the key's own comment is its label. */
   label?: string;
 }
+
+type NewKey = Omit<KeyRecord, 'secretRef'>;
 
 /** The keys on this phone. Private keys are in the secure store, and passphrases are nowhere. */
 export class Keys {
@@ -58,20 +61,15 @@ export class Keys {
   /** Importing a key whose private half is missing, as on a restored phone, gives it back. */
   async import({ privateKey, passphrase, label }: KeyToImport): Promise<KeyRecord> {
     const { key, hasPassphrase } = await this.read(privateKey, passphrase);
-    const known = this.core.store.get(this.all).find(each => each.fingerprint === key.fingerprint);
-    if (known && await this.core.services.secureStore.get(known.secretRef) !== null) {
+    try {
+      const record = await this.keep(privateKey, describeKey(key, hasPassphrase, label));
+      this.handles.set(record.id, key.handle);
+      await this.reload();
+      return record;
+    } catch (error) {
       await this.core.services.ssh.forgetKey(key.handle);
-      throw new Failure('duplicate-key', `This key is already here, as “${known.label}”.`);
+      throw error;
     }
-
-    const record = known ?? describeKey(key, hasPassphrase, label);
-    await this.storeSecret(record.secretRef, privateKey);
-    if (!known) {
-      await insertKey(this.core.database, record);
-    }
-    this.handles.set(record.id, key.handle);
-    await this.reload();
-    return record;
   }
 
   /** Resolves to the SSH client's handle. Fails as `passphrase-needed` when one must be asked. */
@@ -85,13 +83,13 @@ export class Keys {
     await this.reload();
   }
 
-  async noteInstalled(id: string, hostId: string): Promise<void> {
-    await insertInstall(this.core.database, id, hostId);
+  async noteInstalled(id: string, on: Destination): Promise<void> {
+    await insertInstall(this.core.database, id, on);
     await this.reload();
   }
 
   async delete(id: string): Promise<void> {
-    // The secret goes first: the secure store cannot be listed, so a secret without its row stays.
+    // The secret goes first: only a wipe finds a secret without its row.
     await this.core.services.secureStore.delete(this.require(id).secretRef);
     await deleteKey(this.core.database, id);
     const handle = this.handles.get(id);
@@ -100,6 +98,28 @@ export class Keys {
       await this.core.services.ssh.forgetKey(handle);
     }
     await this.reload();
+  }
+
+  private async keep(privateKey: string, key: NewKey): Promise<KeyRecord> {
+    const { database, secretNames, services, store } = this.core;
+    const known = store.get(this.all).find(each => each.fingerprint === key.fingerprint);
+    if (known) {
+      if (await services.secureStore.get(known.secretRef) !== null) {
+        throw new Failure('duplicate-key', `This key is already here, as “${known.label}”.`);
+      }
+      await this.storeSecret(known.secretRef, privateKey);
+      return known;
+    }
+
+    const record = { ...key, secretRef: await secretNames.next() };
+    await insertKey(database, record);
+    try {
+      await this.storeSecret(record.secretRef, privateKey);
+    } catch (error) {
+      await deleteKey(database, record.id);
+      throw error;
+    }
+    return record;
   }
 
   private async unlockStored(id: string, passphrase: string | undefined): Promise<string> {
@@ -162,20 +182,18 @@ export class Keys {
   }
 }
 
-function describeKey(key: UnlockedKey, hasPassphrase: boolean, label?: string): KeyRecord {
-  const id = randomId();
+function describeKey(key: UnlockedKey, hasPassphrase: boolean, label?: string): NewKey {
   const type = keyType(key.algorithm);
   const comment = keyLabelField.safeParse(key.comment.slice(0, MAX_LABEL_CHARACTERS)).data;
   return {
-    id,
+    id: randomId(),
     label: parseLabel(label?.trim() || comment || `Imported ${type} key`),
     type,
     fingerprint: key.fingerprint,
     publicKey: key.publicKey,
-    secretRef: `key.${id}`,
     hasPassphrase,
     createdAt: Date.now(),
-    installedHostIds: [],
+    installs: [],
   };
 }
 

@@ -38,6 +38,16 @@ export class Library extends Replica {
     return readDeleted(this.database);
   }
 
+  /** Those of `hostIds` that are deleted, and can no longer be brought back. */
+  async hostsGoneForGood(hostIds: string[]): Promise<string[]> {
+    const deleted = hostIds.filter(id => !this.get('host', id));
+    if (deleted.length === 0) {
+      return [];
+    }
+    const restorable = new Set((await this.recentlyDeleted()).map(entry => entry.id));
+    return deleted.filter(id => !restorable.has(id));
+  }
+
   earlierVersions(): Promise<HistoryEntry[]> {
     return readEarlierVersions(this.database);
   }

@@ -13,8 +13,8 @@ export interface PlannedRuns {
 
 interface Circumstances {
   live: Run[];
-  /** The hosts that have had a supervised run from this phone. */
-  knownHostIds: string[];
+  /** Whether the host, as it is now, has had a supervised run from this phone. */
+  hasHadRun: (hostId: string) => boolean;
   labelOf: (hostId: string) => string;
 }
 
@@ -26,7 +26,7 @@ export function notesBefore({ targets, order }: PlannedRuns, now: Circumstances)
     return ahead.length >= MAX_RUNS_PER_HOST;
   });
   const fresh = targets.filter(({ hostId, options }) =>
-    !options.needsTerminal && !now.knownHostIds.includes(hostId));
+    !options.needsTerminal && !now.hasHadRun(hostId));
 
   const notes: RunNote[] = [];
   if (busy.length > 0) {

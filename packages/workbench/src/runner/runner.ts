@@ -13,6 +13,7 @@ import type { RunNote, RunRequest, Started } from './run-request';
 import { Failure } from '@shellhaul/model/failure';
 import { atom } from 'jotai/vanilla';
 import { z } from 'zod';
+import { findRouteId } from '../connections/route';
 import { openLocalValue } from '../storage/local-value';
 import { Artifacts } from './artifacts';
 import { batchResults } from './batch-results';
@@ -42,8 +43,8 @@ export class Runner {
   private constructor(
     private readonly parts: RunnerParts,
     transfers: Transfers,
-    /** The hosts whose folder the user has been told about. */
-    private readonly knownHostIds: LocalValue<string[]>,
+    /** The routes to the accounts whose folder the user has been told about. */
+    private readonly knownRoutes: LocalValue<string[]>,
   ) {
     this.all = parts.log.all;
     this.byId = parts.log.byId;
@@ -60,16 +61,17 @@ export class Runner {
   ): Promise<Runner> {
     const log = await RunLog.open(core);
     const parts = { core, connections, log, outputs: new RunOutputs(core), timing };
-    const knownHostIds = await openLocalValue(core, 'run-hosts', z.array(z.string()), []);
-    return new Runner(parts, transfers, knownHostIds);
+    const knownRoutes = await openLocalValue(core, 'run-routes', z.array(z.string()), []);
+    return new Runner(parts, transfers, knownRoutes);
   }
 
   /** What review tells the user before these runs start. */
   notesBefore(planned: PlannedRuns): RunNote[] {
     const { library, store } = this.parts.core;
+    const known = new Set<string | undefined>(this.knownRoutes.get());
     return notesBefore(planned, {
       live: store.get(this.parts.log.live),
-      knownHostIds: this.knownHostIds.get(),
+      hasHadRun: hostId => known.has(findRouteId(library, hostId)),
       labelOf: hostId => library.get('host', hostId)?.data.label ?? 'a deleted host',
     });
   }
@@ -85,7 +87,7 @@ export class Runner {
     });
     await this.parts.log.add(runs);
     this.scheduler.advance();
-    this.rememberHosts(runs.filter(run => !run.options.needsTerminal));
+    this.rememberRoutes(runs.filter(run => !run.options.needsTerminal));
 
     const { id, batch } = runs[0]!;
     return batch ? { kind: 'batch', batchId: batch.id } : { kind: 'run', runId: id };
@@ -158,11 +160,11 @@ export class Runner {
     }
   }
 
-  private rememberHosts(runs: Run[]): void {
-    const known = this.knownHostIds.get();
-    const hostIds = new Set([...known, ...runs.map(run => run.hostId)]);
-    if (hostIds.size > known.length) {
-      this.parts.core.lifetime.background(this.knownHostIds.set([...hostIds]));
+  private rememberRoutes(runs: Run[]): void {
+    const known = this.knownRoutes.get();
+    const added = runs.flatMap(run => run.route ?? []).filter(route => !known.includes(route));
+    if (added.length > 0) {
+      this.parts.core.lifetime.background(this.knownRoutes.set([...known, ...added]));
     }
   }
 }

@@ -8,9 +8,19 @@ import transfers from './migrations/004-transfers';
 import editor from './migrations/005-editor';
 import runner from './migrations/006-runner';
 import sync from './migrations/007-sync';
+import destinations from './migrations/008-destinations';
 
 /** A database's version is how many of these it has had. A released one is never edited. */
-const MIGRATIONS = [library, keys, connections, transfers, editor, runner, sync];
+export const MIGRATIONS = [
+  library,
+  keys,
+  connections,
+  transfers,
+  editor,
+  runner,
+  sync,
+  destinations,
+];
 
 export async function readVersion(database: Database): Promise<number> {
   const [row] = await database.all(z.object({ user_version: z.int() }), 'PRAGMA user_version');

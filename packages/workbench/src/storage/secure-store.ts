@@ -19,8 +19,3 @@ export const FIXED_SECRETS = {
   aiKey: 'ai-key',
   sealingKey: 'sealing-key',
 } as const;
-
-/** iOS keeps keychain items after an uninstall, so a new database starts by clearing them. */
-export async function clearFixedSecrets(secureStore: SecureStore): Promise<void> {
-  await Promise.all(Object.values(FIXED_SECRETS).map(name => secureStore.delete(name)));
-}

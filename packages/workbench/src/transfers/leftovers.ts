@@ -10,8 +10,8 @@ import { openLocalValue } from '../storage/local-value';
 import { inside, WORK } from './device-files';
 import { isFinished } from './transfer';
 
-const leftoversSchema = z.array(z.object({ hostId: z.string(), path: z.string() }));
-type Leftover = z.infer<typeof leftoversSchema>[number];
+const leftoverSchema = z.object({ hostId: z.string(), route: z.string(), path: z.string() });
+type Leftover = z.infer<typeof leftoverSchema>;
 
 /** Clears away what a transfer leaves behind: on the phone at once, on a host when connected. */
 export class Leftovers {
@@ -25,7 +25,7 @@ export class Leftovers {
   ) {}
 
   static async open(core: Core, connections: Connections): Promise<Leftovers> {
-    const onHosts = await openLocalValue(core, 'upload-leftovers', leftoversSchema, []);
+    const onHosts = await openLocalValue(core, 'upload-leftovers', z.array(leftoverSchema), []);
     const leftovers = new Leftovers(core, connections, onHosts);
     const stop = core.store.sub(connections.states, () => leftovers.sweepHosts());
     core.lifetime.onClose(() => {
@@ -36,14 +36,14 @@ export class Leftovers {
   }
 
   async clear(ledger: Ledger): Promise<void> {
-    const { id, hostId, hasLeftovers } = ledger.transfer;
+    const { id, hostId, route, hasLeftovers } = ledger.transfer;
     if (hasLeftovers) {
       await ledger.load();
       const unfinished = ledger.entries.filter(entry => entry.temporaryPath !== undefined);
       // After an interrupted copy, the temporary file is the only whole one on the host.
       const found = unfinished
         .filter(entry => entry.problem?.kind !== 'copy-interrupted')
-        .map(entry => ({ hostId, path: entry.temporaryPath! }));
+        .map(entry => ({ hostId, route, path: entry.temporaryPath! }));
       await this.onHosts.set([...this.onHosts.get(), ...found]);
       unfinished.forEach(entry => ledger.updateEntry(entry.position, { temporaryPath: undefined }));
       await ledger.update({});
@@ -84,10 +84,10 @@ export class Leftovers {
   }
 
   /** Resolves to whether the host answered. A refusal would be the same the next time. */
-  private async askToRemove({ hostId, path }: Leftover): Promise<boolean> {
+  private async askToRemove(leftover: Leftover): Promise<boolean> {
     try {
-      const connection = await this.connections.connectQuietly(hostId);
-      await connection.withSftp('transfer', sftp => sftp.unlink(path));
+      const connection = await this.connections.connectQuietly(leftover);
+      await connection.withSftp('transfer', sftp => sftp.unlink(leftover.path));
       return true;
     } catch (error) {
       return isFailure(error, 'not-found', 'permission-denied', 'sftp-failure');

@@ -1,6 +1,7 @@
 import type { PublishedKey } from '@shellhaul/model/records';
 import type { ReactNode } from 'react';
 import { sortByName } from '@shellhaul/model/name-order';
+import { nameInstalls } from '@shellhaul/model/published-key';
 import { recordName } from '@shellhaul/sync/record-words';
 import { PERSONAL_WORKSPACE } from '@shellhaul/sync/workspace-ids';
 import { useAtomValue } from 'jotai';
@@ -26,8 +27,7 @@ export function OtherPhonesKeys(): ReactNode {
 function KeyRow({ record }: { record: PublishedKey }): ReactNode {
   const { library } = useWorkbench();
   const menu = usePublishedKeyMenu(record);
-  const hosts = record.data.provisionedHostIds
-    .map(id => library.get('host', id)?.data.label ?? 'a deleted host');
+  const hosts = nameInstalls(record.data, id => library.get('host', id)?.data);
 
   return (
     <Row

@@ -13,6 +13,7 @@ import { EditorMenu } from './editor-menu';
 import { EditorPage } from './editor-page';
 import { useFileNames } from './file-names';
 import { FindBar } from './find-bar';
+import { MoveNotice } from './move-notice';
 import { PathLine } from './path-line';
 import { SaveNotice } from './save-notice';
 import { useLeavingGuard } from './use-leaving-guard';
@@ -67,6 +68,7 @@ export function EditorScreen({ file, document, draftFrom }: EditorScreenProps): 
   return (
     <Screen title={names.name} actions={actions} footer={footer}>
       <PathLine names={names} usesSudo={needsSudo} />
+      <MoveNotice file={place} />
       <SaveNotice document={document} saving={saving} />
       <EditorPage pageRef={pageRef} document={document} revision={revision} onStatus={setStatus} />
     </Screen>

@@ -53,14 +53,16 @@ function LastConnected({ hostId }: { hostId: string }): ReactNode {
 }
 
 function useHostMenu(host: Host): MenuItem[] {
-  const { library } = useWorkbench();
+  const { connections, library, store } = useWorkbench();
   const dialogs = useDialogs();
   const toast = useToast();
 
   async function confirmDelete(): Promise<void> {
+    const hasPassword = store.get(connections.passwords.saved).has(host.id);
+    const password = hasPassword ? 'This phone forgets its password. ' : '';
     const confirmed = await dialogs.confirm({
       title: `Delete ${host.data.label}?`,
-      message: describeHostDeletion(library, [host]),
+      message: password + describeHostDeletion(library, [host]),
       confirmLabel: 'Delete',
       destructive: true,
     });

@@ -7,6 +7,11 @@ import { ChoiceField } from '../../ui/choice-field';
 import { Text } from '../../ui/text';
 import { useToast } from '../../ui/toast';
 import { useGenerateKey } from '../keys/use-generate-key';
+import { useMove } from './use-move';
+
+const KEPT = 'This phone remembers the password. It never syncs.';
+const KEPT_FOR_EARLIER_ADDRESS = 'This phone still has the password for this host’s earlier '
+  + 'address, in case you change it back. It is not sent to this one.';
 
 interface KeyFieldProps {
   keyId: string;
@@ -46,6 +51,7 @@ export function KeyField({ keyId, onChange }: KeyFieldProps): ReactNode {
 export function PasswordNote({ hostId }: { hostId: string | undefined }): ReactNode {
   const { passwords } = useWorkbench().connections;
   const saved = useAtomValue(passwords.saved);
+  const move = useMove(hostId === undefined ? undefined : saved.get(hostId));
   const toast = useToast();
 
   async function forget(id: string): Promise<void> {
@@ -62,7 +68,7 @@ export function PasswordNote({ hostId }: { hostId: string | undefined }): ReactN
   }
   return (
     <>
-      <Text variant="detail">This phone remembers the password. It never syncs.</Text>
+      <Text variant="detail">{move ? KEPT_FOR_EARLIER_ADDRESS : KEPT}</Text>
       <Button variant="caution" label="Forget password" onPress={() => forget(hostId)} />
     </>
   );

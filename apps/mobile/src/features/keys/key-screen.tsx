@@ -1,11 +1,9 @@
 import type { KeyRecord } from '@shellhaul/workbench/keys/key-table';
 import type { ReactNode } from 'react';
-import { addressOf } from '@shellhaul/model/host-list';
 import { publicKeyLine } from '@shellhaul/workbench/keys/install-key';
 import { useLocalSearchParams } from 'expo-router';
 import { useAtomValue } from 'jotai';
 import Copy from 'lucide-react-native/icons/copy';
-import Server from 'lucide-react-native/icons/server';
 import { useWorkbench } from '../../app-context';
 import { Button } from '../../ui/button';
 import { Section } from '../../ui/card';
@@ -16,9 +14,9 @@ import { MenuButton } from '../../ui/menu';
 import { Row } from '../../ui/row';
 import { ScrollScreen } from '../../ui/screen';
 import { formatDate } from '../../ui/time';
-import { useSortedHosts } from '../hosts/use-hosts';
 import { PublishSection } from '../sync/publish-section';
 import { KeyTeamsSection } from '../teams/key-teams-section';
+import { InstallsSection } from './installs-section';
 import { useKeyActions } from './key-actions';
 import { KEY_TYPE_NAMES } from './key-type';
 
@@ -31,7 +29,6 @@ export function KeyScreen(): ReactNode {
 function KeyDetail({ record }: { record: KeyRecord }): ReactNode {
   const copy = useCopy();
   const { install, rename, remove } = useKeyActions(record);
-  const installedOn = useSortedHosts().filter(host => record.installedHostIds.includes(host.id));
   const menu = [
     { label: 'Rename', onPress: rename },
     { label: 'Delete', destructive: true, onPress: remove },
@@ -58,19 +55,7 @@ function KeyDetail({ record }: { record: KeyRecord }): ReactNode {
           onPress={() => copy('Public key', publicKeyLine(record))}
         />
       </Section>
-      {installedOn.length > 0 && (
-        <Section title="Installed on">
-          {installedOn.map(({ id, data }) => (
-            <Row
-              key={id}
-              icon={Server}
-              title={data.label}
-              subtitle={addressOf(data)}
-              mono="subtitle"
-            />
-          ))}
-        </Section>
-      )}
+      <InstallsSection record={record} />
       <KeyTeamsSection record={record} />
       <PublishSection record={record} />
     </ScrollScreen>

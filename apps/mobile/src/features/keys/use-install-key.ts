@@ -1,7 +1,9 @@
 import type { Host } from '@shellhaul/model/records';
+import type { Destination } from '@shellhaul/workbench/connections/destination';
 import type { KeyRecord } from '@shellhaul/workbench/keys/key-table';
 import { isFailure } from '@shellhaul/model/failure';
 import { addressOf } from '@shellhaul/model/host-list';
+import { findRoute } from '@shellhaul/workbench/connections/route';
 import { installKey, publicKeyLine } from '@shellhaul/workbench/keys/install-key';
 import { hostsUsingKey, logInWithKey } from '@shellhaul/workbench/keys/key-use';
 import { useAtomValue } from 'jotai';
@@ -29,11 +31,12 @@ export function useInstallKey(key: KeyRecord): KeyInstalling {
   const teamNames = useTeamsWithKey(key).map(team => team.name);
 
   async function installOn(host: Host): Promise<void> {
-    if (!await confirm(host)) {
+    const destination = await confirm(host);
+    if (!destination) {
       return;
     }
     try {
-      await install(host);
+      await install(host, destination);
     } catch (error) {
       if (!isFailure(error, 'login-rejected')) {
         throw error;
@@ -60,25 +63,31 @@ export function useInstallKey(key: KeyRecord): KeyInstalling {
     });
     if (way === 'copy') {
       await copy('Public key', publicKeyLine(key));
-    } else if (way && await confirm(host)) {
+      return;
+    }
+    const destination = way && await confirm(host);
+    if (destination) {
       await workbench.connections.connectWithKey(host.id, way);
-      await install(host);
+      await install(host, destination);
     }
   }
 
-  function confirm(host: Host): Promise<boolean> {
+  /** Resolves to the machine that the user agreed to. */
+  async function confirm(host: Host): Promise<Destination | undefined> {
+    const route = findRoute(workbench.library, host.id);
     const audience = teamNames.map(name => ` The admins of ${name} will see this address.`);
-    return dialogs.confirm({
+    const confirmed = await dialogs.confirm({
       title: `Install on ${host.data.label}?`,
-      message: `This logs in as ${addressOf(host.data)} and adds this line to `
+      message: `This logs in as ${addressOf(route.host.data)} and adds this line to `
         + `~/.ssh/authorized_keys, unless the key is there already.${audience.join('')}`,
       code: publicKeyLine(key),
       confirmLabel: 'Install',
     });
+    return confirmed ? { hostId: host.id, route: route.id } : undefined;
   }
 
-  async function install(host: Host): Promise<void> {
-    const outcome = await installKey(workbench, key, host.id);
+  async function install(host: Host, destination: Destination): Promise<void> {
+    const outcome = await installKey(workbench, key, destination);
     toast(outcome === 'added' ? 'Key installed' : 'The key was already there');
 
     const usedAlready = hostsUsingKey(workbench, key.id).some(each => each.id === host.id);

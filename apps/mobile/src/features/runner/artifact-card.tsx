@@ -9,11 +9,14 @@ import { IconButton } from '../../ui/button';
 import { Card } from '../../ui/card';
 import { Row } from '../../ui/row';
 import { Text } from '../../ui/text';
+import { useFollowRun } from './use-follow-run';
 
 const TONES = { none: 'soft', available: 'accent', retrieved: 'ok', missing: 'warn' } as const;
 
 export function ArtifactCard({ run }: { run: Run }): ReactNode {
   const { artifacts } = useWorkbench().runner;
+  const follow = useFollowRun(run);
+  const check = (): Promise<void> => follow(() => artifacts.check(run.id));
   const { artifact, options } = run;
   if (options.artifactPath === undefined) {
     return null;
@@ -29,7 +32,7 @@ export function ArtifactCard({ run }: { run: Run }): ReactNode {
     </>
   );
   const lookAgain = run.state === 'succeeded' && (
-    <IconButton icon={RefreshCw} label="Look again" onPress={() => artifacts.check(run.id)} />
+    <IconButton icon={RefreshCw} label="Look again" onPress={check} />
   );
   return (
     <Card>

@@ -6,6 +6,7 @@ import { useAtomValue } from 'jotai';
 import { useWorkbench } from '../../app-context';
 import { Button, ButtonRow } from '../../ui/button';
 import { AnswerBar } from './answer-bar';
+import { useFollowRun } from './use-follow-run';
 import { useRunActions } from './use-run-actions';
 
 export function RunFooter({ run }: { run: Run }): ReactNode {
@@ -39,12 +40,12 @@ function FinishedButtons({ run }: { run: Run }): ReactNode {
   const { runner } = useWorkbench();
   const { runAgain } = useRunActions();
   const canRetrieve = useCanRetrieve(run);
+  const follow = useFollowRun(run);
+  const retrieve = (): Promise<void> => follow(() => runner.artifacts.retrieve(run.id));
   return (
     <ButtonRow>
       <Button grow label="Run again" variant="secondary" onPress={() => runAgain([run])} />
-      {canRetrieve && (
-        <Button grow label="Retrieve artifact" onPress={() => runner.artifacts.retrieve(run.id)} />
-      )}
+      {canRetrieve && <Button grow label="Retrieve artifact" onPress={retrieve} />}
     </ButtonRow>
   );
 }

@@ -5,10 +5,12 @@ import { useWorkbench } from '../../app-context';
 import { Button } from '../../ui/button';
 import { Notice } from '../../ui/notice';
 import { lookOf } from './run-look';
+import { useFollowRun } from './use-follow-run';
 import { useRunActions } from './use-run-actions';
 
 export function StatusNotice({ run }: { run: Run }): ReactNode {
   const { connections } = useWorkbench();
+  const follow = useFollowRun(run);
   const { detail } = statusOf(run);
   const { tone } = lookOf(run);
   if (detail === undefined) {
@@ -20,7 +22,7 @@ export function StatusNotice({ run }: { run: Run }): ReactNode {
         <Button
           grow
           label="Reconnect now"
-          onPress={() => connections.connectToFinish(run.hostId)}
+          onPress={() => follow(() => connections.connectToFinish(run.hostId))}
         />
       )}
     </Notice>

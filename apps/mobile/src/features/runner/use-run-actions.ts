@@ -1,9 +1,11 @@
 import type { Run } from '@shellhaul/workbench/runner/run';
 import { countOf, listNames } from '@shellhaul/model/wording';
+import { findMove } from '@shellhaul/workbench/connections/destination';
 import { router } from 'expo-router';
 import { useWorkbench } from '../../app-context';
 import { useDialogs } from '../../ui/dialogs/dialogs';
 import { useToast } from '../../ui/toast';
+import { askToFollow } from '../hosts/use-move';
 
 interface RunActions {
   /** Takes the runs' draft back through review, for their hosts. */
@@ -25,12 +27,16 @@ function commandOfOnly(runs: Run[]): string | undefined {
 }
 
 export function useRunActions(): RunActions {
-  const { composer, runner } = useWorkbench();
+  const { composer, library, runner } = useWorkbench();
   const dialogs = useDialogs();
   const toast = useToast();
 
   return {
     async runAgain(runs) {
+      const moves = runs.flatMap(run => findMove(library, run) ?? []);
+      if (moves.length > 0 && !await askToFollow(dialogs, moves)) {
+        return;
+      }
       const { source, batch } = runs[0]!;
       await composer.reviewAgain(source, runs.map(run => run.hostId), batch?.order ?? 'together');
       router.push('/composer/review');

@@ -15,6 +15,7 @@ import { useWorkbench } from '../../app-context';
 import { useDialogs } from '../../ui/dialogs/dialogs';
 import { useToast } from '../../ui/toast';
 import { useHostLabel } from '../hosts/use-hosts';
+import { useFollowMove } from '../hosts/use-move';
 import { THIS_PHONE, useAskConflict } from './conflict-sheet';
 
 export type TransferAction = MenuItem & { icon: LucideIcon };
@@ -37,6 +38,7 @@ export function useTransferActions(transfer: Transfer): TransferActions {
   const saveToFolder = useSaveToFolder();
   const host = useHostLabel(transfer.hostId);
   const ask = useAskConflict(direction === 'up' ? host : THIS_PHONE);
+  const follow = useFollowMove(transfer, route => transfers.redirect(id, route));
 
   async function cancel(): Promise<void> {
     const mayCancel = totals.doneBytes === 0 || await dialogs.confirm({
@@ -57,14 +59,15 @@ export function useTransferActions(transfer: Transfer): TransferActions {
   if (isLive(transfer)) {
     actions.main = { label: 'Pause', icon: Pause, onPress: () => transfers.pause(id) };
   } else if (totals.doneFiles > 0) {
-    actions.verify = { label: 'Verify', icon: ShieldCheck, onPress: () => transfers.verify(id) };
+    const onPress = (): Promise<void> => follow(() => transfers.verify(id));
+    actions.verify = { label: 'Verify', icon: ShieldCheck, onPress };
   }
   if (canContinue(transfer)) {
-    const onPress = (): Promise<void> => transfers.retry(id, ask);
+    const onPress = (): Promise<void> => follow(() => transfers.retry(id, ask));
     actions.main = state === 'paused'
       ? { label: 'Resume', icon: Play, onPress }
       : { label: 'Retry', icon: RotateCw, onPress };
-    actions.retryAlone = position => transfers.retry(id, ask, position);
+    actions.retryAlone = position => follow(() => transfers.retry(id, ask, position));
   }
   if (keptFile) {
     const share = (): Promise<void> => transfers.downloads.share(keptFile);
