@@ -3,11 +3,11 @@ import { CODE_DIGITS, CODE_LIFETIME_MINUTES } from '@shellhaul/model/api/sign-in
 import { View } from 'react-native';
 import { Button } from '../../ui/button';
 import { Section } from '../../ui/card';
+import { CodeField } from '../../ui/code-field';
 import { ScrollScreen } from '../../ui/screen';
 import { Text } from '../../ui/text';
-import { TextField } from '../../ui/text-field';
 import { useToast } from '../../ui/toast';
-import { useCodeEntry } from '../../ui/use-code-entry';
+import { useTextEntry } from '../../ui/use-text-entry';
 
 interface CodeStepProps {
   email: string;
@@ -17,12 +17,12 @@ interface CodeStepProps {
 }
 
 export function CodeStep({ email, onSubmit, onResend, onChangeEmail }: CodeStepProps): ReactNode {
-  const { field, busy, submit, clear } = useCodeEntry(onSubmit);
+  const { field, busy, submit, setText } = useTextEntry(onSubmit);
   const toast = useToast();
 
   async function resend(): Promise<void> {
     await onResend();
-    clear();
+    setText('');
     toast('New code sent');
   }
 
@@ -35,8 +35,7 @@ export function CodeStep({ email, onSubmit, onResend, onChangeEmail }: CodeStepP
         Enter the {CODE_DIGITS}-digit code that was sent to <Text>{email}</Text>.
       </Text>
       <Section padded>
-        <TextField
-          autoFocus
+        <CodeField
           label="Code"
           kind="number"
           autoComplete="one-time-code"

@@ -1,5 +1,4 @@
 import type { ReactNode } from 'react';
-import { Failure } from '@shellhaul/model/failure';
 import CloudOff from 'lucide-react-native/icons/cloud-off';
 import CreditCard from 'lucide-react-native/icons/credit-card';
 import MonitorSmartphone from 'lucide-react-native/icons/monitor-smartphone';
@@ -10,6 +9,7 @@ import { useWorkbench } from '../../app-context';
 import { Button } from '../../ui/button';
 import { Section } from '../../ui/card';
 import { useDialogs } from '../../ui/dialogs/dialogs';
+import { requireTyped } from '../../ui/dialogs/require-typed';
 import { GoneScreen } from '../../ui/gone-screen';
 import { goBack } from '../../ui/leaving';
 import { Row, ToggleRow } from '../../ui/row';
@@ -36,9 +36,7 @@ function DeleteAccount({ email }: { email: string }): ReactNode {
   const wipePhone = useWipePhone();
 
   async function deleteIfNamed(typed: string): Promise<void> {
-    if (typed.trim().toLowerCase() !== email) {
-      throw new Failure('not-confirmed', `Type ${email} to go on`);
-    }
+    requireTyped(email, typed);
     await account.delete();
     if (alsoWipe) {
       await wipePhone();

@@ -15,8 +15,8 @@ import { ScrollScreen } from '../../ui/screen';
 import { Text } from '../../ui/text';
 import { formatDateTime } from '../../ui/time';
 import { useToast } from '../../ui/toast';
+import { useLoaded } from '../../ui/use-loaded';
 import { showPlans } from '../plans/paywall';
-import { useLoaded } from '../sync/use-loaded';
 import { ServerBackups } from './server-backups';
 
 export function BackupsScreen(): ReactNode {

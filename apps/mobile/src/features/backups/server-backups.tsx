@@ -12,12 +12,12 @@ import { useCallback } from 'react';
 import { useWorkbench } from '../../app-context';
 import { Section } from '../../ui/card';
 import { EmptyState } from '../../ui/empty-state';
+import { NotLoaded } from '../../ui/not-loaded';
 import { Notice } from '../../ui/notice';
 import { Row, ToggleRow } from '../../ui/row';
 import { Text } from '../../ui/text';
 import { formatDateTime } from '../../ui/time';
-import { NotLoaded } from '../sync/not-loaded';
-import { useLoaded } from '../sync/use-loaded';
+import { useLoaded } from '../../ui/use-loaded';
 import { useSyncActions } from '../sync/use-sync-actions';
 import { useBackUpNow } from './use-back-up-now';
 

@@ -6,7 +6,7 @@ import { useAtomValue } from 'jotai';
 import SlidersHorizontal from 'lucide-react-native/icons/sliders-horizontal';
 import { useState } from 'react';
 import { useWorkbench } from '../../app-context';
-import { Button, ButtonRow } from '../../ui/button';
+import { AnswerButtons } from '../../ui/dialogs/answer-buttons';
 import { useDialogs } from '../../ui/dialogs/dialogs';
 import { Sheet } from '../../ui/dialogs/sheet';
 import { Row } from '../../ui/row';
@@ -51,10 +51,12 @@ function OptionsSheet({ initial, onClose }: OptionsSheetProps): ReactNode {
   const [form, setForm] = useState(() => optionsToForm(initial));
   const { data: options } = runOptionsFormSchema.safeParse(form);
   const footer = (
-    <ButtonRow>
-      <Button grow variant="secondary" label="Cancel" onPress={() => onClose()} />
-      <Button grow label="Done" disabled={!options} onPress={() => onClose(options)} />
-    </ButtonRow>
+    <AnswerButtons
+      label="Done"
+      disabled={!options}
+      onPress={() => onClose(options)}
+      onCancel={onClose}
+    />
   );
   return (
     <Sheet title="Run options" message="For the Runner. The terminal ignores them." footer={footer}>

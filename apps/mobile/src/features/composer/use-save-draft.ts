@@ -12,16 +12,16 @@ export function useSaveDraft(): () => Promise<void> {
   const teams = useSyncedTeams();
 
   async function saveAsNew(): Promise<void> {
-    const title = await dialogs.askText({
+    await dialogs.askText({
       title: 'Save to the Library',
       label: 'Title',
       hint: 'Saved commands can sync, so write a variable in place of a secret.',
       confirmLabel: 'Save command',
-      submit: text => saveDraftAs(workbench, text),
+      submit: async (title) => {
+        await saveDraftAs(workbench, title);
+        toast('Command saved');
+      },
     });
-    if (title !== undefined) {
-      toast('Command saved');
-    }
   }
 
   return async () => {

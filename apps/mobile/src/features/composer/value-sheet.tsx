@@ -7,8 +7,9 @@ import { listNames } from '@shellhaul/model/wording';
 import { useAtomValue } from 'jotai';
 import { useState } from 'react';
 import { useWorkbench } from '../../app-context';
-import { Button, ButtonRow } from '../../ui/button';
+import { Button } from '../../ui/button';
 import { Card } from '../../ui/card';
+import { AnswerButtons } from '../../ui/dialogs/answer-buttons';
 import { Sheet } from '../../ui/dialogs/sheet';
 import { PillSwitch } from '../../ui/pill-switch';
 import { ToggleRow } from '../../ui/row';
@@ -51,10 +52,11 @@ export function ValueSheet({ variable, onClose }: ValueSheetProps): ReactNode {
     : values.save(name, text, keeping === 'global' ? 'all' : hosts.map(host => host.id)));
 
   const footer = (
-    <ButtonRow>
-      <Button grow variant="secondary" label="Cancel" onPress={() => onClose()} />
-      <Button grow label={keeping === 'once' ? 'Use once' : 'Save value'} onPress={confirm} />
-    </ButtonRow>
+    <AnswerButtons
+      label={keeping === 'once' ? 'Use once' : 'Save value'}
+      onPress={confirm}
+      onCancel={onClose}
+    />
   );
   return (
     <Sheet title={`Value of ${name}`} footer={footer}>

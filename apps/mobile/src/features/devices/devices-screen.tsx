@@ -11,12 +11,12 @@ import { useWorkbench } from '../../app-context';
 import { IconButton } from '../../ui/button';
 import { Section } from '../../ui/card';
 import { useDialogs } from '../../ui/dialogs/dialogs';
+import { NotLoaded } from '../../ui/not-loaded';
 import { Row } from '../../ui/row';
 import { ScrollScreen } from '../../ui/screen';
 import { timeAgo, useNow } from '../../ui/time';
 import { useToast } from '../../ui/toast';
-import { NotLoaded } from '../sync/not-loaded';
-import { useLoaded } from '../sync/use-loaded';
+import { useLoaded } from '../../ui/use-loaded';
 import { OtherPhonesKeys } from './other-phones-keys';
 
 const LOST_PHONE_ADVICE = 'Lost a phone? Revoking stops its sync but cannot erase it, so also '

@@ -35,7 +35,7 @@ export function EditorMenu(props: EditorMenuProps): ReactNode {
   const fileItems = useFileMenu(place);
 
   async function goToLine(): Promise<void> {
-    const typed = await dialogs.askText({
+    const line = await dialogs.askText({
       title: 'Go to line',
       label: 'Line number',
       hint: `From 1 to ${lineCount}`,
@@ -43,8 +43,8 @@ export function EditorMenu(props: EditorMenuProps): ReactNode {
       confirmLabel: 'Go',
       submit: text => readLineNumber(text, lineCount),
     });
-    if (typed !== undefined) {
-      page()?.goToLine(readLineNumber(typed, lineCount));
+    if (line !== undefined) {
+      page()?.goToLine(line);
     }
   }
 

@@ -40,24 +40,35 @@ export function useSaving(file: OpenFile, document: TextDocument): Saving {
   };
 
   /** A failure needs no question: it stays on the screen as a notice. */
+  async function askAbout(outcome: SaveState): Promise<keyof typeof answers | undefined> {
+    switch (outcome.kind) {
+      case 'changed':
+        return ask.conflict(document.difference());
+      case 'outgrown':
+        return ask.conflict(null);
+      case 'vanished':
+        return ask.vanished();
+      case 'owner-would-change':
+        return ask.ownerWouldChange();
+      default:
+        return undefined;
+    }
+  }
+
   async function settle(saving: Promise<SaveState>): Promise<void> {
     const outcome = await saving;
     if (outcome.kind === 'saved') {
       toast(`Saved to ${names.host}`);
-    } else if (outcome.kind === 'changed' || outcome.kind === 'outgrown') {
-      const answer = await ask.conflict(outcome.kind === 'changed' ? document.difference() : null);
-      await (answer && answers[answer]());
-    } else if (outcome.kind === 'vanished') {
-      const answer = await ask.vanished();
-      await (answer && answers[answer]());
-    } else if (outcome.kind === 'owner-would-change') {
-      const answer = await ask.ownerWouldChange();
-      await (answer && answers[answer]());
+      return;
+    }
+    const answer = await askAbout(outcome);
+    if (answer) {
+      await answers[answer]();
     }
   }
 
   async function saveAs(): Promise<void> {
-    const typed = await dialogs.askText({
+    const newPath = await dialogs.askText({
       title: `Save as a new file on ${names.host}`,
       label: 'New path',
       hint: 'A file that is already there is never replaced.',
@@ -66,8 +77,8 @@ export function useSaving(file: OpenFile, document: TextDocument): Saving {
       confirmLabel: saveLabel,
       submit: text => editor.findFreePath(place, text),
     });
-    if (typed !== undefined) {
-      await settle(document.save({ sudo, newPath: await editor.findFreePath(place, typed) }));
+    if (newPath !== undefined) {
+      await settle(document.save({ sudo, newPath }));
     }
   }
 

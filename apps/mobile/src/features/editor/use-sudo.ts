@@ -13,5 +13,6 @@ export function useSudo(hostId: string): AskPassword {
     hint: 'It goes to sudo once, and is not kept.',
     kind: 'secret',
     confirmLabel: 'Continue',
+    submit: password => password,
   }) ?? null;
 }

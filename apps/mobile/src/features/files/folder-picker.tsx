@@ -14,8 +14,9 @@ import FolderPlus from 'lucide-react-native/icons/folder-plus';
 import { useMemo, useState } from 'react';
 import { View } from 'react-native';
 import { BottomEdgeContext } from '../../ui/bottom-clearance';
-import { Button, ButtonRow, IconButton } from '../../ui/button';
+import { Button, IconButton } from '../../ui/button';
 import { CardList } from '../../ui/card-list';
+import { AnswerButtons } from '../../ui/dialogs/answer-buttons';
 import { useDialogs } from '../../ui/dialogs/dialogs';
 import { EmptyState } from '../../ui/empty-state';
 import { Row } from '../../ui/row';
@@ -72,15 +73,12 @@ export function FolderPicker({ browser, entries, onClose }: FolderPickerProps): 
         />
       </BottomEdgeContext>
       <View className="px-4 pt-2">
-        <ButtonRow>
-          <Button grow variant="secondary" label="Cancel" onPress={() => onClose()} />
-          <Button
-            grow
-            label="Move here"
-            disabled={folder === source}
-            onPress={() => onClose(folder)}
-          />
-        </ButtonRow>
+        <AnswerButtons
+          label="Move here"
+          disabled={folder === source}
+          onPress={() => onClose(folder)}
+          onCancel={onClose}
+        />
       </View>
     </View>
   );

@@ -1,7 +1,6 @@
 import type { Browser } from '@shellhaul/workbench/files/browser';
 import type { ReactNode } from 'react';
 import type { RowProps } from '../../ui/row';
-import { describeError } from '@shellhaul/model/failure';
 import { completionsOf, folderBeingTyped } from '@shellhaul/workbench/files/path-completion';
 import { showName } from '@shellhaul/workbench/files/remote-name';
 import { abbreviateHome, ROOT } from '@shellhaul/workbench/files/remote-path';
@@ -11,15 +10,15 @@ import Clock from 'lucide-react-native/icons/clock';
 import HardDrive from 'lucide-react-native/icons/hard-drive';
 import House from 'lucide-react-native/icons/house';
 import X from 'lucide-react-native/icons/x';
-import { useState } from 'react';
 import { View } from 'react-native';
-import { useSingleAttempt } from '../../ui/action';
-import { Button, ButtonRow, IconButton } from '../../ui/button';
+import { IconButton } from '../../ui/button';
 import { Section } from '../../ui/card';
 import { Chip, ChipRow } from '../../ui/chip';
+import { AnswerButtons } from '../../ui/dialogs/answer-buttons';
 import { Sheet } from '../../ui/dialogs/sheet';
 import { Row } from '../../ui/row';
 import { TextField } from '../../ui/text-field';
+import { useTextEntry } from '../../ui/use-text-entry';
 import { lookOf } from './entry-look';
 import { useSideListing } from './use-side-listing';
 
@@ -31,24 +30,13 @@ interface GoToSheetProps {
 /** A typed path, with completions, above the host's bookmarks and recent folders. */
 export function GoToSheet({ browser, onClose }: GoToSheetProps): ReactNode {
   const home = useAtomValue(browser.home) ?? ROOT;
-  const [typed, setTyped] = useState('');
-  const [error, setError] = useState<string>();
-  const { attempt, busy } = useSingleAttempt();
+  const { text: typed, field, busy, setText, submit } = useTextEntry(go);
   const typedFolder = folderBeingTyped(typed, { home, folder: browser.folder });
   const { entries } = useSideListing(browser, typedFolder);
 
-  function type(text: string): void {
-    setTyped(text);
-    setError(undefined);
-  }
-
-  async function go(): Promise<void> {
-    try {
-      await browser.goTo(typed);
-      onClose();
-    } catch (failure) {
-      setError(describeError(failure));
-    }
+  async function go(path: string): Promise<void> {
+    await browser.goTo(path);
+    onClose();
   }
 
   function open(folder: string): Promise<void> {
@@ -56,12 +44,7 @@ export function GoToSheet({ browser, onClose }: GoToSheetProps): ReactNode {
     return browser.open(folder);
   }
 
-  const footer = (
-    <ButtonRow>
-      <Button grow variant="secondary" label="Cancel" onPress={onClose} />
-      <Button grow label="Go" busy={busy} onPress={() => attempt(go)} />
-    </ButtonRow>
-  );
+  const footer = <AnswerButtons label="Go" busy={busy} onPress={submit} onCancel={onClose} />;
   return (
     <Sheet title="Go to" footer={footer}>
       <View className="gap-1">
@@ -70,10 +53,7 @@ export function GoToSheet({ browser, onClose }: GoToSheetProps): ReactNode {
           kind="code"
           placeholder="/var/log or ~/app"
           enterKeyHint="go"
-          value={typed}
-          error={error}
-          onChangeText={type}
-          onSubmitEditing={() => attempt(go)}
+          {...field}
         />
         <View className="min-h-11">
           <ChipRow>
@@ -85,7 +65,7 @@ export function GoToSheet({ browser, onClose }: GoToSheetProps): ReactNode {
                 {...lookOf(entry)}
                 mono
                 label={showName(entry.name)}
-                onPress={() => type(text)}
+                onPress={() => setText(text)}
               />
             ))}
           </ChipRow>

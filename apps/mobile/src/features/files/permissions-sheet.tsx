@@ -4,7 +4,7 @@ import type { ReactNode } from 'react';
 import { nameEntries } from '@shellhaul/workbench/files/file-words';
 import { commonBits, exactMode, parseOctal, showMode, showOctal, toggleBit } from '@shellhaul/workbench/files/mode';
 import { useState } from 'react';
-import { Button, ButtonRow } from '../../ui/button';
+import { AnswerButtons } from '../../ui/dialogs/answer-buttons';
 import { Sheet } from '../../ui/dialogs/sheet';
 import { feelSelection } from '../../ui/haptics';
 import { TextField } from '../../ui/text-field';
@@ -50,12 +50,7 @@ export function PermissionsSheet({ host, entries, onClose }: PermissionsSheetPro
     }
   }
 
-  const footer = (
-    <ButtonRow>
-      <Button grow variant="secondary" label="Cancel" onPress={() => onClose()} />
-      <Button grow label="Apply" onPress={apply} />
-    </ButtonRow>
-  );
+  const footer = <AnswerButtons label="Apply" onPress={apply} onCancel={onClose} />;
   return (
     <Sheet
       title="Permissions"

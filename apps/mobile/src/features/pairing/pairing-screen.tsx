@@ -6,14 +6,14 @@ import { useAtomValue } from 'jotai';
 import { useWorkbench } from '../../app-context';
 import { Button } from '../../ui/button';
 import { Section } from '../../ui/card';
+import { CodeField } from '../../ui/code-field';
 import { useDialogs } from '../../ui/dialogs/dialogs';
 import { goBack } from '../../ui/leaving';
 import { Notice } from '../../ui/notice';
 import { ScrollScreen } from '../../ui/screen';
 import { Text } from '../../ui/text';
-import { TextField } from '../../ui/text-field';
 import { useToast } from '../../ui/toast';
-import { useCodeEntry } from '../../ui/use-code-entry';
+import { useTextEntry } from '../../ui/use-text-entry';
 import { useSyncActions } from '../sync/use-sync-actions';
 
 const WARNING = 'It will be able to read and change your hosts and commands, but no password or '
@@ -28,7 +28,7 @@ export function PairingScreen(): ReactNode {
   const { turnOn } = useSyncActions();
   const dialogs = useDialogs();
   const toast = useToast();
-  const { field, busy, submit } = useCodeEntry(pair);
+  const { field, busy, submit } = useTextEntry(pair);
 
   function askAbout({ name, networkAddress }: AskingBrowser): Promise<boolean> {
     const message = `It asks from ${networkAddress}. ${WARNING}`;
@@ -54,8 +54,7 @@ export function PairingScreen(): ReactNode {
         On your computer, open <Text selectable>{address}</Text> and enter its code here.
       </Text>
       <Section padded>
-        <TextField
-          autoFocus
+        <CodeField
           label="Pairing code"
           kind="code"
           autoCapitalize="characters"

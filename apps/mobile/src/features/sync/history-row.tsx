@@ -3,7 +3,8 @@ import type { ReactNode } from 'react';
 import { countOf } from '@shellhaul/model/wording';
 import { recordName, TYPE_NAMES } from '@shellhaul/sync/record-words';
 import { useWorkbench } from '../../app-context';
-import { Button, ButtonRow } from '../../ui/button';
+import { Button } from '../../ui/button';
+import { AnswerButtons } from '../../ui/dialogs/answer-buttons';
 import { useDialogs } from '../../ui/dialogs/dialogs';
 import { Sheet } from '../../ui/dialogs/sheet';
 import { Row } from '../../ui/row';
@@ -70,10 +71,7 @@ function HistorySheet({ entry, among, onClose }: HistorySheetProps): ReactNode {
           onPress={() => onClose(together)}
         />
       )}
-      <ButtonRow>
-        <Button grow variant="secondary" label="Cancel" onPress={() => onClose()} />
-        <Button grow label="Restore" onPress={() => onClose([entry])} />
-      </ButtonRow>
+      <AnswerButtons label="Restore" onPress={() => onClose([entry])} onCancel={onClose} />
     </>
   );
   return (

@@ -10,11 +10,11 @@ import { useCallback, useState } from 'react';
 import { useWorkbench } from '../../app-context';
 import { CardList } from '../../ui/card-list';
 import { EmptyState, NoMatches } from '../../ui/empty-state';
+import { NotLoaded } from '../../ui/not-loaded';
 import { Screen, Toolbar } from '../../ui/screen';
 import { SearchBox } from '../../ui/search-box';
+import { useLoaded } from '../../ui/use-loaded';
 import { HistoryRow } from './history-row';
-import { NotLoaded } from './not-loaded';
-import { useLoaded } from './use-loaded';
 
 export function RecentlyDeletedScreen(): ReactNode {
   const { library } = useWorkbench();

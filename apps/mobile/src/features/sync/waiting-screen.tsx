@@ -11,8 +11,8 @@ import { EmptyState } from '../../ui/empty-state';
 import { Row } from '../../ui/row';
 import { Screen } from '../../ui/screen';
 import { formatDateTime } from '../../ui/time';
+import { useLoaded } from '../../ui/use-loaded';
 import { RECORD_ICONS } from './looks';
-import { useLoaded } from './use-loaded';
 
 export function WaitingScreen(): ReactNode {
   const { library } = useWorkbench();

@@ -6,8 +6,8 @@ import Users from 'lucide-react-native/icons/users';
 import { Button } from '../../ui/button';
 import { EmptyState } from '../../ui/empty-state';
 import { goBack } from '../../ui/leaving';
+import { NotLoaded } from '../../ui/not-loaded';
 import { ScrollScreen } from '../../ui/screen';
-import { NotLoaded } from '../sync/not-loaded';
 import { useTeamList } from './use-teams';
 
 interface TeamGateProps {

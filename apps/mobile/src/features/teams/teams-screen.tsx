@@ -13,12 +13,12 @@ import { Button, ButtonRow, IconButton } from '../../ui/button';
 import { Section } from '../../ui/card';
 import { useDialogs } from '../../ui/dialogs/dialogs';
 import { EmptyState } from '../../ui/empty-state';
+import { NotLoaded } from '../../ui/not-loaded';
 import { Row } from '../../ui/row';
 import { ScrollScreen } from '../../ui/screen';
 import { Text } from '../../ui/text';
 import { formatDate } from '../../ui/time';
 import { useToast } from '../../ui/toast';
-import { NotLoaded } from '../sync/not-loaded';
 import { StaleNotice } from './team-notices';
 import { useTeamList } from './use-teams';
 

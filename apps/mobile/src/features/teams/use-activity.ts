@@ -1,8 +1,8 @@
 import type { ActivityFilter, ActivityPage, AuditEvent } from '@shellhaul/model/api/activity';
-import type { Loaded } from '../sync/use-loaded';
+import type { Loaded } from '../../ui/use-loaded';
 import { useCallback, useMemo, useState } from 'react';
 import { useWorkbench } from '../../app-context';
-import { useLoaded } from '../sync/use-loaded';
+import { useLoaded } from '../../ui/use-loaded';
 
 interface Activity {
   events: AuditEvent[];

@@ -1,8 +1,8 @@
-import type { InviteAnswer, Team } from '@shellhaul/model/api/teams';
-import { Failure } from '@shellhaul/model/failure';
+import type { Team } from '@shellhaul/model/api/teams';
 import { router } from 'expo-router';
 import { useWorkbench } from '../../app-context';
 import { useDialogs } from '../../ui/dialogs/dialogs';
+import { requireTyped } from '../../ui/dialogs/require-typed';
 import { useToast } from '../../ui/toast';
 
 type TeamActions = Record<'invite' | 'rename' | 'leave' | 'remove', () => Promise<void>>;
@@ -13,16 +13,13 @@ export function useTeamActions(team: Team): TeamActions {
   const toast = useToast();
 
   async function invite(): Promise<void> {
-    let invitation: InviteAnswer | undefined;
-    await dialogs.askText({
+    const invitation = await dialogs.askText({
       title: `Invite to ${team.name}`,
       message: 'They join as a member, and need no subscription of their own.',
       label: 'Email',
       kind: 'email',
       confirmLabel: 'Send',
-      submit: async (email) => {
-        invitation = await teams.invite(team.id, email);
-      },
+      submit: email => teams.invite(team.id, email),
     });
     if (invitation?.wasMailed) {
       toast('Invitation sent');
@@ -58,9 +55,7 @@ export function useTeamActions(team: Team): TeamActions {
   }
 
   async function deleteIfNamed(typed: string): Promise<void> {
-    if (typed.trim().toLowerCase() !== team.name.toLowerCase()) {
-      throw new Failure('not-confirmed', `Type ${team.name} to go on`);
-    }
+    requireTyped(team.name, typed);
     await teams.delete(team.id);
     toast('Team deleted');
     router.dismissTo('/teams');

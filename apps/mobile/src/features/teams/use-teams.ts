@@ -1,10 +1,10 @@
 import type { Workspace } from '@shellhaul/model/api/sync';
 import type { TeamList } from '@shellhaul/model/api/teams';
-import type { Loaded } from '../sync/use-loaded';
+import type { Loaded } from '../../ui/use-loaded';
 import { useAtomValue } from 'jotai';
 import { useCallback } from 'react';
 import { useWorkbench } from '../../app-context';
-import { useLoaded } from '../sync/use-loaded';
+import { useLoaded } from '../../ui/use-loaded';
 
 export interface Loading {
   state: Loaded<void>;

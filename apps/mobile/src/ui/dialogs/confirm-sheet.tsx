@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
-import { Button, ButtonRow } from '../button';
 import { CodeBlock } from '../code-block';
+import { AnswerButtons } from './answer-buttons';
 import { Sheet } from './sheet';
 
 export interface ConfirmRequest {
@@ -18,13 +18,15 @@ interface ConfirmSheetProps extends ConfirmRequest {
 }
 
 export function ConfirmSheet(props: ConfirmSheetProps): ReactNode {
-  const { title, message, code, confirmLabel, cancelLabel = 'Cancel', onClose } = props;
-  const variant = props.destructive ? 'danger' : 'primary';
+  const { title, message, code, confirmLabel, cancelLabel, destructive, onClose } = props;
   const footer = (
-    <ButtonRow>
-      <Button grow variant="secondary" label={cancelLabel} onPress={() => onClose(false)} />
-      <Button grow variant={variant} label={confirmLabel} onPress={() => onClose(true)} />
-    </ButtonRow>
+    <AnswerButtons
+      variant={destructive ? 'danger' : 'primary'}
+      label={confirmLabel}
+      cancelLabel={cancelLabel}
+      onPress={() => onClose(true)}
+      onCancel={() => onClose(false)}
+    />
   );
   return (
     <Sheet title={title} message={message} footer={footer}>

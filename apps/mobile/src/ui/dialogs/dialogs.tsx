@@ -22,7 +22,8 @@ export interface Dialogs {
   tell: (title: string, message: string) => Promise<void>;
   confirm: (request: ConfirmRequest) => Promise<boolean>;
   choose: <Value>(request: ChoiceRequest<Value>) => Promise<Value | undefined>;
-  askText: (request: TextRequest) => Promise<string | undefined>;
+  /** Resolves to what the request's `submit` made of the text. */
+  askText: <Result>(request: TextRequest<Result>) => Promise<Result | undefined>;
 }
 
 export function useDialogs(): Dialogs {

@@ -1,13 +1,11 @@
 import type { ReactNode } from 'react';
 import type { TextFieldProps } from '../text-field';
-import { describeError } from '@shellhaul/model/failure';
-import { useState } from 'react';
-import { useSingleAttempt } from '../action';
-import { Button, ButtonRow } from '../button';
 import { TextField } from '../text-field';
+import { useTextEntry } from '../use-text-entry';
+import { AnswerButtons } from './answer-buttons';
 import { Sheet } from './sheet';
 
-export interface TextRequest
+export interface TextRequest<Result>
   extends Pick<TextFieldProps, 'label' | 'hint' | 'kind' | 'placeholder'> {
   title: string;
   message?: string;
@@ -15,49 +13,29 @@ export interface TextRequest
   confirmLabel: string;
   destructive?: boolean;
   /** Does the work. If it fails, the sheet stays open with the text, and the reason beside it. */
-  submit?: (text: string) => unknown;
+  submit: (text: string) => Result | Promise<Result>;
 }
 
-export function TextSheet(props: TextRequest & { onClose: (text?: string) => void }): ReactNode {
-  const { title, message, initial, confirmLabel, destructive, submit, onClose, ...field } = props;
-  const [text, setText] = useState(initial ?? '');
-  const [error, setError] = useState<string>();
-  const { attempt, busy } = useSingleAttempt();
+interface TextSheetProps<Result> extends TextRequest<Result> {
+  onClose: (result?: Result) => void;
+}
 
-  async function confirm(): Promise<void> {
-    try {
-      await submit?.(text);
-      onClose(text);
-    } catch (failure) {
-      setError(describeError(failure));
-    }
-  }
+export function TextSheet<Result>(props: TextSheetProps<Result>): ReactNode {
+  const { title, message, initial, confirmLabel, destructive, submit, onClose, ...field } = props;
+  const entry = useTextEntry(async text => onClose(await submit(text)), initial);
 
   const footer = (
-    <ButtonRow>
-      <Button grow variant="secondary" label="Cancel" onPress={() => onClose()} />
-      <Button
-        grow
-        variant={destructive ? 'danger' : 'primary'}
-        label={confirmLabel}
-        busy={busy}
-        onPress={() => attempt(confirm)}
-      />
-    </ButtonRow>
+    <AnswerButtons
+      variant={destructive ? 'danger' : 'primary'}
+      label={confirmLabel}
+      busy={entry.busy}
+      onPress={entry.submit}
+      onCancel={onClose}
+    />
   );
   return (
     <Sheet title={title} message={message} footer={footer}>
-      <TextField
-        {...field}
-        autoFocus
-        value={text}
-        error={error}
-        onChangeText={(next) => {
-          setText(next);
-          setError(undefined);
-        }}
-        onSubmitEditing={() => attempt(confirm)}
-      />
+      <TextField autoFocus {...field} {...entry.field} />
     </Sheet>
   );
 }

@@ -4,9 +4,9 @@ import MessageSquareLock from 'lucide-react-native/icons/message-square-lock';
 import { useState } from 'react';
 import { useAttempt } from '../../../ui/action';
 import { CodeBlock } from '../../../ui/code-block';
+import { AnswerButtons } from '../../../ui/dialogs/answer-buttons';
 import { Sheet } from '../../../ui/dialogs/sheet';
 import { TextField } from '../../../ui/text-field';
-import { AnswerButtons } from './answer-buttons';
 
 /** The server's own questions, such as for a one-time code. Its words never pass for ours. */
 export function ChallengeSheet({ prompt }: { prompt: Prompt<'challenge'> }): ReactNode {

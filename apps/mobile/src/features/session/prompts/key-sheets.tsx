@@ -1,14 +1,13 @@
 import type { Prompt } from '@shellhaul/workbench/connections/prompts';
 import type { ReactNode } from 'react';
-import { describeError } from '@shellhaul/model/failure';
 import KeyRound from 'lucide-react-native/icons/key-round';
-import { useState } from 'react';
-import { useAttempt, useSingleAttempt } from '../../../ui/action';
+import { useAttempt } from '../../../ui/action';
+import { AnswerButtons } from '../../../ui/dialogs/answer-buttons';
 import { ChoiceSheet } from '../../../ui/dialogs/choice-sheet';
 import { Sheet } from '../../../ui/dialogs/sheet';
 import { nextPaint } from '../../../ui/next-paint';
 import { TextField } from '../../../ui/text-field';
-import { AnswerButtons } from './answer-buttons';
+import { useTextEntry } from '../../../ui/use-text-entry';
 
 export function KeySheet({ prompt }: { prompt: Prompt<'key'> }): ReactNode {
   const attempt = useAttempt();
@@ -25,22 +24,19 @@ export function KeySheet({ prompt }: { prompt: Prompt<'key'> }): ReactNode {
 }
 
 export function PassphraseSheet({ prompt }: { prompt: Prompt<'passphrase'> }): ReactNode {
-  const [passphrase, setPassphrase] = useState('');
-  const [error, setError] = useState<string>();
-  const { attempt, busy } = useSingleAttempt();
+  const { field, busy, submit } = useTextEntry(unlock);
 
-  async function unlock(): Promise<void> {
-    setError(undefined);
+  async function unlock(passphrase: string): Promise<void> {
     // Unlocking holds the JavaScript thread for seconds, so the button has to say so first.
     await nextPaint();
-    await prompt.answer(passphrase).catch(failure => setError(describeError(failure)));
+    await prompt.answer(passphrase);
   }
 
   const footer = (
     <AnswerButtons
       label={busy ? 'Unlocking…' : 'Unlock'}
       busy={busy}
-      onPress={() => attempt(unlock)}
+      onPress={submit}
       onCancel={prompt.decline}
     />
   );
@@ -56,10 +52,7 @@ export function PassphraseSheet({ prompt }: { prompt: Prompt<'passphrase'> }): R
         kind="secret"
         label="Passphrase"
         enterKeyHint="go"
-        value={passphrase}
-        error={error}
-        onChangeText={setPassphrase}
-        onSubmitEditing={() => attempt(unlock)}
+        {...field}
       />
     </Sheet>
   );

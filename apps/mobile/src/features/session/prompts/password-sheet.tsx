@@ -4,10 +4,10 @@ import LockKeyhole from 'lucide-react-native/icons/lock-keyhole';
 import { useState } from 'react';
 import { useAttempt } from '../../../ui/action';
 import { Card } from '../../../ui/card';
+import { AnswerButtons } from '../../../ui/dialogs/answer-buttons';
 import { Sheet } from '../../../ui/dialogs/sheet';
 import { ToggleRow } from '../../../ui/row';
 import { TextField } from '../../../ui/text-field';
-import { AnswerButtons } from './answer-buttons';
 
 const NOTES: Record<Offered, { hint?: string; error?: string }> = {
   'nothing': {},

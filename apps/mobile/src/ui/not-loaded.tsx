@@ -1,9 +1,9 @@
 import type { ReactNode } from 'react';
 import type { Loaded } from './use-loaded';
 import CloudAlert from 'lucide-react-native/icons/cloud-alert';
-import { Button } from '../../ui/button';
-import { EmptyState } from '../../ui/empty-state';
-import { LoadingState } from '../../ui/spinner';
+import { Button } from './button';
+import { EmptyState } from './empty-state';
+import { LoadingState } from './spinner';
 
 interface NotLoadedProps {
   /** Such as "your backups". */
