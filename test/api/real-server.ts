@@ -98,8 +98,7 @@ export class RealServer implements TestServer {
   issueInvitation(teamId: string, actor: Actor, email: string): Promise<string> {
     return this.backDoor.transaction(async (queries) => {
       await lockTeam(queries, teamId);
-      const { id } = await invite({ queries, teamId, actor, now: this.now() }, email);
-      return id;
+      return invite({ queries, teamId, actor, now: this.now() }, email);
     });
   }
 

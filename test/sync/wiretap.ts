@@ -2,7 +2,8 @@ import type { IncomingMessage, ServerResponse } from 'node:http';
 import type { AddressInfo } from 'node:net';
 import { once } from 'node:events';
 import { createServer } from 'node:http';
-import { text } from 'node:stream/consumers';
+import { buffer } from 'node:stream/consumers';
+import { bodyText } from '../api/body-text';
 
 const ABOUT_ONE_HOP = /^(?:host|connection|keep-alive|content-length|\w+-encoding)$/;
 
@@ -60,7 +61,7 @@ export class Wiretap {
   private async forward(request: IncomingMessage, response: ServerResponse): Promise<void> {
     const { method, url = '', rawHeaders } = request;
     const route = `${method} ${url.split('?')[0]}`;
-    const body = await text(request);
+    const body = bodyText(await buffer(request), request.headers['content-encoding']);
     const exchange: Exchange = { route, body, request: [url, ...rawHeaders, body].join('\n') };
     this.exchanges.push(exchange);
 

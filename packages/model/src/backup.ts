@@ -75,11 +75,19 @@ export function checkBackup(value: unknown): BackupDocument {
   if (!document.success) {
     throw damaged(describeIssue(document.error));
   }
-  const records = document.data.records.map(checkEntry);
+  return { ...document.data, records: requireDistinct(document.data.records.map(checkEntry)) };
+}
+
+/** The whole of a backup that came in parts, each of which has been checked. */
+export function joinBackup(earlier: BackupRecord[], lastPart: BackupDocument): BackupDocument {
+  return { ...lastPart, records: requireDistinct([...earlier, ...lastPart.records]) };
+}
+
+function requireDistinct(records: BackupRecord[]): BackupRecord[] {
   if (new Set(records.map(record => record.id)).size < records.length) {
     throw damaged('Two of its records have the same id');
   }
-  return { ...document.data, records };
+  return records;
 }
 
 /** A backup of the live records among `records`, which are one workspace's. */

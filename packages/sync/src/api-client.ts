@@ -1,5 +1,5 @@
 import type { Account } from '@shellhaul/model/api/account';
-import type { BackupKind, BackupSummary } from '@shellhaul/model/api/backups';
+import type { BackupKind, BackupPlace, BackupSummary } from '@shellhaul/model/api/backups';
 import type { Device } from '@shellhaul/model/api/devices';
 import type { VerifyAnswer, VerifyRequest } from '@shellhaul/model/api/sign-in';
 import type { PullAnswer, PushAnswer, PushedRecord } from '@shellhaul/model/api/sync';
@@ -13,6 +13,7 @@ import { pullAnswerSchema, pushAnswerSchema } from '@shellhaul/model/api/sync';
 import { checkBackup } from '@shellhaul/model/backup';
 import { z } from 'zod';
 import { call } from './http';
+import { RetryKeys } from './retry-keys';
 
 const nothing = z.void();
 
@@ -21,6 +22,7 @@ export class ApiClient {
   constructor(
     private readonly endpoint: Endpoint,
     private readonly onFailure?: (error: unknown) => Promise<void>,
+    private readonly retryKeys: RetryKeys = new RetryKeys(),
   ) {}
 
   requestCode(email: string): Promise<void> {
@@ -28,11 +30,11 @@ export class ApiClient {
   }
 
   verifyCode(body: VerifyRequest): Promise<VerifyAnswer> {
-    return this.call({ method: 'POST', path: '/auth/verify', body, answer: verifyAnswerSchema });
+    return this.change({ method: 'POST', path: '/auth/verify', body, answer: verifyAnswerSchema });
   }
 
   signOut(): Promise<void> {
-    return this.call({ method: 'POST', path: '/auth/sign-out', answer: nothing });
+    return this.change({ method: 'POST', path: '/auth/sign-out', answer: nothing });
   }
 
   readAccount(signal?: AbortSignal): Promise<Account> {
@@ -40,7 +42,7 @@ export class ApiClient {
   }
 
   deleteAccount(): Promise<void> {
-    return this.call({ method: 'DELETE', path: '/account', answer: nothing });
+    return this.change({ method: 'DELETE', path: '/account', answer: nothing });
   }
 
   async listDevices(): Promise<Device[]> {
@@ -53,7 +55,7 @@ export class ApiClient {
   }
 
   revokeDevice(id: string): Promise<void> {
-    return this.call({ method: 'DELETE', path: `/devices/${id}`, answer: nothing });
+    return this.change({ method: 'DELETE', path: `/devices/${id}`, answer: nothing });
   }
 
   /** With `wait`, the server holds the request until it has a change, for up to 10 seconds. */
@@ -65,14 +67,25 @@ export class ApiClient {
 
   push(records: PushedRecord[], cursor: string, signal?: AbortSignal): Promise<PushAnswer> {
     const body = { records, cursor };
-    return this.call({ method: 'POST', path: '/sync', body, answer: pushAnswerSchema, signal });
+    const answer = pushAnswerSchema;
+    return this.call({ method: 'POST', path: '/sync', body, answer, signal, isLarge: true });
   }
 
-  createBackup(document: BackupDocument, kind: BackupKind): Promise<BackupSummary> {
-    return this.call({
+  sendBackupPart(body: BackupDocument, query: BackupPlace): Promise<void> {
+    const path = '/backups/parts';
+    return this.call({ method: 'POST', path, query, body, answer: nothing, isLarge: true });
+  }
+
+  /** With `place`, the document is the last part, and follows those that were sent before. */
+  createBackup(
+    document: BackupDocument,
+    kind: BackupKind,
+    place?: BackupPlace,
+  ): Promise<BackupSummary> {
+    return this.change({
       method: 'POST',
       path: '/backups',
-      query: { kind },
+      query: { kind, ...place },
       body: document,
       answer: backupSummarySchema,
       isLarge: true,
@@ -88,6 +101,11 @@ export class ApiClient {
     const answer = z.looseObject({});
     const path = `/backups/${id}`;
     return checkBackup(await this.call({ method: 'GET', path, answer, isLarge: true }));
+  }
+
+  /** For a request that must take effect once, though its answer is lost and the user retries. */
+  change<Answer>(request: ApiRequest<Answer>): Promise<Answer> {
+    return this.retryKeys.send(request, retryKey => this.call({ ...request, retryKey }));
   }
 
   async call<Answer>(request: ApiRequest<Answer>): Promise<Answer> {

@@ -11,7 +11,7 @@ export async function fetchAdapter(config: InternalAxiosRequestConfig): Promise<
   const { status, statusText, headers, body } = await fetch(axios.getUri(config), {
     method: config.method?.toUpperCase(),
     headers: config.headers.toJSON(true),
-    body: config.data as string | undefined,
+    body: config.data as string | ArrayBuffer | undefined,
     signal: config.signal as AbortSignal | undefined,
     credentials: config.withCredentials === false ? 'omit' : 'same-origin',
     redirect: 'manual',

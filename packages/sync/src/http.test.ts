@@ -1,3 +1,4 @@
+import { randomBytes } from 'node:crypto';
 import { once } from 'node:events';
 import { createServer } from 'node:http';
 import { inspect } from 'node:util';
@@ -104,7 +105,7 @@ describe('a backup on a slow link', () => {
   }
 
   it('has longer to go up the larger it is', async () => {
-    const large = { ...backup, records: ['x'.repeat(500_000)] };
+    const large = { ...backup, records: [randomBytes(375_000).toString('base64')] };
 
     expect(await slowClient([60], summary).createBackup(large, 'manual')).toEqual(summary);
   });

@@ -1,14 +1,17 @@
 import type { AxiosAdapter, AxiosResponse } from 'axios';
 import type { z } from 'zod';
 import { errorAnswerSchema } from '@shellhaul/model/api/errors';
+import { RETRY_KEY_HEADER } from '@shellhaul/model/api/request';
 import { cancelled } from '@shellhaul/model/cancellation';
 import { Failure } from '@shellhaul/model/failure';
 import axios from 'axios';
+import { gzipSync } from 'fflate';
 import { fetchAdapter } from './fetch-adapter';
 import { Timeout } from './timeout';
 
 const REQUEST_TIMEOUT_MS = 15_000;
-const SLOWEST_UPLOAD_BYTES_PER_SECOND = 8000;
+const SLOWEST_UPLOAD_BYTES_PER_SECOND = 5000;
+const GZIPPED_JSON = { 'Content-Type': 'application/json', 'Content-Encoding': 'gzip' };
 
 /** A server, and how to prove who is asking. */
 export interface Endpoint {
@@ -27,8 +30,9 @@ export interface ApiRequest<Answer> {
   body?: unknown;
   answer: z.ZodType<Answer>;
   signal?: AbortSignal;
-  /** It may need minutes on a slow link, so its time grows with the bytes that it moves. */
+  /** Its body is compressed, and its answer may take for as long as bytes keep arriving. */
   isLarge?: boolean;
+  retryKey?: string;
 }
 
 /**
@@ -54,17 +58,22 @@ export async function call<Answer>(
 
 async function send(
   { serverUrl, readToken, timeoutMs = REQUEST_TIMEOUT_MS, adapter = fetchAdapter }: Endpoint,
-  { method, path, query, body, signal, isLarge }: ApiRequest<unknown>,
+  { method, path, query, body, signal, isLarge, retryKey }: ApiRequest<unknown>,
 ): Promise<AxiosResponse<unknown>> {
-  const headers = readToken ? { Authorization: `Bearer ${await readToken()}` } : {};
-  const timeout = new Timeout(isLarge ? timeoutMs + uploadMs(body) : timeoutMs);
+  const compressed = isLarge && body !== undefined ? compress(body) : undefined;
+  const headers = {
+    ...readToken && { Authorization: `Bearer ${await readToken()}` },
+    ...retryKey && { [RETRY_KEY_HEADER]: retryKey },
+    ...compressed && GZIPPED_JSON,
+  };
+  const timeout = new Timeout(Math.max(timeoutMs, uploadMs(compressed?.length ?? 0)));
   try {
     return await axios.request({
       baseURL: serverUrl,
       url: path,
       method,
       params: query,
-      data: body,
+      data: compressed ?? body,
       headers,
       adapter,
       validateStatus: null,
@@ -84,9 +93,13 @@ async function send(
   }
 }
 
+function compress(body: unknown): Uint8Array {
+  return gzipSync(new TextEncoder().encode(JSON.stringify(body)));
+}
+
 /** fetch does not tell how an upload is going, so it gets the time that a slow link needs. */
-function uploadMs(body: unknown = null): number {
-  return Math.floor(JSON.stringify(body).length / SLOWEST_UPLOAD_BYTES_PER_SECOND) * 1000;
+function uploadMs(bytes: number): number {
+  return bytes / SLOWEST_UPLOAD_BYTES_PER_SECOND * 1000;
 }
 
 function badAnswer(status: number): Failure {

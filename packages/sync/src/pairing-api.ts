@@ -18,5 +18,5 @@ export async function lookUpPairing(api: ApiClient, typedCode: string): Promise<
 }
 
 export function confirmPairing(api: ApiClient, code: string): Promise<void> {
-  return api.call({ method: 'POST', path: '/pairing/confirm', body: { code }, answer: z.void() });
+  return api.change({ method: 'POST', path: '/pairing/confirm', body: { code }, answer: z.void() });
 }

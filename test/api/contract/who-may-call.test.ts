@@ -58,6 +58,7 @@ const STATUSES = {
   'GET /sync':             [200,  401,     401,    200,  401,    403,    200],
   'POST /sync':            [200,  401,     401,    200,  401,    403,    200],
   'POST /backups':         [201,  401,     401,    201,  401,    403,    403],
+  'POST /backups/parts':   [204,  401,     401,    204,  401,    403,    403],
   'GET /backups':          [200,  401,     401,    200,  401,    403,    403],
   'GET /backups/:id':      [200,  401,     401,    404,  401,    403,    403],
 };
@@ -105,9 +106,11 @@ describe.each(BOTH_SERVERS)('on %s', (_name, start) => {
       'POST /pairing/confirm': () => new ApiBrowser(server.url).askForCode(),
       'POST /sync': () => ({ records: [{ ...owner.host(), id: host.id, updatedAt: stamp(1) }] }),
       'POST /backups': () => createBackup([], stamp(0)),
+      'POST /backups/parts': () => createBackup([], stamp(0)),
     };
     const line = route.replace(':id', route.includes('/backups/') ? backup.id : deviceId);
-    return send(server.url, line, { ...proof, body: await bodies[route]?.() });
+    const query = route === 'POST /backups/parts' ? `?upload=${backup.id}&position=0` : '';
+    return send(server.url, line + query, { ...proof, body: await bodies[route]?.() });
   }
 
   describe.each(Object.entries(STATUSES))('%s', (route, statuses) => {

@@ -5,9 +5,9 @@ import { Buffer } from 'node:buffer';
 import { URLSearchParams } from 'node:url';
 import { ERROR_STATUS, isRefusal, notFound, refusal } from '@shellhaul/model/api/errors';
 import { requirePermission } from '@shellhaul/model/api/permissions';
-import { bodyTooLarge, MAX_BODY_BYTES } from '@shellhaul/model/api/request';
+import { bodyTooLarge, MAX_BODY_BYTES, RETRY_WINDOW_MS } from '@shellhaul/model/api/request';
 import { deleteAccount, readAccount } from './account';
-import { listBackups, readBackup, storeBackup } from './backups';
+import { listBackups, readBackup, storeBackup, storeBackupPart } from './backups';
 import { listDevices, renameDevice, revokeDevice } from './devices';
 import { confirmPairing, lookUpPairing, offerPairing, readPairing } from './pairing';
 import { sendCode, signOut, verifyCode } from './sign-in';
@@ -33,6 +33,7 @@ const HANDLERS: Record<ServedRoute, (call: Call) => Answer | Promise<Answer>> = 
   'GET /sync': pull,
   'POST /sync': push,
   'POST /backups': storeBackup,
+  'POST /backups/parts': storeBackupPart,
   'GET /backups': listBackups,
   'GET /backups/:id': readBackup,
 };
@@ -42,6 +43,7 @@ export interface RawRequest extends Pick<Call, 'cookie' | 'userAgent'> {
   /** The path and query, such as `/sync?wait=1`. */
   url: string;
   authorization: string | undefined;
+  retryKey: string | undefined;
   text: string;
   signal: AbortSignal | undefined;
 }
@@ -63,7 +65,7 @@ function readBody(route: Route, text: string): unknown {
 
 function dispatch(store: MemoryStore, request: RawRequest): Answer | Promise<Answer> {
   const [path = '', query] = request.url.split('?');
-  const [, collection, id] = /^(\/devices|\/backups)\/([^/]+)$/.exec(path) ?? [];
+  const [, collection, id] = /^(\/devices|\/backups)\/(?!parts$)([^/]+)$/.exec(path) ?? [];
   const route = `${request.method.toUpperCase()} ${id ? `${collection}/:id` : path}` as ServedRoute;
   if (!(route in HANDLERS)) {
     throw notFound('route');
@@ -90,13 +92,28 @@ function dispatch(store: MemoryStore, request: RawRequest): Answer | Promise<Ans
   });
 }
 
+async function dispatchOnce(store: MemoryStore, request: RawRequest): Promise<Answer> {
+  const { retryKey, method, url, authorization, cookie, text } = request;
+  if (retryKey === undefined) {
+    return dispatch(store, request);
+  }
+  const id = [retryKey, method, url, authorization ?? cookie ?? text].join(' ');
+  const nowMs = store.now().getTime();
+  let receipt = store.receipts.get(id);
+  if (!receipt || receipt.expiresAtMs <= nowMs) {
+    receipt = { answer: dispatch(store, request), expiresAtMs: nowMs + RETRY_WINDOW_MS };
+    store.receipts.set(id, receipt);
+  }
+  return receipt.answer;
+}
+
 /** Takes and gives text, so that a client never shares an object with the store. */
 export async function answer(
   store: MemoryStore,
   request: RawRequest,
 ): Promise<{ status: number; text: string; cookie?: string }> {
   try {
-    const { status, body, cookie } = await dispatch(store, request);
+    const { status, body, cookie } = await dispatchOnce(store, request);
     return { status, text: JSON.stringify(body) ?? '', cookie };
   } catch (error) {
     if (!isRefusal(error)) {

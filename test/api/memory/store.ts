@@ -4,7 +4,8 @@ import type { Device } from '@shellhaul/model/api/devices';
 import type { AskingBrowser } from '@shellhaul/model/api/pairing';
 import type { Held } from '@shellhaul/model/api/settle-push';
 import type { VerifyAnswer } from '@shellhaul/model/api/sign-in';
-import type { BackupDocument } from '@shellhaul/model/backup';
+import type { BackupDocument, BackupRecord } from '@shellhaul/model/backup';
+import type { Answer } from './call';
 import { randomUUID } from 'node:crypto';
 import { EventEmitter } from 'node:events';
 import { NO_ENTITLEMENT, trialEnd } from '@shellhaul/model/access';
@@ -14,6 +15,8 @@ export interface StoredDevice extends Omit<Device, 'isCurrent'> {
   token: string;
   publicIdentityKey?: string;
   pairedBy?: string;
+  /** The start of the backup that it is sending, by each part's position. */
+  upload?: { id: string; parts: Record<number, BackupRecord[]> };
 }
 
 export interface StoredUser {
@@ -54,6 +57,8 @@ export class MemoryStore {
   readonly inbox = new Map<string, string>();
   /** The browsers that show a code, by the token in their cookie. */
   readonly pairings = new Map<string, StoredPairing>();
+  /** The answers to repeat if their requests are retried. */
+  readonly receipts = new Map<string, { answer: Answer | Promise<Answer>; expiresAtMs: number }>();
   /** Emits `change` to wake the long polls. */
   readonly events = new EventEmitter().setMaxListeners(0);
 

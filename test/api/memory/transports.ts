@@ -1,8 +1,10 @@
 import type { AxiosAdapter } from 'axios';
 import type { RequestListener } from 'node:http';
 import type { MemoryStore } from './store';
-import { text as readText } from 'node:stream/consumers';
+import { buffer } from 'node:stream/consumers';
+import { RETRY_KEY_HEADER } from '@shellhaul/model/api/request';
 import axios, { AxiosError } from 'axios';
+import { bodyText } from '../body-text';
 import { answer } from './router';
 
 const JSON_HEADERS = { 'content-type': 'application/json', 'cache-control': 'no-store' };
@@ -14,7 +16,8 @@ export function axiosAdapter(store: MemoryStore): AxiosAdapter {
       method: config.method ?? 'GET',
       url: axios.getUri(config).replace(/^https?:\/\/[^/]+/, ''),
       authorization: config.headers.get('Authorization')?.toString(),
-      text: config.data ?? '',
+      retryKey: config.headers.get(RETRY_KEY_HEADER)?.toString(),
+      text: bodyText(config.data ?? '', config.headers.get('Content-Encoding')),
       signal: config.signal as AbortSignal | undefined,
     });
     const response = { status, statusText: '', headers: JSON_HEADERS, data: text, config };
@@ -35,7 +38,8 @@ export function httpListener(store: MemoryStore): RequestListener {
       authorization: request.headers.authorization,
       cookie: /shellhaul=([^;]+)/.exec(request.headers.cookie ?? '')?.[1],
       userAgent: request.headers['user-agent'],
-      text: await readText(request),
+      retryKey: request.headers[RETRY_KEY_HEADER.toLowerCase()]?.toString(),
+      text: bodyText(await buffer(request), request.headers['content-encoding']),
       signal: closed.signal,
     });
     if (cookie) {

@@ -1,12 +1,12 @@
 import type { BackupSummary } from '@shellhaul/model/api/backups';
-import type { Database, Queries } from '../database/database';
+import type { Queries } from '../database/database';
 import { BACKUPS_KEPT_OF_EACH_KIND } from '@shellhaul/model/api/backups';
 import { signedOut } from '@shellhaul/model/api/errors';
 import { lockUser } from '../accounts/sql';
 
-/** Stores a backup, and drops the oldest of its kind beyond the number kept. */
-export function storeBackup(
-  database: Database,
+/** Stores a backup, and drops the oldest of its kind beyond the number kept. Needs a transaction. */
+export async function storeBackup(
+  queries: Queries,
   userId: string,
   summary: BackupSummary,
   documentJson: string,
@@ -14,24 +14,22 @@ export function storeBackup(
   const { id, kind, createdAt, deviceName, sizeBytes, counts } = summary;
   const objectKey = `backups/${userId}/${id}.json`;
 
-  return database.transaction(async (queries) => {
-    if (!await lockUser(queries, userId)) {
-      throw signedOut();
-    }
-    await queries.query(`
-      INSERT INTO backups
-        (id, user_id, kind, created_at, device_name, size_bytes, counts, object_key)
-      VALUES ($1, $2, $3, $4, $5, $6, $7, $8)
-    `, [id, userId, kind, createdAt, deviceName, sizeBytes, counts, objectKey]);
-    await queries.query(`
-      INSERT INTO backup_objects (object_key, document) VALUES ($1, $2)
-    `, [objectKey, documentJson]);
-    await queries.query(`
-      DELETE FROM backups WHERE id IN (
-        SELECT id FROM backups WHERE user_id = $1 AND kind = $2 ORDER BY sequence DESC OFFSET $3
-      )
-    `, [userId, kind, BACKUPS_KEPT_OF_EACH_KIND]);
-  });
+  if (!await lockUser(queries, userId)) {
+    throw signedOut();
+  }
+  await queries.query(`
+    INSERT INTO backups
+      (id, user_id, kind, created_at, device_name, size_bytes, counts, object_key)
+    VALUES ($1, $2, $3, $4, $5, $6, $7, $8)
+  `, [id, userId, kind, createdAt, deviceName, sizeBytes, counts, objectKey]);
+  await queries.query(`
+    INSERT INTO backup_objects (object_key, document) VALUES ($1, $2)
+  `, [objectKey, documentJson]);
+  await queries.query(`
+    DELETE FROM backups WHERE id IN (
+      SELECT id FROM backups WHERE user_id = $1 AND kind = $2 ORDER BY sequence DESC OFFSET $3
+    )
+  `, [userId, kind, BACKUPS_KEPT_OF_EACH_KIND]);
 }
 
 export function listBackups(queries: Queries, userId: string): Promise<BackupSummary[]> {

@@ -5,6 +5,7 @@ import type { GuardedRoute } from '@shellhaul/model/api/permissions';
 import type { Request } from 'express';
 import type { Queries } from '../database/database';
 import type { Services } from '../services';
+import type { Settings } from '../settings';
 import { signedOut } from '@shellhaul/model/api/errors';
 import { requirePermission } from '@shellhaul/model/api/permissions';
 import { readBrowserToken } from './browser-cookie';
@@ -45,14 +46,18 @@ export async function findCaller(queries: Queries, token: string, now: Date): Pr
   return { account, deviceKind, deviceName, lastSeenAt };
 }
 
+export function tokenOf(request: Request, settings: Settings): string | undefined {
+  return /^Bearer (\S+)$/i.exec(request.get('Authorization') ?? '')?.[1]
+    ?? readBrowserToken(request, settings);
+}
+
 /** Finds who is asking, and refuses them unless they may call `route` now. */
 export async function admit(
   services: Services,
   route: GuardedRoute,
   request: Request,
 ): Promise<Caller> {
-  const token = /^Bearer (\S+)$/i.exec(request.get('Authorization') ?? '')?.[1]
-    ?? readBrowserToken(request, services.settings);
+  const token = tokenOf(request, services.settings);
   if (token === undefined) {
     throw signedOut();
   }

@@ -16,6 +16,7 @@ export async function addPhone(
   userId: string,
   phone: { name: string; publicIdentityKey: string },
   now: Date,
+  token: string = newToken(),
 ): Promise<string> {
   const [earlier] = await queries.query<{ id: string }>(`
     SELECT id FROM devices WHERE user_id = $1 AND public_identity_key = $2 AND revoked_at IS NULL
@@ -24,7 +25,6 @@ export async function addPhone(
     await revokeDevice(queries, { userId, deviceId: earlier.id }, now);
   }
 
-  const token = newToken();
   await queries.query(`
     INSERT INTO devices
       (user_id, kind, name, public_identity_key, token_hash, created_at, last_seen_at)

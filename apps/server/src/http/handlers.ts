@@ -4,7 +4,11 @@ import type { Caller } from '../devices/admit';
 import type { Services } from '../services';
 import { GUARDED_ROUTES, OPEN_ROUTES } from '@shellhaul/model/api/permissions';
 import { admit } from '../devices/admit';
+import { wasCarriedOut } from './once';
 import { bodyReader } from './read-body';
+
+/** These can end their sender's session, so a retry is answered without being admitted. */
+const PARTING_ROUTES: Route[] = ['POST /auth/sign-out', 'DELETE /account', 'DELETE /devices/:id'];
 
 type OpenHandler = (request: Request, response: Response) => Promise<void>;
 type GuardedHandler = (request: Request, response: Response, caller: Caller) => Promise<void>;
@@ -30,6 +34,10 @@ export function mountHandlers(app: Express, services: Services, handlers: Handle
   for (const route of GUARDED_ROUTES) {
     const readBody = bodyReader(route);
     mount(app, route, async (request, response) => {
+      if (PARTING_ROUTES.includes(route) && await wasCarriedOut(services, request)) {
+        response.sendStatus(204);
+        return;
+      }
       let caller = await admit(services, route, request);
       if (readBody) {
         await readBody(request, response);

@@ -7,6 +7,7 @@ import { alreadyPaired, PAIRING_LIFETIME_MS, pairingRequestSchema, wrongPairingC
 import { parseRequest } from '@shellhaul/model/api/request';
 import { readBrowserToken, setBrowserToken } from '../devices/browser-cookie';
 import { newToken } from '../devices/token';
+import { once } from '../http/once';
 import { clientOf, hourlyLimit, networkAddressOf } from '../http/rate-limit';
 import { requireSameOrigin } from '../http/same-origin';
 import { browserName } from './browser-name';
@@ -80,7 +81,7 @@ export function pairingRoutes(services: Services): Handlers<PairingRoute> {
 
     'POST /pairing/confirm': async (request, response, { account }) => {
       const codeHmac = await takeTry(request, response, account.userId);
-      const isPaired = await database.transaction((queries) => {
+      const isPaired = await once(services, request, (queries) => {
         return confirmPairing(queries, codeHmac, account, now());
       });
       if (!isPaired) {

@@ -100,6 +100,8 @@ export async function purgeExpiredRows(queries: Queries, now: Date): Promise<voi
   await queries.query('DELETE FROM sign_in_codes WHERE expires_at < $1', [now]);
   await queries.query('DELETE FROM pairing_codes WHERE expires_at < $1', [now]);
   await queries.query('DELETE FROM invitations WHERE expires_at <= $1', [now]);
+  await queries.query('DELETE FROM receipts WHERE expires_at <= $1', [now]);
+  await queries.query('DELETE FROM backup_parts WHERE expires_at <= $1', [now]);
   await queries.query('DELETE FROM rate_limits WHERE expire < $1', [now.getTime()]);
   await queries.query('DELETE FROM earlier_marks WHERE replaced_at < $1', [markCutoff]);
   await queries.query(`

@@ -1,4 +1,5 @@
 import type { VerifyAnswer, VerifyRequest } from '@shellhaul/model/api/sign-in';
+import type { Request } from 'express';
 import type { Handlers } from '../http/handlers';
 import type { Services } from '../services';
 import { wrongCode } from '@shellhaul/model/api/errors';
@@ -7,6 +8,8 @@ import { codeRequestSchema, verifyRequestSchema } from '@shellhaul/model/api/sig
 import { ensureUser } from '../accounts/sql';
 import { findCaller } from '../devices/admit';
 import { addPhone, revokeDevice } from '../devices/sql';
+import { newToken, tokenFrom } from '../devices/token';
+import { once, retryKeyOf } from '../http/once';
 import { clientOf, hourlyLimit } from '../http/rate-limit';
 import { codeMail } from './code-mail';
 import { newCode, redeemCode, sealCode, storeCode } from './codes';
@@ -16,19 +19,31 @@ const HOURLY_CODES_FOR_AN_ADDRESS = 10;
 const HOURLY_CODES_FOR_A_CLIENT = 60;
 const HOURLY_TRIES_FOR_A_CLIENT = 120;
 
-/** Resolves to nothing if the code is wrong, so that the try which it cost is still committed. */
-function signIn(services: Services, request: VerifyRequest): Promise<VerifyAnswer | undefined> {
-  const code = sealCode(services.settings.AUTH_SECRET, request.email, request.code);
+/** A retry gets the session of its first try, so a code never makes a second. */
+async function signIn(
+  services: Services,
+  request: Request,
+  { email, code, device }: VerifyRequest,
+): Promise<VerifyAnswer> {
+  const secret = services.settings.AUTH_SECRET;
   const now = services.now();
-  return services.database.transaction(async (queries) => {
-    if (!await redeemCode(queries, code, now)) {
-      return undefined;
+  const proof = `${email} ${code} ${device.publicIdentityKey}`;
+  const retryKey = retryKeyOf(request);
+  const token = retryKey ? tokenFrom(secret, `${retryKey} ${proof}`) : newToken();
+
+  // A wrong code is refused only afterwards, so that the try which it cost is committed.
+  const isSignedIn = await once(services, request, async (queries) => {
+    if (!await redeemCode(queries, sealCode(secret, email, code), now)) {
+      return false;
     }
-    const userId = await ensureUser(queries, request.email, now);
-    const token = await addPhone(queries, userId, request.device, now);
-    const { account } = await findCaller(queries, token, now);
-    return { token, account };
-  });
+    await addPhone(queries, await ensureUser(queries, email, now), device, now, token);
+    return true;
+  }, proof);
+  if (!isSignedIn) {
+    throw wrongCode();
+  }
+  const { account } = await findCaller(services.database, token, now);
+  return { token, account };
 }
 
 export function signInRoutes(
@@ -55,16 +70,11 @@ export function signInRoutes(
       const body = parseRequest(verifyRequestSchema, request.body);
       await countTryForClient(clientOf(request), response);
       requireSignedCode(body);
-
-      const answer = await signIn(services, body);
-      if (!answer) {
-        throw wrongCode();
-      }
-      response.json(answer);
+      response.json(await signIn(services, request, body));
     },
 
-    'POST /auth/sign-out': async (_request, response, { account }) => {
-      await database.transaction(queries => revokeDevice(queries, account, now()));
+    'POST /auth/sign-out': async (request, response, { account }) => {
+      await once(services, request, queries => revokeDevice(queries, account, now()));
       response.sendStatus(204);
     },
   };

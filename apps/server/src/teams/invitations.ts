@@ -40,25 +40,22 @@ function requireFreeSeat(seats: Seats): void {
   }
 }
 
-export async function invite(
-  change: TeamChange,
-  email: string,
-): Promise<{ id: string; teamName: string }> {
+/** Resolves to the invitation's id. */
+export async function invite(change: TeamChange, email: string): Promise<string> {
   const { queries, teamId, now } = change;
   const seated = [...await listMembers(queries, teamId), ...await listSent(queries, teamId, now)];
   if (seated.some(each => each.email === email)) {
     throw refusal('already-seated', `${email} is already a member or invited.`);
   }
-  const team = await readTeam(change);
-  requireFreeSeat(team);
+  requireFreeSeat(await readTeam(change));
   // A conflict is with an expired invitation that the purge has yet to delete.
   const [invitation] = await queries.query<{ id: string }>(`
     INSERT INTO invitations (workspace_id, email, expires_at) VALUES ($1, $2, $3)
-    ON CONFLICT (workspace_id, email) DO UPDATE SET expires_at = $3
+    ON CONFLICT (workspace_id, email) DO UPDATE SET expires_at = $3, was_mailed = false
     RETURNING id
   `, [teamId, email, new Date(now.getTime() + INVITATION_DAYS * DAY_MS)]);
   await logEvent(change, 'member.invited', email);
-  return { id: invitation!.id, teamName: team.name };
+  return invitation!.id;
 }
 
 /** Resolves to the address that it was for. */

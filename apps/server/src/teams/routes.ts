@@ -5,6 +5,7 @@ import type { Request } from 'express';
 import type { Actor, TeamChange } from '../activity/sql';
 import type { Queries } from '../database/database';
 import type { Handlers } from '../http/handlers';
+import type { Kept } from '../http/once';
 import type { Services } from '../services';
 import { signedOut } from '@shellhaul/model/api/errors';
 import { idParamsSchema, parseRequest } from '@shellhaul/model/api/request';
@@ -12,6 +13,7 @@ import { changeRoleSchema, invitationParamsSchema, inviteRequestSchema, memberPa
 import { isManager } from '@shellhaul/model/roles';
 import { lockUser } from '../accounts/sql';
 import { activityRoutes } from '../activity/routes';
+import { once } from '../http/once';
 import { hourlyLimit } from '../http/rate-limit';
 import { mailInvitation } from './invitation-mail';
 import { accept, decline, invite, listReceived, listSent, takeInvitation, withdraw } from './invitations';
@@ -26,14 +28,14 @@ export function teamRoutes(services: Services): Handlers<TeamRoute> {
   const countInvitation = hourlyLimit(services, 'invitations', HOURLY_INVITATIONS_FOR_A_USER);
 
   /** The role is read under the team's lock, so one that was just taken away no longer counts. */
-  function changeTeam<Result>(
+  function changeTeam<Result extends Kept>(
     request: Request,
     actor: Actor,
     least: Role,
     work: (change: TeamChange) => Promise<Result>,
   ): Promise<Result> {
     const { id: teamId } = parseRequest(idParamsSchema, request.params);
-    return database.transaction(async (queries) => {
+    return once(services, request, async (queries) => {
       await lockTeam(queries, teamId);
       await requireRole(queries, teamId, actor.userId, least);
       return work({ queries, teamId, actor, now: now() });
@@ -41,11 +43,12 @@ export function teamRoutes(services: Services): Handlers<TeamRoute> {
   }
 
   /** For entering a team, which must not cross with the deletion of the account. */
-  function asUser<Result>(
+  function asUser<Result extends Kept>(
+    request: Request,
     actor: Actor,
     work: (queries: Queries) => Promise<Result>,
   ): Promise<Result> {
-    return database.transaction(async (queries) => {
+    return once(services, request, async (queries) => {
       if (!await lockUser(queries, actor.userId)) {
         throw signedOut();
       }
@@ -55,7 +58,9 @@ export function teamRoutes(services: Services): Handlers<TeamRoute> {
 
   function answerInvitation(request: Request, actor: Actor, answer: typeof accept): Promise<void> {
     const { id } = parseRequest(idParamsSchema, request.params);
-    return asUser(actor, async queries => answer(await takeInvitation(queries, actor, id, now())));
+    return asUser(request, actor, async (queries) => {
+      await answer(await takeInvitation(queries, actor, id, now()));
+    });
   }
 
   return {
@@ -73,7 +78,9 @@ export function teamRoutes(services: Services): Handlers<TeamRoute> {
 
     'POST /teams': async (request, response, { account }) => {
       const { name } = parseRequest(nameTeamSchema, request.body);
-      const id = await asUser(account, queries => createTeam(queries, account, name, now()));
+      const id = await asUser(request, account, (queries) => {
+        return createTeam(queries, account, name, now());
+      });
       response.status(201).json({ id });
     },
 
@@ -113,9 +120,9 @@ export function teamRoutes(services: Services): Handlers<TeamRoute> {
     'POST /teams/:id/invitations': async (request, response, { account }) => {
       const { email: to } = parseRequest(inviteRequestSchema, request.body);
       await countInvitation(account.userId, response);
-      const invitation = await changeTeam(request, account, 'admin', change => invite(change, to));
-      const wasMailed = await mailInvitation(services, { ...invitation, to, from: account.email });
-      response.status(201).json({ id: invitation.id, wasMailed });
+      const id = await changeTeam(request, account, 'admin', change => invite(change, to));
+      const wasMailed = await mailInvitation(services, id, account.email);
+      response.status(201).json({ id, wasMailed });
     },
 
     'DELETE /teams/:id/invitations/:invitationId': async (request, response, { account }) => {

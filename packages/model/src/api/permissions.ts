@@ -53,6 +53,7 @@ const PERMISSIONS = {
   'GET /sync': { devices: ['phone', 'browser'], needsSubscription: true },
   'POST /sync': { devices: ['phone', 'browser'], needsSubscription: true },
   'POST /backups': { devices: ['phone'], needsSubscription: true },
+  'POST /backups/parts': { devices: ['phone'], needsSubscription: true },
   'GET /backups': { devices: ['phone'], needsSubscription: true },
   'GET /backups/:id': { devices: ['phone'], needsSubscription: true },
   ...TEAM_PERMISSIONS,

@@ -10,6 +10,11 @@ import { MAX_PUSH_BYTES } from './sync';
 
 const MAX_FORM_BYTES = 4096;
 
+/** A change that is sent again with the same key in this header is answered alike, and made once. */
+export const RETRY_KEY_HEADER = 'Idempotency-Key';
+export const RETRY_WINDOW_MS = 60 * 60_000;
+export const retryKeyField = z.uuid(`${RETRY_KEY_HEADER} must be a UUID`).optional();
+
 /** The routes that take a JSON body, and how large it may be. */
 export const MAX_BODY_BYTES: Partial<Record<Route, number>> = {
   'POST /auth/code': MAX_FORM_BYTES,
@@ -23,6 +28,7 @@ export const MAX_BODY_BYTES: Partial<Record<Route, number>> = {
   'PATCH /teams/:id/members/:userId': MAX_FORM_BYTES,
   'POST /sync': MAX_PUSH_BYTES,
   'POST /backups': MAX_BACKUP_BYTES,
+  'POST /backups/parts': MAX_BACKUP_BYTES,
 };
 
 /** The parameters of a route that ends in `:id`. */

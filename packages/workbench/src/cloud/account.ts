@@ -10,6 +10,7 @@ import { codeField, emailField } from '@shellhaul/model/api/sign-in';
 import { Failure, isFailure } from '@shellhaul/model/failure';
 import { MAX_LABEL_CHARACTERS } from '@shellhaul/model/fields';
 import { ApiClient } from '@shellhaul/sync/api-client';
+import { RetryKeys } from '@shellhaul/sync/retry-keys';
 import { atom } from 'jotai/vanilla';
 import { z } from 'zod';
 import { openLocalValue } from '../storage/local-value';
@@ -36,6 +37,8 @@ export interface AccountAddress {
 
 /** Who this phone is signed in as. Nothing here touches the library. */
 export class Account {
+  private readonly retryKeys = new RetryKeys();
+
   readonly state: Atom<AccountState>;
 
   /** Judged at the server's time, since the phone's clock may be wrong. */
@@ -72,7 +75,8 @@ export class Account {
     const code = parseRequest(codeField, typedCode);
     const name = deviceNameField.catch('Phone').parse(deviceName.slice(0, MAX_LABEL_CHARACTERS));
     const device = { name, ...await proveIdentity(secureStore, code) };
-    const answer = await new ApiClient({ serverUrl }).verifyCode({ email, code, device });
+    const api = new ApiClient({ serverUrl }, undefined, this.retryKeys);
+    const answer = await api.verifyCode({ email, code, device });
 
     const session = { serverUrl, profile: answer.account };
     await storeToken(secureStore, session, answer.token);
@@ -113,7 +117,7 @@ export class Account {
     }
   }
 
-  /** Works offline too. Resolves to whether the server heard of it. */
+  /** Works offline too. Resolves to whether the server confirmed it. */
   async signOut(): Promise<boolean> {
     const told = this.isSignedIn() ? [this.api().signOut()] : [];
     const outcomes = await Promise.allSettled(told);
@@ -123,16 +127,19 @@ export class Account {
 
   /** Deletes the account, with its synced records and backups. What is on this phone stays. */
   async delete(): Promise<void> {
-    await this.api().deleteAccount();
+    const state = this.stored.get();
+    // If an earlier try's answer was lost, it is that try which ended the session.
+    const api = state.kind === 'ended' ? this.client(state) : this.api();
+    await api.deleteAccount();
     await this.forget();
   }
 
-  private client(session: Session, onFailure: (error: unknown) => Promise<void>): ApiClient {
+  private client(session: Session, onFailure?: (error: unknown) => Promise<void>): ApiClient {
     const endpoint = {
       serverUrl: session.serverUrl,
       readToken: () => readToken(this.core.services.secureStore, session),
     };
-    return new ApiClient(endpoint, onFailure);
+    return new ApiClient(endpoint, onFailure, this.retryKeys);
   }
 
   private chooseServer(typed: string | undefined): string {

@@ -1,13 +1,21 @@
 import type { BackupKind, BackupSummary } from '@shellhaul/model/api/backups';
 import type { BackupDocument } from '@shellhaul/model/backup';
+import type { ApiClient } from '@shellhaul/sync/api-client';
 import type { Core } from '../core';
 import type { Account } from './account';
 import type { Ownership } from './ownership';
 import { checkBackupSize, createBackup, MAX_BACKUP_BYTES } from '@shellhaul/model/backup';
+import { BackupUpload } from '@shellhaul/sync/backup-upload';
+import { isOutcomeUnknown } from '@shellhaul/sync/retry-keys';
 import dayjs from 'dayjs';
+import pLimit from 'p-limit';
 
 /** Copies of the personal workspace: on the server, or in a file that needs no account. */
 export class Backups {
+  /** The server keeps one upload for a device. */
+  private readonly inTurn = pLimit(1);
+  private interrupted: BackupUpload | undefined;
+
   constructor(
     private readonly core: Core,
     private readonly account: Account,
@@ -19,7 +27,7 @@ export class Backups {
     await this.ownership.claim();
     const document = this.document();
     checkBackupSize(byteLength(JSON.stringify(document)));
-    return api.createBackup(document, kind);
+    return this.inTurn(() => this.upload(api, document, kind));
   }
 
   /** Newest first. */
@@ -35,6 +43,25 @@ export class Backups {
     checkBackupSize(byteLength(text));
     const name = `shellhaul-backup-${dayjs(document.createdAt).format('YYYY-MM-DD-HHmm')}.json`;
     await this.core.services.documents.share(name, text);
+  }
+
+  private async upload(
+    api: ApiClient,
+    document: BackupDocument,
+    kind: BackupKind,
+  ): Promise<BackupSummary> {
+    const upload = this.interrupted?.isOf(document, kind)
+      ? this.interrupted
+      : new BackupUpload(document, kind);
+    this.interrupted = undefined;
+    try {
+      return await upload.send(api);
+    } catch (error) {
+      if (isOutcomeUnknown(error)) {
+        this.interrupted = upload;
+      }
+      throw error;
+    }
   }
 
   private document(): BackupDocument {

@@ -140,7 +140,7 @@ export class Teams {
 
   /** The change's own outcome is what the user hears of, whether or not the list then loads. */
   private async change<Answer>(request: ApiRequest<Answer>): Promise<Answer> {
-    const answer = await this.call(request).catch((error: unknown) => {
+    const answer = await this.account.api().change(request).catch((error: unknown) => {
       // A refusal often means that the list is out of date.
       this.loadQuietly();
       throw error;
