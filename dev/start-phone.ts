@@ -2,6 +2,7 @@ import { networkInterfaces } from 'node:os';
 import { join } from 'node:path';
 import process from 'node:process';
 import { startAiStandIn } from './ai/stand-in';
+import { printWhenServed } from './banner';
 import { startDemoHost } from './demo-host/demo-host';
 import { exitIfPortTaken, PORTS } from './ports';
 import { DATA_FOLDER, expoCommand, runTogether } from './processes';
@@ -26,8 +27,9 @@ const { port, username, password, hostKey } = demoHost;
 const server = await startDevServer(hostname, PORTS.server);
 const ai = await startAiStandIn(hostname, PORTS.ai);
 
-console.log(`
-  Development build  open http://${hostname}:${PORTS.app} in it
+const bundlerUrl = `http://${hostname}:${PORTS.app}`;
+void printWhenServed([`${bundlerUrl}/status`], `
+  Development build  open ${bundlerUrl} in it
   Demo host          ${username}@${hostname}:${port}, password ${password}
   Sync server        ${server.summary}
   AI stand-in        ${ai.summary}

@@ -1,5 +1,6 @@
 import { join } from 'node:path';
 import { startAiStandIn } from './ai/stand-in';
+import { printWhenServed } from './banner';
 import { startBridge } from './bridge/server';
 import { startDemoHost } from './demo-host/demo-host';
 import { exitIfPortTaken, PORTS } from './ports';
@@ -19,7 +20,7 @@ const webEditorUrl = `http://${hostname}:${PORTS.web}`;
 const server = await startDevServer(hostname, PORTS.server, webEditorUrl);
 const ai = await startAiStandIn(hostname, PORTS.ai);
 
-console.log(`
+void printWhenServed([pageOrigin, webEditorUrl], `
   Phone preview  ${pageOrigin}  (the first load takes about a minute)
   Demo host      ${username}@${hostname}:${port}  (already in the app)
   Sync server    ${server.summary}
