@@ -10,6 +10,20 @@ export function stopIfAborted(signal: AbortSignal | undefined): void {
   }
 }
 
+export function untilAborted(signal: AbortSignal): Promise<void> {
+  return new Promise((resolve) => {
+    signal.addEventListener('abort', () => resolve());
+    if (signal.aborted) {
+      resolve();
+    }
+  });
+}
+
+/** Stops waiting for `work` as soon as `signal` aborts. The work itself is not stopped by this. */
+export function unlessAborted<Result>(work: Promise<Result>, signal: AbortSignal): Promise<Result> {
+  return Promise.race([work, untilAborted(signal).then(() => Promise.reject(cancelled()))]);
+}
+
 /** Resolves after `delayMs`, or as soon as `signal` aborts. */
 export async function pause(delayMs: number, signal?: AbortSignal): Promise<void> {
   if (signal?.aborted || delayMs <= 0) {

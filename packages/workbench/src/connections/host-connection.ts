@@ -15,8 +15,11 @@ export interface WaitOptions {
   onWaiting?: () => void;
 }
 
+/** A script's standard input stays open, and empty, for as long as this is a promise. */
+export type ScriptInput = Uint8Array | Promise<Uint8Array>;
+
 export interface CaptureOptions extends WaitOptions {
-  input?: Uint8Array;
+  input?: ScriptInput;
   /** More output than this fails as `too-much-output`. */
   maxBytes?: number;
 }
@@ -59,7 +62,7 @@ export interface HostConnection {
   execScript: (
     script: string,
     listener: ScriptListener,
-    options?: WaitOptions & ScriptArguments & { input?: Uint8Array },
+    options?: WaitOptions & ScriptArguments & { input?: ScriptInput },
   ) => Promise<Channel>;
   /** Gathers a short script's output. Fails as `no-shell` where the account cannot run `sh`. */
   captureScript: (

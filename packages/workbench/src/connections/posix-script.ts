@@ -1,5 +1,5 @@
 import type { Channel, ChannelListener } from '@shellhaul/ssh/client';
-import type { ScriptArguments, ScriptListener } from './host-connection';
+import type { ScriptArguments, ScriptInput, ScriptListener } from './host-connection';
 import { Buffer } from 'buffer';
 import { retryIfClosedEarly } from '@shellhaul/ssh/closed-early';
 import { quote } from 'shlex';
@@ -14,19 +14,19 @@ export async function startScript(
   exec: (command: string, listener: ChannelListener) => Promise<Channel>,
   script: string,
   listener: ScriptListener,
-  { args = [], input }: ScriptArguments & { input?: Uint8Array },
+  { args = [], input }: ScriptArguments & { input?: ScriptInput },
 ): Promise<Channel> {
   const token = randomId();
   const marker = `begin-${token}\n`;
   const streams = { stdout: new ChatterFilter(marker), stderr: new ChatterFilter(marker) };
-  let sendInput: (() => void) | undefined;
+  let sendInput: (() => Promise<void>) | undefined;
 
   const filtering: ChannelListener = {
     onData: (bytes, stream) => {
       const hadStarted = streams.stdout.passedMarker;
       const own = streams[stream].filter(bytes);
       if (streams.stdout.passedMarker && !hadStarted) {
-        sendInput?.();
+        void sendInput?.();
         listener.onStart?.();
       }
       if (own.length > 0) {
@@ -43,8 +43,8 @@ export async function startScript(
   channel.write(new TextEncoder().encode(wrapScript(script, args, token)));
   if (input) {
     // sh reads ahead, so input that arrived with the script would be swallowed with it.
-    sendInput = () => {
-      channel.write(input);
+    sendInput = async () => {
+      channel.write(await input);
       channel.endInput();
     };
   } else {

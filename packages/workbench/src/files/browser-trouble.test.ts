@@ -61,6 +61,22 @@ describeWith(['openssh'], 'browsing over a link that drops', () => {
     expect(workbench.store.get(browser.actions.activity)).toBeNull();
   });
 
+  it('stops a count though the link has gone silent', async () => {
+    const server = await openSshForTest();
+    await server.mkdir('site');
+    const { relay, workbench, hostId, browser, row } = await browseThroughRelay(server);
+    await browser.refresh();
+    relay.goSilent();
+    const counting = browser.actions.count([row('site')]);
+    const activity = () => workbench.store.get(browser.actions.activity);
+    await expect.poll(activity).toMatchObject({ done: 1 });
+
+    activity().stop();
+
+    await expect(counting).rejects.toMatchObject({ kind: 'cancelled' });
+    expect(workbench.store.get(workbench.connections.state(hostId)).kind).toBe('connected');
+  });
+
   it('says that a delete was cut short', async () => {
     const server = await openSshForTest();
     fillFolder(server.path('many'), 400);

@@ -8,7 +8,8 @@ import type { Inventory } from './inventory';
 import type { ModeChange } from './mode';
 import type { IfTaken } from './move-entry';
 import type { Outcome } from './tally';
-import { stopIfAborted } from '@shellhaul/model/cancellation';
+import type { NameChange } from './unconfirmed-changes';
+import { stopIfAborted, unlessAborted } from '@shellhaul/model/cancellation';
 import { Failure } from '@shellhaul/model/failure';
 import { atom } from 'jotai/vanilla';
 import pLimit from 'p-limit';
@@ -20,7 +21,9 @@ import { takeInventory } from './inventory';
 import { moveBetweenDisks } from './move-between-disks';
 import { isTaken, moveToFreeName, planMove, tryRename } from './move-entry';
 import { pathForNewName } from './new-name';
+import { joinPath } from './remote-path';
 import { STEPS_IN_FLIGHT, Tally } from './tally';
+import { UnconfirmedChanges } from './unconfirmed-changes';
 
 /** Past the first few, progress is reported in steps of this many entries. */
 const ENTRIES_PER_REPORT = 50;
@@ -49,6 +52,7 @@ interface Task {
 /** What can be done to one host's files. Each action is the answer to a tap. */
 export class FileActions {
   private readonly current = atom<Activity | null>(null);
+  private readonly unconfirmed = new UnconfirmedChanges();
 
   readonly activity: Atom<Activity | null> = this.current;
 
@@ -60,27 +64,30 @@ export class FileActions {
   ) {}
 
   /** Resolves to the new path, as `createFile` and `rename` do. */
-  createFolder(folder: string, name: string): Promise<string> {
-    return this.make(folder, name, createFolder);
+  async createFolder(folder: string, name: string): Promise<string> {
+    return this.make({ made: 'folder', to: pathForNewName(folder, name) }, createFolder);
   }
 
-  createFile(folder: string, name: string): Promise<string> {
-    return this.make(folder, name, createFile);
+  async createFile(folder: string, name: string): Promise<string> {
+    return this.make({ made: 'file', to: pathForNewName(folder, name) }, createFile);
   }
 
-  rename(entry: Entry, name: string): Promise<string> {
-    return this.make(entry.folder, name, (sftp, path) => moveToFreeName(sftp, pathOf(entry), path));
+  async rename(entry: Entry, name: string): Promise<string> {
+    const change = { from: pathOf(entry), to: pathForNewName(entry.folder, name) };
+    return this.make(change, (sftp, to) => moveToFreeName(sftp, change.from, to));
   }
 
   /** Those of `entries` whose names are in use in `folder`. */
   findTaken(entries: readonly Entry[], folder: string): Promise<Entry[]> {
     const total = entries.length;
     return this.track({ kind: 'checking', total }, async ({ connection, signal, report }) => {
-      const answers = await pLimit(STEPS_IN_FLIGHT).map(entries, ({ name }, index) => {
+      const asking = pLimit(STEPS_IN_FLIGHT).map(entries, async (entry, index) => {
         stopIfAborted(signal);
         report(index);
-        return connection.withSftp('browse', sftp => isTaken(sftp, folder, name));
+        return await connection.withSftp('browse', sftp => isTaken(sftp, folder, entry.name))
+          && !await this.unconfirmed.wasMade(connection, moveInto(folder, entry));
       });
+      const answers = await unlessAborted(asking, signal);
       return entries.filter((_entry, index) => answers[index]);
     });
   }
@@ -90,7 +97,8 @@ export class FileActions {
     const decided = new Map(decision?.taken.map(entry => [entry.id, decision.ifTaken]));
     // Each copy takes a channel, and a host allows few.
     const oneAtATime = pLimit(1);
-    return this.changeEach('moving', entries, async (entry, { connection, signal }) => {
+
+    async function moveOne(entry: Entry, { connection, signal }: Task): Promise<void> {
       const { move, refusal } = await connection.withSftp('browse', async (sftp) => {
         const move = await planMove(sftp, pathOf(entry), folder, decided.get(entry.id) ?? 'refuse');
         return { move, refusal: await tryRename(sftp, move) };
@@ -98,6 +106,11 @@ export class FileActions {
       if (refusal && !await oneAtATime(() => moveBetweenDisks(connection, move, signal))) {
         throw refusal;
       }
+    }
+
+    return this.changeEach('moving', entries, (entry, task) => {
+      const change = moveInto(folder, entry);
+      return this.unconfirmed.once(task.connection, change, () => moveOne(entry, task));
     });
   }
 
@@ -110,10 +123,11 @@ export class FileActions {
   /** Finds all that lies in and below `entries`, which share a folder. It changes nothing. */
   count(entries: readonly Entry[]): Promise<Inventory> {
     return this.track({ kind: 'counting' }, ({ connection, signal, report }) => {
-      return connection.withSftp('browse', sftp => takeInventory(sftp, entries, {
+      const counting = connection.withSftp('browse', sftp => takeInventory(sftp, entries, {
         signal,
         onProgress: ({ files, folders }) => report(files + folders),
       }), { signal });
+      return unlessAborted(counting, signal);
     });
   }
 
@@ -124,15 +138,15 @@ export class FileActions {
   }
 
   private async make(
-    folder: string,
-    name: string,
+    change: NameChange,
     makeAt: (sftp: Sftp, path: string) => Promise<void>,
   ): Promise<string> {
-    const path = pathForNewName(folder, name);
     const connection = await this.connect();
-    await connection.withSftp('browse', sftp => makeAt(sftp, path));
-    this.onChanged(path);
-    return path;
+    await this.unconfirmed.once(connection, change, () => {
+      return connection.withSftp('browse', sftp => makeAt(sftp, change.to));
+    });
+    this.onChanged(change.to);
+    return change.to;
   }
 
   private changeEach(
@@ -181,11 +195,16 @@ export class FileActions {
 
     report(0);
     try {
-      return await work({ connection: await this.connect(), signal: controller.signal, report });
+      const connection = await unlessAborted(this.connect(), controller.signal);
+      return await work({ connection, signal: controller.signal, report });
     } finally {
       // After a failure, steps that were still queued must not bring the activity back.
       stop();
       this.store.set(this.current, null);
     }
   }
+}
+
+function moveInto(folder: string, entry: Entry): NameChange {
+  return { from: pathOf(entry), to: joinPath(folder, entry.name) };
 }

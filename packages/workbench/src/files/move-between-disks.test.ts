@@ -16,18 +16,19 @@ async function twoDisks(starting = openSshForTest({ unprivileged: true, diskByte
   const source = openHome(server.path('../source'), server);
   await source.mkdir('.');
   const relay = await relayForTest(server);
-  const { browser, rows } = await launchBrowser(relay);
+  const { workbench, browser, rows } = await launchBrowser(relay);
 
   async function moveAll(ifTaken = 'refuse') {
     await browser.open(source.home);
     return browser.actions.move(rows(), server.home, { taken: rows(), ifTaken });
   }
-  return { server, source, relay, moveAll };
+  const stop = () => workbench.store.get(browser.actions.activity).stop();
+  return { server, source, relay, moveAll, stop };
 }
 
 /** As `twoDisks`, where cp waits after its work until `finishCopy` is called. */
-async function withSlowCopy() {
-  const disks = await twoDisks(openSshForTest({ shell: 'busybox', diskBytes }));
+async function withSlowCopy(start = openSshForTest) {
+  const disks = await twoDisks(start({ shell: 'busybox', diskBytes }));
   const { server } = disks;
   const script = `#!/bin/sh
     PATH=/usr/bin:/bin
@@ -115,6 +116,23 @@ describeWith(['openssh', 'dropbear', 'accounts'], 'moving to another disk', () =
     expect(kindsOf(await moving)).toEqual(['changed']);
     expect(await source.readFile('app.log')).toBe('one\ntwo\n');
     expect(await server.list()).toEqual([]);
+  });
+
+  it.each([
+    ['OpenSSH', options => openSshForTest({ ...options, config: ['MaxSessions 1'] })],
+    ['Dropbear', options => forThisTest(startDropbear(options))],
+  ])('stops during the copy, and leaves both sides as they were, on %s', async (_name, start) => {
+    const { server, source, moveAll, untilCopied, stop } = await withSlowCopy(start);
+    await server.writeFile('dump', 'old');
+    await source.writeFile('dump', 'new');
+    const moving = moveAll('overwrite');
+    await untilCopied();
+
+    stop();
+
+    expect(await moving).toEqual({ done: 0, refused: [], cutShortBy: 'user' });
+    expect(await server.list()).not.toContainEqual(expect.stringContaining('.part'));
+    expect([await source.readFile('dump'), await server.readFile('dump')]).toEqual(['new', 'old']);
   });
 
   it('finishes on the host when the link drops', async () => {
