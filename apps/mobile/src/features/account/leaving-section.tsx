@@ -36,7 +36,7 @@ export function LeavingSection(): ReactNode {
     } else {
       await dialogs.tell(
         'Signed out on this phone',
-        'The server could not be told, so it still lists this phone. You can revoke it under '
+        'The server did not answer, so it may still list this phone. You can revoke it under '
         + 'Trusted devices on another one.',
       );
     }
