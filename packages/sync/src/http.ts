@@ -26,7 +26,7 @@ export interface Endpoint {
 export interface ApiRequest<Answer> {
   method: 'GET' | 'POST' | 'PATCH' | 'DELETE';
   path: string;
-  query?: Record<string, string>;
+  query?: Record<string, string | number>;
   body?: unknown;
   answer: z.ZodType<Answer>;
   signal?: AbortSignal;

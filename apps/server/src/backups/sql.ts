@@ -4,7 +4,7 @@ import { BACKUPS_KEPT_OF_EACH_KIND } from '@shellhaul/model/api/backups';
 import { signedOut } from '@shellhaul/model/api/errors';
 import { lockUser } from '../accounts/sql';
 
-/** Stores a backup, and drops the oldest of its kind beyond the number kept. Needs a transaction. */
+/** In a transaction, stores a backup and drops the oldest of its kind beyond the number kept. */
 export async function storeBackup(
   queries: Queries,
   userId: string,

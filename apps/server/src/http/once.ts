@@ -25,7 +25,7 @@ function receiptIdOf(
 
 /**
  * Runs a request's work in a transaction. Its retry, which has the same key and the same `proof` of
- * who is asking, gets the first result instead. The proof is the sender's token unless one is given.
+ * who is asking, gets the first result instead. By default, the proof is the sender's token.
  */
 export function once<Result extends Kept>(
   services: Services,

@@ -10,7 +10,7 @@ import { MAX_PUSH_BYTES } from './sync';
 
 const MAX_FORM_BYTES = 4096;
 
-/** A change that is sent again with the same key in this header is answered alike, and made once. */
+/** A change sent again with the same key in this header is answered alike, and made once. */
 export const RETRY_KEY_HEADER = 'Idempotency-Key';
 export const RETRY_WINDOW_MS = 60 * 60_000;
 export const retryKeyField = z.uuid(`${RETRY_KEY_HEADER} must be a UUID`).optional();

@@ -15,11 +15,8 @@ export interface WaitOptions {
   onWaiting?: () => void;
 }
 
-/** A script's standard input stays open, and empty, for as long as this is a promise. */
-export type ScriptInput = Uint8Array | Promise<Uint8Array>;
-
 export interface CaptureOptions extends WaitOptions {
-  input?: ScriptInput;
+  input?: Uint8Array;
   /** More output than this fails as `too-much-output`. */
   maxBytes?: number;
 }
@@ -27,6 +24,12 @@ export interface CaptureOptions extends WaitOptions {
 export interface ScriptArguments {
   /** The script's `"$1"`, `"$2"` and so on. Paths and other user text belong here. */
   args?: string[];
+}
+
+export interface ScriptInput {
+  input?: Uint8Array;
+  /** In the place of `input`. Standard input stays open, and empty, until this resolves. */
+  laterInput?: Promise<Uint8Array>;
 }
 
 export interface CommandResult {
@@ -62,12 +65,12 @@ export interface HostConnection {
   execScript: (
     script: string,
     listener: ScriptListener,
-    options?: WaitOptions & ScriptArguments & { input?: ScriptInput },
+    options?: WaitOptions & ScriptArguments & ScriptInput,
   ) => Promise<Channel>;
   /** Gathers a short script's output. Fails as `no-shell` where the account cannot run `sh`. */
   captureScript: (
     script: string,
-    options?: CaptureOptions & ScriptArguments,
+    options?: CaptureOptions & ScriptArguments & ScriptInput,
   ) => Promise<CommandResult>;
   /**
    * Lends the shared SFTP channel. Between loans it may be closed to make room, so run no command

@@ -14,7 +14,7 @@ export async function startScript(
   exec: (command: string, listener: ChannelListener) => Promise<Channel>,
   script: string,
   listener: ScriptListener,
-  { args = [], input }: ScriptArguments & { input?: ScriptInput },
+  { args = [], input, laterInput }: ScriptArguments & ScriptInput,
 ): Promise<Channel> {
   const token = randomId();
   const marker = `begin-${token}\n`;
@@ -41,10 +41,11 @@ export async function startScript(
 
   const channel = await retryIfClosedEarly(() => exec(START_SH, filtering));
   channel.write(new TextEncoder().encode(wrapScript(script, args, token)));
-  if (input) {
+  const coming = input ?? laterInput;
+  if (coming) {
     // sh reads ahead, so input that arrived with the script would be swallowed with it.
     sendInput = async () => {
-      channel.write(await input);
+      channel.write(await coming);
       channel.endInput();
     };
   } else {

@@ -64,9 +64,9 @@ export async function moveBetweenDisks(
   const { from, to, mayReplace } = move;
   const folder = parentOf(to);
   const args = [from, parentOf(from), folder, nameOf(to), temporaryPathIn(folder), `${mayReplace}`];
-  const input = untilAborted(signal).then(() => new TextEncoder().encode('stop\n'));
+  const laterInput = untilAborted(signal).then(() => new TextEncoder().encode('stop\n'));
   try {
-    const { stdout, stderr } = await connection.captureScript(MOVE, { args, input });
+    const { stdout, stderr } = await connection.captureScript(MOVE, { args, laterInput });
     const outcome = lastLine(stdout);
     if (outcome !== 'moved' && outcome !== 'same-disk') {
       throw explain(outcome, lastLine(stderr), move);
