@@ -1,5 +1,5 @@
 import { describe, expect, it } from 'vitest';
-import { commandFormSchema, commandToForm, mergeCommandForms, optionsToForm, runOptionsFormSchema } from './command-form';
+import { commandFormSchema, commandToForm, mergeCommandForms, optionsToForm, runOptionsFormSchema, titleOfCopy } from './command-form';
 
 describe('the command form', () => {
   it('works out the variables, and stores no option that is at its default', () => {
@@ -13,6 +13,12 @@ describe('the command form', () => {
       pinned: false,
       shared: false,
     });
+  });
+
+  it('takes the title that a copy of the longest one gets', () => {
+    const form = commandToForm({ title: titleOfCopy('x'.repeat(120)), body: 'uptime' });
+
+    expect(commandFormSchema.parse(form).title).toMatch(/x copy$/);
   });
 
   it('brings every option through', () => {

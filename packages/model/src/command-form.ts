@@ -2,7 +2,7 @@ import type { RunOptions, SavedCommandData } from './saved-command';
 import { z } from 'zod';
 import { keepUntouched } from './merge-form';
 import { findVariables } from './placeholders';
-import { runOptionsSchema, savedCommandSchema } from './saved-command';
+import { MAX_TITLE_CHARACTERS, runOptionsSchema, savedCommandSchema } from './saved-command';
 
 /** Run options as a form holds them. An empty field is an option left at its default. */
 export interface RunOptionsForm {
@@ -31,6 +31,11 @@ export function optionsToForm(options: RunOptions): RunOptionsForm {
 export function commandToForm(command: Partial<SavedCommandData>): CommandForm {
   const { title = '', body = '', pinned = false, shared = false } = command;
   return { title, body, pinned, shared, options: optionsToForm(command) };
+}
+
+export function titleOfCopy(title: string): string {
+  const suffix = ' copy';
+  return title.slice(0, MAX_TITLE_CHARACTERS - suffix.length) + suffix;
 }
 
 /** The options of a saved command that are not at their default. */

@@ -2,6 +2,7 @@ import { z } from 'zod';
 import { requiredLineField, textField } from './fields';
 import { variableNameField } from './variable';
 
+export const MAX_TITLE_CHARACTERS = 120;
 export const MAX_COMMAND_CHARACTERS = 8000;
 const MAX_TIMEOUT_MINUTES = 24 * 60;
 const MAX_PATH_CHARACTERS = 1024;
@@ -22,7 +23,7 @@ export const runOptionsSchema = z.strictObject({
 });
 
 export const savedCommandSchema = runOptionsSchema.extend({
-  title: requiredLineField('Title', 120),
+  title: requiredLineField('Title', MAX_TITLE_CHARACTERS),
   body: textField('Command', MAX_COMMAND_CHARACTERS).regex(/\S/, 'Command is required'),
   variables: z.array(variableNameField).max(MAX_VARIABLES),
   pinned: z.boolean(),

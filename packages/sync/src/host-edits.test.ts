@@ -2,20 +2,20 @@ import { variableId } from '@shellhaul/model/variable';
 import { createStore } from 'jotai/vanilla';
 import { beforeEach, describe, expect, it } from 'vitest';
 import { hostData } from '../../../test/samples';
-import { describeHostDeletion, hostDeletions } from './host-edits';
+import { describeHostDeletion, hostDeletions, tagAdditions, tagRemovals } from './host-edits';
 import { memoryStore } from './memory-store';
 import { Replica } from './replica';
 
+let replica;
+beforeEach(() => {
+  replica = new Replica(memoryStore, createStore());
+});
+
+async function addHost(fields) {
+  return replica.get('host', await replica.save('host', hostData(fields)));
+}
+
 describe('deleting hosts', () => {
-  let replica;
-  beforeEach(() => {
-    replica = new Replica(memoryStore, createStore());
-  });
-
-  async function addHost(fields) {
-    return replica.get('host', await replica.save('host', hostData(fields)));
-  }
-
   it('says which hosts jump through one', async () => {
     const bastion = await addHost({ label: 'bastion' });
     await addHost({ label: 'db', jumpHostId: bastion.id });
@@ -41,5 +41,27 @@ describe('deleting hosts', () => {
 
     const variables = replica.atoms.get(replica.all('variable'));
     expect(variables).toMatchObject([{ data: { scope: 'global' } }]);
+  });
+});
+
+describe('tagging hosts', () => {
+  it('removes a tag whatever its letter case', async () => {
+    const host = await addHost({ tags: ['Web', 'eu'] });
+
+    expect(tagRemovals(replica, [host], ['web'])).toMatchObject([{ data: { tags: ['eu'] } }]);
+  });
+
+  it('does not add a tag that a host has in another letter case', async () => {
+    const host = await addHost({ tags: ['Web'] });
+
+    expect(tagAdditions(replica, [host], ['web', 'eu']))
+      .toMatchObject([{ data: { tags: ['Web', 'eu'] } }]);
+  });
+
+  it('keeps what another device changed after the host was chosen', async () => {
+    const chosen = await addHost();
+    await replica.save('host', hostData({ label: 'renamed' }), chosen);
+
+    expect(tagAdditions(replica, [chosen], ['eu'])).toMatchObject([{ data: { label: 'renamed' } }]);
   });
 });

@@ -38,6 +38,30 @@ export function importOf({ id, data }: Hop): Edit {
   return { type: 'host', id, workspaceId: PERSONAL_WORKSPACE, data };
 }
 
+export function tagAdditions(replica: Replica, hosts: readonly Host[], added: string[]): Edit[] {
+  return retag(replica, hosts, tags => [...tags, ...without(added, tags)]);
+}
+
+export function tagRemovals(replica: Replica, hosts: readonly Host[], removed: string[]): Edit[] {
+  return retag(replica, hosts, tags => without(tags, removed));
+}
+
+/** The hosts are read again, since another device may have changed them after they were chosen. */
+function retag(
+  replica: Replica,
+  hosts: readonly Host[],
+  change: (tags: string[]) => string[],
+): Edit[] {
+  return hosts
+    .flatMap(({ id }) => replica.get('host', id) ?? [])
+    .map(host => ({ ...host, data: { ...host.data, tags: change(host.data.tags) } }));
+}
+
+/** Tags that differ only in letter case are one, as in the list of hosts. */
+function without(tags: string[], unwanted: string[]): string[] {
+  return tags.filter(tag => !unwanted.some(each => each.toLowerCase() === tag.toLowerCase()));
+}
+
 function idsOf(hosts: readonly Host[]): Set<string | undefined> {
   return new Set(hosts.map(host => host.id));
 }
