@@ -15,6 +15,7 @@ import { goBack } from '../../ui/leaving';
 import { Row, ToggleRow } from '../../ui/row';
 import { ScrollScreen } from '../../ui/screen';
 import { useToast } from '../../ui/toast';
+import { useIfStillHere } from '../../ui/use-if-still-here';
 import { useWipePhone, WIPE_WARNING } from './use-wipe-phone';
 
 const KEPT = 'Your hosts, commands and keys stay on this phone.';
@@ -33,6 +34,7 @@ function DeleteAccount({ email }: { email: string }): ReactNode {
   const [alsoWipe, setAlsoWipe] = useState(false);
   const dialogs = useDialogs();
   const toast = useToast();
+  const ifStillHere = useIfStillHere();
   const wipePhone = useWipePhone();
 
   async function deleteIfNamed(typed: string): Promise<void> {
@@ -42,7 +44,7 @@ function DeleteAccount({ email }: { email: string }): ReactNode {
       await wipePhone();
     } else {
       toast('Account deleted');
-      goBack();
+      ifStillHere(goBack);
     }
   }
 

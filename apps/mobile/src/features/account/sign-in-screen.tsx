@@ -6,6 +6,7 @@ import { Redirect, router, useNavigation } from 'expo-router';
 import { useState } from 'react';
 import { useWorkbench } from '../../app-context';
 import { useToast } from '../../ui/toast';
+import { useIfStillHere } from '../../ui/use-if-still-here';
 import { CodeStep } from './code-step';
 import { EmailStep } from './email-step';
 
@@ -18,6 +19,7 @@ export function SignInScreen(): ReactNode {
   const [typed, setTyped] = useState(() => firstSignInForm(stateOnOpening, defaultServerUrl));
   const [sentTo, setSentTo] = useState<AccountAddress>();
   const toast = useToast();
+  const ifStillHere = useIfStillHere();
   const navigation = useNavigation();
 
   async function sendCode(form: SignInForm): Promise<void> {
@@ -30,6 +32,10 @@ export function SignInScreen(): ReactNode {
     await account.signIn(address, code);
     await welcomed.set(true);
     toast('Signed in');
+    ifStillHere(moveOn);
+  }
+
+  function moveOn(): void {
     const opener = navigation.getState()?.routes.at(-2)?.name;
     if (opener !== undefined && RETURNS_TO.includes(opener)) {
       router.back();

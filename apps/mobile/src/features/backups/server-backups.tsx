@@ -17,6 +17,7 @@ import { Notice } from '../../ui/notice';
 import { Row, ToggleRow } from '../../ui/row';
 import { Text } from '../../ui/text';
 import { formatDateTime } from '../../ui/time';
+import { useIfStillHere } from '../../ui/use-if-still-here';
 import { useLoaded } from '../../ui/use-loaded';
 import { useSyncActions } from '../sync/use-sync-actions';
 import { useBackUpNow } from './use-back-up-now';
@@ -76,12 +77,13 @@ function BackupList({ backups }: { backups: BackupSummary[] }): ReactNode {
 
 function BackupRow({ backup }: { backup: BackupSummary }): ReactNode {
   const { restore } = useWorkbench();
+  const ifStillHere = useIfStillHere();
   const isDaily = backup.kind === 'daily';
   const facts = [isDaily ? 'Daily' : 'Manual', prettyBytes(backup.sizeBytes), backup.deviceName];
 
   async function open(): Promise<void> {
     await restore.openBackup(backup.id);
-    router.navigate('/backups/restore');
+    ifStillHere(() => router.navigate('/backups/restore'));
   }
 
   return (

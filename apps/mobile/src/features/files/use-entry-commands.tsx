@@ -5,6 +5,7 @@ import { useWorkbench } from '../../app-context';
 import { useCopy } from '../../ui/copy';
 import { useDialogs } from '../../ui/dialogs/dialogs';
 import { feelSelection } from '../../ui/haptics';
+import { useIfStillHere } from '../../ui/use-if-still-here';
 import { useComposeWithPaths } from '../composer/use-compose-with-paths';
 import { useOpenInEditor } from '../editor/use-open-in-editor';
 import { useOpenTerminalHere } from '../terminal/use-open-terminal-here';
@@ -43,6 +44,7 @@ export function useEntryCommands(hostId: string): EntryCommands {
   const { lifetime, store } = useWorkbench();
   const browser = useBrowser(hostId);
   const dialogs = useDialogs();
+  const ifStillHere = useIfStillHere();
   const copy = useCopy();
   const openInEditor = useOpenInEditor();
   const openTerminalHere = useOpenTerminalHere(hostId);
@@ -88,9 +90,9 @@ export function useEntryCommands(hostId: string): EntryCommands {
       lifetime.background(browser.open(path));
     } else if (as === 'picture') {
       lifetime.background(browser.gallery.open(entry, store.get(browser.view.rows)));
-      showPicture(hostId);
+      ifStillHere(() => showPicture(hostId));
     } else if (as === 'text') {
-      openInEditor(hostId, path);
+      ifStillHere(() => openInEditor(hostId, path));
     } else {
       showInfo(entry);
     }

@@ -13,6 +13,7 @@ import { Notice } from '../../ui/notice';
 import { ScrollScreen } from '../../ui/screen';
 import { Text } from '../../ui/text';
 import { useToast } from '../../ui/toast';
+import { useIfStillHere } from '../../ui/use-if-still-here';
 import { useTextEntry } from '../../ui/use-text-entry';
 import { useSyncActions } from '../sync/use-sync-actions';
 
@@ -28,6 +29,7 @@ export function PairingScreen(): ReactNode {
   const { turnOn } = useSyncActions();
   const dialogs = useDialogs();
   const toast = useToast();
+  const ifStillHere = useIfStillHere();
   const { field, busy, submit } = useTextEntry(pair);
 
   function askAbout({ name, networkAddress }: AskingBrowser): Promise<boolean> {
@@ -40,7 +42,7 @@ export function PairingScreen(): ReactNode {
     if (await askAbout(browser)) {
       await confirmPairing(account.api(), code);
       toast(`${browser.name} is paired`);
-      goBack();
+      ifStillHere(goBack);
     }
   }
 

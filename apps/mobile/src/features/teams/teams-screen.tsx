@@ -19,6 +19,7 @@ import { ScrollScreen } from '../../ui/screen';
 import { Text } from '../../ui/text';
 import { formatDate } from '../../ui/time';
 import { useToast } from '../../ui/toast';
+import { useIfStillHere } from '../../ui/use-if-still-here';
 import { StaleNotice } from './team-notices';
 import { useTeamList } from './use-teams';
 
@@ -67,6 +68,10 @@ function TeamsOf({ email }: { email: string }): ReactNode {
   );
 }
 
+function showTeam(teamId: string): void {
+  router.navigate(`/teams/${teamId}`);
+}
+
 function TeamRow({ team }: { team: Team }): ReactNode {
   return (
     <Row
@@ -74,7 +79,7 @@ function TeamRow({ team }: { team: Team }): ReactNode {
       title={team.name}
       subtitle={`${ROLE_NAMES[team.role]} · ${countOf(team.members.length, 'member')}`}
       leadsOn
-      onPress={() => router.navigate(`/teams/${team.id}`)}
+      onPress={() => showTeam(team.id)}
     />
   );
 }
@@ -82,6 +87,7 @@ function TeamRow({ team }: { team: Team }): ReactNode {
 function CreateButton(): ReactNode {
   const { teams } = useWorkbench();
   const dialogs = useDialogs();
+  const ifStillHere = useIfStillHere();
 
   async function create(): Promise<void> {
     await dialogs.askText({
@@ -89,7 +95,10 @@ function CreateButton(): ReactNode {
       message: 'You are its owner, and take the first of your plan’s seats.',
       label: 'Name',
       confirmLabel: 'Create',
-      submit: async name => router.navigate(`/teams/${await teams.create(name)}`),
+      submit: async (name) => {
+        const teamId = await teams.create(name);
+        ifStillHere(() => showTeam(teamId));
+      },
     });
   }
 
@@ -99,13 +108,14 @@ function CreateButton(): ReactNode {
 function InvitationCard({ invitation }: { invitation: ReceivedInvitation }): ReactNode {
   const { teams } = useWorkbench();
   const dialogs = useDialogs();
+  const ifStillHere = useIfStillHere();
   const toast = useToast();
   const { id, teamId, teamName, ownerEmail, expiresAt } = invitation;
 
   async function accept(): Promise<void> {
     await teams.answer(id, 'accept');
     toast(`You joined ${teamName}`);
-    router.navigate(`/teams/${teamId}`);
+    ifStillHere(() => showTeam(teamId));
   }
 
   async function decline(): Promise<void> {

@@ -4,6 +4,7 @@ import { useWorkbench } from '../../app-context';
 import { useDialogs } from '../../ui/dialogs/dialogs';
 import { requireTyped } from '../../ui/dialogs/require-typed';
 import { useToast } from '../../ui/toast';
+import { useIfStillHere } from '../../ui/use-if-still-here';
 
 type TeamActions = Record<'invite' | 'rename' | 'leave' | 'remove', () => Promise<void>>;
 
@@ -11,6 +12,7 @@ export function useTeamActions(team: Team): TeamActions {
   const { teams } = useWorkbench();
   const dialogs = useDialogs();
   const toast = useToast();
+  const ifStillHere = useIfStillHere();
 
   async function invite(): Promise<void> {
     const invitation = await dialogs.askText({
@@ -50,7 +52,7 @@ export function useTeamActions(team: Team): TeamActions {
     if (confirmed) {
       await teams.leave(team.id);
       toast(`You left ${team.name}`);
-      router.dismissTo('/teams');
+      ifStillHere(() => router.dismissTo('/teams'));
     }
   }
 
@@ -58,7 +60,7 @@ export function useTeamActions(team: Team): TeamActions {
     requireTyped(team.name, typed);
     await teams.delete(team.id);
     toast('Team deleted');
-    router.dismissTo('/teams');
+    ifStillHere(() => router.dismissTo('/teams'));
   }
 
   async function remove(): Promise<void> {

@@ -1,0 +1,45 @@
+import { describe, expect, it, jest } from '@jest/globals';
+import { act, screen } from '@testing-library/react-native';
+import { router } from 'expo-router';
+import { launchApp, press, type } from '../../../../../test/screens/render-app';
+
+const ADDRESS = { email: 'ada@shellhaul.test', serverUrl: 'https://127.0.0.1:1' };
+
+/** Resolves to the function that lets the server's answer arrive. */
+async function startSigningIn() {
+  const { workbench, show } = await launchApp({ defaultServerUrl: ADDRESS.serverUrl });
+  let answer;
+  jest.spyOn(workbench.account, 'requestCode').mockResolvedValue(ADDRESS);
+  jest.spyOn(workbench.account, 'signIn').mockReturnValue(new Promise((resolve) => {
+    answer = resolve;
+  }));
+  await show('/account/sign-in');
+  await type('Email', ADDRESS.email);
+  await press('Send code');
+  await type('Code', '12345678');
+  await press('Sign in');
+  return async () => {
+    await act(async () => answer());
+    await screen.findByText('Signed in');
+  };
+}
+
+describe('a slow answer from the server', () => {
+  it('leads on when the user has waited for it', async () => {
+    const letAnswerArrive = await startSigningIn();
+
+    await letAnswerArrive();
+
+    expect(await screen.findByText('What leaves this phone')).toBeOnTheScreen();
+  });
+
+  it('leaves alone the screen that the user has gone to since', async () => {
+    const letAnswerArrive = await startSigningIn();
+    await act(async () => router.back());
+    await act(async () => router.push('/keys'));
+
+    await letAnswerArrive();
+
+    expect(screen.getByText('No keys yet')).toBeOnTheScreen();
+  });
+});
