@@ -10,8 +10,11 @@ export type Shareable
   = | { type: 'savedCommand'; data: DataOf<'savedCommand'> }
     | { type: 'hostTemplate'; data: DataOf<'hostTemplate'> };
 
-export function isShareable(record: LibraryRecord): record is SavedCommand | HostTemplate {
-  return record.data !== undefined && ['savedCommand', 'hostTemplate'].includes(record.type);
+/** Whether this is a command or a template in a team's library. */
+export function isShared(record: LibraryRecord): record is SavedCommand | HostTemplate {
+  return record.workspaceId !== PERSONAL_WORKSPACE
+    && record.data !== undefined
+    && ['savedCommand', 'hostTemplate'].includes(record.type);
 }
 
 /** The team that a record belongs to. `workspaces` are those of the replica's checkpoint. */
@@ -22,6 +25,11 @@ export function teamOf(workspaces: Workspace[], workspaceId: string): Workspace 
 /** Whether the user may change the commands and templates there, as of the last sync. */
 export function mayEditIn(workspaces: Workspace[], workspaceId: string): boolean {
   return workspaceId === PERSONAL_WORKSPACE || isManager(teamOf(workspaces, workspaceId)?.role);
+}
+
+/** The teams whose commands and templates the user may change. */
+export function managedTeams(workspaces: Workspace[]): Workspace[] {
+  return workspaces.filter(({ kind, role }) => kind === 'pro' && isManager(role));
 }
 
 /** The edit that makes a new record with this content in a workspace. */

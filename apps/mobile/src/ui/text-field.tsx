@@ -1,5 +1,5 @@
-import type { ReactNode, Ref } from 'react';
-import type { TextInput, TextInputProps } from 'react-native';
+import type { ReactNode } from 'react';
+import type { TextInputProps } from 'react-native';
 import { useState } from 'react';
 import { View } from 'react-native';
 import { classes } from './classes';
@@ -28,7 +28,6 @@ export interface FieldFrameProps {
 
 export interface TextFieldProps extends FieldFrameProps, Omit<TextInputProps, 'style'> {
   kind?: keyof typeof KINDS;
-  ref?: Ref<TextInput>;
 }
 
 export function TextField(props: TextFieldProps): ReactNode {

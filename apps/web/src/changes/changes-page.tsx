@@ -3,8 +3,7 @@ import type { ReactNode } from 'react';
 import { recordKey } from '@shellhaul/model/records';
 import { unreadableName } from '@shellhaul/sync/record-words';
 import { discardRefused, keepRefusedAsOwn, retryRefused } from '@shellhaul/sync/refused-edits';
-import { isShareable } from '@shellhaul/sync/sharing';
-import { PERSONAL_WORKSPACE } from '@shellhaul/sync/workspace-ids';
+import { isShared } from '@shellhaul/sync/sharing';
 import { useAtomValue } from 'jotai';
 import { CircleHelp } from 'lucide-react';
 import { Fragment } from 'react';
@@ -81,7 +80,7 @@ function RefusedCard({ record, reason }: RefusedEdit): ReactNode {
     <>
       <Button variant="caution" onPress={() => discardRefused(replica, record)}>Discard</Button>
       <Button onPress={() => retryRefused(replica, [record])}>Retry</Button>
-      {record.workspaceId !== PERSONAL_WORKSPACE && isShareable(record) && (
+      {isShared(record) && (
         <Button onPress={() => keepRefusedAsOwn(replica, record)}>Keep as my own</Button>
       )}
     </>

@@ -2,7 +2,7 @@ import type { CommandForm, RunOptionsForm } from '@shellhaul/model/command-form'
 import type { SavedCommand } from '@shellhaul/model/records';
 import type { ReactNode } from 'react';
 import type { EditorProps } from '../records/record-panel';
-import { commandFormSchema, commandToForm } from '@shellhaul/model/command-form';
+import { commandFormSchema, commandToForm, titleOfCopy } from '@shellhaul/model/command-form';
 import { parseOrFail } from '@shellhaul/model/parse';
 import { findVariables } from '@shellhaul/model/placeholders';
 import { copyInto } from '@shellhaul/sync/sharing';
@@ -38,7 +38,7 @@ export function CommandEditor({ record, original }: EditorProps<SavedCommand>): 
   const usualMinutes = String(useAtomValue(useSession().replica.preferences).runTimeoutMinutes);
   const save = useSave();
 
-  const copy = original && { ...original.data, title: `${original.data.title} copy` };
+  const copy = original && { ...original.data, title: titleOfCopy(original.data.title) };
   const { options, ...main } = commandToForm(record?.data ?? copy ?? {});
   const stored: Fields = { ...main, ...options, workspaceId: PERSONAL_WORKSPACE };
   const form = useAppForm({ ...checkedBy(schema), defaultValues: stored, onSubmit: submit });

@@ -1,11 +1,13 @@
 import type { Host } from '@shellhaul/model/records';
+import type { Edit } from '@shellhaul/sync/replica-store';
 import type { ReactNode, SyntheticEvent } from 'react';
 import { describeError } from '@shellhaul/model/failure';
 import { tagsFromText } from '@shellhaul/model/host-form';
 import { countOf, listNames } from '@shellhaul/model/wording';
+import { tagAdditions, tagRemovals } from '@shellhaul/sync/host-edits';
 import { useState } from 'react';
-import { useWrite } from '../session/changes';
 import { useSession } from '../session/context';
+import { useWrite } from '../session/undoable-writes';
 import { Button } from '../ui/button';
 import { Dialog, useShowDialog } from '../ui/dialog';
 import { TextField } from '../ui/fields';
@@ -23,21 +25,17 @@ function TagDialog({ hosts, onClose }: { hosts: Host[]; onClose: () => void }): 
   const typed = tagsFromText(text);
   const amount = countOf(hosts.length, 'host');
 
-  function retag(change: (tags: string[]) => string[], announcement: string): void {
-    // They are read again, since another device may have changed them while this was open.
-    const edits = hosts
-      .flatMap(({ id }) => replica.get('host', id) ?? [])
-      .map(host => ({ ...host, data: { ...host.data, tags: change(host.data.tags) } }));
+  function retag(edits: Edit[], announcement: string): void {
     write(edits, announcement).then(onClose, failure => setError(describeError(failure)));
   }
 
   function add(event: SyntheticEvent): void {
     event.preventDefault();
-    retag(tags => [...new Set([...tags, ...typed])], `Tagged ${amount}`);
+    retag(tagAdditions(replica, hosts, typed), `Tagged ${amount}`);
   }
 
   function remove(): void {
-    retag(tags => tags.filter(tag => !typed.includes(tag)), `Untagged ${amount}`);
+    retag(tagRemovals(replica, hosts, typed), `Untagged ${amount}`);
   }
 
   const names = listNames(hosts.map(host => host.data.label));

@@ -7,7 +7,7 @@ import { countOf } from '@shellhaul/model/wording';
 import { importOf } from '@shellhaul/sync/host-edits';
 import { useNavigate } from '@tanstack/react-router';
 import { useMemo, useState } from 'react';
-import { useWrite } from '../session/changes';
+import { useWrite } from '../session/undoable-writes';
 import { Button } from '../ui/button';
 import { useDiscardGuard } from '../ui/discard-guard';
 import { SwitchField, TextField } from '../ui/fields';

@@ -5,8 +5,8 @@ import { PREFERENCES_ID, preferencesSchema } from '@shellhaul/model/preferences'
 import { PERSONAL_WORKSPACE } from '@shellhaul/sync/workspace-ids';
 import { useAtomValue } from 'jotai';
 import { z } from 'zod';
-import { useWrite } from '../session/changes';
 import { useSession } from '../session/context';
+import { useWrite } from '../session/undoable-writes';
 import { Button } from '../ui/button';
 import { checkedBy, useAppForm } from '../ui/form';
 import { LiveForm } from '../ui/live-form';

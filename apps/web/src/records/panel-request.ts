@@ -7,7 +7,7 @@ export const panelRequestSchema = z.object({
   record: z.string().optional().catch(undefined),
 });
 
-export type PanelRequest = z.infer<typeof panelRequestSchema>;
+type PanelRequest = z.infer<typeof panelRequestSchema>;
 
 interface PanelControl extends PanelRequest {
   /** Asks first if the panel holds typed text. An empty request closes it. */

@@ -2,7 +2,7 @@ import type { RecordRef } from '@shellhaul/model/records';
 import type { ReactNode } from 'react';
 import type { Choice } from '../ui/fields';
 import type { Column } from '../ui/table-row';
-import { mayEditIn, teamOf } from '@shellhaul/sync/sharing';
+import { managedTeams, mayEditIn, teamOf } from '@shellhaul/sync/sharing';
 import { PERSONAL_WORKSPACE } from '@shellhaul/sync/workspace-ids';
 import { Lock, Users } from 'lucide-react';
 import { useWorkspaces } from '../session/context';
@@ -24,9 +24,7 @@ export function useWorkspaceColumns(): Column<RecordRef>[] {
 
 /** Where the user may put a new command or template. */
 export function useWorkspaceChoices(): Choice[] {
-  const workspaces = useWorkspaces();
-  const teams = workspaces
-    .filter(({ id }) => mayEditIn(workspaces, id))
+  const teams = managedTeams(useWorkspaces())
     .map(({ id, name }) => ({ value: id, label: `${name} (shared)` }));
   return [{ value: PERSONAL_WORKSPACE, label: 'Personal' }, ...teams];
 }

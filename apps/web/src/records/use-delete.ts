@@ -6,8 +6,8 @@ import { countOf, listNames } from '@shellhaul/model/wording';
 import { deletionOf } from '@shellhaul/sync/host-edits';
 import { recordName } from '@shellhaul/sync/record-words';
 import { mayEditIn, teamOf } from '@shellhaul/sync/sharing';
-import { useWrite } from '../session/changes';
 import { useWorkspaces } from '../session/context';
+import { useWrite } from '../session/undoable-writes';
 import { useConfirm } from '../ui/dialog';
 import { usePanel } from './panel-request';
 

@@ -1,6 +1,6 @@
 import type { Edit } from '@shellhaul/sync/replica-store';
 import { recordName } from '@shellhaul/sync/record-words';
-import { useWrite } from '../session/changes';
+import { useWrite } from '../session/undoable-writes';
 import { usePanel } from './panel-request';
 
 /** Gives the function that stores a panel's edits and closes it. The last edit names the toast. */

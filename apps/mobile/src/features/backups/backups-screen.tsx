@@ -16,6 +16,7 @@ import { Text } from '../../ui/text';
 import { formatDateTime } from '../../ui/time';
 import { useToast } from '../../ui/toast';
 import { useLoaded } from '../../ui/use-loaded';
+import { useIsSignedIn } from '../account/use-is-signed-in';
 import { showPlans } from '../plans/paywall';
 import { ServerBackups } from './server-backups';
 
@@ -45,8 +46,7 @@ export function BackupsScreen(): ReactNode {
 }
 
 function NoServerBackups(): ReactNode {
-  const { account } = useWorkbench();
-  const isSignedIn = useAtomValue(account.state).kind === 'signed-in';
+  const isSignedIn = useIsSignedIn();
   return (
     <Section padded title="On the server">
       <Text variant="detail">

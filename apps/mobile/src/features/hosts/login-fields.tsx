@@ -5,8 +5,8 @@ import { useWorkbench } from '../../app-context';
 import { Button, ButtonRow } from '../../ui/button';
 import { ChoiceField } from '../../ui/choice-field';
 import { Text } from '../../ui/text';
-import { useToast } from '../../ui/toast';
 import { useGenerateKey } from '../keys/use-generate-key';
+import { useForgetPassword } from './use-forget-password';
 import { useMove } from './use-move';
 
 const KEPT = 'This phone remembers the password. It never syncs.';
@@ -52,12 +52,7 @@ export function PasswordNote({ hostId }: { hostId: string | undefined }): ReactN
   const { passwords } = useWorkbench().connections;
   const saved = useAtomValue(passwords.saved);
   const move = useMove(hostId === undefined ? undefined : saved.get(hostId));
-  const toast = useToast();
-
-  async function forget(id: string): Promise<void> {
-    await passwords.forget(id);
-    toast('Password forgotten');
-  }
+  const forget = useForgetPassword();
 
   if (hostId === undefined || !saved.has(hostId)) {
     return (

@@ -1,18 +1,16 @@
 import type { ReactNode } from 'react';
 import { describeError, isFailure } from '@shellhaul/model/failure';
-import { decodeTextFile } from '@shellhaul/model/text-file';
 import { isSshFailure } from '@shellhaul/ssh/failure';
 import { MAX_KEY_FILE_BYTES } from '@shellhaul/workbench/keys/keys';
-import * as Clipboard from 'expo-clipboard';
 import { router } from 'expo-router';
-import ClipboardPaste from 'lucide-react-native/icons/clipboard-paste';
 import FileKey from 'lucide-react-native/icons/file-key';
 import { useState } from 'react';
 import { useWorkbench } from '../../app-context';
-import { Button, ButtonRow } from '../../ui/button';
+import { Button } from '../../ui/button';
 import { Section } from '../../ui/card';
 import { useDiscardGuard } from '../../ui/leaving';
 import { nextPaint } from '../../ui/next-paint';
+import { PasteOrPick } from '../../ui/paste-or-pick';
 import { ScrollScreen } from '../../ui/screen';
 import { TextField } from '../../ui/text-field';
 import { useToast } from '../../ui/toast';
@@ -20,7 +18,7 @@ import { useToast } from '../../ui/toast';
 type FieldName = 'privateKey' | 'passphrase' | 'label';
 
 export function ImportKeyScreen(): ReactNode {
-  const { keys, services } = useWorkbench();
+  const { keys } = useWorkbench();
   const toast = useToast();
   const [values, setValues] = useState({ privateKey: '', passphrase: '', label: '' });
   const [errors, setErrors] = useState<Partial<Record<FieldName, string>>>({});
@@ -30,17 +28,6 @@ export function ImportKeyScreen(): ReactNode {
   function change(name: FieldName, value: string): void {
     setValues(current => ({ ...current, [name]: value }));
     setErrors({});
-  }
-
-  async function paste(): Promise<void> {
-    change('privateKey', await Clipboard.getStringAsync());
-  }
-
-  async function pickFile(): Promise<void> {
-    const picked = await services.documents.pick(MAX_KEY_FILE_BYTES);
-    if (picked) {
-      change('privateKey', decodeTextFile(picked.name, picked.bytes));
-    }
   }
 
   async function importKey(): Promise<void> {
@@ -72,10 +59,11 @@ export function ImportKeyScreen(): ReactNode {
           error={errors.privateKey}
           onChangeText={text => change('privateKey', text)}
         />
-        <ButtonRow>
-          <Button grow variant="secondary" icon={ClipboardPaste} label="Paste" onPress={paste} />
-          <Button grow variant="secondary" icon={FileKey} label="Pick a file" onPress={pickFile} />
-        </ButtonRow>
+        <PasteOrPick
+          fileIcon={FileKey}
+          maxFileBytes={MAX_KEY_FILE_BYTES}
+          onText={text => change('privateKey', text)}
+        />
       </Section>
       <Section padded>
         <TextField

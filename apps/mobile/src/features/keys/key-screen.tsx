@@ -14,11 +14,11 @@ import { MenuButton } from '../../ui/menu';
 import { Row } from '../../ui/row';
 import { ScrollScreen } from '../../ui/screen';
 import { formatDate } from '../../ui/time';
-import { PublishSection } from '../sync/publish-section';
 import { KeyTeamsSection } from '../teams/key-teams-section';
 import { InstallsSection } from './installs-section';
 import { useKeyActions } from './key-actions';
 import { KEY_TYPE_NAMES } from './key-type';
+import { PublishSection } from './publish-section';
 
 export function KeyScreen(): ReactNode {
   const { id } = useLocalSearchParams<{ id: string }>();

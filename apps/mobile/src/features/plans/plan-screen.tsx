@@ -14,6 +14,7 @@ import { Notice } from '../../ui/notice';
 import { Row } from '../../ui/row';
 import { ScrollScreen } from '../../ui/screen';
 import { useToast } from '../../ui/toast';
+import { useIsSignedIn } from '../account/use-is-signed-in';
 import { Offers } from './offers';
 import { usePlan } from './use-plan';
 
@@ -41,8 +42,8 @@ function HowToGetAPlan(): ReactNode {
 }
 
 function RestoreButton(): ReactNode {
-  const { account, plans } = useWorkbench();
-  const isSignedIn = useAtomValue(account.state).kind === 'signed-in';
+  const { plans } = useWorkbench();
+  const isSignedIn = useIsSignedIn();
   const { canPurchase } = plans.billing;
   const dialogs = useDialogs();
   const toast = useToast();

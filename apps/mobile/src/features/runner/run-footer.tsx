@@ -1,7 +1,7 @@
 import type { Run } from '@shellhaul/workbench/runner/run';
 import type { ReactNode } from 'react';
 import { isLive } from '@shellhaul/workbench/runner/run';
-import { MAX_ARTIFACT_BYTES } from '@shellhaul/workbench/runner/run-limits';
+import { canRetrieveArtifact, canStopWatching, takesAnswers } from '@shellhaul/workbench/runner/run-abilities';
 import { useAtomValue } from 'jotai';
 import { useWorkbench } from '../../app-context';
 import { Button, ButtonRow } from '../../ui/button';
@@ -13,17 +13,15 @@ export function RunFooter({ run }: { run: Run }): ReactNode {
   if (!isLive(run)) {
     return <FinishedButtons run={run} />;
   }
-  const takesAnswers = run.state === 'running' && run.options.needsTerminal && !run.cancelRequested;
-  return takesAnswers ? <AnswerBar run={run} /> : <LiveButtons run={run} />;
+  return takesAnswers(run) ? <AnswerBar run={run} /> : <LiveButtons run={run} />;
 }
 
 function LiveButtons({ run }: { run: Run }): ReactNode {
   const { runner } = useWorkbench();
   const { cancel, stopWatching } = useRunActions();
-  const mayBeStuck = run.state === 'running' && (run.wait !== undefined || run.cancelRequested);
   return (
     <ButtonRow>
-      {mayBeStuck && (
+      {canStopWatching(run) && (
         <Button grow label="Stop watching" variant="secondary" onPress={() => stopWatching(run)} />
       )}
       {!run.cancelRequested && (
@@ -37,9 +35,9 @@ function LiveButtons({ run }: { run: Run }): ReactNode {
 }
 
 function FinishedButtons({ run }: { run: Run }): ReactNode {
-  const { runner } = useWorkbench();
+  const { runner, transfers } = useWorkbench();
   const { runAgain } = useRunActions();
-  const canRetrieve = useCanRetrieve(run);
+  const canRetrieve = canRetrieveArtifact(run, useAtomValue(transfers.all));
   const follow = useFollowRun(run);
   const retrieve = (): Promise<void> => follow(() => runner.artifacts.retrieve(run.id));
   return (
@@ -48,12 +46,4 @@ function FinishedButtons({ run }: { run: Run }): ReactNode {
       {canRetrieve && <Button grow label="Retrieve artifact" onPress={retrieve} />}
     </ButtonRow>
   );
-}
-
-/** Not while a transfer of the artifact stands, because its own card has Pause and Retry. */
-function useCanRetrieve({ artifact }: Run): boolean {
-  const transfers = useAtomValue(useWorkbench().transfers.all);
-  return artifact.state === 'available'
-    && artifact.size <= MAX_ARTIFACT_BYTES
-    && !transfers.some(each => each.id === artifact.transferId && each.state !== 'cancelled');
 }

@@ -9,7 +9,7 @@ import { Card } from '../../ui/card';
 import { useDialogs } from '../../ui/dialogs/dialogs';
 import { Sheet } from '../../ui/dialogs/sheet';
 import { MenuButton } from '../../ui/menu';
-import { useToast } from '../../ui/toast';
+import { useForgetPassword } from '../hosts/use-forget-password';
 import { FontSizeRow } from '../terminal/font-size-row';
 
 export function SessionMenu({ host }: { host: Host }): ReactNode {
@@ -19,7 +19,7 @@ export function SessionMenu({ host }: { host: Host }): ReactNode {
   const hasShell = useAtomValue(terminal.state).kind === 'open';
   const hasPassword = useAtomValue(connections.passwords.saved).has(host.id);
   const dialogs = useDialogs();
-  const toast = useToast();
+  const forgetPassword = useForgetPassword();
 
   function edit(): void {
     router.navigate({ pathname: '/hosts/[id]/edit', params: { id: host.id } });
@@ -31,11 +31,6 @@ export function SessionMenu({ host }: { host: Host }): ReactNode {
         <Card><FontSizeRow /></Card>
       </Sheet>
     ));
-  }
-
-  async function forgetPassword(): Promise<void> {
-    await connections.passwords.forget(host.id);
-    toast('Password forgotten');
   }
 
   async function disconnect(): Promise<void> {
@@ -54,7 +49,7 @@ export function SessionMenu({ host }: { host: Host }): ReactNode {
   const items = [
     { label: 'Font size', onPress: showFontSize },
     { label: 'Edit host', onPress: edit },
-    hasPassword && { label: 'Forget password', onPress: forgetPassword },
+    hasPassword && { label: 'Forget password', onPress: () => forgetPassword(host.id) },
     hasShell && { label: 'Close shell', onPress: () => terminal.close() },
     connected && { label: 'Disconnect', destructive: true, onPress: disconnect },
   ];

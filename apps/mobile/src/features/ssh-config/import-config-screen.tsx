@@ -3,17 +3,15 @@ import type { ImportAnswers, ImportPlan } from '@shellhaul/model/ssh-config/plan
 import type { ReactNode } from 'react';
 import { MAX_CONFIG_BYTES } from '@shellhaul/model/ssh-config/config';
 import { NO_ANSWERS, planImport } from '@shellhaul/model/ssh-config/plan-import';
-import { decodeTextFile } from '@shellhaul/model/text-file';
 import { countOf } from '@shellhaul/model/wording';
 import { importOf } from '@shellhaul/sync/host-edits';
-import * as Clipboard from 'expo-clipboard';
-import ClipboardPaste from 'lucide-react-native/icons/clipboard-paste';
 import FileText from 'lucide-react-native/icons/file-text';
 import { useState } from 'react';
 import { useWorkbench } from '../../app-context';
-import { Button, ButtonRow } from '../../ui/button';
+import { Button } from '../../ui/button';
 import { Section } from '../../ui/card';
 import { useDiscardGuard } from '../../ui/leaving';
+import { PasteOrPick } from '../../ui/paste-or-pick';
 import { ScrollScreen } from '../../ui/screen';
 import { TextField } from '../../ui/text-field';
 import { useToast } from '../../ui/toast';
@@ -22,7 +20,7 @@ import { ImportPreview } from './import-preview';
 const NOTE = 'Nothing in it is run, and no key is read.';
 
 export function ImportConfigScreen(): ReactNode {
-  const { library, services, store } = useWorkbench();
+  const { library, store } = useWorkbench();
   const toast = useToast();
   const [text, setText] = useState('');
   const [answers, setAnswers] = useState(NO_ANSWERS);
@@ -39,17 +37,6 @@ export function ImportConfigScreen(): ReactNode {
     setText(config);
     setAnswers(given);
     setPlan(planImport(config, { ...given, savedHosts }));
-  }
-
-  async function paste(): Promise<void> {
-    preview(await Clipboard.getStringAsync());
-  }
-
-  async function pickFile(): Promise<void> {
-    const picked = await services.documents.pick(MAX_CONFIG_BYTES);
-    if (picked) {
-      preview(decodeTextFile(picked.name, picked.bytes));
-    }
   }
 
   async function importHosts(hosts: PlannedHost[]): Promise<void> {
@@ -84,10 +71,7 @@ export function ImportConfigScreen(): ReactNode {
           error={plan?.problem}
           onChangeText={type}
         />
-        <ButtonRow>
-          <Button grow variant="secondary" icon={ClipboardPaste} label="Paste" onPress={paste} />
-          <Button grow variant="secondary" icon={FileText} label="Pick a file" onPress={pickFile} />
-        </ButtonRow>
+        <PasteOrPick fileIcon={FileText} maxFileBytes={MAX_CONFIG_BYTES} onText={preview} />
       </Section>
     </ScrollScreen>
   );

@@ -5,8 +5,7 @@ import type { MenuItem } from '../../ui/menu';
 import { recordKey } from '@shellhaul/model/records';
 import { recordName, unreadableName } from '@shellhaul/sync/record-words';
 import { discardRefused, keepRefusedAsOwn, retryRefused } from '@shellhaul/sync/refused-edits';
-import { isShareable } from '@shellhaul/sync/sharing';
-import { PERSONAL_WORKSPACE } from '@shellhaul/sync/workspace-ids';
+import { isShared } from '@shellhaul/sync/sharing';
 import { useAtomValue } from 'jotai';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import CircleQuestionMark from 'lucide-react-native/icons/circle-question-mark';
@@ -73,7 +72,7 @@ function Refused({ record, reason }: RefusedEdit): ReactNode {
     { label: 'Try again', onPress: () => retryRefused(library, [record]) },
     { label: 'Discard my change', destructive: true, onPress: discard },
   ];
-  if (record.workspaceId !== PERSONAL_WORKSPACE && isShareable(record)) {
+  if (isShared(record)) {
     menu.unshift({ label: 'Keep as my own', onPress: () => keepRefusedAsOwn(library, record) });
   }
   return (

@@ -7,6 +7,7 @@ import Trash from 'lucide-react-native/icons/trash';
 import { useWorkbench } from '../../app-context';
 import { Badge } from '../../ui/chip';
 import { Row, ToggleRow } from '../../ui/row';
+import { useIsSignedIn } from '../account/use-is-signed-in';
 import { STATUS_LOOKS } from './looks';
 import { useSyncActions } from './use-sync-actions';
 
@@ -14,7 +15,7 @@ export function SyncSwitchRow(): ReactNode {
   const { account, sync } = useWorkbench();
   const hasServices = useAtomValue(account.hasServices);
   const isOn = useAtomValue(sync.isOn);
-  const isSignedIn = useAtomValue(account.state).kind === 'signed-in';
+  const isSignedIn = useIsSignedIn();
   const { turnOn } = useSyncActions();
   const missing = isSignedIn ? 'a subscription' : 'an account';
   const obstacle = isOn ? `Paused: needs ${missing}` : `Needs ${missing}`;

@@ -2,9 +2,8 @@ import type { Workspace } from '@shellhaul/model/api/sync';
 import type { HostTemplate, SavedCommand } from '@shellhaul/model/records';
 import type { Shareable } from '@shellhaul/sync/sharing';
 import type { MenuItem } from '../../ui/menu';
-import { isManager } from '@shellhaul/model/roles';
 import { recordName } from '@shellhaul/sync/record-words';
-import { copyInto, mayEditIn, teamOf } from '@shellhaul/sync/sharing';
+import { copyInto, managedTeams, mayEditIn, teamOf } from '@shellhaul/sync/sharing';
 import { PERSONAL_WORKSPACE } from '@shellhaul/sync/workspace-ids';
 import { useWorkbench } from '../../app-context';
 import { useDialogs } from '../../ui/dialogs/dialogs';
@@ -52,7 +51,7 @@ export function useSharing(): Sharing {
     if (record.workspaceId !== PERSONAL_WORKSPACE) {
       return [{ label: 'Copy to my library', onPress: () => copyToOwn(record) }];
     }
-    return teams.filter(team => isManager(team.role))
+    return managedTeams(teams)
       .map(team => ({ label: `Share with ${team.name}`, onPress: () => move(record, team) }));
   }
 

@@ -1,6 +1,5 @@
 import type { ReactNode } from 'react';
-import { isManager } from '@shellhaul/model/roles';
-import { mayEditIn, teamOf } from '@shellhaul/sync/sharing';
+import { managedTeams, mayEditIn, teamOf } from '@shellhaul/sync/sharing';
 import { PERSONAL_WORKSPACE } from '@shellhaul/sync/workspace-ids';
 import UserRound from 'lucide-react-native/icons/user-round';
 import Users from 'lucide-react-native/icons/users';
@@ -28,8 +27,7 @@ export function WorkspaceField({ value, onChange }: WorkspaceFieldProps): ReactN
   }
   const choices = [
     { value: PERSONAL_WORKSPACE, icon: UserRound, label: 'My library' },
-    ...teams.filter(({ role }) => isManager(role))
-      .map(({ id, name }) => ({ value: id, icon: Users, label: name })),
+    ...managedTeams(teams).map(({ id, name }) => ({ value: id, icon: Users, label: name })),
   ];
   return choices.length > 1 && (
     <ChoiceField label="Save in" hint={reach} choices={choices} value={value} onChange={onChange} />

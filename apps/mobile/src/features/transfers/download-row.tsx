@@ -9,7 +9,7 @@ import { useWorkbench } from '../../app-context';
 import { useDialogs } from '../../ui/dialogs/dialogs';
 import { Row } from '../../ui/row';
 import { formatDateTime } from '../../ui/time';
-import { useSaveToFolder } from './use-transfer-actions';
+import { useSaveToFolder } from './use-save-to-folder';
 
 interface DownloadRowProps {
   download: Download;

@@ -1,7 +1,7 @@
 import type { Transfer, TransferEntry } from '@shellhaul/workbench/transfers/transfer';
 import type { ReactNode } from 'react';
-import type { Group } from '../../ui/card-list';
 import { progressOf } from '@shellhaul/workbench/transfers/describe';
+import { groupEntries } from '@shellhaul/workbench/transfers/entry-groups';
 import { isLive } from '@shellhaul/workbench/transfers/transfer';
 import { useLocalSearchParams } from 'expo-router';
 import { useAtomValue } from 'jotai';
@@ -65,21 +65,4 @@ function coarseProgressOf(transfer: Transfer): string {
   const { files, doneFiles, failed } = transfer.totals;
   const fractions = [progressOf(transfer), doneFiles / files, failed / files];
   return [files, ...fractions.map(fraction => Math.ceil(fraction * 100))].join();
-}
-
-function groupEntries(entries: TransferEntry[], state: Transfer['state']): Group<TransferEntry>[] {
-  const shown = entries.filter(entry => entry.kind !== 'folder' || entry.state === 'failed');
-
-  function group(title: string, belongs: (entry: TransferEntry) => boolean): Group<TransferEntry> {
-    const items = shown.filter(belongs);
-    return { title: `${title} · ${items.length.toLocaleString('en-US')}`, items };
-  }
-
-  return [
-    group('Failed', entry => entry.state === 'failed'),
-    group('Different', entry => entry.verdict === 'different'),
-    group('Skipped', entry => entry.state === 'skipped'),
-    group(state === 'cancelled' ? 'Not transferred' : 'To go', entry => entry.state === 'pending'),
-    group('Arrived', entry => entry.state === 'done' && entry.verdict !== 'different'),
-  ];
 }

@@ -1,4 +1,3 @@
-import type { DevicePath } from '@shellhaul/workbench/transfers/device-files';
 import type { Transfer } from '@shellhaul/workbench/transfers/transfer';
 import type { LucideIcon } from 'lucide-react-native';
 import type { MenuItem } from '../../ui/menu';
@@ -13,12 +12,12 @@ import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import X from 'lucide-react-native/icons/x';
 import { useWorkbench } from '../../app-context';
 import { useDialogs } from '../../ui/dialogs/dialogs';
-import { useToast } from '../../ui/toast';
 import { useHostLabel } from '../hosts/use-hosts';
 import { useFollowMove } from '../hosts/use-move';
 import { THIS_PHONE, useAskConflict } from './conflict-sheet';
+import { useSaveToFolder } from './use-save-to-folder';
 
-export type TransferAction = MenuItem & { icon: LucideIcon };
+type TransferAction = MenuItem & { icon: LucideIcon };
 
 /** Each is absent where it does not apply. */
 interface TransferActions {
@@ -81,17 +80,4 @@ export function useTransferActions(transfer: Transfer): TransferActions {
     actions.cancel = { label: 'Cancel transfer', icon: X, destructive: true, onPress: cancel };
   }
   return actions;
-}
-
-/** Copies something from Downloads to a folder that the user picks. */
-export function useSaveToFolder(): (path: DevicePath) => Promise<void> {
-  const { transfers } = useWorkbench();
-  const toast = useToast();
-  const ask = useAskConflict(THIS_PHONE);
-  return async (path) => {
-    const folderName = await transfers.downloads.saveToFolder(path, ask);
-    if (folderName !== null) {
-      toast(`Saved to ${folderName}`);
-    }
-  };
 }

@@ -5,7 +5,7 @@ import { ScrollView, View } from 'react-native';
 import { Tile } from '../icon';
 import { Text } from '../text';
 
-export interface SheetProps {
+interface SheetProps {
   title: string;
   message?: string;
   icon?: LucideIcon;

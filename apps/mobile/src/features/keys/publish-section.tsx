@@ -8,12 +8,13 @@ import { Button } from '../../ui/button';
 import { Section } from '../../ui/card';
 import { Text } from '../../ui/text';
 import { useToast } from '../../ui/toast';
+import { useIsSignedIn } from '../account/use-is-signed-in';
 
 export function PublishSection({ record }: { record: KeyRecord }): ReactNode {
-  const { account, library, publishedKeys, sync } = useWorkbench();
+  const { library, publishedKeys, sync } = useWorkbench();
   const isPublished = useAtomValue(library.all('publishedKey'))
     .some(({ id, workspaceId }) => id === record.id && workspaceId === PERSONAL_WORKSPACE);
-  const isSignedIn = useAtomValue(account.state).kind === 'signed-in';
+  const isSignedIn = useIsSignedIn();
   const isSyncing = useAtomValue(sync.isAllowed);
   const toast = useToast();
 
