@@ -50,6 +50,5 @@ async function emptyTables(database: Database): Promise<void> {
       await queries.exec(`DELETE FROM "${table.name}"`);
     }
   });
-  // Deleted rows stay readable in the file's free pages and in its log until these run.
-  await database.exec('VACUUM; PRAGMA wal_checkpoint(TRUNCATE);');
+  await database.eraseDeleted();
 }

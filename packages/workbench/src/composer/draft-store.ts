@@ -1,10 +1,9 @@
 import type { Core } from '../core';
 import type { LocalValue } from '../storage/local-value';
-import { isFailure } from '@shellhaul/model/failure';
-import { fromByteArray, toByteArray } from 'base64-js';
 import pLimit from 'p-limit';
 import { z } from 'zod';
 import { openLocalValue } from '../storage/local-value';
+import { unlessSealedElsewhere } from '../storage/sealer';
 import { draftSchema, EMPTY_DRAFT, withoutSecrets } from './draft';
 
 const storedSchema = z.object({
@@ -58,9 +57,8 @@ export class DraftStore {
     });
   }
 
-  private async seal(value: unknown): Promise<string> {
-    const bytes = new TextEncoder().encode(JSON.stringify(value));
-    return fromByteArray(await this.core.sealer.seal(bytes));
+  private seal(value: unknown): Promise<string> {
+    return this.core.sealer.sealText(JSON.stringify(value));
   }
 
   private async unseal(sealed: string): Promise<unknown> {
@@ -68,15 +66,12 @@ export class DraftStore {
       return undefined;
     }
     const { lifetime, sealer, store } = this.core;
-    try {
-      return JSON.parse(new TextDecoder().decode(await sealer.unseal(toByteArray(sealed))));
-    } catch (error) {
-      if (!isFailure(error, 'sealed-elsewhere')) {
-        throw error;
-      }
+    const json = await unlessSealedElsewhere(sealer.unsealText(sealed));
+    if (json === null) {
       const message = 'Drafts that were written on your other phone can only be read there.';
       store.set(lifetime.problem, { message });
       return undefined;
     }
+    return JSON.parse(json);
   }
 }

@@ -1,7 +1,7 @@
 import type { Core } from '../core';
 import type { FileRef } from './snapshot';
-import { isFailure } from '@shellhaul/model/failure';
 import { z } from 'zod';
+import { unlessSealedElsewhere } from '../storage/sealer';
 
 const MAX_FILES_KEPT = 20;
 
@@ -55,13 +55,6 @@ export class LastSaves {
        WHERE host_id = ? AND path = ? AND route = ?`,
       [hostId, path, route ?? null],
     );
-    try {
-      return row ? await this.core.sealer.unseal(row.sealed) : null;
-    } catch (error) {
-      if (isFailure(error, 'sealed-elsewhere')) {
-        return null;
-      }
-      throw error;
-    }
+    return row ? unlessSealedElsewhere(this.core.sealer.unseal(row.sealed)) : null;
   }
 }

@@ -5,8 +5,9 @@ import type { HeldOutput, RunOutputs } from './output/run-outputs';
 import type { Run, RunEnding, RunWait } from './run';
 import type { RunTiming } from './run-limits';
 import type { RunLog } from './run-log';
-import { Failure, isFailure } from '@shellhaul/model/failure';
+import { Failure } from '@shellhaul/model/failure';
 import pLimit from 'p-limit';
+import { unlessSealedElsewhere } from '../storage/sealer';
 import { OutputTail } from './output/output-tail';
 
 export interface RunnerParts {
@@ -123,14 +124,8 @@ export class ActiveRun {
   }
 
   private async loadOutput(): Promise<void> {
-    try {
-      this.tail = await this.output.load();
-    } catch (error) {
-      // On a phone restored from another's backup, the host still has the output.
-      if (!isFailure(error, 'sealed-elsewhere')) {
-        throw error;
-      }
-    }
+    // On a phone restored from another's backup, the host still has the output.
+    this.tail = await unlessSealedElsewhere(this.output.load()) ?? this.tail;
   }
 
   private save(fields: Partial<Run>): Promise<void> {

@@ -4,7 +4,7 @@ import type { RunRequest } from './run-request';
 import { Failure } from '@shellhaul/model/failure';
 import { v4 as randomId } from 'uuid';
 import { findRouteId } from '../connections/route';
-import { storedRunSchema } from './run';
+import { runSchema } from './run';
 import { MAX_HISTORY_RUNS } from './run-limits';
 
 /** One queued run for each target. If any target is at fault, none is made. */
@@ -22,7 +22,7 @@ export function newRuns(library: Library, { source, targets, order }: RunRequest
     if (text.includes('\0')) {
       throw new Failure('invalid-run', 'A shell cannot be given a NUL character. Remove it.');
     }
-    const parsed = storedRunSchema.safeParse({
+    const parsed = runSchema.safeParse({
       id: randomId(),
       hostId,
       hostLabel: host.data.label,

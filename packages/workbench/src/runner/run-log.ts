@@ -3,11 +3,10 @@ import type { Core } from '../core';
 import type { Run, RunEnding } from './run';
 import { atom } from 'jotai/vanilla';
 import pLimit from 'p-limit';
-import { z } from 'zod';
-import { jsonColumn } from '../storage/json-column';
-import { isLive, stateAfter, storedRunSchema } from './run';
+import { isLive, stateAfter } from './run';
 import { MAX_HISTORY_RUNS } from './run-limits';
 import { runsStoppedBy } from './run-queue';
+import { deleteRuns, insertRuns, readRuns, readRunTexts, sealPlainTexts, updateRuns } from './run-table';
 
 type Changes = [id: string, fields: Partial<Run>][];
 
@@ -15,6 +14,7 @@ type Changes = [id: string, fields: Partial<Run>][];
 export class RunLog {
   private readonly runs = atom(new Map<string, Run>());
   private readonly inTurn = pLimit(1);
+  private hasUnsealed = false;
 
   readonly byId: Atom<ReadonlyMap<string, Run>> = this.runs;
   /** Oldest first. */
@@ -25,12 +25,24 @@ export class RunLog {
 
   static async open(core: Core): Promise<RunLog> {
     const log = new RunLog(core);
-    const rows = await core.database.all(
-      z.object({ data: jsonColumn(storedRunSchema) }),
-      'SELECT data FROM runs ORDER BY position',
-    );
-    core.store.set(log.runs, new Map(rows.map(({ data }) => [data.id, data])));
+    const { lifetime, services: { foreground }, store } = core;
+    store.set(log.runs, new Map((await readRuns(core)).map(run => [run.id, run])));
+    lifetime.onClose(() => log.inTurn(() => {}));
+    lifetime.onClose(foreground.subscribe(() => log.unsealIfInView()));
+    log.unsealIfInView();
     return log;
+  }
+
+  /** Gives the stored runs their texts, once. It needs the phone unlocked. */
+  unseal(): Promise<void> {
+    return this.inTurn(async () => {
+      if (!this.hasUnsealed) {
+        const texts = await readRunTexts(this.core);
+        this.apply([...texts].map(([id, text]) => [id, { ...text, isSealed: false }]));
+        this.hasUnsealed = true;
+        await sealPlainTexts(this.core);
+      }
+    });
   }
 
   get(id: string): Run | undefined {
@@ -40,10 +52,7 @@ export class RunLog {
   /** Also drops the oldest finished runs, beyond what history keeps. */
   async add(added: Run[]): Promise<void> {
     await this.inTurn(async () => {
-      await this.core.database.run(
-        `INSERT INTO runs (id, data) SELECT value ->> 'id', value FROM json_each(?) ORDER BY key`,
-        [JSON.stringify(added)],
-      );
+      await insertRuns(this.core, added);
       this.edit(runs => added.forEach(run => runs.set(run.id, run)));
     });
     const surplus = this.core.store.get(this.all).slice(0, -MAX_HISTORY_RUNS);
@@ -57,10 +66,7 @@ export class RunLog {
       return;
     }
     await this.inTurn(async () => {
-      await this.core.database.run(
-        'DELETE FROM runs WHERE id IN (SELECT value FROM json_each(?))',
-        [JSON.stringify(finished)],
-      );
+      await deleteRuns(this.core, finished);
       this.edit(runs => finished.forEach(id => runs.delete(id)));
     });
   }
@@ -94,12 +100,14 @@ export class RunLog {
     });
   }
 
+  private unsealIfInView(): void {
+    if (this.core.services.foreground.get()) {
+      this.core.lifetime.background(this.unseal());
+    }
+  }
+
   private async write(changes: Changes): Promise<void> {
-    const rows = changes.map(([id, fields]) => ({ ...this.get(id), ...fields, wait: undefined }));
-    await this.core.database.run(
-      `UPDATE runs SET data = value FROM json_each(?) WHERE runs.id = value ->> 'id'`,
-      [JSON.stringify(rows)],
-    );
+    await updateRuns(this.core, changes.map(([id, fields]) => ({ ...this.get(id)!, ...fields })));
     this.apply(changes);
   }
 

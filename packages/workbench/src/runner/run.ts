@@ -31,16 +31,17 @@ const artifactSchema = z.discriminatedUnion('state', [
   }),
 ]);
 
+/** What the user wrote. People type passwords into commands, so it is stored sealed. */
+export const runTextSchema = z.object({ source: runSourceSchema, commandText: z.string() });
+
 /** Times are milliseconds since 1970 by the phone's clock, unless their name says otherwise. */
-export const storedRunSchema = z.object({
+export const runFactsSchema = z.object({
   id: z.string(),
   hostId: z.string(),
   hostLabel: z.string(),
-  /** The account and machine that were reviewed. The run never follows the host to another. */
+  /** The account and machine that were reviewed. Only the user points the run at another. */
   route: z.string().optional(),
   batch: z.object({ id: z.string(), order: runOrderSchema }).optional(),
-  source: runSourceSchema,
-  commandText: z.string(),
   /** Whether `commandText` has a placeholder where the host gets a secret value. */
   holdsSecret: z.boolean(),
   options: runOptionsSchema,
@@ -61,7 +62,10 @@ export const storedRunSchema = z.object({
   artifact: artifactSchema,
 });
 
+export const runSchema = runFactsSchema.extend(runTextSchema.shape);
+
 export type RunEnding = z.infer<typeof endingSchema>;
+export type RunText = z.infer<typeof runTextSchema>;
 export type Artifact = z.infer<typeof artifactSchema>;
 
 /** What a live run is waiting for, beyond what its state says. */
@@ -72,7 +76,11 @@ export type RunWait
     /** `prompt` is the unfinished last line. It is empty when the run has only gone quiet. */
     | { kind: 'answer'; prompt: string };
 
-export type Run = z.infer<typeof storedRunSchema> & { wait?: RunWait };
+export type Run = z.infer<typeof runSchema> & {
+  wait?: RunWait;
+  /** Its text is a stand-in: the app is not yet on the screen, or another phone sealed it. */
+  isSealed?: boolean;
+};
 export type RunState = Run['state'];
 
 export function isLive(run: Run): boolean {

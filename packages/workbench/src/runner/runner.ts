@@ -94,8 +94,9 @@ export class Runner {
   }
 
   /** The tap that queued runs wait for after a restart or a long absence. */
-  resume(runIds: string[]): void {
+  async resume(runIds: string[]): Promise<void> {
     const { log } = this.parts;
+    await log.unseal();
     for (const id of runIds.filter(each => log.get(each)?.wait?.kind === 'tap')) {
       log.show(id, { wait: undefined });
     }

@@ -6,6 +6,7 @@ import { runsToStart } from './run-queue';
 
 const SECRET_NOT_KEPT = 'Its secret value was not kept when Shellhaul closed. Run it again to give '
   + 'the value once more.';
+const SEALED_ELSEWHERE = 'It was queued on another phone, and its command can only be read there.';
 
 /** Decides when each run starts or reattaches, as slots, the network and the user come and go. */
 export class Scheduler {
@@ -40,9 +41,8 @@ export class Scheduler {
       return;
     }
     for (const run of runsToStart(this.live)) {
-      const text = run.holdsSecret ? this.secretTexts.get(run.id) : run.commandText;
       this.parts.log.show(run.id, { state: 'connecting' });
-      this.background(text === undefined ? this.failWithoutSecret(run) : this.drive(run, text));
+      this.background(this.start(run));
     }
   }
 
@@ -59,6 +59,14 @@ export class Scheduler {
     return this.parts.core.store.get(this.parts.log.live);
   }
 
+  private start(run: Run): Promise<void> {
+    if (run.isSealed) {
+      return this.failToStart(run, SEALED_ELSEWHERE);
+    }
+    const text = run.holdsSecret ? this.secretTexts.get(run.id) : run.commandText;
+    return text === undefined ? this.failToStart(run, SECRET_NOT_KEPT) : this.drive(run, text);
+  }
+
   private async drive(run: Run, text: string | undefined): Promise<void> {
     const active = new ActiveRun(this.parts, run);
     this.active.set(run.id, active);
@@ -69,8 +77,8 @@ export class Scheduler {
     }
   }
 
-  private async failWithoutSecret(run: Run): Promise<void> {
-    await this.parts.log.end(run.id, { kind: 'not-started', message: SECRET_NOT_KEPT });
+  private async failToStart(run: Run, message: string): Promise<void> {
+    await this.parts.log.end(run.id, { kind: 'not-started', message });
     this.advance();
   }
 

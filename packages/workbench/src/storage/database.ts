@@ -22,6 +22,8 @@ export interface Queries {
 export interface Database extends Queries {
   /** Inside `work`, use only the queries that it is given: the database's own wait for its end. */
   transaction: <Result>(work: (queries: Queries) => Promise<Result>) => Promise<Result>;
+  /** What was deleted or replaced stays readable in the file's free pages and log until this. */
+  eraseDeleted: () => Promise<void>;
   close: () => Promise<void>;
 }
 
@@ -64,6 +66,7 @@ export async function openDatabase(driver: SqlDriver): Promise<Database> {
     run: (sql, params) => inTurn(() => direct.run(sql, params)),
     all: (row, sql, params) => inTurn(() => direct.all(row, sql, params)),
     transaction: work => inTurn(() => transact(work)),
+    eraseDeleted: () => inTurn(() => driver.exec('VACUUM; PRAGMA wal_checkpoint(TRUNCATE);')),
     close: () => inTurn(() => driver.close()),
   };
 }

@@ -9,6 +9,7 @@ import editor from './migrations/005-editor';
 import runner from './migrations/006-runner';
 import sync from './migrations/007-sync';
 import destinations from './migrations/008-destinations';
+import sealedRuns from './migrations/009-sealed-runs';
 
 /** A database's version is how many of these it has had. A released one is never edited. */
 export const MIGRATIONS = [
@@ -20,6 +21,7 @@ export const MIGRATIONS = [
   runner,
   sync,
   destinations,
+  sealedRuns,
 ];
 
 export async function readVersion(database: Database): Promise<number> {

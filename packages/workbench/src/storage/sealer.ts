@@ -1,5 +1,5 @@
 import type { SecureStore } from './secure-store';
-import { Failure } from '@shellhaul/model/failure';
+import { Failure, isFailure } from '@shellhaul/model/failure';
 import { fromByteArray, toByteArray } from 'base64-js';
 import pLimit from 'p-limit';
 import { FIXED_SECRETS } from './secure-store';
@@ -8,8 +8,8 @@ const KEY_BYTES = 32;
 const NONCE_BYTES = 12;
 
 /**
- * Encrypts what may hold a secret but is too large for the secure store: run output, and drafts of
- * remote files. iOS copies the database into iCloud backups; the key stays on this device.
+ * Encrypts what may hold a secret but is too large for the secure store: commands, their output
+ * and drafts. iOS copies the database into iCloud backups; the key stays on this device.
  */
 export class Sealer {
   private readonly inTurn = pLimit(1);
@@ -40,6 +40,15 @@ export class Sealer {
     }
   }
 
+  /** As `seal`, from text to base64. */
+  async sealText(text: string): Promise<string> {
+    return fromByteArray(await this.seal(new TextEncoder().encode(text)));
+  }
+
+  async unsealText(sealed: string): Promise<string> {
+    return new TextDecoder().decode(await this.unseal(toByteArray(sealed)));
+  }
+
   // Loaded at first use, since background sync opens the workbench while the phone is locked.
   private loadKey(): Promise<CryptoKey> {
     return this.inTurn(async () => {
@@ -56,5 +65,16 @@ export class Sealer {
     }
     const raw = new Uint8Array(toByteArray(stored));
     return crypto.subtle.importKey('raw', raw, 'AES-GCM', false, ['encrypt', 'decrypt']);
+  }
+}
+
+export async function unlessSealedElsewhere<Value>(reading: Promise<Value>): Promise<Value | null> {
+  try {
+    return await reading;
+  } catch (error) {
+    if (isFailure(error, 'sealed-elsewhere')) {
+      return null;
+    }
+    throw error;
   }
 }

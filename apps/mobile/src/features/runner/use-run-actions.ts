@@ -1,4 +1,5 @@
 import type { Run } from '@shellhaul/workbench/runner/run';
+import { Failure } from '@shellhaul/model/failure';
 import { countOf, listNames } from '@shellhaul/model/wording';
 import { findMove } from '@shellhaul/workbench/connections/destination';
 import { router } from 'expo-router';
@@ -33,6 +34,9 @@ export function useRunActions(): RunActions {
 
   return {
     async runAgain(runs) {
+      if (runs[0]!.isSealed) {
+        throw new Failure('sealed', 'This command can only be read on the phone that ran it.');
+      }
       const moves = runs.flatMap(run => findMove(library, run) ?? []);
       if (moves.length > 0 && !await askToFollow(dialogs, moves)) {
         return;
