@@ -4,6 +4,7 @@ import { useAtomValue } from 'jotai';
 import { useWorkbench } from '../../app-context';
 import { useDialogs } from '../../ui/dialogs/dialogs';
 import { useToast } from '../../ui/toast';
+import { useFollowMove } from '../hosts/use-move';
 import { useFileNames } from './file-names';
 import { saveQuestions } from './save-questions';
 import { useSudo } from './use-sudo';
@@ -30,6 +31,7 @@ export function useSaving(file: OpenFile, document: TextDocument): Saving {
   const sudo = needsSudo ? askPassword : undefined;
   const saveLabel = needsSudo ? 'Save with sudo' : 'Save';
   const ask = saveQuestions(dialogs, names);
+  const follow = useFollowMove(place, route => document.redirect(route));
 
   const answers = {
     'change-owner': () => settle(document.retry({ mayChangeOwner: true })),
@@ -75,7 +77,7 @@ export function useSaving(file: OpenFile, document: TextDocument): Saving {
       kind: 'code',
       initial: `${place.path}.copy`,
       confirmLabel: saveLabel,
-      submit: text => editor.findFreePath(place, text),
+      submit: text => editor.findFreePath(document.get().file, text),
     });
     if (newPath !== undefined) {
       await settle(document.save({ sudo, newPath }));
@@ -97,10 +99,10 @@ export function useSaving(file: OpenFile, document: TextDocument): Saving {
 
   return {
     saveLabel,
-    save: () => settle(document.save({ sudo })),
-    saveAs,
-    retry: () => settle(document.retry()),
-    retryWithSudo: () => settle(document.retry({ sudo: askPassword })),
+    save: () => follow(() => settle(document.save({ sudo }))),
+    saveAs: () => follow(saveAs),
+    retry: () => follow(() => settle(document.retry())),
+    retryWithSudo: () => follow(() => settle(document.retry({ sudo: askPassword }))),
     undoSave,
     reload,
   };
