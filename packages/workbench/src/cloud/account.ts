@@ -89,6 +89,7 @@ export class Account {
     return this.client(session, async (error) => {
       await this.noteIfEnded(session, error);
       if (isFailure(error, 'subscription-required')) {
+        await this.noteNoSeat(session);
         // The caller reports the refusal itself, whether or not the plan can be read now.
         await Promise.allSettled([this.refresh()]);
       }
@@ -158,6 +159,13 @@ export class Account {
   private isCurrent({ profile }: Session): boolean {
     const state = this.stored.get();
     return state.kind === 'signed-in' && state.profile.deviceId === profile.deviceId;
+  }
+
+  private async noteNoSeat(session: Session): Promise<void> {
+    if (this.isCurrent(session) && this.session().profile.lentSeatUntil !== null) {
+      const profile = { ...this.session().profile, lentSeatUntil: null };
+      await this.stored.set({ kind: 'signed-in', ...session, profile });
+    }
   }
 
   private async noteIfEnded(session: Session, error: unknown): Promise<void> {

@@ -9,6 +9,7 @@ import { LAPSED, SUBSCRIBED } from '../../../../test/api/test-server';
 import { launchOnNewDevice } from '../../../../test/device/launch';
 import { endTrial, planOf } from '../../../../test/plans';
 import { forThisTest } from '../../../../test/servers/for-this-test';
+import { restart, syncingPhone } from '../../../../test/sync/phones';
 import { signIn } from '../../../../test/sync/sign-in';
 import { describePlan } from './plan-words';
 
@@ -118,20 +119,87 @@ describe('a subscription', () => {
 
     await expect.poll(() => planOf(workbench)).toBe('subscribed');
   });
+});
 
-  it('is lent by a seat in a team, until the member is removed', async () => {
+describe('a seat in a team', () => {
+  async function seatedPhone() {
     const server = await forThisTest(startRealServer());
     const team = await newTeam(server);
     const member = await addMember(server, team);
-    const { workbench } = await launchOnNewDevice({ defaultServerUrl: server.url });
-    await endTrial(workbench);
+    const phone = await syncingPhone(server, member.account.email);
+    await endTrial(phone);
+    const remove = () => team.owner.ask(`DELETE ${memberPath(team, member)}`);
+    async function revoke() {
+      await member.ask(`DELETE /devices/${phone.account.session().profile.deviceId}`);
+      await expect(phone.sync.now()).rejects.toMatchObject({ kind: 'signed-out' });
+    }
+    return { server, phone, email: member.account.email, remove, revoke };
+  }
 
-    await signIn(workbench, server, member.account.email);
-    expect(planOf(workbench)).toBe('subscribed');
+  it('lends the subscription, until the member is removed', async () => {
+    const { phone, remove } = await seatedPhone();
+    expect(planOf(phone)).toBe('subscribed');
 
-    await team.owner.ask(`DELETE ${memberPath(team, member)}`);
-    await workbench.plans.restore();
-    expect(planOf(workbench)).toBe('expired');
+    await remove();
+    await phone.plans.restore();
+
+    expect(planOf(phone)).toBe('expired');
+  });
+
+  it('lasts through a restart with no server', async () => {
+    const { phone } = await seatedPhone();
+    phone.wire.stop();
+
+    const restarted = await restart(phone);
+    await expect(restarted.account.refresh()).rejects.toThrow();
+
+    expect(planOf(restarted)).toBe('subscribed');
+  });
+
+  it('ends on a phone that has learnt that it was revoked', async () => {
+    const { phone, revoke } = await seatedPhone();
+
+    await revoke();
+
+    expect(planOf(await restart(phone))).toBe('expired');
+  });
+
+  it('ends there also while billing does not answer', async () => {
+    const { phone, revoke } = await seatedPhone();
+    vi.spyOn(phone.plans.billing, 'getEntitlement').mockRejectedValue(new Error('No store'));
+
+    await revoke();
+
+    expect(planOf(phone)).toBe('expired');
+  });
+
+  it('leaves a revoked phone the Core that its user owns', async () => {
+    const { server, phone, email, revoke } = await seatedPhone();
+    await server.grant(email, { core: true });
+    await phone.plans.restore();
+
+    await revoke();
+
+    expect(planOf(await restart(phone))).toBe('core');
+  });
+
+  it('ends when sync is refused, though the account then cannot be read', async () => {
+    const { phone, remove } = await seatedPhone();
+    vi.spyOn(phone.account, 'refresh').mockRejectedValue(new Error('No signal'));
+    await remove();
+
+    await expect(phone.sync.now()).rejects.toMatchObject({ kind: 'subscription-required' });
+
+    expect(planOf(phone)).toBe('expired');
+  });
+
+  it('ends when the list of teams comes back without it', async () => {
+    const { phone, remove } = await seatedPhone();
+    await remove();
+
+    await phone.teams.load();
+
+    expect(planOf(phone)).toBe('expired');
   });
 });
 

@@ -20,7 +20,9 @@ export class Plans {
   }
 
   async refresh(): Promise<void> {
-    await this.keep(await this.billing.getEntitlement());
+    // What the account says holds at once, whether or not billing answers.
+    const asking = this.billing.getEntitlement();
+    await Promise.all([this.keep(null), asking.then(entitlement => this.keep(entitlement))]);
   }
 
   async buyCore(): Promise<void> {
@@ -53,12 +55,12 @@ function withEntitlement(standing: Standing, entitlement: Entitlement): Standing
   return { ...standing, entitlement: { core, subscriptionActiveUntil } };
 }
 
-/** An account has one trial, however many phones it is used on. */
+/** An account has one trial, however many phones it has. A seat serves only those signed in. */
 function withAccount(standing: Standing, state: AccountState): Standing {
   if (state.kind === 'signed-out') {
     return { ...standing, lentSeatUntil: null };
   }
-  const { lentSeatUntil, trialEndsAt: accountEnd } = state.profile;
-  const endsMs = Math.min(Date.parse(accountEnd), Date.parse(standing.trialEndsAt));
+  const lentSeatUntil = state.kind === 'signed-in' ? state.profile.lentSeatUntil : null;
+  const endsMs = Math.min(Date.parse(state.profile.trialEndsAt), Date.parse(standing.trialEndsAt));
   return { ...standing, lentSeatUntil, trialEndsAt: new Date(endsMs).toISOString() };
 }

@@ -60,11 +60,14 @@ export class Teams {
 
   load(): Promise<void> {
     return this.inTurn(async () => {
-      const { deviceId } = this.account.session().profile;
+      const { deviceId, lentSeatUntil } = this.account.session().profile;
       const known = this.core.store.get(this.synced);
       const list = await this.call({ method: 'GET', path: '/teams', answer: teamListSchema });
       this.core.store.set(this.loaded, { deviceId, list });
       await this.forget(known.filter(({ id }) => !list.teams.some(team => team.id === id)));
+      if (list.teams.length === 0 && lentSeatUntil !== null) {
+        await this.account.refresh();
+      }
     });
   }
 
