@@ -1,6 +1,7 @@
 import type { SshClient } from '@shellhaul/ssh/client';
 import type { Address, SocketFailureKind } from '@shellhaul/ssh/ssh2/socket';
 import type { Socket } from 'node:net';
+import { createPrivateKey } from 'node:crypto';
 import { once } from 'node:events';
 import { connect } from 'node:net';
 import { createSsh2Client } from '@shellhaul/ssh/ssh2/client';
@@ -14,7 +15,7 @@ const FAILURE_KINDS: Record<string, SocketFailureKind> = {
 };
 
 export function createNodeSshClient(): SshClient {
-  return createSsh2Client(openNodeSocket);
+  return createSsh2Client(openNodeSocket, createPrivateKey);
 }
 
 async function openNodeSocket(address: Address, signal: AbortSignal): Promise<Socket> {

@@ -1,3 +1,4 @@
+import { createPrivateKey } from 'node:crypto';
 import { createBackup, readBackupFile } from '@shellhaul/model/backup';
 import { generateEd25519Key } from '@shellhaul/ssh/generate-key';
 import fc from 'fast-check';
@@ -13,7 +14,8 @@ describe('key text', () => {
   const randomness = vi.spyOn(crypto, 'getRandomValues').mockImplementation(bytes => bytes.fill(7));
   const key = generateEd25519Key('zoë@phone');
   randomness.mockRestore();
-  const publicHalfOf = text => parsePrivateKey(text).getPublicSSH().toString('base64');
+  const publicHalfOf = text =>
+    parsePrivateKey(createPrivateKey, text).getPublicSSH().toString('base64');
   const publicHalf = publicHalfOf(key);
 
   it('gives the same key with any line ends, and any words around it', () => {

@@ -1,4 +1,5 @@
 import type { KeyFile, KeyType } from '../servers/key-files';
+import { Buffer } from 'node:buffer';
 import { generateKeyPairSync, randomUUID } from 'node:crypto';
 import { mkdtemp, readFile, rm, writeFile } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
@@ -12,6 +13,7 @@ import { makeKeyFile } from '../servers/key-files';
 import { run } from '../servers/processes';
 
 const PASSPHRASE = ' thé vert ';
+const PKCS8 = { type: 'pkcs8', format: 'pem' };
 const LOCKED = ['-N', PASSPHRASE, '-a', '1'];
 
 const { unlockKey } = createNodeSshClient();
@@ -43,6 +45,8 @@ const MANGLINGS: Record<string, (text: string) => string> = {
   'blank lines': text => `\n${text.replaceAll('\n', ' \n\n')}`,
   'its lines joined': text => text.replaceAll('\n', ' '),
   'its line ends dropped': text => text.replaceAll('\n', ''),
+  'the escapes of JSON': text => JSON.stringify(text),
+  'typographic dashes': text => text.replaceAll('--', '—'),
   'words around it': text => `Here is the key:\n"${text}"\nBye`,
 };
 
@@ -51,7 +55,9 @@ describeWith(['openssh'], 'a private key', () => {
     ['ed25519', []],
     ['rsa', []],
     ['rsa', ['-m', 'PEM']],
+    ['rsa', ['-m', 'PKCS8']],
     ['ecdsa', ['-b', '521']],
+    ['ecdsa', ['-m', 'PKCS8']],
     ['ecdsa', ['-b', '384', '-m', 'PEM']],
     ['ecdsa', ['-Z', 'aes256-gcm@openssh.com']],
   ])('of type %s %j', (type, flags) => {
@@ -117,16 +123,37 @@ describeWith(['openssh'], 'a private key', () => {
     expect(inspect(failure)).not.toContain(lines[4].slice(10, 20));
   });
 
-  it('in PKCS#8 opens after the suggested conversion', async () => {
-    const { path, description } = await makeKey('ecdsa', '-m', 'PKCS8');
+  it.each([
+    ['no', {}],
+    ['a', { cipher: 'aes-256-cbc', passphrase: PASSPHRASE }],
+  ])('for ed25519 in PKCS#8, with %s passphrase, has OpenSSL\'s public key', async (_a, lock) => {
+    const { privateKey, publicKey } = generateKeyPairSync('ed25519');
 
-    expect(await unlockKey(await followAdvice(path, '-N', ''))).toMatchObject(description);
+    const key = await unlockKey(privateKey.export({ ...PKCS8, ...lock }), PASSPHRASE);
+
+    const point = Buffer.from(key.publicKey.split(' ')[1], 'base64').subarray(-32);
+    expect(point.toString('base64url')).toBe(publicKey.export({ format: 'jwk' }).x);
   });
 
-  it('for ed25519 in PKCS#8 gets no advice that ssh-keygen cannot follow', async () => {
-    const pem = generateKeyPairSync('ed25519').privateKey.export({ type: 'pkcs8', format: 'pem' });
+  it.each([
+    ['ed448', {}, 'pkcs8'],
+    ['x25519', {}, 'pkcs8'],
+    ['ec', { namedCurve: 'secp256k1' }, 'pkcs8'],
+    ['ec', { namedCurve: 'secp256k1' }, 'sec1'],
+  ])('of type %s %j in %s is refused as none for SSH', async (algorithm, options, type) => {
+    const pem = generateKeyPairSync(algorithm, options).privateKey.export({ type, format: 'pem' });
 
-    await expect(unlockKey(pem.toString())).rejects.toThrow('Generate a key here');
+    await expect(unlockKey(pem)).rejects.toThrow('do not take keys of this type');
+  });
+
+  it('that spells out its curve opens after the suggested conversion', async () => {
+    const curve = { namedCurve: 'P-256', paramEncoding: 'explicit' };
+    const pem = generateKeyPairSync('ec', curve).privateKey.export({ type: 'sec1', format: 'pem' });
+    const path = await save(pem);
+
+    const key = await unlockKey(await followAdvice(path, '-N', ''));
+
+    expect(await run('ssh-keygen', '-y', '-f', await save(pem))).toContain(key.publicKey);
   });
 
   it.each([

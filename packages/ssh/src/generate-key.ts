@@ -4,9 +4,12 @@ import nacl from 'tweetnacl';
 const ALGORITHM = 'ssh-ed25519';
 const BLOCK_BYTES = 8;
 
-/** A new private key with no passphrase, laid out as OpenSSH's PROTOCOL.key describes. */
 export function generateEd25519Key(comment: string): string {
-  const seed = crypto.getRandomValues(new Uint8Array(nacl.sign.seedLength));
+  return ed25519KeyText(crypto.getRandomValues(new Uint8Array(nacl.sign.seedLength)), comment);
+}
+
+/** A private key with no passphrase, laid out as OpenSSH's PROTOCOL.key describes. */
+export function ed25519KeyText(seed: Uint8Array, comment: string): string {
   const { publicKey, secretKey } = nacl.sign.keyPair.fromSeed(seed);
   const check = crypto.getRandomValues(new Uint8Array(4));
 

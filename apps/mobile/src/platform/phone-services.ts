@@ -4,6 +4,7 @@ import { createServerBilling } from '@shellhaul/workbench/plans/server-billing';
 import Constants from 'expo-constants';
 import { activateKeepAwakeAsync, deactivateKeepAwake } from 'expo-keep-awake';
 import { BackHandler } from 'react-native';
+import { createPrivateKey } from 'react-native-quick-crypto';
 import EditorView from '../features/editor/editor-view';
 import TerminalView from '../features/terminal/terminal-view';
 import { createDeviceFiles } from './device-files';
@@ -17,7 +18,7 @@ import { openSqlite } from './sqlite';
 
 export function createPhoneServices(defaultServerUrl: string | undefined): Services {
   return {
-    ssh: createSsh2Client(openSocket),
+    ssh: createSsh2Client(openSocket, createPrivateKey),
     openDatabase: () => openSqlite(privateFolder().uri),
     secureStore,
     deviceFiles: createDeviceFiles(),

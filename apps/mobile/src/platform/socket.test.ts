@@ -1,5 +1,5 @@
 import type { TestServer } from '../../../../test/servers/test-server';
-import { randomBytes } from 'node:crypto';
+import { createPrivateKey, randomBytes } from 'node:crypto';
 import { createSsh2Client } from '@shellhaul/ssh/ssh2/client';
 import { afterAll, afterEach, beforeAll, expect, it, vi } from 'vitest';
 import { describeWith } from '../../../../test/servers/describe-with';
@@ -22,7 +22,7 @@ vi.mock('react-native-tcp-socket', async () => {
   return { default: { Socket } };
 });
 
-const client = createSsh2Client(openSocket);
+const client = createSsh2Client(openSocket, createPrivateKey);
 const NOWHERE = { hostname: 'refused.invalid', port: 22, username: 'deploy' };
 const NOT_RESOLVED = 'Unable to resolve host "refused.invalid": '
   + 'No address associated with hostname';

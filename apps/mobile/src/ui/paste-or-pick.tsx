@@ -9,11 +9,13 @@ import { Button, ButtonRow } from './button';
 interface PasteOrPickProps {
   fileIcon: LucideIcon;
   maxFileBytes: number;
+  decodeFile?: typeof decodeTextFile;
   onText: (text: string) => void;
 }
 
 /** The two ways to fill a field with a text that is too long to type. */
-export function PasteOrPick({ fileIcon, maxFileBytes, onText }: PasteOrPickProps): ReactNode {
+export function PasteOrPick(props: PasteOrPickProps): ReactNode {
+  const { fileIcon, maxFileBytes, decodeFile = decodeTextFile, onText } = props;
   const { documents } = useServices();
 
   async function paste(): Promise<void> {
@@ -23,7 +25,7 @@ export function PasteOrPick({ fileIcon, maxFileBytes, onText }: PasteOrPickProps
   async function pickFile(): Promise<void> {
     const picked = await documents.pick(maxFileBytes);
     if (picked) {
-      onText(decodeTextFile(picked.name, picked.bytes));
+      onText(decodeFile(picked.name, picked.bytes));
     }
   }
 

@@ -1,12 +1,16 @@
 import type { ParsedKey } from 'ssh2';
 import type { SshClient } from '../client';
+import type { CreatePrivateKey } from './pkcs8';
 import type { OpenSocket } from './socket';
 import { connect } from './connection';
 import { parsePrivateKey } from './private-key';
 import { describePublicKey } from './public-key';
 
-/** The same code runs on Node and on the phone. Only `openSocket` differs. */
-export function createSsh2Client(openSocket: OpenSocket): SshClient {
+/** The same code runs on Node and on the phone. Only what is handed in differs. */
+export function createSsh2Client(
+  openSocket: OpenSocket,
+  createPrivateKey: CreatePrivateKey,
+): SshClient {
   const keys = new Map<string, ParsedKey>();
   let keysUnlocked = 0;
 
@@ -14,7 +18,7 @@ export function createSsh2Client(openSocket: OpenSocket): SshClient {
     connect: options => connect(openSocket, options, keys),
 
     async unlockKey(privateKey, passphrase) {
-      const key = parsePrivateKey(privateKey, passphrase);
+      const key = parsePrivateKey(createPrivateKey, privateKey, passphrase);
       const publicKey = await describePublicKey(key.getPublicSSH());
       keysUnlocked += 1;
       const handle = `key-${keysUnlocked}`;

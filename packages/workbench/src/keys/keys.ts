@@ -14,9 +14,6 @@ import pLimit from 'p-limit';
 import { v4 as randomId } from 'uuid';
 import { deleteKey, insertInstall, insertKey, readKeys, renameKey } from './key-table';
 
-/** Far more than any private key takes. */
-export const MAX_KEY_FILE_BYTES = 64_000;
-
 const keyLabelField = requiredLineField('Label');
 
 export interface KeyToImport {

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { describeError, isFailure } from '@shellhaul/model/failure';
 import { isSshFailure } from '@shellhaul/ssh/failure';
-import { MAX_KEY_FILE_BYTES } from '@shellhaul/workbench/keys/keys';
+import { decodeKeyFile, MAX_KEY_FILE_BYTES } from '@shellhaul/workbench/keys/key-file';
 import { router } from 'expo-router';
 import FileKey from 'lucide-react-native/icons/file-key';
 import { useState } from 'react';
@@ -62,6 +62,7 @@ export function ImportKeyScreen(): ReactNode {
         <PasteOrPick
           fileIcon={FileKey}
           maxFileBytes={MAX_KEY_FILE_BYTES}
+          decodeFile={decodeKeyFile}
           onText={text => change('privateKey', text)}
         />
       </Section>
