@@ -1,6 +1,7 @@
 import type { Entitlement } from '@shellhaul/model/access';
 import type { Database, Queries } from '../database/database';
 import { trialEnd } from '@shellhaul/model/access';
+import { signedOut } from '@shellhaul/model/api/errors';
 import { announceToUser } from '../sync/change-feed';
 
 /**
@@ -34,6 +35,13 @@ export async function ensureUser(queries: Queries, email: string, now: Date): Pr
 export async function lockUser(queries: Queries, userId: string): Promise<boolean> {
   const rows = await queries.query('SELECT FROM users WHERE id = $1 FOR NO KEY UPDATE', [userId]);
   return rows.length > 0;
+}
+
+/** As `lockUser`, for a request that must not outlive the deletion of its account. */
+export async function lockLiveUser(queries: Queries, userId: string): Promise<void> {
+  if (!await lockUser(queries, userId)) {
+    throw signedOut();
+  }
 }
 
 /** Sets the parts of an entitlement that `changes` names, making the account if there is none. */

@@ -4,9 +4,8 @@ import type { Queries } from '../database/database';
 import type { DeviceRef } from '../devices/sql';
 import { DAY_MS } from '@shellhaul/model/access';
 import { partsMissing } from '@shellhaul/model/api/backups';
-import { signedOut } from '@shellhaul/model/api/errors';
 import { checkBackupSize } from '@shellhaul/model/backup';
-import { lockUser } from '../accounts/sql';
+import { lockLiveUser, lockUser } from '../accounts/sql';
 
 /** A device sends one backup at a time, so the parts of its earlier upload go. */
 export async function storePart(
@@ -15,9 +14,7 @@ export async function storePart(
   { upload, position, records }: BackupPlace & { records: BackupRecord[] },
   now: Date,
 ): Promise<void> {
-  if (!await lockUser(queries, userId)) {
-    throw signedOut();
-  }
+  await lockLiveUser(queries, userId);
   await queries.query(`
     DELETE FROM backup_parts WHERE device_id = $1 AND (upload_id <> $2 OR position = $3)
   `, [deviceId, upload, position]);

@@ -1,8 +1,7 @@
 import type { BackupSummary } from '@shellhaul/model/api/backups';
 import type { Queries } from '../database/database';
 import { BACKUPS_KEPT_OF_EACH_KIND } from '@shellhaul/model/api/backups';
-import { signedOut } from '@shellhaul/model/api/errors';
-import { lockUser } from '../accounts/sql';
+import { lockLiveUser } from '../accounts/sql';
 
 /** In a transaction, stores a backup and drops the oldest of its kind beyond the number kept. */
 export async function storeBackup(
@@ -14,9 +13,7 @@ export async function storeBackup(
   const { id, kind, createdAt, deviceName, sizeBytes, counts } = summary;
   const objectKey = `backups/${userId}/${id}.json`;
 
-  if (!await lockUser(queries, userId)) {
-    throw signedOut();
-  }
+  await lockLiveUser(queries, userId);
   await queries.query(`
     INSERT INTO backups
       (id, user_id, kind, created_at, device_name, size_bytes, counts, object_key)

@@ -1,5 +1,6 @@
 import type { Buffer } from 'node:buffer';
-import { createHash, createHmac, randomBytes } from 'node:crypto';
+import { createHash, randomBytes } from 'node:crypto';
+import { keyedHash } from '../keyed-hash';
 
 const TOKEN_BYTES = 32;
 
@@ -9,7 +10,7 @@ export function newToken(): string {
 
 /** The same seed gives the same token, so a token can be handed over again without being stored. */
 export function tokenFrom(secret: string, seed: string): string {
-  return createHmac('sha256', secret).update(`token ${seed}`).digest('base64url');
+  return keyedHash(secret, `token ${seed}`).toString('base64url');
 }
 
 /** A token is too long to guess, so a bare hash is enough to keep it out of the database. */

@@ -2,9 +2,9 @@ import type { Request } from 'express';
 import type { Buffer } from 'node:buffer';
 import type { Queries } from '../database/database';
 import type { Services } from '../services';
-import { createHmac } from 'node:crypto';
 import { parseRequest, RETRY_KEY_HEADER, RETRY_WINDOW_MS, retryKeyField } from '@shellhaul/model/api/request';
 import { tokenOf } from '../devices/admit';
+import { keyedHash } from '../keyed-hash';
 
 /** What a receipt may keep of a result: nothing of the user's but an id. */
 export type Kept = string | boolean | void;
@@ -20,7 +20,7 @@ function receiptIdOf(
 ): Buffer | undefined {
   const key = retryKeyOf(request);
   const name = `receipt ${key} ${request.method} ${request.originalUrl} ${proof}`;
-  return key ? createHmac('sha256', settings.AUTH_SECRET).update(name).digest() : undefined;
+  return key ? keyedHash(settings.AUTH_SECRET, name) : undefined;
 }
 
 /**

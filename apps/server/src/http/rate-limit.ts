@@ -1,17 +1,15 @@
-import type { Request, Response } from 'express';
+import type { Response } from 'express';
 import type { Services } from '../services';
-import { createHmac } from 'node:crypto';
 import { refusal } from '@shellhaul/model/api/errors';
 import { countOf } from '@shellhaul/model/wording';
-import ipaddr from 'ipaddr.js';
 import { RateLimiterPostgres, RateLimiterRes } from 'rate-limiter-flexible';
 import { explainDatabaseError } from '../database/database';
+import { keyedHash } from '../keyed-hash';
 
 const HOUR_SECONDS = 3600;
-const IPV6_NETWORK_BYTES = 8;
 
 /** Counts one use by `subject`, and refuses it if that is one too many. */
-export type RateLimit = (subject: string, response: Response) => Promise<void>;
+type RateLimit = (subject: string, response: Response) => Promise<void>;
 
 /** The counts are in PostgreSQL, raised in one statement, so they hold across processes. */
 export function hourlyLimit(services: Services, name: string, uses: number): RateLimit {
@@ -28,9 +26,9 @@ export function hourlyLimit(services: Services, name: string, uses: number): Rat
 
   return async (subject, response) => {
     // The table holds no email or network address in the clear.
-    const key = createHmac('sha256', services.settings.AUTH_SECRET).update(`limit ${subject}`);
+    const key = keyedHash(services.settings.AUTH_SECRET, `limit ${subject}`);
     try {
-      await limiter.consume(key.digest('base64url'));
+      await limiter.consume(key.toString('base64url'));
     } catch (error) {
       if (!(error instanceof RateLimiterRes)) {
         throw explainDatabaseError(error);
@@ -41,17 +39,4 @@ export function hourlyLimit(services: Services, name: string, uses: number): Rat
       throw refusal('rate-limited', `Too many attempts. Try again in ${wait}.`);
     }
   };
-}
-
-/** The client's address, or for IPv6 its /64 network, since one subscriber holds all of that. */
-export function clientOf({ ip = '' }: Pick<Request, 'ip'>): string {
-  if (!ipaddr.isValid(ip)) {
-    return ip;
-  }
-  return ipaddr.process(ip).toByteArray().slice(0, IPV6_NETWORK_BYTES).join('.');
-}
-
-/** The client's address as people know it, with no IPv6 wrapper around an IPv4 one. */
-export function networkAddressOf({ ip = '' }: Pick<Request, 'ip'>): string {
-  return ipaddr.isValid(ip) ? ipaddr.process(ip).toString() : 'an unknown address';
 }

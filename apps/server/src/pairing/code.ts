@@ -1,6 +1,7 @@
 import type { Buffer } from 'node:buffer';
-import { createHmac, randomInt } from 'node:crypto';
+import { randomInt } from 'node:crypto';
 import { PAIRING_ALPHABET, PAIRING_CODE_CHARACTERS } from '@shellhaul/model/api/pairing';
+import { keyedHash } from '../keyed-hash';
 
 export function newPairingCode(): string {
   const pick = (): string => PAIRING_ALPHABET.charAt(randomInt(PAIRING_ALPHABET.length));
@@ -9,5 +10,5 @@ export function newPairingCode(): string {
 
 /** A code as the database knows it. It is too short for a bare hash to hide. */
 export function sealPairingCode(secret: string, code: string): Buffer {
-  return createHmac('sha256', secret).update(`pairing ${code}`).digest();
+  return keyedHash(secret, `pairing ${code}`);
 }

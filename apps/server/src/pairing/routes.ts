@@ -7,8 +7,9 @@ import { alreadyPaired, PAIRING_LIFETIME_MS, pairingRequestSchema, wrongPairingC
 import { parseRequest } from '@shellhaul/model/api/request';
 import { readBrowserToken, setBrowserToken } from '../devices/browser-cookie';
 import { newToken } from '../devices/token';
+import { clientOf, networkAddressOf } from '../http/client-address';
 import { once } from '../http/once';
-import { clientOf, hourlyLimit, networkAddressOf } from '../http/rate-limit';
+import { hourlyLimit } from '../http/rate-limit';
 import { requireSameOrigin } from '../http/same-origin';
 import { browserName } from './browser-name';
 import { newPairingCode, sealPairingCode } from './code';

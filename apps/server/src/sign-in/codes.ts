@@ -1,7 +1,8 @@
 import type { Buffer } from 'node:buffer';
 import type { Queries } from '../database/database';
-import { createHmac, randomInt, timingSafeEqual } from 'node:crypto';
+import { randomInt, timingSafeEqual } from 'node:crypto';
 import { CODE_DIGITS, CODE_LIFETIME_MINUTES, MAX_CODE_TRIES } from '@shellhaul/model/api/sign-in';
+import { keyedHash } from '../keyed-hash';
 
 const CODE_LIFETIME_MS = CODE_LIFETIME_MINUTES * 60_000;
 
@@ -17,7 +18,7 @@ export function newCode(): string {
 
 /** Whoever read a bare hash of eight digits could try them all, so the hash takes a secret. */
 export function sealCode(secret: string, email: string, code: string): SealedCode {
-  return { email, hmac: createHmac('sha256', secret).update(`code ${email} ${code}`).digest() };
+  return { email, hmac: keyedHash(secret, `code ${email} ${code}`) };
 }
 
 /** An address has one code at a time: a new one replaces the last. */

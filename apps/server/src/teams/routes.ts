@@ -7,11 +7,10 @@ import type { Queries } from '../database/database';
 import type { Handlers } from '../http/handlers';
 import type { Kept } from '../http/once';
 import type { Services } from '../services';
-import { signedOut } from '@shellhaul/model/api/errors';
 import { idParamsSchema, parseRequest } from '@shellhaul/model/api/request';
 import { changeRoleSchema, invitationParamsSchema, inviteRequestSchema, memberParamsSchema, nameTeamSchema } from '@shellhaul/model/api/teams';
 import { isManager } from '@shellhaul/model/roles';
-import { lockUser } from '../accounts/sql';
+import { lockLiveUser } from '../accounts/sql';
 import { activityRoutes } from '../activity/routes';
 import { once } from '../http/once';
 import { hourlyLimit } from '../http/rate-limit';
@@ -49,9 +48,7 @@ export function teamRoutes(services: Services): Handlers<TeamRoute> {
     work: (queries: Queries) => Promise<Result>,
   ): Promise<Result> {
     return once(services, request, async (queries) => {
-      if (!await lockUser(queries, actor.userId)) {
-        throw signedOut();
-      }
+      await lockLiveUser(queries, actor.userId);
       return work(queries);
     });
   }
