@@ -81,13 +81,20 @@ describe('seats', () => {
 });
 
 describe('an invitation', () => {
-  it('is mailed, and waits for an address that has no account yet', async () => {
+  it('is mailed', async () => {
     const email = newEmail();
 
     await tryInviting(` ${email.toUpperCase()} `);
 
     expect(server.mails.at(-1).to).toContain(email);
+  });
+
+  it('waits for an address that has no account yet', async () => {
+    const email = newEmail();
+    await tryInviting(` ${email.toUpperCase()} `);
+
     const { invitations } = await (await newUser(server, email)).ask('GET /teams');
+
     expect(invitations).toMatchObject([{ teamName: 'Ops', ownerEmail: owner.account.email }]);
   });
 
@@ -209,17 +216,25 @@ describe('the owner', () => {
 });
 
 describe('deleting an account', () => {
-  it('passes its team to an admin before an older member, with the library', async () => {
+  it('passes its team to an admin before an older member', async () => {
     const member = await addMember(server, team);
     const admin = await addMember(server, team, 'admin');
-    const command = sharedCommand(team);
-    await owner.push([command]);
 
     await owner.ask('DELETE /account');
 
     expect(await rolesSeenBy(member))
       .toEqual({ [admin.account.email]: 'owner', [member.account.email]: 'member' });
-    await server.grant(admin.account.email, { ...SUBSCRIBED, seats: 2 });
+  });
+
+  it('leaves the library to its team', async () => {
+    const member = await addMember(server, team);
+    const heir = await addMember(server, team, 'admin');
+    const command = sharedCommand(team);
+    await owner.push([command]);
+
+    await owner.ask('DELETE /account');
+    await server.grant(heir.account.email, { ...SUBSCRIBED, seats: 2 });
+
     expect(await member.pull()).toMatchObject({ records: [command] });
   });
 

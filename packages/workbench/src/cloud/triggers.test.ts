@@ -53,11 +53,21 @@ describe('sync', () => {
     await expect.poll(() => server.dump()).toContain(id);
   });
 
-  it('says that it is offline, and runs on reconnect', async () => {
+  async function editOffline() {
     const phone = await openApp();
     phone.device.online.set(false);
     const [id] = await addHosts(phone, 1);
+    return { phone, id };
+  }
+
+  it('says that it is offline', async () => {
+    const { phone } = await editOffline();
+
     expect(statusOf(phone)).toBe('Offline — changes saved locally');
+  });
+
+  it('runs on reconnect', async () => {
+    const { phone, id } = await editOffline();
 
     phone.device.online.set(true);
 

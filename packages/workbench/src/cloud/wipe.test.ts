@@ -66,13 +66,21 @@ describe('wiping the phone', () => {
     expect([...marked, ...device.documents.shared]).toEqual([]);
   });
 
-  it('starts the app as new, and deletes nothing from other devices', async () => {
-    const { phone, other } = await wipedPhone();
+  it('starts the app as new', async () => {
+    const { phone } = await wipedPhone();
 
     const restarted = await restart(phone);
-    await other.sync.now();
 
     expect(restarted.store.get(restarted.account.state)).toEqual({ kind: 'signed-out' });
-    expect([restarted, other].map(hostLabels)).toEqual([[], [MARK]]);
+    expect(hostLabels(restarted)).toEqual([]);
+  });
+
+  it('deletes nothing from other devices', async () => {
+    const { phone, other } = await wipedPhone();
+    await restart(phone);
+
+    await other.sync.now();
+
+    expect(hostLabels(other)).toEqual([MARK]);
   });
 });

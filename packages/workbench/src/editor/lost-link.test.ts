@@ -41,10 +41,16 @@ describeWith(['openssh'], 'a save whose answer was lost', () => {
     return { ...phone, document };
   }
 
-  it('counts as saved at the next try, and can be undone', async () => {
-    const { host, document } = await afterLostAnswer();
+  it('counts as saved at the next try', async () => {
+    const { document } = await afterLostAnswer();
 
     expect(await document.retry()).toEqual({ kind: 'saved' });
+  });
+
+  it('can be undone after the next try', async () => {
+    const { host, document } = await afterLostAnswer();
+    await document.retry();
+
     await document.undoSave();
 
     expect(await host.readFile('page')).toBe('old');

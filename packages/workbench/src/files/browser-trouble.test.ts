@@ -17,21 +17,31 @@ async function runsCommands({ connections }, hostId) {
 }
 
 describeWith(['openssh'], 'browsing over a link that drops', () => {
-  it('keeps the rows, and reads them again once the link is back', async () => {
+  async function refreshWithNoLink() {
     const server = await openSshForTest();
     await server.writeFile('before', '');
     const { relay, browser, names } = await browseThroughRelay(server);
     await browser.refresh();
-
     relay.refuse();
     relay.cut();
     await browser.refresh();
+    return { server, relay, browser, names };
+  }
+
+  it('keeps the rows when a refresh fails', async () => {
+    const { browser, names } = await refreshWithNoLink();
+
     expect(browser.listing.get().status).toBe('failed');
     expect(names()).toEqual(['before']);
+  });
 
+  it('reads the rows again once the link is back', async () => {
+    const { server, relay, browser, names } = await refreshWithNoLink();
     await server.writeFile('since', '');
+
     await relay.restore();
     await browser.catchUp();
+
     expect(names()).toEqual(['before', 'since']);
   });
 

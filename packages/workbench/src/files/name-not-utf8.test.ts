@@ -21,21 +21,38 @@ describeOnEachServer('a name that is not UTF-8', (start) => {
     expect(rows()[0].id).not.toBe(rows()[1].id);
   });
 
-  it('never leads an action to its look-alike', async () => {
+  async function startWithLookAlike() {
     const { browser, here, show, rows } = await start();
     await writeLatin1Name(here.home, 'café');
     await show();
     const [entry] = rows();
     await here.writeFile('caf\uFFFD', 'look-alike', { mode: 0o600 });
-    await here.mkdir('there');
-    const { actions } = browser;
+    return { browser, here, entry };
+  }
 
-    await expect(browser.openingFor(entry)).rejects.toThrow('is not UTF-8');
-    await expect(actions.rename(entry, 'other')).rejects.toThrow('is not UTF-8');
-    await expect(actions.count([entry])).rejects.toThrow('is not UTF-8');
-    expect(refusalKinds(await actions.move([entry], here.path('there'))))
-      .toEqual(['name-not-utf8']);
-    await actions.changeMode([entry], commonBits([0o777]));
+  it.each([
+    ['opened', (browser, entry) => browser.openingFor(entry)],
+    ['renamed', (browser, entry) => browser.actions.rename(entry, 'other')],
+    ['counted', (browser, entry) => browser.actions.count([entry])],
+  ])('is not %s by way of its look-alike', async (_, act) => {
+    const { browser, entry } = await startWithLookAlike();
+
+    await expect(act(browser, entry)).rejects.toThrow('is not UTF-8');
+  });
+
+  it('is not moved by way of its look-alike', async () => {
+    const { browser, here, entry } = await startWithLookAlike();
+    await here.mkdir('there');
+
+    const outcome = await browser.actions.move([entry], here.path('there'));
+
+    expect(refusalKinds(outcome)).toEqual(['name-not-utf8']);
+  });
+
+  it('leaves the mode of its look-alike alone', async () => {
+    const { browser, here, entry } = await startWithLookAlike();
+
+    await browser.actions.changeMode([entry], commonBits([0o777]));
 
     expect(await here.modeOf('caf\uFFFD')).toBe(0o600);
   });

@@ -25,9 +25,14 @@ describeWith(['openssh'], 'the queue', () => {
     return library.save('host', edited, { id: hostId });
   }
 
-  it('runs three transfers of a host at once, and the rest in their turn', async () => {
-    const { rig, states } = await startStalled(4);
+  it('runs three transfers of a host at once', async () => {
+    const { states } = await startStalled(4);
+
     expect(states()).toEqual(['active', 'active', 'active', 'pending']);
+  });
+
+  it('runs a transfer that had to wait in its turn', async () => {
+    const { rig, states } = await startStalled(4);
 
     await rig.relay.restore();
 

@@ -47,15 +47,24 @@ it('refuses a mode that is not octal', async () => {
   expect(await screen.findByText(/digits from 0 to 7/)).toBeOnTheScreen();
 });
 
-it('ends a selection, and then leaves the folder, on Android’s back button', async () => {
+it('ends a selection, and stays in the folder, on Android’s back button', async () => {
   const { device } = await showFiles({ 'logs/app.log': '' });
   await press(/^logs/);
   await pickFromMenu('More for app.log', 'Select');
 
   await device.pressBack();
+
   expect(await screen.findByLabelText('More for app.log')).toBeOnTheScreen();
+});
+
+it('leaves the folder on Android’s back button once a selection has ended', async () => {
+  const { device } = await showFiles({ 'logs/app.log': '' });
+  await press(/^logs/);
+  await pickFromMenu('More for app.log', 'Select');
+  await device.pressBack();
 
   await device.pressBack();
+
   expect(await screen.findByLabelText('More for logs')).toBeOnTheScreen();
 });
 

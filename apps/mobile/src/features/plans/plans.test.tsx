@@ -5,11 +5,20 @@ import { endTrial } from '../../../../../test/plans';
 import { launchApp, press } from '../../../../../test/screens/render-app';
 
 describe('onboarding', () => {
-  it('shows the trial, and leads to Hosts', async () => {
+  async function showWelcome() {
     const { workbench, show } = await launchApp();
     await workbench.welcomed.set(false);
     await show('/');
+  }
+
+  it('shows the trial', async () => {
+    await showWelcome();
+
     expect(await screen.findByText('Trial: 14 days left')).toBeOnTheScreen();
+  });
+
+  it('leads to Hosts with no account', async () => {
+    await showWelcome();
 
     await press('Start without an account');
 
