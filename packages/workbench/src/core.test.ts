@@ -28,6 +28,15 @@ describe('opening the workbench', () => {
     expect([...device.secureStore.items.keys()]).toEqual([]);
   });
 
+  it('erases the plain copy of what was last shared', async () => {
+    const { device } = await launchOnNewDevice();
+    await device.documents.share('run.txt', 'output');
+
+    await device.launch();
+
+    expect(device.documents.shared).toEqual([]);
+  });
+
   it('keeps secrets across an ordinary restart', async () => {
     const { device } = await launchOnNewDevice();
     await device.secureStore.set(FIXED_SECRETS.aiKey, 'my key', 'when-unlocked');

@@ -37,6 +37,8 @@ export interface Workbench extends Core, Cloud {
 
 export async function openWorkbench(services: WorkbenchServices): Promise<Workbench> {
   const core = await openCore(services);
+  // A shared run output is plain text, which the app that took it has read by now.
+  core.lifetime.background(services.documents.eraseShared());
   const keys = await Keys.open(core);
   const connections = await Connections.open(core, keys);
   const terminals = await Terminals.open(core, connections);

@@ -1,9 +1,12 @@
+import { DAY_MS } from '@shellhaul/model/access';
 import { expect, it } from 'vitest';
+import { z } from 'zod';
 import { addHost, moveHost } from '../../../../test/connect';
 import { launchOnNewDevice } from '../../../../test/device/launch';
 import { openLoaded, openText, shownAs, typeOver } from '../../../../test/editor';
 import { openSshForSuite, relayForTest } from '../../../../test/server-fixtures';
 import { describeWith } from '../../../../test/servers/describe-with';
+import { HISTORY_DAYS } from '../library/history-table';
 
 describeWith(['openssh'], 'a file whose host is given another address', () => {
   const host = openSshForSuite();
@@ -115,5 +118,28 @@ describeWith(['openssh'], 'a file whose host is given another address', () => {
     await viewer.loadLater();
 
     expect(viewer.get().problem).toContain('meant for its earlier address');
+  });
+});
+
+describeWith(['openssh'], 'the version that a save replaced on a deleted host', () => {
+  const host = openSshForSuite();
+
+  it.each([
+    ['stays while the host can be brought back', HISTORY_DAYS - 1, 1],
+    ['goes after that', HISTORY_DAYS + 1, 0],
+  ])('%s', async (_when, days, rowCount) => {
+    const { device, workbench } = await launchOnNewDevice();
+    await host.writeFile('app.conf', 'old\n');
+    const hostId = await addHost(workbench, host);
+    const document = await openText(workbench, hostId, host.path('app.conf'));
+    typeOver(document, 'old', 'new');
+    await document.save();
+    await workbench.library.delete(workbench.library.get('host', hostId));
+
+    device.clockErrorMs = days * DAY_MS;
+    const { database } = await device.launch();
+
+    const rows = await database.all(z.unknown(), 'SELECT * FROM editor_last_saves');
+    expect(rows).toHaveLength(rowCount);
   });
 });
