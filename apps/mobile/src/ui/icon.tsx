@@ -1,6 +1,7 @@
 import type { LucideIcon } from 'lucide-react-native';
 import type { ReactNode } from 'react';
 import type { Tone } from './theme';
+import { memo } from 'react';
 import { View } from 'react-native';
 import { classes } from './classes';
 import { usePalette } from './theme';
@@ -11,10 +12,11 @@ interface IconProps {
   size?: number;
 }
 
-export function Icon({ icon: Glyph, tone = 'soft', size = 20 }: IconProps): ReactNode {
+/** Its drawing is the costliest part of a row. */
+export const Icon = memo(({ icon: Glyph, tone = 'soft', size = 20 }: IconProps): ReactNode => {
   const palette = usePalette();
   return <View aria-hidden><Glyph size={size} color={palette[tone]} /></View>;
-}
+});
 
 /** The quiet ground that goes behind an icon or a word of each tone. */
 export const TONE_GROUNDS: Record<Tone, string> = {

@@ -7,6 +7,7 @@ import { fromByteArray } from 'base64-js';
 import { atom } from 'jotai/vanilla';
 import { unwrap } from 'jotai/vanilla/utils';
 import pLimit from 'p-limit';
+import { paced } from '../paced-atom';
 import { readableText } from './output/output-text';
 import { isLive } from './run';
 import { statusOf } from './run-wording';
@@ -43,6 +44,7 @@ export function runsToRetry(runs: Run[]): Run[] {
 export function batchResults(parts: RunnerParts, batchId: string): Atom<BatchResults | undefined> {
   const summaries = new Map<string, Promise<OutputSummary>>();
   const inTurn = pLimit(1);
+  const all = paced(parts.core.store, parts.log.all);
 
   async function summaryOf(run: Run): Promise<OutputSummary> {
     if (isLive(run)) {
@@ -54,7 +56,7 @@ export function batchResults(parts: RunnerParts, batchId: string): Atom<BatchRes
   }
 
   const results = atom(async (get) => {
-    const runs = get(parts.log.all).filter(run => run.batch?.id === batchId);
+    const runs = get(all).filter(run => run.batch?.id === batchId);
     return { runs, groups: groupRuns(runs, await Promise.all(runs.map(summaryOf))) };
   });
   return unwrap(results, previous => previous);

@@ -2,15 +2,12 @@ import type { ResultGroup } from '@shellhaul/workbench/runner/batch-results';
 import type { ReactNode } from 'react';
 import { countOf } from '@shellhaul/model/wording';
 import { statusOf } from '@shellhaul/workbench/runner/run-wording';
-import { router } from 'expo-router';
-import Server from 'lucide-react-native/icons/server';
 import { View } from 'react-native';
-import { Chip } from '../../ui/chip';
 import { CodeBlock } from '../../ui/code-block';
 import { Tile } from '../../ui/icon';
 import { Text } from '../../ui/text';
 import { ArtifactNote } from './artifact-note';
-import { routeOfRun } from './routes';
+import { HostChips } from './host-chips';
 import { lookOf } from './run-look';
 
 /** Hosts that could not connect each have a reason of their own. Many would bury the table. */
@@ -33,18 +30,7 @@ export function ResultGroupRow({ group: { runs, excerpt } }: { group: ResultGrou
       </View>
       {shownDetails.map(text => <Text key={text} variant="detail">{text}</Text>)}
       {excerpt !== '' && <CodeBlock>{excerpt}</CodeBlock>}
-      <View className="flex-row flex-wrap gap-x-2">
-        {runs.map(run => (
-          <View key={run.id} className="max-w-full">
-            <Chip
-              label={run.hostLabel}
-              spokenLabel={`Open the run on ${run.hostLabel}`}
-              icon={Server}
-              onPress={() => router.push(routeOfRun(run.id))}
-            />
-          </View>
-        ))}
-      </View>
+      <HostChips runs={runs} />
     </View>
   );
 }

@@ -2,6 +2,7 @@ import type { Run } from '@shellhaul/workbench/runner/run';
 import type { StateFilter } from '@shellhaul/workbench/runner/run-filter';
 import type { ReactNode } from 'react';
 import { countOf } from '@shellhaul/model/wording';
+import { paced } from '@shellhaul/workbench/paced-atom';
 import { isLive } from '@shellhaul/workbench/runner/run';
 import { filterRuns } from '@shellhaul/workbench/runner/run-filter';
 import { router } from 'expo-router';
@@ -33,7 +34,8 @@ const FILTERS: { value: StateFilter; label: string }[] = [
 
 /** The runs of one host, or of all. With all, it also offers "New run". */
 export function RunHistory({ hostId }: { hostId?: string }): ReactNode {
-  const all = useAtomValue(useWorkbench().runner.all);
+  const { runner, store } = useWorkbench();
+  const all = useAtomValue(useMemo(() => paced(store, runner.all), [store, runner]));
   const ofAllHosts = hostId === undefined;
   const runs = useMemo(
     () => all.filter(run => hostId === undefined || run.hostId === hostId),

@@ -75,3 +75,24 @@ describe('a run\'s screen', () => {
     expect(device.documents.shared).toMatchObject([{ text: 'done\n' }]);
   });
 });
+
+describe('the result table', () => {
+  it('leads to the last hosts of a large group through a list', async () => {
+    const { device, show, workbench: { library, runner } } = await launchApp();
+    device.foreground.set(false);
+    const targets = [];
+    for (let number = 1; number <= 13; number++) {
+      const hostId = await library.save('host', hostData({ label: `web-${number}` }));
+      const text = `echo ${number}`;
+      targets.push({ hostId, text, keptText: text, options: {} });
+    }
+    const source = { body: 'echo {{N}}', options: {} };
+    const { batchId } = await runner.start({ source, targets, order: 'together' });
+    await show(`/batches/${batchId}`);
+
+    await press('All 13 hosts');
+    await press('web-13');
+
+    expect(await screen.findByText('echo 13')).toBeOnTheScreen();
+  });
+});
