@@ -44,6 +44,21 @@ export function CardList<Item>({ items, renderRow, ...list }: CardListProps<Item
   );
 }
 
+/** Any number of cards, one below another. Only the visible ones are drawn. */
+export function CardStack<Item>({ renderRow, ...list }: CardListProps<Item>): ReactNode {
+  return (
+    <PageList
+      {...list}
+      renderItem={({ item, index }) => (
+        // FlashList reuses a card for another item. The key keeps its state from going with it.
+        <View key={list.keyOf(item)} className={classes(index > 0 && 'pt-3')}>
+          {renderRow(item)}
+        </View>
+      )}
+    />
+  );
+}
+
 export interface Group<Item> {
   title: string;
   items: readonly Item[];

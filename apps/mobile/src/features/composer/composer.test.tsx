@@ -1,7 +1,7 @@
 import { variableEdits } from '@shellhaul/model/variable-form';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { addHost } from '../../../../../test/connect';
-import { commandData } from '../../../../../test/samples';
+import { commandData, hostData } from '../../../../../test/samples';
 import { launchApp, pickFromMenu, press, type } from '../../../../../test/screens/render-app';
 
 async function launchWithHost(fields) {
@@ -57,6 +57,25 @@ describe('the Composer', () => {
 
     expect(await screen.findByLabelText('Text for web-1')).toHaveTextContent(/head -5 log/);
     expect(screen.getByLabelText('Text for web-2')).toHaveTextContent(/head -50 log/);
+  });
+
+  it('draws only the first cards of a review on very many hosts', async () => {
+    const { show, workbench } = await launchApp();
+    for (let number = 1; number <= 100; number++) {
+      const data = hostData({ label: `web-${number}`, tags: ['web'] });
+      const hostId = await workbench.library.save('host', data);
+      await saveVariable(workbench, { value: String(number), scope: 'host', hostId });
+    }
+    await show('/composer');
+    await type('Command', 'head -{{N}} log');
+
+    await press(/^Choose hosts/);
+    await press('web, 100 hosts');
+    await press('Done');
+    await press('Review');
+
+    expect(await screen.findByLabelText('Text for web-1')).toBeOnTheScreen();
+    expect(screen.queryByLabelText('Text for web-100')).toBeNull();
   });
 
   it('runs the text on the screen when a variable syncs during review', async () => {

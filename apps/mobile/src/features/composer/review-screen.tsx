@@ -6,10 +6,11 @@ import PenLine from 'lucide-react-native/icons/pen-line';
 import Sparkles from 'lucide-react-native/icons/sparkles';
 import { Button, IconButton } from '../../ui/button';
 import { Section } from '../../ui/card';
+import { CardStack } from '../../ui/card-list';
 import { CodeBlock } from '../../ui/code-block';
 import { EmptyState } from '../../ui/empty-state';
 import { Notice } from '../../ui/notice';
-import { ScrollScreen } from '../../ui/screen';
+import { Screen, ScrollScreen } from '../../ui/screen';
 import { showAssistant } from '../assistant/routes';
 import { DisplacedNotice } from './displaced-notice';
 import { DraftGate } from './draft-gate';
@@ -40,17 +41,8 @@ function ReviewOfDraft(): ReactNode {
 
   const lacksValues = variables.some(variable => variable.state === 'missing');
   const chips = <Section padded><VariableChips variables={variables} /></Section>;
-  return (
-    <ScrollScreen
-      title="Review"
-      actions={(
-        <>
-          <IconButton icon={Sparkles} label="Ask AI" onPress={showAssistant} />
-          <IconButton icon={PenLine} label="Edit command" onPress={showDraft} />
-        </>
-      )}
-      footer={<ReviewActions review={review} />}
-    >
+  const header = (
+    <>
       {isOutdated && (
         <Notice
           tone="warn"
@@ -62,8 +54,10 @@ function ReviewOfDraft(): ReactNode {
       )}
       <SharedNotice />
       {lacksValues && chips}
-      {targets.length === 0 && <Section padded><CodeBlock>{source.body}</CodeBlock></Section>}
-      {groupAlike(targets).map(alike => <TargetCard key={alike[0]!.hostId} targets={alike} />)}
+    </>
+  );
+  const footer = (
+    <>
       {!lacksValues && variables.length > 0 && chips}
       <ReviewNotes review={review} />
       <Section>
@@ -71,7 +65,28 @@ function ReviewOfDraft(): ReactNode {
         <OptionsRow />
       </Section>
       <DisplacedNotice onRestored={showDraft} />
-    </ScrollScreen>
+    </>
+  );
+  return (
+    <Screen
+      title="Review"
+      actions={(
+        <>
+          <IconButton icon={Sparkles} label="Ask AI" onPress={showAssistant} />
+          <IconButton icon={PenLine} label="Edit command" onPress={showDraft} />
+        </>
+      )}
+      footer={<ReviewActions review={review} />}
+    >
+      <CardStack
+        items={groupAlike(targets)}
+        keyOf={alike => alike[0]!.hostId}
+        renderRow={alike => <TargetCard targets={alike} />}
+        header={header}
+        empty={<Section padded><CodeBlock>{source.body}</CodeBlock></Section>}
+        footer={footer}
+      />
+    </Screen>
   );
 }
 
