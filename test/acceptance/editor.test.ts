@@ -46,6 +46,17 @@ describeWith(['openssh'], 'the editor', () => {
       .toBe('listen 443;\r\n#listen [::]:443;\r\n');
   });
 
+  it.each([
+    { line: 'a short line', length: 10, marks: 2 },
+    { line: 'a minified line', length: 50_000, marks: 0 },
+  ])('marks $marks brackets in a file with $line', async ({ length, marks }) => {
+    const { page } = await opened('data.txt', `first\n${'x'.repeat(length)}`);
+
+    await typeAtEndOfLine(page, 1, '()');
+
+    expect(await fileText(page).locator('.cm-matchingBracket').count()).toBe(marks);
+  });
+
   it('leads back to unsaved edits after the app was killed', async () => {
     const { phone, page } = await opened('app.conf', 'workers = 2');
     await typeAtEndOfLine(page, 1, '0');

@@ -10,7 +10,7 @@ import type {
   PageListener,
 } from './bridge';
 import * as commands from '@codemirror/commands';
-import { bracketMatching, indentUnit } from '@codemirror/language';
+import { indentUnit } from '@codemirror/language';
 import { findNext, findPrevious, replaceAll, replaceNext, searchPanelOpen } from '@codemirror/search';
 import { Annotation, Compartment } from '@codemirror/state';
 import {
@@ -21,6 +21,7 @@ import {
   lineNumbers,
 } from '@codemirror/view';
 import { indentOf } from '@shellhaul/workbench/editor/language';
+import { matchingBrackets } from './brackets';
 import { countMatches, find, finding } from './finding';
 import { LANGUAGES } from './languages';
 import { exactLineEnds } from './line-ends';
@@ -169,7 +170,6 @@ function basics(): Extension {
     highlightActiveLine(),
     highlightActiveLineGutter(),
     specialCharacters(),
-    bracketMatching(),
     commands.history(),
     finding(),
     keymap.of([
@@ -191,6 +191,7 @@ function rulesFor({ language, text, hasMixedLineEnds }: PageDocument): Extension
   return [
     LANGUAGES[language](),
     indentUnit.of(indentOf(language, text)),
+    matchingBrackets(text),
     exactLineEnds(hasMixedLineEnds),
   ];
 }
