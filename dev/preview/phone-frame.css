@@ -42,3 +42,12 @@ div:has(+ div > h1[aria-level='1']),
 div:has(> h1[aria-level='1']) + div {
   min-width: max-content;
 }
+
+/*
+ * On a phone, a screen keeps its size under the next one. A browser takes that away, and a list
+ * whose rows have no height draws them all.
+ */
+div[aria-hidden='true'][style*='display: none'] {
+  display: flex !important;
+  visibility: hidden;
+}
