@@ -1,8 +1,13 @@
 const MAX_NAMES_SHOWN = 3;
 
+/** "1,200". */
+export function formatCount(count: number): string {
+  return count.toLocaleString('en-US');
+}
+
 /** "1 host", "1,200 hosts". */
 export function countOf(count: number, one: string, many: string = `${one}s`): string {
-  return `${count.toLocaleString('en-US')} ${count === 1 ? one : many}`;
+  return `${formatCount(count)} ${count === 1 ? one : many}`;
 }
 
 /** "web-1", "web-1 and web-2", "web-1, web-2, web-3 and 4 more". */

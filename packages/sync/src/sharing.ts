@@ -32,9 +32,16 @@ export function managedTeams(workspaces: Workspace[]): Workspace[] {
   return workspaces.filter(({ kind, role }) => kind === 'pro' && isManager(role));
 }
 
-/** The edit that makes a new record with this content in a workspace. */
-export function copyInto(workspaceId: string, { type, data }: Shareable): Edit {
+/** The edit that gives a record this content. Without an id, it makes a new record. */
+export function editAt(
+  { workspaceId, id = randomId() }: { workspaceId: string; id?: string },
+  { type, data }: Shareable,
+): Edit {
   const shared = workspaceId !== PERSONAL_WORKSPACE;
   const content = type === 'savedCommand' ? { ...data, shared } : data;
-  return { type, id: randomId(), workspaceId, data: content };
+  return { type, id, workspaceId, data: content };
+}
+
+export function copyInto(workspaceId: string, content: Shareable): Edit {
+  return editAt({ workspaceId }, content);
 }

@@ -1,8 +1,10 @@
+import type { AnyFormApi } from '@tanstack/react-form';
 import type { ReactNode } from 'react';
 import type { ChoiceFieldProps } from './choice-field';
 import type { TextFieldProps } from './text-field';
-import { createFormHook, createFormHookContexts, revalidateLogic } from '@tanstack/react-form';
+import { createFormHook, createFormHookContexts, revalidateLogic, useStore } from '@tanstack/react-form';
 import { ChoiceField } from './choice-field';
+import { useDiscardGuard } from './leaving';
 import { TextField } from './text-field';
 import { useToast } from './toast';
 
@@ -52,4 +54,9 @@ export function useChecking<Schema>(schema: Schema): Checking<Schema> {
     // The field at fault may be out of view, and the button would then seem to do nothing.
     onSubmitInvalid: () => toast('Check the marked fields', { tone: 'danger', brief: true }),
   };
+}
+
+/** `useDiscardGuard` for as long as a field of `form` is not as it was on opening. */
+export function useFormGuard(form: AnyFormApi): (leave?: () => void) => void {
+  return useDiscardGuard(useStore(form.store, state => !state.isDefaultValue));
 }

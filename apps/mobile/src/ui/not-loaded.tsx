@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import type { Loaded } from './use-loaded';
-import CloudAlert from 'lucide-react-native/icons/cloud-alert';
+import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import { Button } from './button';
 import { EmptyState } from './empty-state';
 import { LoadingState } from './spinner';
@@ -19,7 +19,7 @@ export function NotLoaded({ noun, state, onRetry }: NotLoadedProps): ReactNode {
   }
   return state.kind === 'failed' && (
     <EmptyState
-      icon={CloudAlert}
+      icon={CircleAlert}
       tone="danger"
       title={`Could not load ${noun}`}
       message={state.message}

@@ -5,7 +5,7 @@ import type { EditorProps } from '../records/record-panel';
 import { commandFormSchema, commandToForm, titleOfCopy } from '@shellhaul/model/command-form';
 import { parseOrFail } from '@shellhaul/model/parse';
 import { findVariables } from '@shellhaul/model/placeholders';
-import { copyInto } from '@shellhaul/sync/sharing';
+import { editAt } from '@shellhaul/sync/sharing';
 import { PERSONAL_WORKSPACE } from '@shellhaul/sync/workspace-ids';
 import { useAtomValue } from 'jotai';
 import { z } from 'zod';
@@ -44,8 +44,8 @@ export function CommandEditor({ record, original }: EditorProps<SavedCommand>): 
   const form = useAppForm({ ...checkedBy(schema), defaultValues: stored, onSubmit: submit });
 
   function submit({ value }: { value: Fields }): Promise<void> {
-    const command = { type: 'savedCommand', data: parseOrFail(schema, value) } as const;
-    return save(record ? { ...record, ...command } : copyInto(value.workspaceId, command));
+    const data = parseOrFail(schema, value);
+    return save(editAt(record ?? value, { type: 'savedCommand', data }));
   }
 
   return (

@@ -3,6 +3,7 @@ import type { LucideIcon } from 'lucide-react';
 import type { ReactNode } from 'react';
 import type { TableProps } from '../ui/table';
 import { recordKey } from '@shellhaul/model/records';
+import { formatCount } from '@shellhaul/model/wording';
 import { recordName } from '@shellhaul/sync/record-words';
 import { SearchX } from 'lucide-react';
 import { useEffect, useMemo, useRef, useState } from 'react';
@@ -96,5 +97,5 @@ function NoMatches({ query }: { query: string }): ReactNode {
 
 function describeCount(found: number, all: number): string {
   const counts = found === all ? [all] : [found, all];
-  return all === 0 ? '' : counts.map(count => count.toLocaleString('en-US')).join(' of ');
+  return all === 0 ? '' : counts.map(count => formatCount(count)).join(' of ');
 }

@@ -1,6 +1,7 @@
 import type { RecordType } from '@shellhaul/model/records';
 import type { LucideIcon } from 'lucide-react';
 import type { ReactNode } from 'react';
+import { formatCount } from '@shellhaul/model/wording';
 import { Link } from '@tanstack/react-router';
 import { clsx } from 'clsx';
 import { useSyncStatus } from '../changes/sync-status';
@@ -55,7 +56,7 @@ function RailLink({ to, label, icon: Icon, iconColor, count = 0 }: RailLinkProps
       <Icon size={16} className={clsx('shrink-0', iconColor)} />
       <span className="flex-1 truncate max-xl:sr-only">{label}</span>
       {count > 0 && (
-        <span className="text-xs font-normal max-xl:hidden">{count.toLocaleString('en-US')}</span>
+        <span className="text-xs font-normal max-xl:hidden">{formatCount(count)}</span>
       )}
     </Link>
   );

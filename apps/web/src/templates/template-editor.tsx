@@ -4,7 +4,7 @@ import type { ReactNode } from 'react';
 import type { EditorProps } from '../records/record-panel';
 import { labelOfCopy, templateFormSchema, templateToForm } from '@shellhaul/model/host-form';
 import { parseOrFail } from '@shellhaul/model/parse';
-import { copyInto } from '@shellhaul/sync/sharing';
+import { editAt } from '@shellhaul/sync/sharing';
 import { PERSONAL_WORKSPACE } from '@shellhaul/sync/workspace-ids';
 import { z } from 'zod';
 import { LoginFields } from '../hosts/login-fields';
@@ -29,8 +29,8 @@ export function TemplateEditor({ record, original }: EditorProps<HostTemplate>):
   const form = useAppForm({ ...checkedBy(schema), defaultValues: stored, onSubmit: submit });
 
   function submit({ value }: { value: Fields }): Promise<void> {
-    const template = { type: 'hostTemplate', data: parseOrFail(schema, value) } as const;
-    return save(record ? { ...record, ...template } : copyInto(value.workspaceId, template));
+    const data = parseOrFail(schema, value);
+    return save(editAt(record ?? value, { type: 'hostTemplate', data }));
   }
 
   return (

@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import type { Selection } from './selection';
+import { formatCount } from '@shellhaul/model/wording';
 import { X } from 'lucide-react';
 import { IconButton } from './button';
 
@@ -17,7 +18,7 @@ export function SelectionBar<Item>({ selection, children }: SelectionBarProps<It
     >
       <IconButton icon={X} label="Clear the selection" onPress={selection.clear} />
       <p role="status" className="mr-2 font-medium">
-        {selection.items.length.toLocaleString('en-US')} selected
+        {formatCount(selection.items.length)} selected
       </p>
       <div className="flex gap-2">{children}</div>
     </div>

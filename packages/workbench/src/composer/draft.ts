@@ -3,7 +3,7 @@ import { optionsOf } from '@shellhaul/model/command-form';
 import { oneTimeValueSchema } from '@shellhaul/model/one-time-value';
 import { findVariables } from '@shellhaul/model/placeholders';
 import { MAX_COMMAND_CHARACTERS, runOptionsSchema } from '@shellhaul/model/saved-command';
-import { countOf } from '@shellhaul/model/wording';
+import { countOf, formatCount } from '@shellhaul/model/wording';
 import { z } from 'zod';
 import { runOrderSchema, runSourceSchema } from '../runner/run-request';
 
@@ -54,7 +54,7 @@ export function lengthProblem(body: string): string | undefined {
     return undefined;
   }
   return `A command holds at most ${countOf(MAX_COMMAND_CHARACTERS, 'character')}, and this `
-    + `comes to ${body.length.toLocaleString('en-US')}.`;
+    + `comes to ${formatCount(body.length)}.`;
 }
 
 /** Keeps which values were secret, so that they are asked for again, and as secrets. */

@@ -1,5 +1,5 @@
 import type { Activity, Totals, Transfer } from './transfer';
-import { countOf } from '@shellhaul/model/wording';
+import { countOf, formatCount } from '@shellhaul/model/wording';
 import prettyBytes from 'pretty-bytes';
 import { showName } from '../files/remote-name';
 
@@ -89,7 +89,7 @@ function describeDuration(seconds: number): string {
 }
 
 function filesSoFar({ files, doneFiles }: Totals): string | false {
-  return files > 1 && `${doneFiles.toLocaleString('en-US')} of ${countOf(files, 'file')}`;
+  return files > 1 && `${formatCount(doneFiles)} of ${countOf(files, 'file')}`;
 }
 
 function bytesSoFar({ bytes, doneBytes }: Totals): string | false {

@@ -1,4 +1,5 @@
 import type { Transfer, TransferEntry } from './transfer';
+import { formatCount } from '@shellhaul/model/wording';
 
 interface EntryGroup {
   title: string;
@@ -11,7 +12,7 @@ export function groupEntries(entries: TransferEntry[], state: Transfer['state'])
 
   function group(title: string, belongs: (entry: TransferEntry) => boolean): EntryGroup {
     const items = shown.filter(belongs);
-    return { title: `${title} · ${items.length.toLocaleString('en-US')}`, items };
+    return { title: `${title} · ${formatCount(items.length)}`, items };
   }
 
   return [

@@ -1,7 +1,7 @@
 import type { Outgoing } from '@shellhaul/workbench/assistant/question';
 import type { AiEndpoint } from '@shellhaul/workbench/assistant/setup-form';
 import type { ReactNode } from 'react';
-import { countOf } from '@shellhaul/model/wording';
+import { countOf, formatCount } from '@shellhaul/model/wording';
 import { MAX_SENT_BYTES } from '@shellhaul/workbench/assistant/question';
 import { Section } from '../../ui/card';
 import { CodeBlock } from '../../ui/code-block';
@@ -21,7 +21,7 @@ export function OutgoingText(props: { outgoing: Outgoing; endpoint: AiEndpoint }
     >
       <Text variant="detail">
         <Text variant="detail" tone={bytes > MAX_SENT_BYTES ? 'danger' : 'ink'}>
-          {bytes.toLocaleString('en-US')} of {countOf(MAX_SENT_BYTES, 'byte')}
+          {formatCount(bytes)} of {countOf(MAX_SENT_BYTES, 'byte')}
         </Text>
         {`, to ${model} at ${url}`}
       </Text>

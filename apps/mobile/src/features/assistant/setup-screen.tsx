@@ -6,8 +6,7 @@ import { useAssistant } from '../../app-context';
 import { Button } from '../../ui/button';
 import { Section } from '../../ui/card';
 import { useDialogs } from '../../ui/dialogs/dialogs';
-import { useAppForm, useChecking } from '../../ui/form';
-import { useDiscardGuard } from '../../ui/leaving';
+import { useAppForm, useChecking, useFormGuard } from '../../ui/form';
 import { ScrollScreen } from '../../ui/screen';
 import { Text } from '../../ui/text';
 import { useToast } from '../../ui/toast';
@@ -19,7 +18,7 @@ export function SetupScreen(): ReactNode {
   const dialogs = useDialogs();
   const toast = useToast();
   const form = useAppForm({ ...useChecking(setup.formSchema()), defaultValues, onSubmit: save });
-  const leave = useDiscardGuard(useStore(form.store, state => !state.isDefaultValue));
+  const leave = useFormGuard(form);
   const keepsKey = useStore(form.store, state => state.values.url) === saved?.url;
 
   async function save(): Promise<void> {

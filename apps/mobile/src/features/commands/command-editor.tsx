@@ -4,15 +4,13 @@ import type { ReactNode } from 'react';
 import { commandFormSchema, commandToForm, mergeCommandForms } from '@shellhaul/model/command-form';
 import { findVariables } from '@shellhaul/model/placeholders';
 import { PERSONAL_WORKSPACE } from '@shellhaul/sync/workspace-ids';
-import { useStore } from '@tanstack/react-form';
 import { useLocalSearchParams } from 'expo-router';
 import { useState } from 'react';
 import { useWorkbench } from '../../app-context';
 import { Button } from '../../ui/button';
 import { Section } from '../../ui/card';
-import { useAppForm, useChecking } from '../../ui/form';
+import { useAppForm, useChecking, useFormGuard } from '../../ui/form';
 import { GoneScreen } from '../../ui/gone-screen';
-import { useDiscardGuard } from '../../ui/leaving';
 import { ToggleRow } from '../../ui/row';
 import { ScrollScreen } from '../../ui/screen';
 import { useToast } from '../../ui/toast';
@@ -43,7 +41,7 @@ function CommandEditor({ command }: { command?: SavedCommand }): ReactNode {
     defaultValues: opened,
     onSubmit: save,
   });
-  const leave = useDiscardGuard(useStore(form.store, state => !state.isDefaultValue));
+  const leave = useFormGuard(form);
 
   async function save({ value }: { value: CommandForm }): Promise<void> {
     const latest = command && library.get('savedCommand', command.id, command.workspaceId);

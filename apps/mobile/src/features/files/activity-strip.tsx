@@ -1,7 +1,7 @@
 import type { Browser } from '@shellhaul/workbench/files/browser';
 import type { Activity } from '@shellhaul/workbench/files/file-actions';
 import type { ReactNode } from 'react';
-import { countOf } from '@shellhaul/model/wording';
+import { countOf, formatCount } from '@shellhaul/model/wording';
 import { useAtomValue } from 'jotai';
 import { View } from 'react-native';
 import { Button } from '../../ui/button';
@@ -26,7 +26,7 @@ export function ActivityStrip({ browser }: { browser: Browser }): ReactNode {
   const { kind, done, total, stop } = activity;
   const progress = total === undefined
     ? `${countOf(done, 'item')} so far`
-    : `${done.toLocaleString('en-US')} of ${countOf(total, 'item')}`;
+    : `${formatCount(done)} of ${countOf(total, 'item')}`;
 
   return (
     <View className="flex-row items-center gap-3">

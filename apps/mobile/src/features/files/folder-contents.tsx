@@ -1,6 +1,6 @@
 import type { ReactElement, ReactNode } from 'react';
 import { describeError } from '@shellhaul/model/failure';
-import { countOf } from '@shellhaul/model/wording';
+import { countOf, formatCount } from '@shellhaul/model/wording';
 import { useAtomValue } from 'jotai';
 import FolderSearch from 'lucide-react-native/icons/folder-search';
 import { useWorkbench } from '../../app-context';
@@ -93,7 +93,7 @@ function BelowRows({ hostId }: { hostId: string }): ReactNode {
     return (
       <>
         {length > 0 && (
-          <Count>{`${length.toLocaleString('en-US')} of ${countOf(entries.length, 'item')}`}</Count>
+          <Count>{`${formatCount(length)} of ${countOf(entries.length, 'item')}`}</Count>
         )}
         <Button
           variant="secondary"

@@ -1,4 +1,5 @@
 import type { Entry } from '@shellhaul/workbench/files/entry';
+import { formatCount } from '@shellhaul/model/wording';
 import { pathOf } from '@shellhaul/workbench/files/entry';
 import { describeDeletion, nameEntries } from '@shellhaul/workbench/files/file-words';
 import { showName } from '@shellhaul/workbench/files/remote-name';
@@ -34,7 +35,7 @@ export function useDelete(hostId: string): (entries: Entry[]) => Promise<void> {
 function listPaths(entries: Entry[]): string {
   const lines = entries.slice(0, MAX_PATHS_SHOWN).map(entry => showName(pathOf(entry)));
   if (entries.length > lines.length) {
-    lines.push(`and ${(entries.length - lines.length).toLocaleString('en-US')} more`);
+    lines.push(`and ${formatCount(entries.length - lines.length)} more`);
   }
   return lines.join('\n');
 }

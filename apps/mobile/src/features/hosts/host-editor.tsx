@@ -11,8 +11,8 @@ import { View } from 'react-native';
 import { useWorkbench } from '../../app-context';
 import { Button } from '../../ui/button';
 import { Section } from '../../ui/card';
-import { useAppForm, useChecking } from '../../ui/form';
-import { goBack, useDiscardGuard } from '../../ui/leaving';
+import { useAppForm, useChecking, useFormGuard } from '../../ui/form';
+import { goBack } from '../../ui/leaving';
 import { Notice } from '../../ui/notice';
 import { PillSwitch } from '../../ui/pill-switch';
 import { ScrollScreen } from '../../ui/screen';
@@ -37,7 +37,7 @@ export function HostEditor({ id, initial, templateNotes }: HostEditorProps): Rea
   const [opened] = useState(() => hostToForm(initial));
   const schema = hostFormSchema(hosts, id);
   const form = useAppForm({ ...useChecking(schema), defaultValues: opened, onSubmit: save });
-  const leave = useDiscardGuard(useStore(form.store, state => !state.isDefaultValue));
+  const leave = useFormGuard(form);
   const usesKey = useStore(form.store, state => state.values.authMethod === 'key');
   const jumpHosts = [NO_JUMP_HOST, ...hosts.filter(host => host.id !== id).map(hostChoice)];
 

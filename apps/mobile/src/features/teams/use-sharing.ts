@@ -3,7 +3,7 @@ import type { HostTemplate, SavedCommand } from '@shellhaul/model/records';
 import type { Shareable } from '@shellhaul/sync/sharing';
 import type { MenuItem } from '../../ui/menu';
 import { recordName } from '@shellhaul/sync/record-words';
-import { copyInto, managedTeams, mayEditIn, teamOf } from '@shellhaul/sync/sharing';
+import { copyInto, editAt, managedTeams, mayEditIn, teamOf } from '@shellhaul/sync/sharing';
 import { PERSONAL_WORKSPACE } from '@shellhaul/sync/workspace-ids';
 import { useWorkbench } from '../../app-context';
 import { useDialogs } from '../../ui/dialogs/dialogs';
@@ -76,12 +76,11 @@ export function useSharing(): Sharing {
       const team = teamOf(teams, record.workspaceId);
       return team ? `It goes for everyone in ${team.name}. ${message}` : message;
     },
-    async save(content, { workspaceId, id }) {
-      if (!mayEditIn(teams, workspaceId)) {
+    async save(content, target) {
+      if (!mayEditIn(teams, target.workspaceId)) {
         return offerToKeep(content);
       }
-      const edit = copyInto(workspaceId, content);
-      await library.write([{ ...edit, id: id ?? edit.id }]);
+      await library.write([editAt(target, content)]);
       return true;
     },
   };

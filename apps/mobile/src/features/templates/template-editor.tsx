@@ -5,16 +5,14 @@ import type { ReactNode } from 'react';
 import { templateFormSchema, templateToForm } from '@shellhaul/model/host-form';
 import { keepUntouched } from '@shellhaul/model/merge-form';
 import { PERSONAL_WORKSPACE } from '@shellhaul/sync/workspace-ids';
-import { useStore } from '@tanstack/react-form';
 import { useLocalSearchParams } from 'expo-router';
 import { useAtomValue } from 'jotai';
 import { useState } from 'react';
 import { useWorkbench } from '../../app-context';
 import { Button } from '../../ui/button';
 import { Section } from '../../ui/card';
-import { useAppForm, useChecking } from '../../ui/form';
+import { useAppForm, useChecking, useFormGuard } from '../../ui/form';
 import { GoneScreen } from '../../ui/gone-screen';
-import { useDiscardGuard } from '../../ui/leaving';
 import { ScrollScreen } from '../../ui/screen';
 import { useToast } from '../../ui/toast';
 import { useHost } from '../hosts/use-hosts';
@@ -55,7 +53,7 @@ function TemplateEditor({ target, initial }: TemplateEditorProps): ReactNode {
     defaultValues: opened,
     onSubmit: save,
   });
-  const leave = useDiscardGuard(useStore(form.store, state => !state.isDefaultValue));
+  const leave = useFormGuard(form);
 
   async function save({ value }: { value: TemplateForm }): Promise<void> {
     const latest = target && library.get('hostTemplate', target.id, target.workspaceId);

@@ -4,16 +4,14 @@ import type { ReactNode } from 'react';
 import { keepUntouched } from '@shellhaul/model/merge-form';
 import { variableEdits, variableFormSchema, variableToForm } from '@shellhaul/model/variable-form';
 import { PERSONAL_WORKSPACE } from '@shellhaul/workbench/library/library';
-import { useStore } from '@tanstack/react-form';
 import { useLocalSearchParams } from 'expo-router';
 import { useAtomValue } from 'jotai';
 import { useState } from 'react';
 import { useWorkbench } from '../../app-context';
 import { Button } from '../../ui/button';
 import { Section } from '../../ui/card';
-import { useAppForm, useChecking } from '../../ui/form';
+import { useAppForm, useChecking, useFormGuard } from '../../ui/form';
 import { GoneScreen } from '../../ui/gone-screen';
-import { useDiscardGuard } from '../../ui/leaving';
 import { ScrollScreen } from '../../ui/screen';
 import { useToast } from '../../ui/toast';
 import { hostChoice, useSortedHosts } from '../hosts/use-hosts';
@@ -40,7 +38,7 @@ function VariableEditor({ variable }: { variable?: Variable }): ReactNode {
   const schema = variableFormSchema(useAtomValue(library.all('variable')), variable?.id);
   const [opened] = useState(() => variableToForm(variable?.data ?? {}));
   const form = useAppForm({ ...useChecking(schema), defaultValues: opened, onSubmit: save });
-  const leave = useDiscardGuard(useStore(form.store, state => !state.isDefaultValue));
+  const leave = useFormGuard(form);
 
   async function save({ value }: { value: VariableForm }): Promise<void> {
     const latest = variable && library.get('variable', variable.id);
