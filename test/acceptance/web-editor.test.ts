@@ -4,7 +4,7 @@ import { newSubscriber } from '../api/client';
 import { addRecord, changeRecord, dataOnServer } from '../api/library';
 import { startRealServer } from '../api/real-server';
 import { openWebEditor } from '../browser/open-web-editor';
-import { field, fill, shownText, tap } from '../browser/steps';
+import { button, field, fill, shownText, tap } from '../browser/steps';
 import { goTo, openRow, pickFromMenu, row, rowNames } from '../browser/web-steps';
 import { hostData } from '../samples';
 
@@ -80,6 +80,14 @@ describe('editing', () => {
     await tap(page, 'Save');
 
     await onServer('preferences').toMatchObject([{ runTimeoutMinutes: 90, showHiddenFiles: true }]);
+  });
+
+  it('fits a row, with its menu, in a narrow window', async () => {
+    await page.setViewportSize({ width: 360, height: 560 });
+
+    const menu = await button(page, 'More for web-1').boundingBox();
+
+    expect(menu.x + menu.width).toBeLessThan(360);
   });
 
   it('deletes only the selected hosts that the search shows, and undoes it', async () => {

@@ -47,8 +47,8 @@ it('lets an admin make a template for the team', async () => {
   await expect.poll(() => dataIn(team.owner, team.id)).toMatchObject([{}, { name: 'Web' }]);
 });
 
-it('lets an admin who has lost that role keep a refused edit as their own', async () => {
-  const admin = await addMember(server, team, 'admin');
+/** Opens the review of an edit that `admin` made just as they lost that role. */
+async function reviewRefusedEdit(admin) {
   const page = await openWebEditor(admin);
   await page.context().setOffline(true);
   await goTo(page, 'Commands');
@@ -57,8 +57,22 @@ it('lets an admin who has lost that role keep a refused edit as their own', asyn
   await tap(page, 'Save');
   await team.owner.ask(`PATCH ${memberPath(team, admin)}`, { role: 'member' });
   await page.context().setOffline(false);
-
   await tap(page, 'Review');
+  return page;
+}
+
+it('asks before it discards a refused edit', async () => {
+  const page = await reviewRefusedEdit(await addMember(server, team, 'admin'));
+
+  await tap(page, 'Discard');
+
+  expect(await page.getByRole('dialog').textContent()).toContain('Discard your change to Deploy?');
+});
+
+it('lets an admin who has lost that role keep a refused edit as their own', async () => {
+  const admin = await addMember(server, team, 'admin');
+  const page = await reviewRefusedEdit(admin);
+
   await tap(page, 'Keep as my own');
 
   await expect.poll(() => dataIn(admin)).toMatchObject([{ body: 'make deploy' }]);

@@ -23,7 +23,8 @@ export function describeHostDeletion(replica: Replica, hosts: readonly Host[]): 
   const variables = variablesOf(replica, hosts);
   const [it, its] = hosts.length === 1 ? ['It', 'its'] : ['Among them', 'their'];
 
-  const sentences = ['Nothing on the server itself is changed.'];
+  const machines = hosts.length === 1 ? 'machine itself' : 'machines themselves';
+  const sentences = [`Nothing on the ${machines} is changed.`];
   if (variables.length > 0) {
     sentences.unshift(`This also deletes ${its} ${countOf(variables.length, 'variable')}.`);
   }

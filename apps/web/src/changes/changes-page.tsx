@@ -1,7 +1,7 @@
 import type { RefusedEdit } from '@shellhaul/sync/replica';
 import type { ReactNode } from 'react';
 import { recordKey } from '@shellhaul/model/records';
-import { unreadableName } from '@shellhaul/sync/record-words';
+import { recordName, unreadableName } from '@shellhaul/sync/record-words';
 import { discardRefused, keepRefusedAsOwn, retryRefused } from '@shellhaul/sync/refused-edits';
 import { isShared } from '@shellhaul/sync/sharing';
 import { useAtomValue } from 'jotai';
@@ -9,6 +9,7 @@ import { CircleHelp } from 'lucide-react';
 import { Fragment } from 'react';
 import { useSession } from '../session/context';
 import { Button } from '../ui/button';
+import { useConfirm } from '../ui/dialog';
 import { EmptyState } from '../ui/empty-state';
 import { ItemCard } from '../ui/item-card';
 import { Page, Section } from '../ui/page';
@@ -76,9 +77,22 @@ function Group<Item>({ title, items, keyOf, children }: GroupProps<Item>): React
 
 function RefusedCard({ record, reason }: RefusedEdit): ReactNode {
   const { replica } = useSession();
+  const confirm = useConfirm();
+
+  async function discard(): Promise<void> {
+    const isConfirmed = await confirm({
+      title: `Discard your change to ${recordName(record)}?`,
+      message: 'What the server holds comes back, if anything. This cannot be undone.',
+      confirmLabel: 'Discard',
+    });
+    if (isConfirmed) {
+      await discardRefused(replica, record);
+    }
+  }
+
   const actions = (
     <>
-      <Button variant="caution" onPress={() => discardRefused(replica, record)}>Discard</Button>
+      <Button variant="caution" onPress={discard}>Discard</Button>
       <Button onPress={() => retryRefused(replica, [record])}>Retry</Button>
       {isShared(record) && (
         <Button onPress={() => keepRefusedAsOwn(replica, record)}>Keep as my own</Button>

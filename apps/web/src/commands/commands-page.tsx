@@ -10,8 +10,8 @@ import { useRecords } from '../session/context';
 import { CommandEditor } from './command-editor';
 
 const COLUMNS: Column<SavedCommand>[] = [
-  { title: 'Title', share: 3, cell: ({ data }) => data.title },
-  { title: 'Command', share: 6, isCode: true, cell: ({ data }) => previewOf(data.body) },
+  { title: 'Title', share: 4, cell: ({ data }) => data.title },
+  { title: 'Command', share: 5, isCode: true, cell: ({ data }) => previewOf(data.body) },
 ];
 
 export function CommandsPage(): ReactNode {

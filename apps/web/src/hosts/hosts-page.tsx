@@ -25,7 +25,7 @@ export function HostsPage(): ReactNode {
   }
 
   const columns: Column<Host>[] = [
-    { title: 'Label', share: 3, cell: ({ data }) => data.label },
+    { title: 'Label', share: 4, cell: ({ data }) => data.label },
     { title: 'Address', share: 4, isCode: true, cell: ({ data }) => addressOf(data) },
     { title: 'Jump host', share: 2, isMinor: true, cell: jumpHostOf },
     { title: 'Tags', share: 3, isMinor: true, cell: ({ data }) => <TagList tags={data.tags} /> },

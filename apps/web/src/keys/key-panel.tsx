@@ -4,7 +4,6 @@ import { recordName } from '@shellhaul/sync/record-words';
 import { Copy, Server } from 'lucide-react';
 import { toast } from 'sonner';
 import { usePanel } from '../records/panel-request';
-import { Badge } from '../ui/badge';
 import { Button } from '../ui/button';
 import { Section } from '../ui/page';
 import { Panel } from '../ui/panel';
@@ -37,9 +36,12 @@ export function KeyPanel({ record, member, hosts }: KeyPanelProps): ReactNode {
         </Section>
         <Section title="Provisioned on">
           {hosts.length === 0 && <p>No host yet. Install it from the phone that holds it.</p>}
-          <ul className="flex flex-wrap gap-1.5">
+          <ul className="space-y-2">
             {Array.from(new Set(hosts), host => (
-              <li key={host} className="flex min-w-0"><Badge icon={Server} label={host} /></li>
+              <li key={host} className="flex gap-2">
+                <Server size={14} className="mt-0.5 shrink-0 text-accent" />
+                <span className="min-w-0">{host}</span>
+              </li>
             ))}
           </ul>
         </Section>

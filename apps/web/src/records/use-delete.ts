@@ -40,10 +40,13 @@ export function useDelete<Item extends LiveRecord>(
       throw new Failure('forbidden', `Only an owner or admin can delete ${listNames(locked)}.`);
     }
     const amount = countOf(items.length, noun);
+    const names = listNames(items.map(recordName));
+    const reach = (describeDeletion ?? describeReach)(items);
+    const isOne = items.length === 1;
     const isConfirmed = await confirm({
-      title: `Delete ${listNames(items.map(recordName))}?`,
-      message: (describeDeletion ?? describeReach)(items),
-      confirmLabel: items.length === 1 ? 'Delete' : `Delete ${amount}`,
+      title: `Delete ${isOne ? names : amount}?`,
+      message: isOne ? reach : `${names}. ${reach}`,
+      confirmLabel: isOne ? 'Delete' : `Delete ${amount}`,
     });
     if (!isConfirmed) {
       return;

@@ -9,7 +9,8 @@ import { attempt } from './action';
 import { IconButton } from './button';
 
 export const FLOATING = 'z-30 rounded-xl border bg-float p-1 shadow-xl outline-none';
-export const OPTION = 'flex h-9 cursor-default items-center gap-2 rounded-lg px-2.5 outline-none';
+export const OPTION
+  = 'flex min-h-9 cursor-default items-center gap-x-2 rounded-lg px-2.5 py-1 outline-none';
 
 export interface MenuItem {
   label: string;

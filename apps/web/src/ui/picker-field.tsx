@@ -76,10 +76,10 @@ function ChoiceSearch(props: { choices: Choice[]; onPick: (value: string) => voi
             key={value}
             value={value || label}
             onSelect={() => props.onPick(value)}
-            className={clsx(OPTION, 'aria-selected:bg-tint')}
+            className={clsx(OPTION, 'flex-wrap aria-selected:bg-tint')}
           >
-            <span className="truncate">{label}</span>
-            <span className="flex-1 truncate text-right text-xs text-soft">{detail}</span>
+            <span className="min-w-0 grow break-words">{label}</span>
+            <span className="truncate text-xs text-soft">{detail}</span>
           </Command.Item>
         ))}
       </Command.List>

@@ -6,8 +6,8 @@ import { clsx } from 'clsx';
 import { MenuButton } from './menu';
 
 export const ROW_PIXELS = 40;
-/** In less room, the table scrolls sideways. */
-export const LEAST_WIDTH = 'min-w-[28rem]';
+/** In a window as narrow as a phone, the name has a line of its own above the other cells. */
+const CELLS = 'flex min-w-0 flex-1 max-sm:flex-wrap max-sm:content-center';
 const EDGE_CELL = 'flex w-10 shrink-0 items-center justify-center';
 
 export interface Column<Item> {
@@ -29,7 +29,10 @@ export interface RowOptions<Item> {
 }
 
 function cellLook({ isMinor }: { isMinor?: boolean }): string {
-  return clsx('flex min-w-0 items-center gap-1.5 overflow-hidden px-2', isMinor && 'max-md:hidden');
+  return clsx(
+    'flex min-w-0 basis-0 items-center gap-1.5 overflow-hidden px-2 max-sm:first:basis-full',
+    isMinor && 'max-md:hidden',
+  );
 }
 
 export function HeaderRow<Item>(props: RowOptions<Item> & { items: readonly Item[] }): ReactNode {
@@ -38,10 +41,7 @@ export function HeaderRow<Item>(props: RowOptions<Item> & { items: readonly Item
     <div
       role="row"
       aria-rowindex={1}
-      className={clsx(
-        'sticky top-0 z-10 flex border-b bg-card px-2 text-xs font-medium text-faint',
-        LEAST_WIDTH,
-      )}
+      className="sticky top-0 z-10 flex border-b bg-card text-xs font-medium text-faint sm:px-2"
       style={{ height: ROW_PIXELS }}
     >
       {selection && (
@@ -53,16 +53,18 @@ export function HeaderRow<Item>(props: RowOptions<Item> & { items: readonly Item
           />
         </div>
       )}
-      {columns.map(column => (
-        <div
-          key={column.title}
-          role="columnheader"
-          className={cellLook(column)}
-          style={{ flex: column.share }}
-        >
-          {column.title}
-        </div>
-      ))}
+      <div className={CELLS}>
+        {columns.map(column => (
+          <div
+            key={column.title}
+            role="columnheader"
+            className={cellLook(column)}
+            style={{ flexGrow: column.share }}
+          >
+            <span className="truncate">{column.title}</span>
+          </div>
+        ))}
+      </div>
       {menuOf && (
         <div role="columnheader" className={EDGE_CELL}><span className="sr-only">More</span></div>
       )}
@@ -91,7 +93,7 @@ export function TableRow<Item>(props: TableRowProps<Item>): ReactNode {
       aria-rowindex={index + 2}
       aria-selected={isSelected}
       className={clsx(
-        'absolute inset-x-0 flex cursor-default border-b border-rule/60 px-2',
+        'absolute inset-x-0 flex cursor-default border-b border-rule/60 sm:px-2',
         isSelected || isOpen ? 'bg-tint/60' : 'hover:bg-page/60',
         isAtCursor && 'ring-inset ring-accent group-focus-visible:ring-2',
       )}
@@ -102,18 +104,16 @@ export function TableRow<Item>(props: TableRowProps<Item>): ReactNode {
           <Tick label={`Select ${name}`} isTicked={isSelected} onToggle={props.onToggle} />
         </div>
       )}
-      {columns.map((column, place) => (
-        <div
-          key={column.title}
-          role={place === 0 ? 'rowheader' : 'gridcell'}
-          className={clsx(cellLook(column), place === 0 ? 'font-medium' : 'text-detail text-soft')}
-          style={{ flex: column.share }}
-          onClick={props.onOpen}
-        >
-          {place === 0 && <Tile icon={props.iconOf(item)} />}
-          <CellContent isCode={column.isCode}>{column.cell(item)}</CellContent>
-        </div>
-      ))}
+      <div className={CELLS} onClick={props.onOpen}>
+        {columns.map((column, place) => (
+          <Cell
+            key={column.title}
+            column={column}
+            item={item}
+            icon={place === 0 ? props.iconOf(item) : undefined}
+          />
+        ))}
+      </div>
       {menuOf && (
         <div role="gridcell" className={EDGE_CELL}>
           <MenuButton
@@ -127,14 +127,31 @@ export function TableRow<Item>(props: TableRowProps<Item>): ReactNode {
   );
 }
 
-function Tile({ icon: Icon }: { icon: LucideIcon }): ReactNode {
-  return <span className="mr-1 rounded-lg bg-tint p-1.5 text-accent"><Icon size={14} /></span>;
+interface CellProps<Item> {
+  column: Column<Item>;
+  item: Item;
+  /** Only the cell that names the row has one. */
+  icon: LucideIcon | undefined;
 }
 
-function CellContent({ isCode, children }: { isCode?: boolean; children: ReactNode }): ReactNode {
-  return typeof children === 'string'
-    ? <span title={children} className={clsx('truncate', isCode && 'font-mono')}>{children}</span>
-    : children;
+function Cell<Item>({ column, item, icon: Icon }: CellProps<Item>): ReactNode {
+  const content = column.cell(item);
+  // Long names often differ only at their end, so a name may take two lines.
+  const fit = Icon ? 'break-words leading-[18px] max-sm:truncate sm:line-clamp-2' : 'truncate';
+  return (
+    <div
+      role={Icon ? 'rowheader' : 'gridcell'}
+      className={clsx(cellLook(column), Icon ? 'font-medium' : 'text-detail text-soft')}
+      style={{ flexGrow: column.share }}
+    >
+      {Icon && (
+        <span className="mr-1 rounded-lg text-accent sm:bg-tint sm:p-1.5"><Icon size={14} /></span>
+      )}
+      {typeof content === 'string'
+        ? <span title={content} className={clsx(fit, column.isCode && 'font-mono')}>{content}</span>
+        : content}
+    </div>
+  );
 }
 
 interface TickProps {

@@ -1,11 +1,10 @@
 import type { KeyboardEvent, ReactNode, RefObject } from 'react';
 import type { RowOptions } from './table-row';
 import { useVirtualizer } from '@tanstack/react-virtual';
-import { clsx } from 'clsx';
 import { useId, useLayoutEffect } from 'react';
 import { attempt } from './action';
 import { useRowCursor } from './row-cursor';
-import { HeaderRow, LEAST_WIDTH, ROW_PIXELS, TableRow } from './table-row';
+import { HeaderRow, ROW_PIXELS, TableRow } from './table-row';
 
 const ROWS_IN_A_PAGE = 15;
 const MOVES: Record<string, number> = {
@@ -104,11 +103,7 @@ export function Table<Item>(props: TableProps<Item>): ReactNode {
       className="group min-h-0 flex-1 overflow-auto outline-none"
     >
       <HeaderRow {...rowOptions} items={items} />
-      <div
-        role="rowgroup"
-        className={clsx('relative', LEAST_WIDTH)}
-        style={{ height: rows.getTotalSize() }}
-      >
+      <div role="rowgroup" className="relative" style={{ height: rows.getTotalSize() }}>
         {drawn.map(({ index }) => (
           <TableRow
             key={keyOf(items[index]!)}
