@@ -1,4 +1,5 @@
-import { act, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
+import { fakePrivateKey } from '../../../../../test/fake-ssh/fake-keys';
 import { hostData } from '../../../../../test/samples';
 import { launchApp, pickFromMenu, press, type } from '../../../../../test/screens/render-app';
 
@@ -18,6 +19,27 @@ describe('the Hosts tab', () => {
     await type('Search hosts', 'DB');
 
     expect(screen.getAllByRole('button', { name: /^More for/ })).toHaveLength(1);
+  });
+
+  it('shows a tag as it was typed, and not in capitals', async () => {
+    await showHosts({ tags: ['Prod-EU'] });
+
+    const title = await screen.findByRole('heading', { name: 'Prod-EU' });
+
+    expect(title.props.className).not.toContain('uppercase');
+  });
+
+  it('gives a new host the key that is imported from its editor', async () => {
+    await showHosts();
+    await press('Add');
+    await act(async () => fireEvent.press(screen.getByRole('tab', { name: 'Key' })));
+
+    await press('Import a key');
+    await type('Private key', fakePrivateKey('laptop'));
+    await type('Label', 'Laptop');
+    await press('Import key');
+
+    expect(await screen.findByRole('button', { name: 'Key: Laptop' })).toBeOnTheScreen();
   });
 
   it('deletes a host from its long-press menu, once confirmed', async () => {

@@ -1,11 +1,11 @@
 import type { ReactNode } from 'react';
-import { router } from 'expo-router';
 import { useAtomValue } from 'jotai';
 import { useWorkbench } from '../../app-context';
 import { Button, ButtonRow } from '../../ui/button';
 import { ChoiceField } from '../../ui/choice-field';
 import { Text } from '../../ui/text';
 import { useGenerateKey } from '../keys/use-generate-key';
+import { useImportKey } from '../keys/use-import-key';
 import { useForgetPassword } from './use-forget-password';
 import { useMove } from './use-move';
 
@@ -21,14 +21,21 @@ interface KeyFieldProps {
 export function KeyField({ keyId, onChange }: KeyFieldProps): ReactNode {
   const keys = useAtomValue(useWorkbench().keys.all);
   const generate = useGenerateKey(key => onChange(key.id));
-  const importKey = (): void => router.navigate('/keys/import');
+  const importKey = useImportKey();
+
+  async function importOne(): Promise<void> {
+    const key = await importKey();
+    if (key) {
+      onChange(key.id);
+    }
+  }
 
   if (keys.length === 0) {
     return (
       <>
         <Text variant="detail">This phone has no key yet.</Text>
         <ButtonRow>
-          <Button grow variant="secondary" label="Import a key" onPress={importKey} />
+          <Button grow variant="secondary" label="Import a key" onPress={importOne} />
           <Button grow variant="secondary" label="Generate a key" onPress={generate} />
         </ButtonRow>
       </>

@@ -2,13 +2,13 @@ import type { ReactNode } from 'react';
 import { describeError, isFailure } from '@shellhaul/model/failure';
 import { isSshFailure } from '@shellhaul/ssh/failure';
 import { decodeKeyFile, MAX_KEY_FILE_BYTES } from '@shellhaul/workbench/keys/key-file';
-import { router } from 'expo-router';
+import { router, useLocalSearchParams } from 'expo-router';
 import FileKey from 'lucide-react-native/icons/file-key';
 import { useState } from 'react';
 import { useWorkbench } from '../../app-context';
 import { Button } from '../../ui/button';
 import { Section } from '../../ui/card';
-import { useDiscardGuard } from '../../ui/leaving';
+import { goBack, useDiscardGuard } from '../../ui/leaving';
 import { nextPaint } from '../../ui/next-paint';
 import { PasteOrPick } from '../../ui/paste-or-pick';
 import { ScrollScreen } from '../../ui/screen';
@@ -19,6 +19,7 @@ type FieldName = 'privateKey' | 'passphrase' | 'label';
 
 export function ImportKeyScreen(): ReactNode {
   const { keys } = useWorkbench();
+  const { next } = useLocalSearchParams<{ next?: 'back' }>();
   const toast = useToast();
   const [values, setValues] = useState({ privateKey: '', passphrase: '', label: '' });
   const [errors, setErrors] = useState<Partial<Record<FieldName, string>>>({});
@@ -36,7 +37,7 @@ export function ImportKeyScreen(): ReactNode {
     try {
       const key = await keys.import(values);
       toast('Key imported');
-      leave(() => router.replace(`/keys/${key.id}`));
+      leave(() => next === 'back' ? goBack() : router.replace(`/keys/${key.id}`));
     } catch (error) {
       setErrors({ [fieldAtFault(error)]: describeError(error) });
     } finally {

@@ -2,7 +2,7 @@ import type { Host } from '@shellhaul/model/records';
 import type { KeyRecord } from '@shellhaul/workbench/keys/key-table';
 import { Failure } from '@shellhaul/model/failure';
 import { addressOf } from '@shellhaul/model/host-list';
-import { countOf, listNames } from '@shellhaul/model/wording';
+import { countOf } from '@shellhaul/model/wording';
 import { findRoute } from '@shellhaul/workbench/connections/route';
 import { router } from 'expo-router';
 import FileKey from 'lucide-react-native/icons/file-key';
@@ -11,6 +11,8 @@ import Plus from 'lucide-react-native/icons/plus';
 import { useWorkbench } from '../../app-context';
 import { useDialogs } from '../../ui/dialogs/dialogs';
 import { useToast } from '../../ui/toast';
+import { useGenerateKey } from '../keys/use-generate-key';
+import { useImportKey } from '../keys/use-import-key';
 
 interface CredentialActions {
   chooseKey: (hosts: Host[]) => Promise<void>;
@@ -21,33 +23,33 @@ export function useCredentialActions(): CredentialActions {
   const { connections, keys, library, store } = useWorkbench();
   const dialogs = useDialogs();
   const toast = useToast();
+  const importKey = useImportKey();
+  const generate = useGenerateKey(key => router.navigate(`/keys/${key.id}`));
 
   async function chooseKey(hosts: Host[]): Promise<void> {
     const ownKeys = store.get(keys.all)
       .map(key => ({ value: key, icon: KeyRound, label: key.label, detail: key.fingerprint }));
-    const choice = await dialogs.choose<KeyRecord | '/keys/import' | '/keys'>({
-      title: `Key for ${listNames(hosts.map(host => host.data.label))}`,
+    const choice = await dialogs.choose<KeyRecord | 'import' | 'generate'>({
+      title: `Key for ${hosts.length === 1 ? hosts[0]!.data.label : countOf(hosts.length, 'host')}`,
       message: 'Pick one that they accept. Your other devices keep using their own.',
       choices: [
         ...ownKeys,
+        { value: 'import', icon: FileKey, label: 'Import a key' },
         {
-          value: '/keys/import',
-          icon: FileKey,
-          label: 'Import a key',
-          detail: 'Then pick it here.',
-        },
-        {
-          value: '/keys',
+          value: 'generate',
           icon: Plus,
           label: 'Generate a key',
           detail: 'Then install it on each host.',
         },
       ],
     });
-    if (typeof choice === 'string') {
-      router.navigate(choice);
-    } else if (choice) {
-      await connections.keyChoices.choose(choice.id, hosts.map(host => host.id));
+    if (choice === 'generate') {
+      await generate();
+      return;
+    }
+    const key = choice === 'import' ? await importKey() : choice;
+    if (key) {
+      await connections.keyChoices.choose(key.id, hosts.map(host => host.id));
       toast(`Key set for ${countOf(hosts.length, 'host')}`);
     }
   }
