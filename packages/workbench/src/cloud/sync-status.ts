@@ -1,3 +1,4 @@
+import type { Standing } from '@shellhaul/model/access';
 import type { EngineState } from '@shellhaul/sync/engine';
 import type { AccountAddress, AccountState } from './account';
 import { CLOUD_RETENTION_DAYS } from '@shellhaul/model/access';
@@ -46,10 +47,7 @@ function describeObstacle(facts: SyncFacts): SyncStatus | undefined {
     return { kind: 'session-ended', title: 'Sign in again to sync', detail };
   }
   if (!hasServices) {
-    const detail = account.profile.entitlement.subscriptionActiveUntil
-      ? 'Yours has ended. Everything stays on this phone, and the server keeps its copy for '
-      + `${CLOUD_RETENTION_DAYS} days from the end.`
-      : 'This account has none. Everything stays on this phone.';
+    const detail = describeNoSubscription(account.profile);
     return { kind: 'no-subscription', title: 'Sync needs a subscription', detail };
   }
   if (!isOn) {
@@ -61,6 +59,15 @@ function describeObstacle(facts: SyncFacts): SyncStatus | undefined {
     return { kind: 'other-account', title: 'Sync is waiting for you', detail };
   }
   return undefined;
+}
+
+function describeNoSubscription({ entitlement, lentSeatUntil }: Standing): string {
+  if (entitlement.subscriptionActiveUntil) {
+    return 'Yours has ended. Everything stays on this phone, and the server keeps its copy for '
+      + `${CLOUD_RETENTION_DAYS} days from the end.`;
+  }
+  const cause = lentSeatUntil ? 'Your team’s has ended.' : 'This account has none.';
+  return `${cause} Everything stays on this phone.`;
 }
 
 function describeProgress(facts: SyncFacts): SyncStatus {

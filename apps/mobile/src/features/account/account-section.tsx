@@ -22,22 +22,18 @@ export function AccountSection(): ReactNode {
     <>
       <Section title="Account">
         <AccountRow />
-        {hasServices && (
-          <Row
-            icon={MonitorSmartphone}
-            title="Trusted devices"
-            leadsOn
-            onPress={() => router.navigate('/account/devices')}
-          />
-        )}
-        {hasServices && (
-          <Row
-            icon={Link}
-            title="Pair a browser"
-            leadsOn
-            onPress={() => router.navigate('/account/pair')}
-          />
-        )}
+        <Row
+          icon={MonitorSmartphone}
+          title="Trusted devices"
+          leadsOn
+          onPress={() => router.navigate('/account/devices')}
+        />
+        <Row
+          icon={Link}
+          title="Pair a browser"
+          leadsOn
+          onPress={() => router.navigate('/account/pair')}
+        />
         <TeamsRow />
       </Section>
       <Section title="Sync and backup">
@@ -60,7 +56,7 @@ function AccountRow(): ReactNode {
   const state = useAtomValue(useWorkbench().account.state);
   if (state.kind === 'signed-in') {
     const server = serverName(state.serverUrl);
-    return <Row icon={UserRound} title={state.profile.email} subtitle={server} />;
+    return <Row icon={UserRound} title={state.profile.email} subtitle={server} lines={0} />;
   }
   const hasEnded = state.kind === 'ended';
   return (
@@ -68,7 +64,7 @@ function AccountRow(): ReactNode {
       icon={LogIn}
       iconTone={hasEnded ? 'warn' : 'accent'}
       title={hasEnded ? 'Sign in again' : 'Sign in'}
-      subtitle={hasEnded ? state.profile.email : 'Only for sync and backups'}
+      subtitle={hasEnded ? state.profile.email : 'For sync, backups and teams'}
       lines={2}
       leadsOn
       onPress={() => router.navigate('/account/sign-in')}

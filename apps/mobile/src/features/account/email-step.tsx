@@ -4,14 +4,13 @@ import { describeError } from '@shellhaul/model/failure';
 import { serverName } from '@shellhaul/workbench/cloud/server-address';
 import { signInFormSchema } from '@shellhaul/workbench/cloud/sign-in-form';
 import { useStore } from '@tanstack/react-form';
-import { useState } from 'react';
 import { View } from 'react-native';
 import { useServices } from '../../app-context';
 import { useSingleAttempt } from '../../ui/action';
 import { Button } from '../../ui/button';
 import { Section } from '../../ui/card';
+import { useDialogs } from '../../ui/dialogs/dialogs';
 import { useAppForm, useChecking } from '../../ui/form';
-import { Notice } from '../../ui/notice';
 import { ToggleRow } from '../../ui/row';
 import { ScrollScreen } from '../../ui/screen';
 import { Text } from '../../ui/text';
@@ -23,26 +22,36 @@ interface EmailStepProps {
 
 export function EmailStep({ initial, onSubmit }: EmailStepProps): ReactNode {
   const { defaultServerUrl = '' } = useServices();
-  const [problem, setProblem] = useState<string>();
+  const dialogs = useDialogs();
   const { attempt, busy } = useSingleAttempt();
   const form = useAppForm({
     ...useChecking(signInFormSchema),
     defaultValues: initial,
-    onSubmit: ({ value }) => onSubmit(value).catch(error => setProblem(describeError(error))),
+    onSubmit: ({ value }) => send(value),
   });
   const usesOwnServer = useStore(form.store, state => state.values.usesOwnServer);
   const submit = (): void => attempt(() => form.handleSubmit());
 
+  async function send(value: SignInForm): Promise<void> {
+    try {
+      await onSubmit(value);
+    } catch (error) {
+      const failure = { title: 'No code was sent', message: describeError(error) };
+      if (await dialogs.confirm({ ...failure, confirmLabel: 'Try again' })) {
+        await send(value);
+      }
+    }
+  }
+
   return (
     <ScrollScreen
       title="Sign in"
-      footer={<Button label={problem ? 'Try again' : 'Send code'} busy={busy} onPress={submit} />}
+      footer={<Button label="Send code" busy={busy} onPress={submit} />}
     >
       <Text tone="soft" className="px-4">
         We email you a code, so there is no password to keep. Your library is uploaded only if you
         turn on sync or make a backup.
       </Text>
-      {problem !== undefined && <Notice tone="danger" title="No code was sent" message={problem} />}
       <Section padded>
         <form.AppField name="email">
           {field => (

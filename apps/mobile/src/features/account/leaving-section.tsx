@@ -25,7 +25,8 @@ export function LeavingSection(): ReactNode {
     const unsent = waiting > 0 ? `, with the ${countOf(waiting, 'change')} not synced yet` : '';
     const confirmed = await dialogs.confirm({
       title: 'Sign out?',
-      message: `Sync and backups stop. Your library stays on this phone${unsent}.`,
+      message: 'Sync and backups stop, and browsers that this phone paired are signed out. '
+        + `Your library stays on this phone${unsent}.`,
       confirmLabel: 'Sign out',
     });
     if (!confirmed) {

@@ -10,8 +10,8 @@ import { useIfStillHere } from '../../ui/use-if-still-here';
 import { CodeStep } from './code-step';
 import { EmailStep } from './email-step';
 
-/** The routes that go on once the user is signed in. From any other, the next step is Sync. */
-const RETURNS_TO = ['welcome', 'plan', 'teams/index'];
+/** From these routes the next step is Sync. Any other goes on once the user is signed in. */
+const LEAD_TO_SYNC = ['(tabs)', 'keys/[id]'];
 
 export function SignInScreen(): ReactNode {
   const { account, services: { defaultServerUrl }, store, welcomed } = useWorkbench();
@@ -37,7 +37,7 @@ export function SignInScreen(): ReactNode {
 
   function moveOn(): void {
     const opener = navigation.getState()?.routes.at(-2)?.name;
-    if (opener !== undefined && RETURNS_TO.includes(opener)) {
+    if (opener !== undefined && !LEAD_TO_SYNC.includes(opener)) {
       router.back();
     } else {
       router.dismissTo('/sync');

@@ -122,7 +122,7 @@ function PreviewRow({ record }: { record: LiveRecord }): ReactNode {
       icon={RECORD_ICONS[record.type]}
       iconTone={isRemoval ? 'danger' : 'accent'}
       title={recordName(record)}
-      value={TYPE_NAMES[record.type]}
+      subtitle={TYPE_NAMES[record.type]}
       leadsOn
       onPress={show}
     />

@@ -4,6 +4,7 @@ import type { MenuItem } from '../../ui/menu';
 import { deviceNameField } from '@shellhaul/model/api/devices';
 import { parseRequest } from '@shellhaul/model/api/request';
 import Monitor from 'lucide-react-native/icons/monitor';
+import MonitorSmartphone from 'lucide-react-native/icons/monitor-smartphone';
 import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import Smartphone from 'lucide-react-native/icons/smartphone';
 import { useCallback } from 'react';
@@ -17,8 +18,11 @@ import { ScrollScreen } from '../../ui/screen';
 import { timeAgo, useNow } from '../../ui/time';
 import { useToast } from '../../ui/toast';
 import { useLoaded } from '../../ui/use-loaded';
+import { AccountGate } from '../account/account-gate';
 import { OtherPhonesKeys } from './other-phones-keys';
 
+const TITLE = 'Trusted devices';
+const PURPOSE = 'See the phones and browsers that use your account, and revoke a lost one.';
 const LOST_PHONE_ADVICE = 'Lost a phone? Revoking stops its sync but cannot erase it, so also '
   + 'remove its keys from your hosts and change the passwords that it kept.';
 
@@ -28,12 +32,20 @@ const AFTER_REVOKING: Record<Device['kind'], string> = {
 };
 
 export function DevicesScreen(): ReactNode {
+  return (
+    <AccountGate title={TITLE} icon={MonitorSmartphone} purpose={PURPOSE} needs="subscription">
+      <Devices />
+    </AccountGate>
+  );
+}
+
+function Devices(): ReactNode {
   const { account } = useWorkbench();
   const load = useCallback(async () => account.api().listDevices(), [account]);
   const [devices, reload] = useLoaded(load);
   return (
     <ScrollScreen
-      title="Trusted devices"
+      title={TITLE}
       actions={<IconButton icon={RefreshCw} label="Refresh" onPress={reload} />}
     >
       <NotLoaded noun="your devices" state={devices} onRetry={reload} />

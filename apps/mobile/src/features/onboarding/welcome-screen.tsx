@@ -11,7 +11,9 @@ import markOnLight from '../../../assets/mark-on-light.png';
 import { useWorkbench } from '../../app-context';
 import { Button } from '../../ui/button';
 import { Card } from '../../ui/card';
+import { classes } from '../../ui/classes';
 import { Notice } from '../../ui/notice';
+import { useIsLandscapePhone } from '../../ui/orientation';
 import { Row } from '../../ui/row';
 import { Footer } from '../../ui/screen';
 import { Text } from '../../ui/text';
@@ -44,24 +46,33 @@ export function WelcomeScreen(): ReactNode {
   const isWelcomed = useAtomValue(welcomed.atom);
   const { icon, tone, title, detail } = usePlan();
   const { top, left, right } = useSafeAreaInsets();
+  const isLandscape = useIsLandscapePhone();
   if (isWelcomed) {
     return <Redirect href="/" />;
   }
 
   const insets = { paddingTop: top, paddingLeft: left, paddingRight: right };
+  const layout = isLandscape ? 'flex-row items-center' : 'max-w-xl';
+  const half = classes(isLandscape && 'flex-1');
   const signIn = (): void => router.navigate('/account/sign-in');
   return (
     <View className="flex-1 bg-page" style={insets}>
       <ScrollView contentContainerStyle={{ flexGrow: 1, justifyContent: 'center' }}>
-        <View className="w-full max-w-xl gap-5 self-center p-4">
-          <Masthead />
-          <Notice icon={icon} tone={tone} title={title} message={detail} />
-          <Card>{FEATURES.map(feature => <Row key={feature.title} lines={0} {...feature} />)}</Card>
+        <View className={classes('w-full gap-5 self-center p-4', layout)}>
+          <View className={classes('gap-5', half)}>
+            <Masthead />
+            <Notice icon={icon} tone={tone} title={title} message={detail} />
+          </View>
+          <View className={half}>
+            <Card>{FEATURES.map(each => <Row key={each.title} lines={0} {...each} />)}</Card>
+          </View>
         </View>
       </ScrollView>
       <Footer>
-        <Button label="Start without an account" onPress={() => welcomed.set(true)} />
-        <Button variant="plain" label="Sign in" onPress={signIn} />
+        <View className={classes('gap-2', isLandscape && 'flex-row-reverse')}>
+          <Button grow label="Start without an account" onPress={() => welcomed.set(true)} />
+          <Button grow variant="plain" label="Sign in" onPress={signIn} />
+        </View>
       </Footer>
     </View>
   );

@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { PAIRING_CODE_CHARACTERS } from '@shellhaul/model/api/pairing';
 import { confirmPairing, lookUpPairing } from '@shellhaul/sync/pairing-api';
 import { useAtomValue } from 'jotai';
+import Link from 'lucide-react-native/icons/link';
 import { useWorkbench } from '../../app-context';
 import { Button } from '../../ui/button';
 import { Section } from '../../ui/card';
@@ -15,14 +16,25 @@ import { Text } from '../../ui/text';
 import { useToast } from '../../ui/toast';
 import { useIfStillHere } from '../../ui/use-if-still-here';
 import { useTextEntry } from '../../ui/use-text-entry';
+import { AccountGate } from '../account/account-gate';
 import { useSyncActions } from '../sync/use-sync-actions';
 
+const TITLE = 'Pair a browser';
+const PURPOSE = 'A paired browser edits your hosts and commands on a large screen.';
 const WARNING = 'It will be able to read and change your hosts and commands, but no password or '
   + 'private key. Pair only a browser that is in front of you, never a code that someone sent.';
 const SYNC_IS_OFF = 'Sync is off, so this phone and the browser will not see each other’s changes.';
 
-/** The code is only ever typed: one in a link could come from a stranger's browser. */
 export function PairingScreen(): ReactNode {
+  return (
+    <AccountGate title={TITLE} icon={Link} purpose={PURPOSE} needs="subscription">
+      <Pairing />
+    </AccountGate>
+  );
+}
+
+/** The code is only ever typed: one in a link could come from a stranger's browser. */
+function Pairing(): ReactNode {
   const { account, sync } = useWorkbench();
   const state = useAtomValue(account.state);
   const isSyncOn = useAtomValue(sync.isOn);
@@ -49,7 +61,7 @@ export function PairingScreen(): ReactNode {
   const address = state.kind === 'signed-out' ? 'the web editor' : state.serverUrl;
   return (
     <ScrollScreen
-      title="Pair a browser"
+      title={TITLE}
       footer={<Button label="Continue" busy={busy} onPress={submit} />}
     >
       <Text tone="soft" className="px-4">

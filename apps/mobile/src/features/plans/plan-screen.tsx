@@ -15,6 +15,7 @@ import { Row } from '../../ui/row';
 import { ScrollScreen } from '../../ui/screen';
 import { useToast } from '../../ui/toast';
 import { useIsSignedIn } from '../account/use-is-signed-in';
+import { InvitationNotice } from '../teams/invitation-notice';
 import { Offers } from './offers';
 import { usePlan } from './use-plan';
 
@@ -25,6 +26,7 @@ export function PlanScreen(): ReactNode {
   return (
     <ScrollScreen title="Plan" footer={<RestoreButton />}>
       <Card><Row icon={icon} iconTone={tone} title={title} subtitle={detail} lines={0} /></Card>
+      <InvitationNotice />
       {!canPurchase && !hasEverything && <HowToGetAPlan />}
       <Offers />
       {!hasCore && <StillYours />}
@@ -75,7 +77,6 @@ function StillYours(): ReactNode {
       <Row
         icon={Activity}
         title="Runs, transfers and unsaved edits"
-        lines={2}
         leadsOn
         onPress={() => router.dismissTo('/jobs')}
       />

@@ -31,7 +31,7 @@ export function PreferencesSection(): ReactNode {
       <Row
         icon={Timer}
         title="Run timeout"
-        value={countOf(preferences.runTimeoutMinutes, 'minute')}
+        subtitle={countOf(preferences.runTimeoutMinutes, 'minute')}
         leadsOn
         onPress={askTimeout}
       />

@@ -61,9 +61,8 @@ function HostsToSetUp({ hosts }: { hosts: Host[] }): ReactNode {
     const action = host.data.authMethod === 'key'
       ? { icon: KeyRound, checked: !skippedIds.has(host.id), onPress: () => toggle(host) }
       : { icon: RectangleEllipsis, leadsOn: true, onPress: () => askPassword(host) };
-    return (
-      <Row {...action} title={host.data.label} subtitle={addressOf(host.data)} mono="subtitle" />
-    );
+    const words = { title: host.data.label, subtitle: addressOf(host.data) };
+    return <Row {...action} {...words} mono="subtitle" lines={3} />;
   }
 
   const allTicked = ticked.length === needKey.length;

@@ -10,13 +10,16 @@ import { useAtomValue } from 'jotai';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import CircleQuestionMark from 'lucide-react-native/icons/circle-question-mark';
 import { useWorkbench } from '../../app-context';
-import { Button } from '../../ui/button';
+import { Button, ButtonRow } from '../../ui/button';
 import { GroupedList } from '../../ui/card-list';
 import { useDialogs } from '../../ui/dialogs/dialogs';
+import { Sheet } from '../../ui/dialogs/sheet';
 import { EmptyState } from '../../ui/empty-state';
 import { Row } from '../../ui/row';
 import { Screen } from '../../ui/screen';
+import { useToast } from '../../ui/toast';
 import { RECORD_ICONS } from './looks';
+import { Value } from './values';
 
 type Item = RefusedEdit | { record: UncheckedRecord };
 
@@ -55,6 +58,7 @@ export function NotSyncedScreen(): ReactNode {
 function Refused({ record, reason }: RefusedEdit): ReactNode {
   const { library } = useWorkbench();
   const dialogs = useDialogs();
+  const toast = useToast();
 
   async function discard(): Promise<void> {
     const confirmed = await dialogs.confirm({
@@ -73,8 +77,20 @@ function Refused({ record, reason }: RefusedEdit): ReactNode {
     { label: 'Discard my change', destructive: true, onPress: discard },
   ];
   if (isShared(record)) {
-    menu.unshift({ label: 'Keep as my own', onPress: () => keepRefusedAsOwn(library, record) });
+    const keep = async (): Promise<void> => {
+      await keepRefusedAsOwn(library, record);
+      toast('Kept in your library');
+    };
+    menu.unshift({ label: 'Keep as my own', onPress: keep });
   }
+
+  async function open(): Promise<void> {
+    const chosen = await dialogs.show<MenuItem>(close => (
+      <RefusedSheet record={record} reason={reason} choices={menu} onClose={close} />
+    ));
+    await chosen?.onPress();
+  }
+
   return (
     <Row
       icon={RECORD_ICONS[record.type]}
@@ -82,8 +98,34 @@ function Refused({ record, reason }: RefusedEdit): ReactNode {
       title={recordName(record)}
       subtitle={reason}
       lines={0}
+      onPress={open}
       menu={menu}
     />
+  );
+}
+
+interface RefusedSheetProps extends RefusedEdit {
+  choices: MenuItem[];
+  onClose: (chosen?: MenuItem) => void;
+}
+
+function RefusedSheet({ record, reason, choices, onClose }: RefusedSheetProps): ReactNode {
+  const footer = <Button variant="plain" label="Close" onPress={() => onClose()} />;
+  return (
+    <Sheet title={recordName(record)} message={reason} footer={footer}>
+      <Value title="Your change" data={record.data ?? null} />
+      <ButtonRow>
+        {choices.map(choice => (
+          <Button
+            key={choice.label}
+            grow
+            variant={choice.destructive ? 'caution' : 'secondary'}
+            label={choice.label}
+            onPress={() => onClose(choice)}
+          />
+        ))}
+      </ButtonRow>
+    </Sheet>
   );
 }
 

@@ -14,9 +14,10 @@ import { STATUS_LOOKS } from './looks';
 import { useSyncActions } from './use-sync-actions';
 
 export function StatusCard(): ReactNode {
-  const { library, sync } = useWorkbench();
+  const { library, ownership, sync } = useWorkbench();
   const { kind, title, detail } = useAtomValue(sync.status);
   const { syncedAt } = useAtomValue(library.checkpoint);
+  const isOwnLibrary = useAtomValue(ownership.otherOwner) === null;
   const now = useNow();
   return (
     <Card padded>
@@ -25,7 +26,7 @@ export function StatusCard(): ReactNode {
         <View className="flex-1 gap-0.5">
           <Text variant="heading" accessibilityLiveRegion="polite">{title}</Text>
           <Text variant="detail">{detail}</Text>
-          {syncedAt !== null && (
+          {syncedAt !== null && isOwnLibrary && (
             <Text variant="detail" tone="faint">Last synced {timeAgo(syncedAt, now)}</Text>
           )}
         </View>
@@ -48,6 +49,8 @@ function NextStep({ kind }: Pick<SyncStatus, 'kind'>): ReactNode {
       return <Button label="Turn on sync" onPress={turnOn} />;
     case 'other-account':
       return <Button label="Choose" onPress={turnOn} />;
+    case 'incomplete':
+      return <Button label="Review" onPress={() => router.navigate('/sync/not-synced')} />;
     case 'offline':
     case 'failed':
       return <Button variant="secondary" label="Try again" onPress={() => sync.now()} />;

@@ -4,6 +4,7 @@ import { router } from 'expo-router';
 import { useAtomValue } from 'jotai';
 import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import Trash from 'lucide-react-native/icons/trash';
+import { View } from 'react-native';
 import { useWorkbench } from '../../app-context';
 import { Badge } from '../../ui/chip';
 import { Row, ToggleRow } from '../../ui/row';
@@ -43,8 +44,8 @@ export function SyncStatusRow(): ReactNode {
       iconTone={tone}
       title="Sync status"
       subtitle={status.title}
-      lines={2}
-      trailing={conflictCount > 0 && badge}
+      lines={0}
+      mark={conflictCount > 0 && <View className="mt-1 flex-row">{badge}</View>}
       leadsOn
       onPress={() => router.navigate('/sync')}
     />

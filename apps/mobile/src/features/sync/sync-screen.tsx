@@ -13,6 +13,7 @@ import { useWorkbench } from '../../app-context';
 import { Section } from '../../ui/card';
 import { Row } from '../../ui/row';
 import { ScrollScreen } from '../../ui/screen';
+import { InvitationNotice } from '../teams/invitation-notice';
 import { StatusCard } from './status-card';
 import { RecentlyDeletedRow, SyncSwitchRow } from './sync-rows';
 
@@ -20,6 +21,7 @@ export function SyncScreen(): ReactNode {
   const needingCount = useAtomValue(useWorkbench().connections.hostsNeedingCredentials).length;
   return (
     <ScrollScreen title="Sync">
+      <InvitationNotice />
       <StatusCard />
       <ProgressSection />
       <Section title="Secrets" note="Private keys, passwords and known hosts never sync.">
@@ -33,8 +35,7 @@ export function SyncScreen(): ReactNode {
           <Row
             icon={KeyRound}
             title="Need a key or password"
-            lines={2}
-            value={countOf(needingCount, 'host')}
+            subtitle={countOf(needingCount, 'host')}
             leadsOn
             onPress={() => router.navigate('/sync/finish-setup')}
           />
@@ -66,8 +67,7 @@ function ProgressSection(): ReactNode {
         <Row
           icon={Hourglass}
           title="Waiting to be sent"
-          value={waiting > 0 ? countOf(waiting, 'change') : 'Nothing'}
-          lines={2}
+          subtitle={waiting > 0 ? countOf(waiting, 'change') : 'Nothing'}
           leadsOn
           onPress={() => router.navigate('/sync/waiting')}
         />
@@ -77,7 +77,7 @@ function ProgressSection(): ReactNode {
           icon={GitCompareArrows}
           iconTone="warn"
           title="Conflicts"
-          value={String(conflicts)}
+          subtitle={countOf(conflicts, 'item')}
           leadsOn
           onPress={() => router.navigate('/sync/conflicts')}
         />
@@ -87,7 +87,7 @@ function ProgressSection(): ReactNode {
           icon={CircleSlash}
           iconTone="warn"
           title="Not synced"
-          value={String(notSynced)}
+          subtitle={countOf(notSynced, 'item')}
           leadsOn
           onPress={() => router.navigate('/sync/not-synced')}
         />

@@ -1,4 +1,5 @@
 import { screen } from '@testing-library/react-native';
+import { commandData, hostData } from '../../../../../test/samples';
 import { launchApp, press, type } from '../../../../../test/screens/render-app';
 import { addHosts, deleteHost, hostLabels } from '../../../../../test/sync/hosts';
 
@@ -24,6 +25,31 @@ describe('with no account', () => {
     await press('What leaves this phone');
 
     expect(await screen.findByText(/"label": "host-1"/)).toBeOnTheScreen();
+  });
+
+  it('offers to generate a key for hosts that need one, with no detour', async () => {
+    const { workbench, show } = await launchApp();
+    await workbench.library.save('host', hostData({ authMethod: 'key' }));
+    await show('/sync/finish-setup');
+
+    await press('Set key for 1 host');
+    await press(/^Generate a key/);
+    await press('Generate');
+
+    expect(await screen.findByRole('button', { name: 'Install on host' })).toBeOnTheScreen();
+  });
+
+  it('shows what a refused change holds', async () => {
+    const { workbench: { library }, show } = await launchApp();
+    const id = await library.save('savedCommand', commandData({ body: 'make deploy' }));
+    await library.update((draft) => {
+      draft.queue.put({ ...draft.queue.get(library.get('savedCommand', id)), refusal: 'No room' });
+    });
+    await show('/sync/not-synced');
+
+    await press(/^Disk usage/);
+
+    expect(await screen.findByText('make deploy')).toBeOnTheScreen();
   });
 
   it('says why a file is not a backup', async () => {

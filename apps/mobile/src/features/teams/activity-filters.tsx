@@ -3,10 +3,9 @@ import type { ReactNode } from 'react';
 import type { Choice } from '../../ui/dialogs/choice-sheet';
 import { actionName, AUDIT_ACTIONS } from '@shellhaul/model/api/activity';
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
-import { View } from 'react-native';
 import { useWorkbench } from '../../app-context';
 import { useSingleAttempt } from '../../ui/action';
-import { Chip } from '../../ui/chip';
+import { Chip, ChipRow } from '../../ui/chip';
 import { useDialogs } from '../../ui/dialogs/dialogs';
 import { Spinner } from '../../ui/spinner';
 
@@ -36,7 +35,7 @@ export function ActivityFilters({ teamId, filters, onChange }: ActivityFiltersPr
   }
 
   return (
-    <View className="flex-row flex-wrap items-center gap-x-2">
+    <ChipRow>
       <FilterChip
         name="Member"
         chosen={filters.member}
@@ -55,7 +54,7 @@ export function ActivityFilters({ teamId, filters, onChange }: ActivityFiltersPr
         listChoices={async () => AUDIT_ACTIONS.map(value => ({ value, label: actionName(value) }))}
         onChange={action => onChange({ ...filters, action })}
       />
-    </View>
+    </ChipRow>
   );
 }
 

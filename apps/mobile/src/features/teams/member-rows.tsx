@@ -13,7 +13,7 @@ import { useDialogs } from '../../ui/dialogs/dialogs';
 import { Row } from '../../ui/row';
 import { formatDate } from '../../ui/time';
 import { useToast } from '../../ui/toast';
-import { useOwnUserId } from './use-teams';
+import { useOwnProfile } from './use-teams';
 
 const ROLE_LOOKS = {
   member: { icon: UserRound, detail: 'Uses the shared library' },
@@ -25,7 +25,7 @@ export function MemberRow({ team, member }: { team: Team; member: Member }): Rea
   const { teams } = useWorkbench();
   const dialogs = useDialogs();
   const toast = useToast();
-  const isSelf = useOwnUserId() === member.userId;
+  const isSelf = useOwnProfile()?.userId === member.userId;
 
   /** For the changes that the user could not take back. */
   function warningBefore(role: Role): ConfirmRequest | undefined {

@@ -8,7 +8,11 @@ import { EmptyState } from '../../ui/empty-state';
 import { goBack } from '../../ui/leaving';
 import { NotLoaded } from '../../ui/not-loaded';
 import { ScrollScreen } from '../../ui/screen';
+import { AccountGate } from '../account/account-gate';
 import { useTeamList } from './use-teams';
+
+export const TEAM_PURPOSE = 'A team shares commands and host templates, while everyone keeps their '
+  + 'own keys.';
 
 interface TeamGateProps {
   title: string;
@@ -16,7 +20,15 @@ interface TeamGateProps {
 }
 
 /** Finds the team that the route names, and stands in for the screen until it has. */
-export function TeamGate({ title, children }: TeamGateProps): ReactNode {
+export function TeamGate(props: TeamGateProps): ReactNode {
+  return (
+    <AccountGate title={props.title} icon={Users} purpose={TEAM_PURPOSE} needs="account">
+      <FoundTeam {...props} />
+    </AccountGate>
+  );
+}
+
+function FoundTeam({ title, children }: TeamGateProps): ReactNode {
   const { id } = useLocalSearchParams<{ id: string }>();
   const [list, loading] = useTeamList();
   const team = list?.teams.find(each => each.id === id);

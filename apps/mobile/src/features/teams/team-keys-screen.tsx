@@ -15,7 +15,9 @@ import { GroupedList } from '../../ui/card-list';
 import { useDialogs } from '../../ui/dialogs/dialogs';
 import { EmptyState } from '../../ui/empty-state';
 import { Screen, ScrollScreen } from '../../ui/screen';
+import { AccountGate } from '../account/account-gate';
 import { PublishedKeyRow } from './published-key-row';
+import { TEAM_PURPOSE } from './team-gate';
 import { SyncOffNotice } from './team-notices';
 import { usePublishToTeam } from './use-publishing';
 import { useSyncedTeams } from './use-teams';
@@ -23,9 +25,14 @@ import { useSyncedTeams } from './use-teams';
 export function TeamKeysScreen(): ReactNode {
   const { id } = useLocalSearchParams<{ id: string }>();
   const team = teamOf(useSyncedTeams(), id);
-  if (team) {
-    return <TeamKeys team={team} />;
-  }
+  return (
+    <AccountGate title="Public keys" icon={KeyRound} purpose={TEAM_PURPOSE} needs="account">
+      {team ? <TeamKeys team={team} /> : <NotSyncedYet />}
+    </AccountGate>
+  );
+}
+
+function NotSyncedYet(): ReactNode {
   return (
     <ScrollScreen title="Public keys">
       <SyncOffNotice />

@@ -9,7 +9,7 @@ import { useSyncActions } from '../sync/use-sync-actions';
 export function StaleNotice({ state, reload }: Loading): ReactNode {
   return state.kind === 'failed' && (
     <Notice tone="warn" title="This may be out of date" message={state.message}>
-      <Button variant="secondary" label="Try again" onPress={reload} />
+      <Button grow variant="secondary" label="Try again" onPress={reload} />
     </Notice>
   );
 }
@@ -29,7 +29,7 @@ export function SyncOffNotice(): ReactNode {
     + 'own library on the server, where the team cannot see it.';
   return !isSyncing && (
     <Notice title="Sync is off" message={message}>
-      <Button label="Turn on sync" onPress={turnOn} />
+      <Button grow label="Turn on sync" onPress={turnOn} />
     </Notice>
   );
 }

@@ -38,7 +38,7 @@ function TeamDetail({ team, loading }: { team: Team; loading: Loading }): ReactN
   return (
     <ScrollScreen
       title={team.name}
-      actions={<IconButton icon={RefreshCw} label="Refresh" onPress={loading.reload} />}
+      actions={<IconButton icon={RefreshCw} label="Refresh" onPress={loading.refresh} />}
       footer={manages && <Button icon={UserPlus} label="Invite" onPress={actions.invite} />}
     >
       <StaleNotice {...loading} />
@@ -48,7 +48,7 @@ function TeamDetail({ team, loading }: { team: Team; loading: Loading }): ReactN
         <Row
           icon={KeyRound}
           title="Public keys"
-          subtitle={manages ? 'Where everyone’s are provisioned' : 'Where yours are provisioned'}
+          subtitle={manages ? 'Whose key opens which host' : 'Which hosts your keys open'}
           lines={2}
           leadsOn
           onPress={() => router.navigate(`/teams/${team.id}/keys`)}
@@ -58,6 +58,7 @@ function TeamDetail({ team, loading }: { team: Team; loading: Loading }): ReactN
             icon={ScrollText}
             title="Activity"
             subtitle="Who changed what"
+            lines={2}
             leadsOn
             onPress={() => router.navigate(`/teams/${team.id}/activity`)}
           />

@@ -20,26 +20,21 @@ import { Text } from '../../ui/text';
 import { formatDate } from '../../ui/time';
 import { useToast } from '../../ui/toast';
 import { useIfStillHere } from '../../ui/use-if-still-here';
+import { AccountGate } from '../account/account-gate';
+import { TEAM_PURPOSE } from './team-gate';
 import { StaleNotice } from './team-notices';
-import { useTeamList } from './use-teams';
-
-const PURPOSE = 'A team shares commands and host templates, while everyone keeps their own keys.';
+import { useOwnProfile, useTeamList } from './use-teams';
 
 export function TeamsScreen(): ReactNode {
-  const state = useAtomValue(useWorkbench().account.state);
-  if (state.kind === 'signed-in') {
-    return <TeamsOf email={state.profile.email} />;
-  }
   return (
-    <ScrollScreen title="Teams">
-      <EmptyState icon={Users} title="Sign in to join a team" message={PURPOSE}>
-        <Button label="Sign in" onPress={() => router.navigate('/account/sign-in')} />
-      </EmptyState>
-    </ScrollScreen>
+    <AccountGate title="Teams" icon={Users} purpose={TEAM_PURPOSE} needs="account">
+      <Teams />
+    </AccountGate>
   );
 }
 
-function TeamsOf({ email }: { email: string }): ReactNode {
+function Teams(): ReactNode {
+  const email = useOwnProfile()?.email;
   const [list, loading] = useTeamList();
   const mayCreate = useAtomValue(useWorkbench().teams.mayCreate);
   const nextStep = mayCreate
@@ -49,7 +44,7 @@ function TeamsOf({ email }: { email: string }): ReactNode {
   return (
     <ScrollScreen
       title="Teams"
-      actions={<IconButton icon={RefreshCw} label="Refresh" onPress={loading.reload} />}
+      actions={<IconButton icon={RefreshCw} label="Refresh" onPress={loading.refresh} />}
       footer={mayCreate && <CreateButton />}
     >
       {list
@@ -62,7 +57,7 @@ function TeamsOf({ email }: { email: string }): ReactNode {
         </Section>
       )}
       {list?.teams.length === 0 && list.invitations.length === 0 && (
-        <EmptyState icon={Users} title="No team yet" message={`${PURPOSE} ${nextStep}`} />
+        <EmptyState icon={Users} title="No team yet" message={`${TEAM_PURPOSE} ${nextStep}`} />
       )}
     </ScrollScreen>
   );
@@ -78,6 +73,7 @@ function TeamRow({ team }: { team: Team }): ReactNode {
       icon={Users}
       title={team.name}
       subtitle={`${ROLE_NAMES[team.role]} · ${countOf(team.members.length, 'member')}`}
+      lines={3}
       leadsOn
       onPress={() => showTeam(team.id)}
     />
