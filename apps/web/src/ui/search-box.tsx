@@ -25,7 +25,7 @@ export function SearchBox({ label, value, onChange, onLeave }: SearchBoxProps): 
   }
 
   return (
-    <div className="relative max-w-72 grow basis-40">
+    <div className="relative max-w-72 grow basis-40 sm:basis-32">
       <Search size={16} className="pointer-events-none absolute left-2.5 top-2.5 text-faint" />
       <input
         ref={inputRef}

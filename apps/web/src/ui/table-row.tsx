@@ -5,7 +5,7 @@ import type { Selection } from './selection';
 import { clsx } from 'clsx';
 import { MenuButton } from './menu';
 
-export const ROW_PIXELS = 40;
+export const ROW_PIXELS = 46;
 /** In a window as narrow as a phone, the name has a line of its own above the other cells. */
 const CELLS = 'flex min-w-0 flex-1 max-sm:flex-wrap max-sm:content-center';
 const EDGE_CELL = 'flex w-10 shrink-0 items-center justify-center';
