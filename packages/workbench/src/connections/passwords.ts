@@ -89,7 +89,7 @@ export class Passwords {
         return;
       }
       const deleted = await this.core.library.recentlyDeleted();
-      const deletedHere = new Set(deleted.filter(each => each.cause === 'edit').map(({ id }) => id));
+      const deletedHere = new Set(deleted.flatMap(({ id, cause }) => cause === 'edit' ? id : []));
       for (const { hostId, strandedAt } of stranded) {
         if (deletedHere.has(hostId) || Date.now() - strandedAt! >= HISTORY_DAYS * DAY_MS) {
           await this.remove(hostId);

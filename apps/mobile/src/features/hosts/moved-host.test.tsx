@@ -2,7 +2,7 @@ import { keepBoth } from '@shellhaul/workbench/transfers/conflicts';
 import { screen } from '@testing-library/react-native';
 import { addHost, moveHost } from '../../../../../test/connect';
 import { openLoaded, typeOver } from '../../../../../test/editor';
-import { launchApp, press } from '../../../../../test/screens/render-app';
+import { launchApp, pickFromMenu, press } from '../../../../../test/screens/render-app';
 
 const PATH = '/etc/app.conf';
 
@@ -20,20 +20,20 @@ async function launchWithTwoMachines() {
 }
 
 describe('a host that has moved', () => {
-  async function tapSaveAfterMove() {
+  async function showEditsAfterMove() {
     const { workbench, show, first, hostId, move } = await launchWithTwoMachines();
     first.disk.writeFile(PATH, 'old');
     const file = await openLoaded(workbench, { hostId, path: PATH });
     typeOver(file.document, 'old', 'new');
     await move();
     await show(`/editor/${file.id}`);
-    await press('Save');
     return workbench;
   }
 
   it('is not connected to by a Save that the user cancels', async () => {
-    const { connections, store } = await tapSaveAfterMove();
+    const { connections, store } = await showEditsAfterMove();
 
+    await press('Save');
     await press('Cancel');
 
     expect(screen.getByText('This text is from an earlier address')).toBeOnTheScreen();
@@ -41,11 +41,20 @@ describe('a host that has moved', () => {
   });
 
   it('has its own file compared once the user saves there', async () => {
-    await tapSaveAfterMove();
+    await showEditsAfterMove();
 
+    await press('Save');
     await press('Use new address');
 
     expect(await screen.findByText('“app.conf” changed on web-1')).toBeOnTheScreen();
+  });
+
+  it('is pointed out before an open file is downloaded', async () => {
+    await showEditsAfterMove();
+
+    await pickFromMenu('More for this file', 'Download');
+
+    expect(await screen.findByText('Use the new address?')).toBeOnTheScreen();
   });
 
   it('gets a transfer\'s Retry once the user agrees', async () => {
