@@ -5,6 +5,7 @@ import { compose } from '../../../../test/composer';
 import { untilRun } from '../../../../test/runner';
 import { openSshForSuite, relayForTest } from '../../../../test/server-fixtures';
 import { describeWith } from '../../../../test/servers/describe-with';
+import { readRunTexts } from '../runner/run-table';
 
 const PATIENT = { timeout: 20_000 };
 
@@ -78,9 +79,10 @@ describeWith(['openssh'], 'what a host gets', () => {
       .filter(name => name.startsWith('shellhaul.db'))
       .map(name => readFileSync(join(phone.device.folder, name), 'latin1'))
       .join('');
+    const unsealed = JSON.stringify([...await readRunTexts(phone)]);
     expect(await server.readFile('token')).toBe('hunter2\n');
-    expect(stored).toContain('echo {{TOKEN}} > token');
-    expect(stored).not.toContain('hunter2');
+    expect(unsealed).toContain('echo {{TOKEN}} > token');
+    expect(stored + unsealed).not.toContain('hunter2');
   });
 
   it('has the same one-time value on "Run again", and not the saved one', async () => {
