@@ -16,6 +16,8 @@ export class RejectedKeys {
   }
 
   forget(hostId: string): void {
-    this.store.set(this.keyIds, keyIds => ({ ...keyIds, [hostId]: undefined }));
+    if (this.store.get(this.keyIds)[hostId] !== undefined) {
+      this.store.set(this.keyIds, keyIds => ({ ...keyIds, [hostId]: undefined }));
+    }
   }
 }

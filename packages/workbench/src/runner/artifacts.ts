@@ -1,10 +1,12 @@
 import type { Sftp } from '@shellhaul/ssh/sftp';
+import type { Atom } from 'jotai/vanilla';
 import type { HostConnection } from '../connections/host-connection';
 import type { Transfers } from '../transfers/transfers';
 import type { RunnerParts } from './active-run';
 import type { Artifact, Run } from './run';
 import { describeError, Failure, isFailure } from '@shellhaul/model/failure';
 import { isSshFailure } from '@shellhaul/ssh/failure';
+import { atom } from 'jotai/vanilla';
 import { requireUnmoved } from '../connections/destination';
 import { resolvePath } from '../files/remote-path';
 import { MAX_ARTIFACT_BYTES } from './run-limits';
@@ -20,11 +22,13 @@ function awaitsCheck({ options, state, artifact }: Run): boolean {
 /** Looks for the files that runs declare, and fetches one when the user asks. */
 export class Artifacts {
   private readonly checking = new Set<string>();
+  private readonly unchecked: Atom<Run[]>;
 
   constructor(private readonly parts: RunnerParts, private readonly transfers: Transfers) {
     const { core: { lifetime, store }, connections, log } = parts;
+    this.unchecked = atom(get => get(log.all).filter(awaitsCheck));
     const stops = [
-      store.sub(log.all, () => this.checkWhereDue()),
+      store.sub(this.unchecked, () => this.checkWhereDue()),
       store.sub(connections.states, () => this.checkWhereDue()),
       transfers.onEnded(transfer => lifetime.background(this.noteIfRetrieved(transfer.id))),
     ];
@@ -51,9 +55,9 @@ export class Artifacts {
 
   /** A check that a lost connection cuts short is made when the host is next connected. */
   private checkWhereDue(): void {
-    const { core: { lifetime, store }, log } = this.parts;
-    for (const run of store.get(log.all)) {
-      if (awaitsCheck(run) && this.isConnected(run) && !this.checking.has(run.id)) {
+    const { lifetime, store } = this.parts.core;
+    for (const run of store.get(this.unchecked)) {
+      if (this.isConnected(run) && !this.checking.has(run.id)) {
         this.checking.add(run.id);
         lifetime.background(this.checkUnasked(run).finally(() => this.checking.delete(run.id)));
       }

@@ -1,4 +1,4 @@
-import { describe, expect, it } from 'vitest';
+import { describe, expect, it, vi } from 'vitest';
 import { launchOnNewDevice } from '../../../../test/device/launch';
 import { runRequest } from '../../../../test/runner';
 import { hostData } from '../../../../test/samples';
@@ -11,7 +11,7 @@ async function launchInBackground() {
   device.foreground.set(false);
   const hostId = await workbench.library.save('host', hostData());
   const runs = () => workbench.store.get(workbench.runner.all);
-  return { device, runner: workbench.runner, hostId, runs };
+  return { device, store: workbench.store, runner: workbench.runner, hostId, runs };
 }
 
 describe('run history', () => {
@@ -25,6 +25,20 @@ describe('run history', () => {
     await runner.start(runRequest(hostIds, 'newer'));
 
     expect(runs().slice(0, 2).map(run => run.commandText)).toEqual(['oldest, and live', 'newer']);
+  });
+
+  it('changes as seldom to cancel a hundred queued runs as to cancel one', async () => {
+    const { store, runner, hostId, runs } = await launchInBackground();
+    await runner.start(runRequest(Array.from<string>({ length: 101 }).fill(hostId), 'uptime'));
+    const [first, ...others] = runs().map(run => run.id);
+    const onChange = vi.fn();
+    store.sub(runner.all, onChange);
+    await runner.cancel([first]);
+    const changesForOne = onChange.mock.calls.length;
+
+    await runner.cancel(others);
+
+    expect(onChange).toHaveBeenCalledTimes(2 * changesForOne);
   });
 
   it('has no deleted run after a restart', async () => {

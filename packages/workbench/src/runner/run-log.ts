@@ -9,6 +9,8 @@ import { runsStoppedBy } from './run-queue';
 import { deleteRuns, insertRuns, readRuns, readRunTexts, sealPlainTexts, updateRuns } from './run-table';
 
 type Changes = [id: string, fields: Partial<Run>][];
+/** What need not outlast the app. */
+type Passing = Partial<Pick<Run, 'state' | 'wait'>>;
 
 /** Every run, live or past, without its output. A change shows only once it is stored. */
 export class RunLog {
@@ -71,11 +73,15 @@ export class RunLog {
     });
   }
 
-  /** Changes what need not outlast the app. */
-  show(id: string, fields: Partial<Pick<Run, 'state' | 'wait'>>): void {
-    const run = this.get(id);
-    if (run && isLive(run)) {
-      this.apply([[id, fields]]);
+  show(id: string, fields: Passing): void {
+    this.showAll([id], fields);
+  }
+
+  /** Each change has the whole history looked through, so many runs change in one step. */
+  showAll(ids: string[], fields: Passing): void {
+    const live = this.liveAmong(ids);
+    if (live.length > 0) {
+      this.apply(live.map(run => [run.id, fields]));
     }
   }
 
@@ -87,17 +93,28 @@ export class RunLog {
     });
   }
 
+  end(id: string, ending: RunEnding, fields?: Partial<Run>): Promise<void> {
+    return this.endAll([id], ending, fields);
+  }
+
   /** A run ends once. The runs that its failure stops are skipped in the same step. */
-  end(id: string, ending: RunEnding, fields: Partial<Run> = {}): Promise<void> {
+  endAll(ids: string[], ending: RunEnding, fields: Partial<Run> = {}): Promise<void> {
     return this.inTurn(async () => {
-      const run = this.get(id);
-      if (!run || !isLive(run)) {
-        return;
+      const ends = new Map<string, Partial<Run>>();
+      for (const run of this.liveAmong(ids)) {
+        ends.set(run.id, ends.get(run.id) ?? { ...endedAs(ending), ...fields });
+        for (const { id } of runsStoppedBy(run, ending, this.core.store.get(this.live))) {
+          ends.set(id, ends.get(id) ?? endedAs({ kind: 'skipped' }));
+        }
       }
-      const stopped = runsStoppedBy(run, ending, this.core.store.get(this.live));
-      const skipped: Changes = stopped.map(each => [each.id, endedAs({ kind: 'skipped' })]);
-      await this.write([[id, { ...endedAs(ending), ...fields }], ...skipped]);
+      if (ends.size > 0) {
+        await this.write([...ends]);
+      }
     });
+  }
+
+  private liveAmong(ids: string[]): Run[] {
+    return ids.flatMap(id => this.get(id) ?? []).filter(isLive);
   }
 
   private unsealIfInView(): void {

@@ -97,9 +97,7 @@ export class Runner {
   async resume(runIds: string[]): Promise<void> {
     const { log } = this.parts;
     await log.unseal();
-    for (const id of runIds.filter(each => log.get(each)?.wait?.kind === 'tap')) {
-      log.show(id, { wait: undefined });
-    }
+    log.showAll(runIds.filter(id => log.get(id)?.wait?.kind === 'tap'), { wait: undefined });
     this.scheduler.advance();
   }
 
@@ -111,7 +109,14 @@ export class Runner {
 
   /** A run that was sent ends when its host has stopped it. Offline, the request is kept. */
   async cancel(runIds: string[]): Promise<void> {
-    await Promise.all(runIds.map(id => this.cancelOne(id)));
+    const { log } = this.parts;
+    const wasSent = (id: string): boolean => log.get(id)?.state === 'running';
+    const unsent = runIds.filter(id => !wasSent(id));
+    this.scheduler.release(unsent);
+    await Promise.all([
+      log.endAll(unsent, { kind: 'cancelled', confirmed: true }),
+      ...runIds.filter(wasSent).map(id => this.askToCancel(id)),
+    ]);
     this.scheduler.advance();
   }
 
@@ -119,7 +124,7 @@ export class Runner {
   async stopWatching(runId: string): Promise<void> {
     const { log } = this.parts;
     const active = this.scheduler.activeRun(runId);
-    this.scheduler.release(runId);
+    this.scheduler.release([runId]);
     await active?.checkpoint();
     const wasCancelled = log.get(runId)?.cancelRequested;
     await log.end(runId, wasCancelled ? { kind: 'cancelled', confirmed: false } : UNWATCHED);
@@ -150,15 +155,9 @@ export class Runner {
     return batchResults(this.parts, batchId);
   }
 
-  private async cancelOne(runId: string): Promise<void> {
-    const { log } = this.parts;
-    if (log.get(runId)?.state === 'running') {
-      await log.save(runId, { cancelRequested: true });
-      this.scheduler.activeRun(runId)?.controls.cancel?.();
-    } else {
-      this.scheduler.release(runId);
-      await log.end(runId, { kind: 'cancelled', confirmed: true });
-    }
+  private async askToCancel(runId: string): Promise<void> {
+    await this.parts.log.save(runId, { cancelRequested: true });
+    this.scheduler.activeRun(runId)?.controls.cancel?.();
   }
 
   private rememberRoutes(runs: Run[]): void {

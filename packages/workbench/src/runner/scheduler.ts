@@ -8,6 +8,9 @@ const SECRET_NOT_KEPT = 'Its secret value was not kept when Shellhaul closed. Ru
   + 'the value once more.';
 const SEALED_ELSEWHERE = 'It was queued on another phone, and its command can only be read there.';
 
+const idsOf = (runs: Run[]): string[] => runs.map(run => run.id);
+const wasSent = (run: Run): boolean => run.state === 'running';
+
 /** Decides when each run starts or reattaches, as slots, the network and the user come and go. */
 export class Scheduler {
   private readonly active = new Map<string, ActiveRun>();
@@ -20,9 +23,8 @@ export class Scheduler {
 
   constructor(private readonly parts: RunnerParts) {
     this.inherited = this.live;
-    for (const run of this.inherited) {
-      parts.log.show(run.id, { wait: { kind: run.state === 'running' ? 'contact' : 'tap' } });
-    }
+    parts.log.showAll(idsOf(this.inherited), { wait: { kind: 'tap' } });
+    parts.log.showAll(idsOf(this.inherited.filter(wasSent)), { wait: { kind: 'contact' } });
     this.watchDevice();
   }
 
@@ -40,19 +42,17 @@ export class Scheduler {
     if (this.closed || !this.parts.core.services.foreground.get()) {
       return;
     }
-    for (const run of runsToStart(this.live)) {
-      this.parts.log.show(run.id, { state: 'connecting' });
-      this.background(this.start(run));
-    }
+    const starting = runsToStart(this.live);
+    this.parts.log.showAll(idsOf(starting), { state: 'connecting' });
+    starting.forEach(run => this.background(this.start(run)));
   }
 
-  /** Takes a run out of the queue, or off its channel, for good. */
-  release(runId: string): void {
-    if (this.parts.log.get(runId)?.state === 'queued') {
-      // It must not start while its ending is being stored.
-      this.parts.log.show(runId, { wait: { kind: 'tap' } });
-    }
-    this.deactivate(runId);
+  /** Takes runs out of the queue, or off their channels, for good. */
+  release(runIds: string[]): void {
+    const { log } = this.parts;
+    // They must not start while their endings are being stored.
+    log.showAll(runIds.filter(id => log.get(id)?.state === 'queued'), { wait: { kind: 'tap' } });
+    runIds.forEach(id => this.deactivate(id));
   }
 
   private get live(): Run[] {
@@ -72,7 +72,7 @@ export class Scheduler {
     this.active.set(run.id, active);
     await driveRun(active, text);
     if (!active.isReleased) {
-      this.release(run.id);
+      this.release([run.id]);
       this.advance();
     }
   }
@@ -125,9 +125,9 @@ export class Scheduler {
 
   private comeBack(): void {
     if (this.leftAt !== undefined && Date.now() - this.leftAt >= this.parts.timing.awayMs) {
-      this.live.filter(run => run.state !== 'running').forEach(run => this.holdForTap(run));
+      this.holdForTap(this.live.filter(run => !wasSent(run)));
     }
-    for (const run of this.inherited.filter(each => each.state === 'running')) {
+    for (const run of this.inherited.filter(wasSent)) {
       this.background(this.drive(run, undefined));
     }
     this.inherited = [];
@@ -135,10 +135,10 @@ export class Scheduler {
     this.advance();
   }
 
-  private holdForTap({ id, state }: Run): void {
+  private holdForTap(runs: Run[]): void {
     const held = { state: 'queued', wait: { kind: 'tap' } } as const;
-    this.parts.log.show(id, held);
-    if (state === 'connecting') {
+    this.parts.log.showAll(idsOf(runs), held);
+    for (const { id } of runs.filter(run => run.state === 'connecting')) {
       this.deactivate(id);
       // It may have been about to be stored as sent.
       this.background(this.parts.log.save(id, { ...held, startedAt: undefined }));
@@ -147,8 +147,8 @@ export class Scheduler {
 
   private retry(applies: (run: Run) => boolean): void {
     for (const active of this.active.values()) {
-      if (applies(active.run)) {
-        active.controls.retry?.();
+      if (active.controls.retry && applies(active.run)) {
+        active.controls.retry();
       }
     }
   }
