@@ -57,7 +57,7 @@ function configFor(site: Site, options: OpenSshOptions): string[] {
     'PermitUserRC no',
     'PrintMotd no',
     'PrintLastLog no',
-    'MaxStartups 100',
+    'MaxStartups 1000',
     'LogLevel VERBOSE',
   ];
   if (options.sftp !== 'none') {
