@@ -17,25 +17,29 @@ export interface ListOptions {
   onEntries?: (entries: DirectoryEntry[]) => void;
   /** Stops the listing, which then fails as `cancelled`. */
   signal?: AbortSignal;
+  /** Lowers the limit. A larger folder gives that many, then fails as `folder-too-large`. */
+  maxEntries?: number;
 }
 
 /** Lists a folder in the server's order. A link is listed as a link. */
 export async function listFolder(
   sftp: Sftp,
   path: string,
-  { onEntries, signal }: ListOptions = {},
+  { onEntries, signal, maxEntries = Infinity }: ListOptions = {},
 ): Promise<DirectoryEntry[]> {
+  const limit = Math.min(maxEntries, MAX_FOLDER_ENTRIES);
   const listed: DirectoryEntry[] = [];
 
   function take(entries: DirectoryEntry[]): void {
     stopIfAborted(signal);
-    if (listed.length + entries.length > MAX_FOLDER_ENTRIES) {
-      const limit = countOf(MAX_FOLDER_ENTRIES, 'item');
-      const message = `This folder holds more than ${limit}. Use the terminal for the rest.`;
+    const fitting = entries.slice(0, limit - listed.length);
+    listed.push(...fitting);
+    onEntries?.(fitting);
+    if (fitting.length < entries.length) {
+      const message = `This folder holds more than ${countOf(limit, 'item')}. `
+        + 'Use the terminal for the rest.';
       throw new Failure('folder-too-large', message);
     }
-    listed.push(...entries);
-    onEntries?.(entries);
   }
 
   try {

@@ -74,3 +74,16 @@ describe('walking on an odd server', () => {
     expect(truncated).toBe(true);
   });
 });
+
+describe('a walk that meets one huge folder', () => {
+  it.each(['/top', '/top/sessions'])('reads no more of %s than it can use', async (huge) => {
+    const unread = Array.from({ length: 5000 }, (_, index) => file(`session-${index}`));
+    const opendir = async path => path === huge ? unread : [folder('sessions')];
+
+    const { paths, ...result } = await walk(serverWith(undefined, { opendir }));
+
+    expect(result).toEqual({ truncated: true, skipped: [] });
+    expect(paths).toHaveLength(100);
+    expect(unread.length).toBeGreaterThan(4500);
+  });
+});

@@ -36,6 +36,14 @@ export interface WalkResult {
   truncated: boolean;
 }
 
+/** What a walk reads of a folder. It stops reading where it has no room for more. */
+interface Listed {
+  entries: readonly DirectoryEntry[];
+  isWhole: boolean;
+}
+
+const NOTHING: Listed = { entries: [], isWhole: true };
+
 /**
  * Visits all that lies below `root`, nearest first. A link below the root is reported and never
  * followed. The walk fails only if the root cannot be listed, or the connection is lost.
@@ -45,15 +53,23 @@ export async function walkTree(
   root: string,
   options: WalkOptions,
 ): Promise<WalkResult> {
-  const listed = await listFolder(sftp, root, { signal: options.signal });
-  return walkEntries(sftp, root, listed, options);
+  return walk(sftp, root, await listUpTo(sftp, root, options.maxEntries, options.signal), options);
 }
 
 /** Like `walkTree`, for some of the entries that were listed in `root`. */
-export async function walkEntries(
+export function walkEntries(
   sftp: Sftp,
   root: string,
   chosen: readonly DirectoryEntry[],
+  options: WalkOptions,
+): Promise<WalkResult> {
+  return walk(sftp, root, { entries: chosen, isWhole: true }, options);
+}
+
+async function walk(
+  sftp: Sftp,
+  root: string,
+  top: Listed,
   { onEntries, maxEntries, shouldEnter = () => true, signal }: WalkOptions,
 ): Promise<WalkResult> {
   const result: WalkResult = { skipped: [], truncated: false };
@@ -61,10 +77,10 @@ export async function walkEntries(
   let room = maxEntries;
   let failed = false;
 
-  async function visit(prefix: string, listed: readonly DirectoryEntry[]): Promise<void> {
-    result.truncated ||= listed.length > room;
+  async function visit(prefix: string, listed: Listed): Promise<void> {
+    result.truncated ||= !listed.isWhole || listed.entries.length > room;
     const entries: WalkedEntry[] = [];
-    for (const entry of listed.slice(0, room)) {
+    for (const entry of listed.entries.slice(0, room)) {
       const relativePath = prefix + entry.name;
       const failure = nameProblem(entry.name);
       if (failure) {
@@ -82,21 +98,21 @@ export async function walkEntries(
   async function enter({ path, relativePath }: WalkedEntry): Promise<void> {
     const listed = await inTurn(async () => {
       stopIfAborted(signal);
-      return failed || result.truncated ? [] : listRealFolder(sftp, path, signal);
+      return failed || result.truncated ? NOTHING : listRealFolder(sftp, path, room, signal);
     }).catch((error: unknown) => {
       if (!isFailure(error) || isFailure(error, 'connection-lost', 'cancelled')) {
         throw error;
       }
       result.skipped.push({ relativePath, failure: error });
-      return [];
+      return NOTHING;
     });
-    if (!failed && listed.length > 0) {
+    if (!failed && (listed.entries.length > 0 || !listed.isWhole)) {
       await visit(`${relativePath}/`, listed);
     }
   }
 
   try {
-    await visit('', chosen);
+    await visit('', top);
   } catch (error) {
     failed = true;
     throw error;
@@ -108,14 +124,34 @@ export async function walkEntries(
 async function listRealFolder(
   sftp: Sftp,
   path: string,
+  maxEntries: number,
   signal: AbortSignal | undefined,
-): Promise<DirectoryEntry[]> {
+): Promise<Listed> {
   const [listed, { kind }] = await Promise.all([
-    listFolder(sftp, path, { signal }),
+    listUpTo(sftp, path, maxEntries, signal),
     sftp.lstat(path),
   ]);
   if (kind !== 'folder') {
     throw new Failure('not-a-folder', 'This is a link to a folder, and was not followed.');
   }
   return listed;
+}
+
+async function listUpTo(
+  sftp: Sftp,
+  path: string,
+  maxEntries: number,
+  signal: AbortSignal | undefined,
+): Promise<Listed> {
+  const entries: DirectoryEntry[] = [];
+  const onEntries = (batch: DirectoryEntry[]): number => entries.push(...batch);
+  try {
+    await listFolder(sftp, path, { onEntries, maxEntries, signal });
+    return { entries, isWhole: true };
+  } catch (error) {
+    if (isFailure(error, 'folder-too-large')) {
+      return { entries, isWhole: false };
+    }
+    throw error;
+  }
 }
