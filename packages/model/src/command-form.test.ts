@@ -44,7 +44,8 @@ describe('the command form', () => {
 
     const { error } = commandFormSchema.safeParse(commandToForm({ title: 'Many', body }));
 
-    expect(error.issues[0]).toMatchObject({ path: ['body'] });
+    const message = 'Command must have at most 200 variables';
+    expect(error.issues[0]).toMatchObject({ path: ['body'], message });
   });
 
   it('keeps an option that another device changed while a different one was edited', () => {

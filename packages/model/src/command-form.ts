@@ -2,7 +2,7 @@ import type { RunOptions, SavedCommandData } from './saved-command';
 import { z } from 'zod';
 import { keepUntouched } from './merge-form';
 import { findVariables } from './placeholders';
-import { MAX_TITLE_CHARACTERS, runOptionsSchema, savedCommandSchema } from './saved-command';
+import { MAX_VARIABLES, MAX_TITLE_CHARACTERS, runOptionsSchema, savedCommandSchema } from './saved-command';
 
 /** Run options as a form holds them. An empty field is an option left at its default. */
 export interface RunOptionsForm {
@@ -55,7 +55,7 @@ export const commandFormSchema: z.ZodType<SavedCommandData, CommandForm> = z
     const options = optionsFromForm(optionsForm);
     const variables = findVariables(fields.body, options);
     if (!savedCommandSchema.shape.variables.safeParse(variables).success) {
-      const message = 'Command has too many variables';
+      const message = `Command must have at most ${MAX_VARIABLES} variables`;
       context.addIssue({ code: 'custom', path: ['body'], message });
     }
     return { ...fields, ...options, variables };

@@ -6,7 +6,7 @@ export const MAX_TITLE_CHARACTERS = 120;
 export const MAX_COMMAND_CHARACTERS = 8000;
 const MAX_TIMEOUT_MINUTES = 24 * 60;
 const MAX_PATH_CHARACTERS = 1024;
-const MAX_VARIABLES = 200;
+export const MAX_VARIABLES = 200;
 const TIMEOUT_MESSAGE = `Timeout must be 1–${MAX_TIMEOUT_MINUTES} minutes`;
 
 export const timeoutMinutesField = z.int(TIMEOUT_MESSAGE)

@@ -1,5 +1,5 @@
 import { Failure } from '@shellhaul/model/failure';
-import prettyBytes from 'pretty-bytes';
+import { countOf } from '@shellhaul/model/wording';
 
 export interface PickedDocument {
   name: string;
@@ -18,7 +18,8 @@ export interface Documents {
 
 export function checkDocumentSize(name: string, sizeBytes: number, maxBytes: number): void {
   if (sizeBytes > maxBytes) {
-    const message = `${name} is ${prettyBytes(sizeBytes)}. The limit is ${prettyBytes(maxBytes)}.`;
+    const message = `${name} is too large: it has ${countOf(sizeBytes, 'byte')}, and the limit is `
+      + `${countOf(maxBytes, 'byte')}.`;
     throw new Failure('too-large', message);
   }
 }

@@ -2,6 +2,7 @@ import type { Host } from '@shellhaul/model/records';
 import type { FindVariable } from '@shellhaul/model/resolve';
 import type { Draft } from './draft';
 import { findVariables } from '@shellhaul/model/placeholders';
+import { lengthProblem } from './draft';
 
 export interface Value {
   text: string;
@@ -36,6 +37,10 @@ export function draftVariables(
   hosts: Host[],
   findSaved: FindVariable,
 ): DraftVariable[] {
+  // A large file that was pasted by mistake can hold more than a screen can list.
+  if (lengthProblem(draft.body) !== undefined) {
+    return [];
+  }
   return findVariables(draft.body, draft.options).map((name): DraftVariable => {
     const values = scopesOf(hosts).map(hostId => valueFor(draft, findSaved, name, hostId));
     const [first] = values;

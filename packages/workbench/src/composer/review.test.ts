@@ -84,6 +84,12 @@ describe('review', () => {
     expect(review().problem).toContain('over 24,000 characters');
   });
 
+  it('refuses a text that is too long, and asks for none of its variables', async () => {
+    const { review } = await compose({ body: '{{A}}'.padEnd(8001, 'x') });
+
+    expect(review()).toMatchObject({ variables: [], problem: expect.stringContaining('8,001') });
+  });
+
   it('drops the title of a saved command that was rewritten', async () => {
     const { composer, review, saveCommand } = await compose({});
     await composer.pick(await saveCommand({ title: 'Disk usage' }));
