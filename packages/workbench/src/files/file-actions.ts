@@ -9,7 +9,7 @@ import type { ModeChange } from './mode';
 import type { IfTaken } from './move-entry';
 import type { Outcome } from './tally';
 import type { NameChange } from './unconfirmed-changes';
-import { stopIfAborted, unlessAborted } from '@shellhaul/model/cancellation';
+import { stopIfAborted, unlessAborted, untilAborted } from '@shellhaul/model/cancellation';
 import { Failure } from '@shellhaul/model/failure';
 import { atom } from 'jotai/vanilla';
 import pLimit from 'p-limit';
@@ -43,9 +43,11 @@ export interface MoveDecision {
 }
 
 /** What the work of an activity is handed. */
-interface Task {
+export interface Task {
   connection: HostConnection;
   signal: AbortSignal;
+  /** Resolves when `signal` aborts. */
+  stopped: Promise<void>;
   report: (done: number) => void;
 }
 
@@ -98,12 +100,12 @@ export class FileActions {
     // Each copy takes a channel, and a host allows few.
     const oneAtATime = pLimit(1);
 
-    async function moveOne(entry: Entry, { connection, signal }: Task): Promise<void> {
-      const { move, refusal } = await connection.withSftp('browse', async (sftp) => {
+    async function moveOne(entry: Entry, task: Task): Promise<void> {
+      const { move, refusal } = await task.connection.withSftp('browse', async (sftp) => {
         const move = await planMove(sftp, pathOf(entry), folder, decided.get(entry.id) ?? 'refuse');
         return { move, refusal: await tryRename(sftp, move) };
       });
-      if (refusal && !await oneAtATime(() => moveBetweenDisks(connection, move, signal))) {
+      if (refusal && !await oneAtATime(() => moveBetweenDisks(task, move))) {
         throw refusal;
       }
     }
@@ -195,8 +197,9 @@ export class FileActions {
 
     report(0);
     try {
-      const connection = await unlessAborted(this.connect(), controller.signal);
-      return await work({ connection, signal: controller.signal, report });
+      const { signal } = controller;
+      const connection = await unlessAborted(this.connect(), signal);
+      return await work({ connection, signal, stopped: untilAborted(signal), report });
     } finally {
       // After a failure, steps that were still queued must not bring the activity back.
       stop();

@@ -1,6 +1,6 @@
-import type { HostConnection } from '../connections/host-connection';
+import type { Task } from './file-actions';
 import type { Move } from './move-entry';
-import { cancelled, stopIfAborted, untilAborted } from '@shellhaul/model/cancellation';
+import { stopIfAborted } from '@shellhaul/model/cancellation';
 import { Failure, isFailure } from '@shellhaul/model/failure';
 import { diskFull } from '../remote/explain-failure';
 import { temporaryPathIn } from '../remote/temporary-file';
@@ -11,8 +11,7 @@ import { nameOf, parentOf } from './remote-path';
  * mv itself would put a part of the copy under the final name, delete a file that it replaces
  * before it starts, and drop whatever is written to the original meanwhile.
  *
- * A line on standard input stops it, up to the moment when the copy gets its name. A lost link only
- * ends that input.
+ * A line on standard input ends the copy. A lost link only ends that input.
  */
 const MOVE = `
 from=$1 from_folder=$2 to_folder=$3 name=$4 temporary=$5 may_replace=$6
@@ -22,30 +21,26 @@ mount_of() { df -P -- "$1" | sed -n '$s/.*% *//p'; }
 state_of() { ls -lnAR -- "$1"; find "$1" -newer "$temporary/began"; }
 is_free() { [ ! -e "$1" ] && [ ! -L "$1" ]; }
 finish() {
-  trap '' USR1
-  { kill $listener $copier; wait; } 2> /dev/null
   { chmod -R u+rwx "$temporary"; rm -rf -- "$temporary"; } 2> /dev/null
   echo "$1"
   exit
 }
-
-listener= copier=
-trap 'finish stopped' USR1
-exec 3<&0
-{ read -r line && kill -USR1 $$; } <&3 > /dev/null 2>&1 &
-listener=$!
+copy() {
+  cp -a -- "$from" "$temporary/copy/$name" & copier=$!
+  { read -r line && kill $copier; } <&3 > /dev/null 2>&1 & listener=$!
+  wait $copier
+  copied=$?
+  kill $listener 2> /dev/null
+  return $copied
+}
 
 [ "$(mount_of "$from_folder")" != "$(mount_of "$to_folder")" ] || finish same-disk
 [ -w "$from_folder" ] || finish not-removable
 mkdir -m 700 -- "$temporary" "$temporary/copy" && touch -- "$temporary/began" || finish refused
 before=$(state_of "$from")
-cp -a -- "$from" "$temporary/copy/$name" & copier=$!
-wait $copier
-status=$? copier=
-[ $status = 0 ] || finish refused
+copy 3<&0 || finish not-copied
 [ "$(state_of "$from")" = "$before" ] || finish changed
 [ "$may_replace" = true ] || is_free "$to_folder/$name" || finish name-taken
-trap '' USR1
 mv -f -- "$temporary/copy/$name" "$to_folder/" || finish refused
 rm -rf -- "$from" || finish original-stays
 finish moved
@@ -56,18 +51,20 @@ finish moved
  * Resolves to false, with nothing done, if both are on one disk or the account has no shell.
  */
 export async function moveBetweenDisks(
-  connection: HostConnection,
+  { connection, signal, stopped }: Task,
   move: Move,
-  signal: AbortSignal,
 ): Promise<boolean> {
   stopIfAborted(signal);
   const { from, to, mayReplace } = move;
   const folder = parentOf(to);
   const args = [from, parentOf(from), folder, nameOf(to), temporaryPathIn(folder), `${mayReplace}`];
-  const laterInput = untilAborted(signal).then(() => new TextEncoder().encode('stop\n'));
+  const laterInput = stopped.then(() => new TextEncoder().encode('stop\n'));
   try {
     const { stdout, stderr } = await connection.captureScript(MOVE, { args, laterInput });
     const outcome = lastLine(stdout);
+    if (outcome === 'not-copied') {
+      stopIfAborted(signal);
+    }
     if (outcome !== 'moved' && outcome !== 'same-disk') {
       throw explain(outcome, lastLine(stderr), move);
     }
@@ -88,8 +85,6 @@ function explain(outcome: string, said: string, move: Move): Failure {
   const from = showName(move.from);
   const to = showName(move.to);
   switch (outcome) {
-    case 'stopped':
-      return cancelled();
     case 'not-removable':
       return new Failure('permission-denied', `This account may not remove ${from}.`);
     case 'changed':
