@@ -2,7 +2,7 @@ import type { RunOptions, SavedCommandData } from './saved-command';
 import { z } from 'zod';
 import { keepUntouched } from './merge-form';
 import { findVariables } from './placeholders';
-import { MAX_VARIABLES, MAX_TITLE_CHARACTERS, runOptionsSchema, savedCommandSchema } from './saved-command';
+import { MAX_TITLE_CHARACTERS, MAX_VARIABLES, runOptionsSchema, savedCommandSchema } from './saved-command';
 
 /** Run options as a form holds them. An empty field is an option left at its default. */
 export interface RunOptionsForm {

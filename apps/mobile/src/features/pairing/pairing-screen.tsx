@@ -4,6 +4,7 @@ import { PAIRING_CODE_CHARACTERS } from '@shellhaul/model/api/pairing';
 import { confirmPairing, lookUpPairing } from '@shellhaul/sync/pairing-api';
 import { useAtomValue } from 'jotai';
 import Link from 'lucide-react-native/icons/link';
+import { useRef } from 'react';
 import { useWorkbench } from '../../app-context';
 import { Button } from '../../ui/button';
 import { Section } from '../../ui/card';
@@ -42,6 +43,7 @@ function Pairing(): ReactNode {
   const dialogs = useDialogs();
   const toast = useToast();
   const ifStillHere = useIfStillHere();
+  const agreedRef = useRef<{ code: string; browser: AskingBrowser }>(undefined);
   const { field, busy, submit } = useTextEntry(pair);
 
   function askAbout({ name, networkAddress }: AskingBrowser): Promise<boolean> {
@@ -50,8 +52,11 @@ function Pairing(): ReactNode {
   }
 
   async function pair(code: string): Promise<void> {
-    const browser = await lookUpPairing(account.api(), code);
-    if (await askAbout(browser)) {
+    // A confirmation whose answer was lost has used the code up, so a retry cannot look it up.
+    const agreed = agreedRef.current?.code === code ? agreedRef.current : undefined;
+    const browser = agreed?.browser ?? await lookUpPairing(account.api(), code);
+    if (agreed || await askAbout(browser)) {
+      agreedRef.current = { code, browser };
       await confirmPairing(account.api(), code);
       toast(`${browser.name} is paired`);
       ifStillHere(goBack);
