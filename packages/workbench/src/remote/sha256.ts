@@ -1,7 +1,9 @@
-import type { HostConnection, WaitOptions } from '../connections/host-connection';
+import type { CaptureOptions, HostConnection, ScriptArguments, WaitOptions } from '../connections/host-connection';
 import { isFailure } from '@shellhaul/model/failure';
 
 const MAX_LINE_BYTES = 200;
+/** In UTF-8, or as `sha256sum` escapes it. */
+const MAX_BYTES_PER_CHARACTER = 3;
 
 /** A shell function that prints its input's SHA-256: on Linux, the BSDs, macOS or with OpenSSL. */
 export const HASH_INPUT = `
@@ -28,6 +30,12 @@ while [ "$#" -gt 0 ]; do
 done
 `;
 
+/** A named pipe among them would keep it waiting. */
+const HASH_TOGETHER = `
+for path do [ -f "$path" ] || exit; done
+sha256sum -- "$@" 2> /dev/null
+`;
+
 export interface HashRequest {
   path: string;
   /** Hash only this many bytes from the start. */
@@ -45,14 +53,39 @@ export async function sha256OnHost(
 ): Promise<(string | undefined)[]> {
   const args = files.flatMap(({ path, length }) => [path, String(length ?? 'all')]);
   const maxBytes = (files.length + 1) * MAX_LINE_BYTES;
-  let lines: string[] = [];
+  const lines = await linesOf(connection, HASH_FILES, { ...wait, args, maxBytes });
+  return files.map((_file, index) => /^[0-9a-f]{64}/.exec(lines[index] ?? '')?.[0]);
+}
+
+/**
+ * Whole files' SHA-256 by path, from one process where `sha256OnHost` starts several for each file.
+ * Any may be left out, such as one with an odd name, or all on a host with no `sha256sum`.
+ */
+export async function sha256Together(
+  connection: HostConnection,
+  paths: string[],
+): Promise<Map<string, string>> {
+  const args = paths.filter(path => !path.includes('\n'));
+  const maxBytes = (args.length + 1) * MAX_LINE_BYTES
+    + args.join('').length * MAX_BYTES_PER_CHARACTER;
+  const lines = args.length > 0 ? await linesOf(connection, HASH_TOGETHER, { args, maxBytes }) : [];
+  const found = lines.map(line => /^([0-9a-f]{64}) {2}(.+)$/s.exec(line));
+  return new Map(found.flatMap(match => match ? [[match[2]!, match[1]!]] : []));
+}
+
+/** None where the account may not run commands. */
+async function linesOf(
+  connection: HostConnection,
+  script: string,
+  options: CaptureOptions & ScriptArguments,
+): Promise<string[]> {
   try {
-    const { stdout } = await connection.captureScript(HASH_FILES, { ...wait, args, maxBytes });
-    lines = new TextDecoder().decode(stdout).split('\n');
+    const { stdout } = await connection.captureScript(script, options);
+    return new TextDecoder().decode(stdout).split('\n');
   } catch (error) {
     if (!isFailure(error, 'no-shell', 'request-refused')) {
       throw error;
     }
+    return [];
   }
-  return files.map((_file, index) => /^[0-9a-f]{64}/.exec(lines[index] ?? '')?.[0]);
 }

@@ -80,6 +80,17 @@ describeWith(['openssh'], 'where downloads go', () => {
     expect(entries.map(entry => entry.verdict)).toEqual(['different', 'unchecked', 'same']);
   });
 
+  it('verifies the part that was taken of a log that has grown since', async () => {
+    const rig = await startRig(server);
+    await rig.host.writeFile('app.log', 'first\n');
+    const { id } = await rig.download(['app.log']);
+    await rig.host.writeFile('app.log', 'first\nsecond\n');
+
+    await rig.transfers.verify(id);
+
+    expect(rig.shown(id).verdicts).toMatchObject({ same: 1 });
+  });
+
   it('verifies a file in a picked folder that is out of reach by now', async () => {
     const rig = await startRig(server);
     await rig.host.writeFile('app.log', 'line');
