@@ -136,9 +136,14 @@ describe('a seat in a team', () => {
     return { server, phone, email: member.account.email, remove, revoke };
   }
 
-  it('lends the subscription, until the member is removed', async () => {
-    const { phone, remove } = await seatedPhone();
+  it('lends the subscription', async () => {
+    const { phone } = await seatedPhone();
+
     expect(planOf(phone)).toBe('subscribed');
+  });
+
+  it('ends when the member is removed', async () => {
+    const { phone, remove } = await seatedPhone();
 
     await remove();
     await phone.plans.restore();

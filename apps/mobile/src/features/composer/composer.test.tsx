@@ -15,14 +15,26 @@ function saveVariable({ library }, fields) {
 }
 
 describe('the Composer', () => {
-  it('takes a pinned workflow to review in one tap, and can undo that', async () => {
+  async function typeBesidePinnedWorkflow() {
     const { hostId, show, workbench } = await launchWithHost();
     await workbench.library.save('savedCommand', commandData({ pinned: true }));
     await show(`/composer?hostId=${hostId}`);
     await type('Command', 'my own work');
+  }
+
+  it('takes a pinned workflow to review in one tap', async () => {
+    await typeBesidePinnedWorkflow();
 
     await press('Review Disk usage');
+
     expect(await screen.findByText('df -h')).toBeOnTheScreen();
+  });
+
+  it('gives back the draft that a pinned workflow replaced', async () => {
+    await typeBesidePinnedWorkflow();
+    await press('Review Disk usage');
+    await screen.findByText('df -h');
+
     await press('Undo');
 
     expect(await screen.findByDisplayValue('my own work')).toBeOnTheScreen();
