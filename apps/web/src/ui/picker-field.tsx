@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import type { Choice, SelectFieldProps } from './fields';
 import { filterByWords } from '@shellhaul/model/search';
+import { formatCount } from '@shellhaul/model/wording';
 import { clsx } from 'clsx';
 import { Command } from 'cmdk';
 import { Popover } from 'radix-ui';
@@ -85,7 +86,7 @@ function ChoiceSearch(props: { choices: Choice[]; onPick: (value: string) => voi
       </Command.List>
       <p role="status" className="px-2.5 py-1.5 text-xs text-faint empty:hidden">
         {found.length === 0 && 'No matches.'}
-        {hiddenCount > 0 && `Type to find ${hiddenCount.toLocaleString('en-US')} more.`}
+        {hiddenCount > 0 && `Type to find ${formatCount(hiddenCount)} more.`}
       </p>
     </Command>
   );

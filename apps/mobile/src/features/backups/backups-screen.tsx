@@ -16,7 +16,7 @@ import { Text } from '../../ui/text';
 import { formatDateTime } from '../../ui/time';
 import { useToast } from '../../ui/toast';
 import { useLoaded } from '../../ui/use-loaded';
-import { useIsSignedIn } from '../account/use-is-signed-in';
+import { useIsSignedIn } from '../account/use-own-profile';
 import { showPlans } from '../plans/paywall';
 import { ServerBackups } from './server-backups';
 

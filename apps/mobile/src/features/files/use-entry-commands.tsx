@@ -16,7 +16,7 @@ import { SizeSheet } from './size-sheet';
 import { useBrowser } from './use-browser';
 import { useChangeMode } from './use-change-mode';
 import { useDelete } from './use-delete';
-import { useMove } from './use-move';
+import { useMoveEntries } from './use-move-entries';
 import { useRename } from './use-rename';
 
 type OnOne = (entry: Entry) => unknown;
@@ -113,7 +113,7 @@ export function useEntryCommands(hostId: string): EntryCommands {
       browser.view.toggle(entry);
     },
     rename: useRename(hostId),
-    move: useMove(hostId),
+    move: useMoveEntries(hostId),
     changeMode: useChangeMode(hostId),
     delete: useDelete(hostId),
   };

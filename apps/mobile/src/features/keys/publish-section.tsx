@@ -8,7 +8,7 @@ import { Button } from '../../ui/button';
 import { Section } from '../../ui/card';
 import { Text } from '../../ui/text';
 import { useToast } from '../../ui/toast';
-import { useIsSignedIn } from '../account/use-is-signed-in';
+import { useIsSignedIn } from '../account/use-own-profile';
 
 export function PublishSection({ record }: { record: KeyRecord }): ReactNode {
   const { library, publishedKeys, sync } = useWorkbench();

@@ -14,7 +14,7 @@ import { Notice } from '../../ui/notice';
 import { Row } from '../../ui/row';
 import { ScrollScreen } from '../../ui/screen';
 import { useToast } from '../../ui/toast';
-import { useIsSignedIn } from '../account/use-is-signed-in';
+import { useIsSignedIn } from '../account/use-own-profile';
 import { InvitationNotice } from '../teams/invitation-notice';
 import { Offers } from './offers';
 import { usePlan } from './use-plan';

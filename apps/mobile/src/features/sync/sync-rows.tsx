@@ -8,7 +8,7 @@ import { View } from 'react-native';
 import { useWorkbench } from '../../app-context';
 import { Badge } from '../../ui/chip';
 import { Row, ToggleRow } from '../../ui/row';
-import { useIsSignedIn } from '../account/use-is-signed-in';
+import { useIsSignedIn } from '../account/use-own-profile';
 import { STATUS_LOOKS } from './looks';
 import { useSyncActions } from './use-sync-actions';
 

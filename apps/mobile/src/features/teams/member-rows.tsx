@@ -13,7 +13,7 @@ import { useDialogs } from '../../ui/dialogs/dialogs';
 import { Row } from '../../ui/row';
 import { formatDate } from '../../ui/time';
 import { useToast } from '../../ui/toast';
-import { useOwnProfile } from './use-teams';
+import { useOwnProfile } from '../account/use-own-profile';
 
 const ROLE_LOOKS = {
   member: { icon: UserRound, detail: 'Uses the shared library' },

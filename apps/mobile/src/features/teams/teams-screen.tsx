@@ -21,9 +21,10 @@ import { formatDate } from '../../ui/time';
 import { useToast } from '../../ui/toast';
 import { useIfStillHere } from '../../ui/use-if-still-here';
 import { AccountGate } from '../account/account-gate';
+import { useOwnProfile } from '../account/use-own-profile';
 import { TEAM_PURPOSE } from './team-gate';
 import { StaleNotice } from './team-notices';
-import { useOwnProfile, useTeamList } from './use-teams';
+import { useTeamList } from './use-teams';
 
 export function TeamsScreen(): ReactNode {
   return (

@@ -1,4 +1,3 @@
-import type { Account } from '@shellhaul/model/api/account';
 import type { Workspace } from '@shellhaul/model/api/sync';
 import type { ReceivedInvitation, TeamList } from '@shellhaul/model/api/teams';
 import type { Loaded } from '../../ui/use-loaded';
@@ -43,9 +42,4 @@ export function useInvitations(): ReceivedInvitation[] {
 
 export function useSyncedTeams(): Workspace[] {
   return useAtomValue(useWorkbench().teams.synced);
-}
-
-export function useOwnProfile(): Account | undefined {
-  const state = useAtomValue(useWorkbench().account.state);
-  return state.kind === 'signed-in' ? state.profile : undefined;
 }

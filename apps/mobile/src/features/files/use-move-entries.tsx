@@ -9,7 +9,7 @@ import { FolderPicker } from './folder-picker';
 import { useBrowser } from './use-browser';
 import { useOutcomeReport } from './use-outcome-report';
 
-export function useMove(hostId: string): (entries: Entry[]) => Promise<void> {
+export function useMoveEntries(hostId: string): (entries: Entry[]) => Promise<void> {
   const browser = useBrowser(hostId);
   const host = useHostLabel(hostId);
   const dialogs = useDialogs();
