@@ -1,6 +1,7 @@
 import type { Channel } from '@shellhaul/ssh/client';
 import type { CaptureOptions, CommandResult, ScriptListener } from './host-connection';
 import { Failure } from '@shellhaul/model/failure';
+import { isSshFailure } from '@shellhaul/ssh/failure';
 import { gatherOutput } from './gather-output';
 
 /** Gathers the output of the script that `start` sends, and fails if it never begins. */
@@ -34,7 +35,13 @@ export async function captureScript(
     return channel;
   }, options);
 
-  return gathering.finally(() => clearTimeout(startTimer));
+  try {
+    return await gathering;
+  } catch (error) {
+    throw isSshFailure(error, 'request-refused') ? noShell(hostLabel, '') : error;
+  } finally {
+    clearTimeout(startTimer);
+  }
 }
 
 function noShell(hostLabel: string, chatter: string): Failure {

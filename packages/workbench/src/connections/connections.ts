@@ -111,6 +111,10 @@ export class Connections {
     return this.hostStates.of(hostId);
   }
 
+  isConnected(hostId: string): boolean {
+    return this.hostStates.get(hostId).kind === 'connected';
+  }
+
   /** Resolves to the host's connection, logging in first if need be. That may ask the user. */
   async connect(target: Target): Promise<HostConnection> {
     this.core.gate.requireCore();

@@ -1,9 +1,9 @@
 import type { Channel, ChannelListener } from '@shellhaul/ssh/client';
 import type { CaptureOptions, CommandResult } from './host-connection';
-import { Buffer } from 'buffer';
 import { cancelled } from '@shellhaul/model/cancellation';
 import { Failure } from '@shellhaul/model/failure';
 import { SshFailure } from '@shellhaul/ssh/failure';
+import { joinBytes } from '../join-bytes';
 
 const DEFAULT_MAX_BYTES = 4 * 1024 * 1024;
 
@@ -31,7 +31,7 @@ export function gatherOutput(
           giveUp(new SshFailure('connection-lost', `The connection to ${hostLabel} was lost.`));
         } else {
           signal?.removeEventListener('abort', cancel);
-          resolve({ end, stdout: join(output.stdout), stderr: join(output.stderr) });
+          resolve({ end, stdout: joinBytes(output.stdout), stderr: joinBytes(output.stderr) });
         }
       },
     }, giveUp);
@@ -48,8 +48,4 @@ export function gatherOutput(
       opening.then(channel => channel.close(), reject);
     }
   });
-}
-
-function join(chunks: Uint8Array[]): Uint8Array {
-  return new Uint8Array(Buffer.concat(chunks));
 }

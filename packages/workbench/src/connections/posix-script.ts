@@ -6,7 +6,7 @@ import { quote } from 'shlex';
 import { v4 as randomId } from 'uuid';
 
 /** Means the same in sh, csh and fish. The script follows on standard input, unseen by them. */
-const START_SH = 'exec sh -s';
+export const START_SH = 'exec sh -s';
 const MAX_CHATTER_BYTES = 1024;
 
 /** Runs `script` through `exec`. See `HostConnection.execScript`. */

@@ -2,6 +2,7 @@ import type { Draft } from './drafts';
 import type { EditorParts } from './editor-parts';
 import type { FileRef } from './snapshot';
 import { Failure } from '@shellhaul/model/failure';
+import { showName } from '../files/remote-name';
 
 /** Keeps one document's draft in step with it: the first edit at once, and then at intervals. */
 export class DraftKeeper {
@@ -43,8 +44,8 @@ export class DraftKeeper {
     const work = draft ? drafts.write(file, draft) : drafts.remove(file);
     core.lifetime.background(work.catch((cause: unknown) => {
       this.isBehind = true;
-      const message = `This phone could not store your edits to ${file.path}. Its storage may be `
-        + 'full. Save them before you leave the app.';
+      const message = `This phone could not store your edits to ${showName(file.path)}. `
+        + 'Its storage may be full. Save them before you leave the app.';
       throw new Failure('draft-not-stored', message, { cause });
     }));
     this.storing = Promise.allSettled([work]);

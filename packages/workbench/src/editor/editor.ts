@@ -5,7 +5,7 @@ import type { DraftEntry } from './drafts';
 import type { EditorLimits, EditorParts } from './editor-parts';
 import type { FileRef } from './snapshot';
 import { Failure } from '@shellhaul/model/failure';
-import { requireUtf8 } from '../files/remote-name';
+import { requireUtf8, showName } from '../files/remote-name';
 import { parentOf, resolvePath } from '../files/remote-path';
 import { Drafts } from './drafts';
 import { EDITOR_LIMITS } from './editor-parts';
@@ -79,7 +79,7 @@ export class Editor {
       // Any other obstacle is for the save to report, since sudo may get past it.
       const [existing] = await Promise.allSettled([sftp.lstat(path)]);
       if (existing.status === 'fulfilled') {
-        throw new Failure('name-taken', `${path} already exists. Choose another name.`);
+        throw new Failure('name-taken', `${showName(path)} already exists. Choose another name.`);
       }
       return path;
     });

@@ -84,7 +84,7 @@ async function canGrep(account: Account, path: string): Promise<boolean> {
     const { stdout } = await account.run(`[ -r ${quote(path)} ] && echo ab | ${grepCommand('b')}`);
     return new TextDecoder().decode(stdout) === '1:b\n';
   } catch (error) {
-    if (isFailure(error, 'no-shell', 'request-refused')) {
+    if (isFailure(error, 'no-shell')) {
       return false;
     }
     throw error;

@@ -4,6 +4,8 @@ import type { Account } from './account';
 import type { AskPassword } from './sudo-shell';
 import { Failure } from '@shellhaul/model/failure';
 import { quote } from 'shlex';
+import { showName } from '../files/remote-name';
+import { notFound } from '../remote/path-failures';
 import { loginAccount } from './account';
 import { MAX_EDITABLE_BYTES, snapshotOf } from './snapshot';
 import { SudoShell } from './sudo-shell';
@@ -65,7 +67,7 @@ async function stat(shell: SudoShell, path: string): Promise<{ mode: number; siz
   const listing = await output(shell, path, `ls -Lnd -- ${quote(path)}`);
   const found = LONG_LISTING.exec(new TextDecoder().decode(listing));
   if (!found) {
-    throw new Failure('not-a-file', `${path} is not a regular file.`);
+    throw new Failure('not-a-file', `${showName(path)} is not a regular file.`);
   }
   const bits = found[1]!.replaceAll(/[-ST]/g, '0').replaceAll(/\D/g, '1');
   return { mode: Number.parseInt(bits, 2), size: Number(found[2]) };
@@ -78,13 +80,13 @@ async function output(shell: SudoShell, path: string, command: string): Promise<
   }
   const reason = new TextDecoder().decode(stderr).trim();
   if (reason.includes('No such file')) {
-    throw new Failure('not-found', `${path} does not exist. It may have been moved or deleted.`);
+    throw notFound(path);
   }
-  throw new Failure('read-failed', `${path} could not be read. The host said: ${reason}`);
+  throw new Failure('read-failed', `${showName(path)} could not be read. The host said: ${reason}`);
 }
 
 function checkEditableSize(path: string, size: number): void {
   if (size > MAX_EDITABLE_BYTES) {
-    throw new Failure('too-large', `${path} is too large to edit.`);
+    throw new Failure('too-large', `${showName(path)} is too large to edit.`);
   }
 }

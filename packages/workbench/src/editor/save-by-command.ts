@@ -5,6 +5,7 @@ import type { SaveRequest, SaveResult } from './save-request';
 import { Failure, isFailure } from '@shellhaul/model/failure';
 import { quote } from 'shlex';
 import { parentOf } from '../files/remote-path';
+import { nameTaken } from '../remote/path-failures';
 import { checkCopyOver, copyOverScript } from '../remote/place-by-copy';
 import { HASH_INPUT } from '../remote/sha256';
 import { temporaryPathIn } from '../remote/temporary-file';
@@ -93,7 +94,7 @@ export async function createByCommand(account: Account, request: SaveRequest): P
   const temporary = temporaryPathIn(parentOf(path), id);
   const result = await stageThen(LINK_AS_NEW, account, request, wholeFileOf(request), temporary);
   if (said(result, 'name-taken')) {
-    throw new Failure('name-taken', `${path} already exists, and was left as it is.`);
+    throw nameTaken(path);
   }
   checkCopyOver(result, temporary, path);
 }

@@ -11,7 +11,7 @@ export async function replaceFile(account: Account, request: SaveRequest): Promi
     return await replaceByCommand(account, request);
   } catch (error) {
     // `not-found` here is a file that SFTP has just read: some NAS systems root SFTP elsewhere.
-    if (isFailure(error, 'no-shell', 'request-refused', 'not-found') && !account.isRoot) {
+    if (isFailure(error, 'no-shell', 'not-found') && !account.isRoot) {
       return replaceBySftp(account, request);
     }
     throw error;

@@ -12,6 +12,7 @@ import { describeError, Failure, isFailure } from '@shellhaul/model/failure';
 import { atom } from 'jotai/vanilla';
 import { v4 as randomId } from 'uuid';
 import { requireUnmoved } from '../connections/destination';
+import { showName } from '../files/remote-name';
 import { differenceOf } from './difference';
 import { DraftKeeper } from './draft-keeper';
 import { withAccount } from './root-account';
@@ -177,7 +178,7 @@ export class TextDocument {
     const { file, content } = this.get();
     const path = newPath ?? file.path;
     if (path !== file.path && this.parts.drafts.has({ ...file, path })) {
-      throw new Failure('name-taken', `You have other unsaved edits to ${path}.`);
+      throw new Failure('name-taken', `You have other unsaved edits to ${showName(path)}.`);
     }
     const bytes = encodeContent(content);
     const outgoing = { path, bytes, digest: await digestOf(bytes), mayChangeOwner };

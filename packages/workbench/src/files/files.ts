@@ -44,9 +44,8 @@ export class Files {
   }
 
   private showUpload(hostId: string, folder: string): void {
-    const isConnected = this.core.store.get(this.connections.state(hostId)).kind === 'connected';
     const browser = this.browser(hostId);
-    if (isConnected && browser.folder === folder) {
+    if (this.connections.isConnected(hostId) && browser.folder === folder) {
       browser.showChange();
     }
   }

@@ -2,7 +2,8 @@ import type { Task } from './file-actions';
 import type { Move } from './move-entry';
 import { stopIfAborted } from '@shellhaul/model/cancellation';
 import { Failure, isFailure } from '@shellhaul/model/failure';
-import { diskFull } from '../remote/explain-failure';
+import { lastLine } from '../remote/last-line';
+import { diskFull, nameTaken, tellsOfFullDisk } from '../remote/path-failures';
 import { temporaryPathIn } from '../remote/temporary-file';
 import { showName } from './remote-name';
 import { nameOf, parentOf } from './remote-path';
@@ -70,15 +71,11 @@ export async function moveBetweenDisks(
     }
     return outcome === 'moved';
   } catch (error) {
-    if (isFailure(error, 'no-shell', 'request-refused')) {
+    if (isFailure(error, 'no-shell')) {
       return false;
     }
     throw error;
   }
-}
-
-function lastLine(output: Uint8Array): string {
-  return new TextDecoder().decode(output).trim().split('\n').at(-1)!;
 }
 
 function explain(outcome: string, said: string, move: Move): Failure {
@@ -90,14 +87,14 @@ function explain(outcome: string, said: string, move: Move): Failure {
     case 'changed':
       return new Failure('changed', `${from} changed while it was copied, so it was not moved.`);
     case 'name-taken':
-      return new Failure('name-taken', `${to} already exists, and was left as it is.`);
+      return nameTaken(move.to);
     case 'original-stays':
       return new Failure(
         'original-stays',
         `${to} is a whole copy, but not all of ${from} could be removed. The host said: ${said}`,
       );
     default:
-      return /No space left|quota exceeded/i.test(said)
+      return tellsOfFullDisk(said)
         ? diskFull()
         : new Failure('move-refused', `${from} was not moved. The host said: ${said}`);
   }

@@ -3,6 +3,7 @@ import { Failure } from '@shellhaul/model/failure';
 import { isSshFailure } from '@shellhaul/ssh/failure';
 import posix from 'path-browserify';
 import { showName } from '../files/remote-name';
+import { diskFull, nameTaken, notFound, permissionDenied } from './path-failures';
 
 /** File systems refuse writes a little before their last block is gone. */
 const NEARLY_FULL_BYTES = 1024 * 1024;
@@ -32,13 +33,10 @@ export async function explainFailure(
   { action, path }: Attempt,
 ): Promise<unknown> {
   if (isSshFailure(error, 'not-found')) {
-    const missing = action === 'create' ? posix.dirname(path) : path;
-    const message = `${showName(missing)} does not exist. It may have been moved or deleted.`;
-    return new Failure('not-found', message, { cause: error });
+    return notFound(action === 'create' ? posix.dirname(path) : path);
   }
   if (isSshFailure(error, 'permission-denied')) {
-    const message = `Permission denied: this account may not ${VERBS[action]} ${showName(path)}.`;
-    return new Failure('permission-denied', message, { cause: error });
+    return permissionDenied(VERBS[action], path);
   }
   if (!isSshFailure(error, 'sftp-failure')) {
     return error;
@@ -48,15 +46,11 @@ export async function explainFailure(
   return found ?? new Failure('sftp-failure', message, { cause: error });
 }
 
-export function diskFull(): Failure {
-  return new Failure('disk-full', 'The host\'s disk is full. Free some space, then try again.');
-}
-
 /** SFTP has one code for a taken name, a full disk and much else, so ask what is the case. */
 async function findCause(sftp: Sftp, { action, path }: Attempt): Promise<Failure | undefined> {
   const [existing, disk] = await Promise.allSettled([sftp.lstat(path), diskOf(sftp, path)]);
   if (action === 'create' && existing.status === 'fulfilled') {
-    return new Failure('name-taken', `${showName(path)} already exists, and was left as it is.`);
+    return nameTaken(path);
   }
   if (disk.status === 'rejected') {
     return undefined;

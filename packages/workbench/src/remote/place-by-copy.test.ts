@@ -53,6 +53,13 @@ describeWith(['openssh', 'accounts'], 'copying a temporary file over its target'
     expect(await server.exists('target')).toBe(false);
   });
 
+  it('spells out an invisible character when it names a path', async () => {
+    const { server, copy } = await connectWith({});
+    await server.writeFile('temporary', 'new');
+
+    await expect(copy('temporary', 'app\u202Egol')).rejects.toThrow('app‹U+202E›gol');
+  });
+
   it.each(['bash', 'busybox', 'fish', 'tcsh'])('reaches any name through %s', async (shell) => {
     const { server, copy } = await connectWith({ shell });
     const name = 'it\'s 100% "odd"!\n$(x) \\\\ é';

@@ -1,7 +1,9 @@
 import type { CommandResult, HostConnection } from '../connections/host-connection';
 import { Failure } from '@shellhaul/model/failure';
 import { quote } from 'shlex';
-import { diskFull } from './explain-failure';
+import { showName } from '../files/remote-name';
+import { lastLine } from './last-line';
+import { diskFull, notFound, permissionDenied, tellsOfFullDisk } from './path-failures';
 
 /**
  * The target is never emptied first. It grows to its new size before any old byte is touched, so a
@@ -51,14 +53,14 @@ export function copyOverScript(temporary: string, target: string): string {
  */
 export function checkCopyOver(result: CommandResult, temporary: string, target: string): void {
   const stdout = new TextDecoder().decode(result.stdout);
-  const reason = new TextDecoder().decode(result.stderr).trim().split('\n').at(-1) ?? '';
+  const reason = lastLine(result.stderr);
 
   if (stdout.includes('shellhaul:copied\n')) {
     return;
   }
   if (stdout.includes('shellhaul:writing\n')) {
-    const message = `Writing ${target} stopped part-way (${reason || 'no reason given'}). `
-      + `The whole new content is on the host, in ${temporary}.`;
+    const message = `Writing ${showName(target)} stopped part-way (${reason || 'no reason given'}).`
+      + ` The whole new content is on the host, in ${showName(temporary)}.`;
     throw new Failure('copy-interrupted', message);
   }
   if (!stdout.includes('shellhaul:started\n')) {
@@ -68,15 +70,15 @@ export function checkCopyOver(result: CommandResult, temporary: string, target: 
 }
 
 function explainRefusal(reason: string, target: string): Failure {
-  if (/No space left|quota exceeded/i.test(reason)) {
+  if (tellsOfFullDisk(reason)) {
     return diskFull();
   }
   if (/Permission denied|not permitted/.test(reason)) {
-    const message = `Permission denied: this account may not write to ${target}.`;
-    return new Failure('permission-denied', message);
+    return permissionDenied('write to', target);
   }
   if (reason.includes('No such file')) {
-    return new Failure('not-found', `${target} does not exist. It may have been moved or deleted.`);
+    return notFound(target);
   }
-  return new Failure('copy-refused', `${target} was left as it is. The host said: ${reason}`);
+  const message = `${showName(target)} was left as it is. The host said: ${reason}`;
+  return new Failure('copy-refused', message);
 }

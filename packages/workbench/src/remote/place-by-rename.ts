@@ -1,7 +1,7 @@
 import type { FileAttributes, Sftp } from '@shellhaul/ssh/sftp';
 import { Failure } from '@shellhaul/model/failure';
 import { isSshFailure } from '@shellhaul/ssh/failure';
-import { requireUtf8 } from '../files/remote-name';
+import { requireUtf8, showName } from '../files/remote-name';
 import { explainFailure } from './explain-failure';
 import { statRegularFile } from './regular-file';
 
@@ -40,7 +40,8 @@ export async function replaceByRename(
   { mayChangeOwner = false }: { mayChangeOwner?: boolean } = {},
 ): Promise<void> {
   if (!await copyOwner(sftp, temporary, attributes) && !mayChangeOwner) {
-    throw new Failure('owner-would-change', `Replacing ${path} would change its owner or group.`);
+    const message = `Replacing ${showName(path)} would change its owner or group.`;
+    throw new Failure('owner-would-change', message);
   }
   // After the owner, because changing that clears the setuid and setgid bits.
   await sftp.setstat(temporary, { mode: attributes.mode });

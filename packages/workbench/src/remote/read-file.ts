@@ -2,6 +2,8 @@ import type { FileAttributes, Sftp, SftpHandle } from '@shellhaul/ssh/sftp';
 import type { ByteRange, Flow } from './ranges';
 import { Failure } from '@shellhaul/model/failure';
 import prettyBytes from 'pretty-bytes';
+import { showName } from '../files/remote-name';
+import { joinBytes } from '../join-bytes';
 import { readInTurn, readRange } from './ranges';
 import { statRegularFile, withReadHandle } from './regular-file';
 
@@ -20,7 +22,7 @@ export async function readWholeFile(
 ): Promise<WholeFile> {
   function checkSize(size: number): void {
     if (size > maxBytes) {
-      throw new Failure('too-large', `${path} is larger than ${prettyBytes(maxBytes)}.`);
+      throw new Failure('too-large', `${showName(path)} is larger than ${prettyBytes(maxBytes)}.`);
     }
   }
 
@@ -37,7 +39,7 @@ export async function readWholeFile(
     if (next.status === 'rejected' || next.value.length > 0) {
       checkSize(await readInTurn(sftp, handle, { start, end: maxBytes + 1 }, keep, flow));
     }
-    return { bytes: joinChunks(chunks), attributes };
+    return { bytes: joinBytes(chunks), attributes };
   });
 }
 
@@ -50,15 +52,5 @@ export async function readBytes(
 ): Promise<Uint8Array> {
   const chunks: Uint8Array[] = [];
   await readRange(sftp, handle, range, bytes => chunks.push(bytes), flow);
-  return joinChunks(chunks);
-}
-
-function joinChunks(chunks: Uint8Array[]): Uint8Array {
-  const joined = new Uint8Array(chunks.reduce((sum, chunk) => sum + chunk.length, 0));
-  let offset = 0;
-  for (const chunk of chunks) {
-    joined.set(chunk, offset);
-    offset += chunk.length;
-  }
-  return joined;
+  return joinBytes(chunks);
 }

@@ -83,7 +83,7 @@ async function linesOf(
     const { stdout } = await connection.captureScript(script, options);
     return new TextDecoder().decode(stdout).split('\n');
   } catch (error) {
-    if (!isFailure(error, 'no-shell', 'request-refused')) {
+    if (!isFailure(error, 'no-shell')) {
       throw error;
     }
     return [];

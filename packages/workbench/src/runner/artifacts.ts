@@ -57,7 +57,7 @@ export class Artifacts {
   private checkWhereDue(): void {
     const { lifetime, store } = this.parts.core;
     for (const run of store.get(this.unchecked)) {
-      if (this.isConnected(run) && !this.checking.has(run.id)) {
+      if (this.parts.connections.isConnected(run.hostId) && !this.checking.has(run.id)) {
         this.checking.add(run.id);
         lifetime.background(this.checkUnasked(run).finally(() => this.checking.delete(run.id)));
       }
@@ -68,15 +68,11 @@ export class Artifacts {
     try {
       await this.look(run, await this.parts.connections.connectQuietly(run));
     } catch (error) {
-      if (!isFailure(error, 'connection-lost') && this.isConnected(run)) {
+      if (!isFailure(error, 'connection-lost') && this.parts.connections.isConnected(run.hostId)) {
         const problem = describeError(error);
         await this.parts.log.save(run.id, { artifact: { state: 'none', problem } });
       }
     }
-  }
-
-  private isConnected({ hostId }: Run): boolean {
-    return this.parts.core.store.get(this.parts.connections.state(hostId)).kind === 'connected';
   }
 
   private async look(run: Run, connection: HostConnection): Promise<void> {

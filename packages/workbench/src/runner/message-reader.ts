@@ -1,3 +1,5 @@
+import { joinBytes } from '../join-bytes';
+
 const NEWLINE = 0x0A;
 
 export interface MessageListener {
@@ -23,7 +25,7 @@ export class MessageReader {
   }
 
   read(chunk: Uint8Array): void {
-    let bytes = join(this.unfinished, chunk);
+    let bytes = joinBytes([this.unfinished, chunk]);
     for (let taken = this.take(bytes); taken > 0; taken = this.take(bytes)) {
       bytes = bytes.subarray(taken);
     }
@@ -80,12 +82,4 @@ export class MessageReader {
     }
     return bytes.length;
   }
-}
-
-function join(first: Uint8Array, second: Uint8Array): Uint8Array {
-  // Always a plain array: the phone's Buffer searches byte by byte in JavaScript.
-  const joined = new Uint8Array(first.length + second.length);
-  joined.set(first);
-  joined.set(second, first.length);
-  return joined;
 }

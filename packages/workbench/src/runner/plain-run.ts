@@ -2,10 +2,11 @@ import type { ChannelEnd } from '@shellhaul/ssh/client';
 import type { ActiveRun } from './active-run';
 import type { RunEnding } from './run';
 import type { Command } from './scripts/command';
+import { START_SH } from '../connections/posix-script';
 import { CONNECTION_NEEDED, endingOf, FORCED_COMMAND } from './host-report';
 import { PlainStop } from './plain-stop';
 import { PromptWatch } from './prompt-watch';
-import { RunChannel, START_SH } from './run-channel';
+import { RunChannel } from './run-channel';
 import { plainScript, terminalLoader, terminalScript } from './scripts/plain';
 
 const TERMINAL_SIZE = { columns: 80, rows: 24 };

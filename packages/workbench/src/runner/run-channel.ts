@@ -7,9 +7,6 @@ import { deferred } from './deferred';
 import { MessageReader } from './message-reader';
 import { OutputTail } from './output/output-tail';
 
-/** Means the same in sh, csh and fish. The script follows on standard input, unseen by them. */
-export const START_SH = 'exec sh -s';
-
 export interface RunChannelListener {
   /** The script has been read, so what is sent from now on is no longer taken for part of it. */
   onGreeting?: () => void;

@@ -101,10 +101,7 @@ export class Scheduler {
     const stops = [
       services.foreground.subscribe(inView => inView ? this.comeBack() : this.leave()),
       services.online.subscribe(online => this.retry(() => online)),
-      store.sub(connections.states, () => {
-        const states = store.get(connections.states);
-        this.retry(run => states.get(run.hostId)?.kind === 'connected');
-      }),
+      store.sub(connections.states, () => this.retry(run => connections.isConnected(run.hostId))),
     ];
     lifetime.onClose(async () => {
       this.closed = true;

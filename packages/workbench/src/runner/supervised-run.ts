@@ -1,9 +1,10 @@
 import type { ActiveRun } from './active-run';
 import type { Command } from './scripts/command';
 import { describeError, Failure, isFailure } from '@shellhaul/model/failure';
+import { START_SH } from '../connections/posix-script';
 import { endingOf, FORCED_COMMAND, lacksSh } from './host-report';
 import { readableText } from './output/output-text';
-import { RunChannel, START_SH } from './run-channel';
+import { RunChannel } from './run-channel';
 import { attachScript } from './scripts/attach';
 
 /** The last two are the host's word that nothing started, and why. */

@@ -11,7 +11,7 @@ import { describeWith } from '../../../../test/servers/describe-with';
 import { startDropbear } from '../../../../test/servers/dropbear';
 import { startOpenSsh } from '../../../../test/servers/openssh';
 import { pathOfProgram } from '../../../../test/servers/prerequisites';
-import { START_SH } from './run-channel';
+import { START_SH } from '../connections/posix-script';
 import { TAIL_BYTES } from './run-limits';
 import { attachScript } from './scripts/attach';
 

@@ -43,7 +43,7 @@ export class Terminals {
 
   /** Opens a shell, but never starts a login. A failure shows in the terminal's state. */
   openIfConnected(hostId: string): void {
-    if (this.core.store.get(this.connections.state(hostId)).kind === 'connected') {
+    if (this.connections.isConnected(hostId)) {
       void Promise.allSettled([this.of(hostId).open()]);
     }
   }

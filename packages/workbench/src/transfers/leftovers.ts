@@ -73,8 +73,7 @@ export class Leftovers {
 
   private sweepHosts(): void {
     this.core.lifetime.background(this.inTurn(async () => {
-      const states = this.core.store.get(this.connections.states);
-      const due = this.onHosts.get().filter(each => states.get(each.hostId)?.kind === 'connected');
+      const due = this.onHosts.get().filter(each => this.connections.isConnected(each.hostId));
       const answered = await Promise.all(due.map(each => this.askToRemove(each)));
       const settled = new Set(due.filter((_each, index) => answered[index]));
       if (settled.size > 0 && !this.isClosed) {

@@ -3,6 +3,7 @@ import type { Original } from '../remote/place-by-rename';
 import type { Attempt, Finish } from './step';
 import type { TransferEntry } from './transfer';
 import { Failure, isFailure } from '@shellhaul/model/failure';
+import { showName } from '../files/remote-name';
 import { explainFailure } from '../remote/explain-failure';
 import { replaceByCopy } from '../remote/place-by-copy';
 import { placeAsNew, replaceByRename } from '../remote/place-by-rename';
@@ -55,12 +56,12 @@ async function copyInstead(
     if (!keepsTemporary(error)) {
       await connection.withSftp('transfer', sftp => discardTemporary(sftp, temporary));
     }
-    if (!isFailure(error, 'no-shell', 'request-refused')) {
+    if (!isFailure(error, 'no-shell')) {
       throw error;
     }
     const reason = refusal.kind === 'owner-would-change'
       ? refusal.message
-      : `This host cannot replace ${path} in one step.`;
+      : `This host cannot replace ${showName(path)} in one step.`;
     throw new Failure('cannot-replace', `${reason} It was left as it is. Upload with Keep both.`);
   }
 }

@@ -155,7 +155,7 @@ export class Queue {
 
   /** Otherwise each would log in again in its turn, with nobody having asked for that. */
   private failWaitingIfDisconnected(hostId: string, failure: string): void {
-    if (this.core.store.get(this.connections.state(hostId)).kind === 'connected') {
+    if (this.connections.isConnected(hostId)) {
       return;
     }
     for (const ledger of this.waiting) {
