@@ -72,7 +72,7 @@ it('waits out a lapsed subscription', async () => {
   const page = await openWebEditor(phone);
   await server.grant(phone.account.email, LAPSED);
   await page.reload();
-  await expect.poll(() => shownText(page)).toContain('This needs an active subscription.');
+  await expect.poll(() => shownText(page)).toContain('an active subscription. On your phone');
 
   await server.grant(phone.account.email, SUBSCRIBED);
   await tap(page, 'Try again');

@@ -1,8 +1,8 @@
 import type { Paired } from '@shellhaul/model/api/pairing';
-import type { Failure } from '@shellhaul/model/failure';
 import type { ApiClient } from '@shellhaul/sync/api-client';
 import type { SyncApi } from '@shellhaul/sync/engine';
 import { signedOut } from '@shellhaul/model/api/errors';
+import { Failure } from '@shellhaul/model/failure';
 import { countOf } from '@shellhaul/model/wording';
 import { SyncEngine } from '@shellhaul/sync/engine';
 import { memoryStore } from '@shellhaul/sync/memory-store';
@@ -38,7 +38,7 @@ export class Session {
         unsubscribe();
         onEnd(revokedMessage(this.store.get(this.unsentCount)));
       } else if (state.kind === 'refused' || state.kind === 'failed') {
-        this.store.set(this.trouble, state.failure);
+        this.store.set(this.trouble, withNextStep(state.failure));
       } else if (state.kind === 'synced') {
         this.store.set(this.trouble, undefined);
       }
@@ -76,6 +76,13 @@ function onlyAs(user: Paired, api: ApiClient): SyncApi {
       return page;
     },
   };
+}
+
+function withNextStep(failure: Failure): Failure {
+  const { kind, message } = failure;
+  return kind === 'subscription-required'
+    ? new Failure(kind, `${message} On your phone, go to Settings, then Plan.`)
+    : failure;
 }
 
 function revokedMessage(unsentCount: number): string {

@@ -101,6 +101,17 @@ describe('a team’s screen', () => {
     expect(await screen.findByText('This phone was signed out')).toBeOnTheScreen();
   });
 
+  it('leads an owner who is short of seats to the plans', async () => {
+    const teams = [{ ...TEAM, role: 'owner', seats: 0 }];
+    const { show, signIn } = await launchWithServer({ '/teams': { teams, invitations: [] } });
+    await signIn();
+    await show(`/teams/${TEAM.id}`);
+
+    await press('See plans');
+
+    expect(await screen.findByText(/^Ask the operator/)).toBeOnTheScreen();
+  });
+
   it('says over the screen that Refresh failed', async () => {
     await showTeam();
     cutTheLink();

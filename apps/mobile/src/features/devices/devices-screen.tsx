@@ -54,7 +54,7 @@ function Devices(): ReactNode {
           {devices.value.map(each => <DeviceRow key={each.id} device={each} onChange={reload} />)}
         </Section>
       )}
-      <OtherPhonesKeys />
+      {devices.kind !== 'loading' && <OtherPhonesKeys />}
     </ScrollScreen>
   );
 }

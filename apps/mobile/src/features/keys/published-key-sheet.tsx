@@ -24,7 +24,7 @@ export function PublishedKeySheet({ record, hosts, onClose }: PublishedKeySheetP
         <Row title="Fingerprint" subtitle={fingerprint} mono="subtitle" lines={0} />
         <Row
           title={`Provisioned on ${countOf(hosts.length, 'host')}`}
-          subtitle={hosts.join('\n') || undefined}
+          subtitle={hosts.map(host => `• ${host}`).join('\n') || undefined}
           mono="subtitle"
           lines={0}
         />

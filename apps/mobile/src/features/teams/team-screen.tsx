@@ -18,6 +18,7 @@ import { ProgressBar } from '../../ui/progress-bar';
 import { Row } from '../../ui/row';
 import { ScrollScreen } from '../../ui/screen';
 import { Text } from '../../ui/text';
+import { showPlans } from '../plans/paywall';
 import { InvitedRow, MemberRow } from './member-rows';
 import { TeamGate } from './team-gate';
 import { StaleNotice, SyncOffNotice } from './team-notices';
@@ -82,7 +83,8 @@ function TeamDetail({ team, loading }: { team: Team; loading: Loading }): ReactN
   );
 }
 
-function SeatsCard({ team: { seats, seatsUsed } }: { team: Team }): ReactNode {
+function SeatsCard({ team: { role, seats, seatsUsed } }: { team: Team }): ReactNode {
+  const whoNeeds = role === 'owner' ? 'You need' : 'The owner needs';
   const isShort = seatsUsed > seats;
   return (
     <Section padded>
@@ -99,10 +101,13 @@ function SeatsCard({ team: { seats, seatsUsed } }: { team: Team }): ReactNode {
         )}
         <Text variant="detail">
           {isShort
-            ? `The owner needs an active plan with ${countOf(seatsUsed, 'seat')} for this team.`
+            ? `${whoNeeds} an active plan with ${countOf(seatsUsed, 'seat')} for this team.`
             : 'Each member and each open invitation holds one.'}
         </Text>
       </View>
+      {isShort && role === 'owner' && (
+        <Button variant="secondary" label="See plans" onPress={showPlans} />
+      )}
     </Section>
   );
 }
