@@ -54,7 +54,9 @@ export function Button(props: ButtonProps): ReactNode {
     >
       {busy && <Spinner tone={tone} />}
       {!busy && icon && <Icon icon={icon} tone={tone} size={18} />}
-      <Text tone={tone} className="shrink text-center font-semibold">{label}</Text>
+      <Text tone={tone} maxFontSizeMultiplier={2} className="shrink text-center font-semibold">
+        {label}
+      </Text>
     </Pressable>
   );
 }

@@ -8,6 +8,8 @@ import { SectionTitle } from './card';
 import { classes } from './classes';
 import { GUTTER_POINTS } from './theme';
 
+/** It grows, so that an empty state is centred as on any other screen. */
+const CONTENT = { flexGrow: 1, paddingHorizontal: GUTTER_POINTS, paddingTop: 4 };
 const AS_TYPED = 'text-[13px] normal-case leading-[18px] tracking-[0px]';
 
 type ScrollProps = Pick<
@@ -131,7 +133,7 @@ function PageList<Item>(props: PageListProps<Item>): ReactNode {
       ListHeaderComponent={header && <View className="gap-3 pb-3">{header}</View>}
       ListFooterComponent={footer && <View className="gap-3 pt-3">{footer}</View>}
       ListEmptyComponent={empty}
-      contentContainerStyle={{ paddingHorizontal: GUTTER_POINTS, paddingTop: 4, paddingBottom }}
+      contentContainerStyle={{ ...CONTENT, paddingBottom }}
       // By default FlashList scrolls so as to hide a row that arrives at the top.
       maintainVisibleContentPosition={{ disabled: true }}
       keyboardDismissMode="on-drag"

@@ -47,7 +47,7 @@ export function Chip(props: ChipProps): ReactNode {
       aria-label={spokenLabel}
       aria-selected={selected}
       onPress={() => attempt(onPress)}
-      className="min-h-11 min-w-11 max-w-72 justify-center active:opacity-70"
+      className="min-h-11 min-w-11 max-w-72 justify-center py-1 active:opacity-70"
     >
       <View className={classes(layout, TONE_GROUNDS[tone])}>
         {icon && <Icon icon={icon} tone={tone} size={15} />}

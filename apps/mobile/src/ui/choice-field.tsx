@@ -44,7 +44,7 @@ export function ChoiceField<Value>(props: ChoiceFieldProps<Value>): ReactNode {
           error === undefined ? 'border-outline' : 'border-danger',
         )}
       >
-        <Text tone={current ? 'ink' : 'faint'} numberOfLines={1} className="flex-1">{shown}</Text>
+        <Text tone={current ? 'ink' : 'faint'} className="flex-1 py-2">{shown}</Text>
         <Icon icon={ChevronsUpDown} tone="faint" size={16} />
       </Pressable>
     </FieldFrame>

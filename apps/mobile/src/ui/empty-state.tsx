@@ -5,7 +5,7 @@ import SearchX from 'lucide-react-native/icons/search-x';
 import { View } from 'react-native';
 import { classes } from './classes';
 import { Tile } from './icon';
-import { useIsLandscapePhone } from './orientation';
+import { useIsCramped, useIsLandscapePhone, useIsTextLarge } from './room';
 import { Text } from './text';
 
 interface EmptyStateProps {
@@ -20,8 +20,11 @@ interface EmptyStateProps {
 
 /** Fills its space. Put it in a `ScrollArea` or a list, so that it holds in landscape. */
 export function EmptyState({ icon, tone, title, message, children }: EmptyStateProps): ReactNode {
-  // In landscape the tile would push the next step out of sight.
-  const isRoomy = !useIsLandscapePhone();
+  const isLandscape = useIsLandscapePhone();
+  const isCramped = useIsCramped();
+  const isTextLarge = useIsTextLarge();
+  // Without room, the tile would push the words or the next step out of sight.
+  const isRoomy = !isLandscape && !isCramped && !isTextLarge;
   return (
     <View className={classes('grow items-center justify-center px-4', isRoomy ? 'py-10' : 'pb-4')}>
       {isRoomy && <Tile icon={icon} tone={tone} size={60} />}

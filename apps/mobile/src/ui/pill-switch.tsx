@@ -45,7 +45,7 @@ function Pill(props: { label: string; selected: boolean; onPress: () => void }):
         <Text
           variant="detail"
           tone={selected ? 'accent' : 'soft'}
-          numberOfLines={1}
+          numberOfLines={2}
           maxFontSizeMultiplier={1.5}
           className="text-center font-semibold"
         >

@@ -12,6 +12,7 @@ import { classes } from './classes';
 import { feelSelection } from './haptics';
 import { Icon, Tile } from './icon';
 import { Menu, MenuButton } from './menu';
+import { useIsTextLarge } from './room';
 import { Spinner } from './spinner';
 import { Text } from './text';
 import { usePalette } from './theme';
@@ -29,7 +30,7 @@ export interface RowProps {
   iconTone?: Tone;
   /** Which text is a path, a command or a fingerprint. */
   mono?: 'title' | 'subtitle';
-  /** How many lines the title and the subtitle may each take. 0 is any number. */
+  /** How many lines the subtitle may take. With 0, neither it nor the title is ever cut. */
   lines?: number;
   /** Short text at the right. */
   value?: string;
@@ -49,8 +50,10 @@ export interface RowProps {
 }
 
 export function Row(props: RowProps): ReactNode {
-  const { title, icon, menu, control, checked } = props;
-  const body = <RowBody {...props} />;
+  const { title, menu, control, checked } = props;
+  // A tile with a tone tells a kind or a state. Any other gives its room to large text.
+  const icon = useIsTextLarge() && props.iconTone === undefined ? undefined : props.icon;
+  const body = <RowBody {...props} icon={icon} />;
   return (
     <View className={classes('flex-row items-center', checked && 'bg-tint/50')}>
       <View className="flex-1">
@@ -95,8 +98,11 @@ function RowBody(props: RowProps): ReactNode {
 }
 
 function RowContent(props: RowProps & { busy: boolean }): ReactNode {
-  const { title, subtitle, icon, mono, lines = 1, value, checked, destructive, busy } = props;
-  const titleLines = props.lines ?? TITLE_LINES;
+  const { title, subtitle, icon, mono, value, checked, destructive, busy } = props;
+  const isTextLarge = useIsTextLarge();
+  const stretch = isTextLarge ? 2 : 1;
+  const lines = (props.lines ?? 1) * stretch;
+  const titleLines = lines === 0 ? 0 : TITLE_LINES * stretch;
   const enabledTone = destructive ? 'danger' : undefined;
   // A disabled row is greyed and not dimmed, since its subtitle may say why it is disabled.
   const tone = props.disabled ? 'faint' : enabledTone;
@@ -111,9 +117,10 @@ function RowContent(props: RowProps & { busy: boolean }): ReactNode {
           <Text variant="detail" mono={mono === 'subtitle'} numberOfLines={lines}>{subtitle}</Text>
         )}
         {typeof subtitle !== 'string' && subtitle}
+        {isTextLarge && value !== undefined && <Text variant="detail" tone="faint">{value}</Text>}
         {props.mark}
       </View>
-      {value !== undefined && (
+      {!isTextLarge && value !== undefined && (
         <Text variant="detail" tone="faint" numberOfLines={2} className="max-w-[50%] text-right">
           {value}
         </Text>

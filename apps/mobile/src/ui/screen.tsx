@@ -5,6 +5,7 @@ import { ScrollView, View } from 'react-native';
 import { KeyboardAvoidingView, KeyboardAwareScrollView, KeyboardStickyView, useKeyboardState } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { BottomEdgeContext, useBottomClearance } from './bottom-clearance';
+import { useIsLandscapePhone } from './room';
 import { Text } from './text';
 import { GUTTER_POINTS } from './theme';
 
@@ -39,18 +40,24 @@ export function Screen({ title, actions, footer, children }: ScreenProps): React
 export function ScrollScreen({ title, actions, footer, children }: ScreenProps): ReactNode {
   const { bottom } = useSafeAreaInsets();
   const [footerHeight, setFooterHeight] = useState(0);
+  // In landscape, buttons above the keyboard would leave the field no room.
+  const footerRises = !useIsLandscapePhone();
   return (
     <Page>
       <NativeHeader title={title} actions={actions} />
       <KeyboardAwareScrollView
-        bottomOffset={footerHeight + 2 * GUTTER_POINTS}
+        bottomOffset={(footerRises ? footerHeight : 0) + 2 * GUTTER_POINTS}
+        keyboardDismissMode={footerRises ? 'none' : 'on-drag'}
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={[CONTENT, !footer && { paddingBottom: bottom + GUTTER_POINTS }]}
       >
         {children}
       </KeyboardAwareScrollView>
       {Boolean(footer) && (
-        <KeyboardStickyView onLayout={event => setFooterHeight(event.nativeEvent.layout.height)}>
+        <KeyboardStickyView
+          enabled={footerRises}
+          onLayout={event => setFooterHeight(event.nativeEvent.layout.height)}
+        >
           <Footer>{footer}</Footer>
         </KeyboardStickyView>
       )}
@@ -67,7 +74,9 @@ export function TabScreen({ title, actions, children }: Omit<ScreenProps, 'foote
         <Text role="heading" variant="title" numberOfLines={1} className="flex-1">{title}</Text>
         {actions}
       </View>
-      <BottomEdgeContext value="tab-bar">{children}</BottomEdgeContext>
+      <KeyboardAvoidingView behavior="padding" automaticOffset style={{ flex: 1 }}>
+        <BottomEdgeContext value="tab-bar">{children}</BottomEdgeContext>
+      </KeyboardAvoidingView>
     </Page>
   );
 }

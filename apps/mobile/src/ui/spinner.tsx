@@ -12,7 +12,7 @@ export function Spinner({ tone = 'accent' }: { tone?: Tone }): ReactNode {
 /** Fills a screen while it has nothing else to show. */
 export function LoadingState({ message }: { message: string }): ReactNode {
   return (
-    <View className="flex-1 items-center justify-center gap-3 p-8">
+    <View className="grow items-center justify-center gap-3 p-8">
       <Spinner />
       <Text variant="detail" className="text-center">{message}</Text>
     </View>

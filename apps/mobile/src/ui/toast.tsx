@@ -73,6 +73,7 @@ export function ToastHost(): ReactNode {
         <Text
           variant={action ? 'detail' : 'body'}
           tone="ink"
+          maxFontSizeMultiplier={1.3}
           className={classes('shrink py-3 pl-2.5', !action && 'pr-4')}
         >
           {toast.message}

@@ -66,7 +66,7 @@ function DraftRow({ draft }: { draft: DraftEntry }): ReactNode {
       subtitle={(
         <>
           <Text mono variant="detail" numberOfLines={1} ellipsizeMode="head">{path}</Text>
-          <Text variant="detail" numberOfLines={1}>{timeAgo(draft.editedAt, now)} · {host}</Text>
+          <Text variant="detail">{timeAgo(draft.editedAt, now)} · {host}</Text>
         </>
       )}
       onPress={() => open(draft.hostId, draft.path)}

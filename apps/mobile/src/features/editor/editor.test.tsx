@@ -1,8 +1,9 @@
 import type { EditorViewProps } from './page/bridge';
-import { expect, it } from '@jest/globals';
+import { expect, it, jest } from '@jest/globals';
 import { act, screen } from '@testing-library/react-native';
 import { router } from 'expo-router';
 import { View } from 'react-native';
+import { KeyboardController } from 'react-native-keyboard-controller';
 import { addHost } from '../../../../../test/connect';
 import { openLoaded } from '../../../../../test/editor';
 import { launchApp, press } from '../../../../../test/screens/render-app';
@@ -98,6 +99,17 @@ it('shows a file that is not UTF-8 only once Latin-1 is chosen', async () => {
   await press('Open as Latin-1');
 
   expect(await (await webView()).load()).toMatchObject({ text: 'é' });
+});
+
+it('lowers the keyboard, so that a failed save shows whole', async () => {
+  await showFile('workers = 2', 0o444);
+  await typeAtStart('# ');
+  jest.mocked(KeyboardController.dismiss).mockClear();
+
+  await press('Save');
+  await screen.findByRole('button', { name: 'Dismiss' });
+
+  expect(KeyboardController.dismiss).toHaveBeenCalled();
 });
 
 it('offers sudo for a file that may not be read', async () => {

@@ -14,7 +14,13 @@ export function PathLine({ names, usesSudo }: { names: FileNames; usesSudo: bool
   }
   return (
     <View className="flex-row items-center gap-2 px-4 pb-2">
-      <Text variant="detail" tone="ink" numberOfLines={1} className="max-w-[40%] font-semibold">
+      <Text
+        variant="detail"
+        tone="ink"
+        numberOfLines={1}
+        ellipsizeMode="middle"
+        className="max-w-[40%] font-semibold"
+      >
         {names.host}
       </Text>
       <Text mono variant="detail" numberOfLines={1} ellipsizeMode="head" className="flex-1">

@@ -3,6 +3,8 @@ import type { ReactNode } from 'react';
 import type { Action } from '../../ui/action';
 import type { Saving } from './use-saving';
 import { useAtomValue } from 'jotai';
+import { useEffect } from 'react';
+import { KeyboardController } from 'react-native-keyboard-controller';
 import { Button } from '../../ui/button';
 import { Notice } from '../../ui/notice';
 import { Toolbar } from '../../ui/screen';
@@ -19,12 +21,12 @@ export function SaveNotice(props: { document: TextDocument; saving: Saving }): R
 
   function notice(title: string, message: string, label: string, onPress: Action): ReactNode {
     return (
-      <Toolbar>
+      <WithoutKeyboard>
         <Notice tone="danger" title={title} message={message}>
           <Button grow variant="plain" label="Dismiss" onPress={() => document.dismissSave()} />
           <Button grow label={label} onPress={onPress} />
         </Notice>
-      </Toolbar>
+      </WithoutKeyboard>
     );
   }
 
@@ -40,4 +42,10 @@ export function SaveNotice(props: { document: TextDocument; saving: Saving }): R
     default:
       return null;
   }
+}
+
+/** Lowers the keyboard as it appears, since a small phone has no room for both. */
+function WithoutKeyboard({ children }: { children: ReactNode }): ReactNode {
+  useEffect(() => void KeyboardController.dismiss(), []);
+  return <Toolbar>{children}</Toolbar>;
 }

@@ -31,7 +31,6 @@ export function EntryRow({ entry, commands, selected, marked, now }: EntryRowPro
       <Row
         title={showName(entry.name)}
         subtitle={<EntryFacts entry={entry} now={now} />}
-        lines={2}
         icon={icon}
         iconTone={tone}
         checked={selected}

@@ -8,6 +8,7 @@ import { useWorkbench } from '../../app-context';
 import { useAttempt } from '../../ui/action';
 import { useBackButton } from '../../ui/back-button';
 import { BottomEdgeContext } from '../../ui/bottom-clearance';
+import { useIsCramped } from '../../ui/room';
 import { Footer } from '../../ui/screen';
 import { TransferStrip } from '../transfers/transfer-strip';
 import { ActivityStrip } from './activity-strip';
@@ -26,6 +27,7 @@ export function FilesPane({ hostId, visible }: { hostId: string; visible: boolea
   const connected = useAtomValue(connections.state(hostId)).kind === 'connected';
   const selecting = useAtomValue(browser.view.selectedIds) !== null;
   const filtering = useAtomValue(browser.view.isFiltering);
+  const cramped = useIsCramped();
 
   useEffect(() => {
     if (inFront && connected) {
@@ -42,11 +44,13 @@ export function FilesPane({ hostId, visible }: { hostId: string; visible: boolea
       <BottomEdgeContext value="footer">
         <View className="flex-1"><FolderContents hostId={hostId} /></View>
       </BottomEdgeContext>
-      <TransferStrip hostId={hostId} />
-      <Footer>
-        <ActivityStrip browser={browser} />
-        {selecting ? <SelectionTools hostId={hostId} /> : <FolderTools hostId={hostId} />}
-      </Footer>
+      <View style={{ display: cramped ? 'none' : 'flex' }}>
+        <TransferStrip hostId={hostId} />
+        <Footer>
+          <ActivityStrip browser={browser} />
+          {selecting ? <SelectionTools hostId={hostId} /> : <FolderTools hostId={hostId} />}
+        </Footer>
+      </View>
     </View>
   );
 }

@@ -95,7 +95,7 @@ function NoTargets({ listing, isSource }: { listing: SideListing; isSource: bool
     );
   }
   if (listing.status === 'loading') {
-    return <View className="h-48"><LoadingState message="Reading the folder…" /></View>;
+    return <LoadingState message="Reading the folder…" />;
   }
   const message = isSource
     ? 'Pick another folder from the path above, or make a new one.'

@@ -9,7 +9,6 @@ import FolderOpen from 'lucide-react-native/icons/folder-open';
 import FolderX from 'lucide-react-native/icons/folder-x';
 import Unplug from 'lucide-react-native/icons/unplug';
 import Upload from 'lucide-react-native/icons/upload';
-import { View } from 'react-native';
 import { useWorkbench } from '../../app-context';
 import { Button } from '../../ui/button';
 import { EmptyState, NoMatches } from '../../ui/empty-state';
@@ -39,7 +38,7 @@ export function NoRows({ hostId }: { hostId: string }): ReactNode {
     return <ListingFailure hostId={hostId} error={listing.error} />;
   }
   const message = connection === 'connecting' ? 'Waiting for the host…' : 'Reading the folder…';
-  return <View className="h-64"><LoadingState message={message} /></View>;
+  return <LoadingState message={message} />;
 }
 
 function EmptyFolder({ hostId, folder }: { hostId: string; folder: string }): ReactNode {

@@ -19,8 +19,8 @@ export function SelectionHeader({ browser: { view } }: { browser: Browser }): Re
   const { length } = useAtomValue(view.selection);
   const allSelected = useAtomValue(view.allSelected);
   return (
-    <View className="min-h-12 flex-row items-center pl-5 pr-1">
-      <Text accessibilityLiveRegion="polite" variant="heading" className="flex-1">
+    <View className="min-h-12 flex-row flex-wrap items-center justify-end pl-5 pr-1">
+      <Text accessibilityLiveRegion="polite" variant="heading" className="grow">
         {countOf(length, 'selected', 'selected')}
       </Text>
       <Button

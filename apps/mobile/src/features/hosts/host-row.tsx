@@ -29,7 +29,6 @@ export function HostRow({ host }: { host: Host }): ReactNode {
       icon={host.data.jumpHostId ? Waypoints : Server}
       title={host.data.label}
       subtitle={subtitle}
-      lines={3}
       menu={useHostMenu(host)}
       onPress={() => showSession(host.id, 'terminal')}
     />

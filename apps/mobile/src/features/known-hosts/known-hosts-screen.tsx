@@ -80,5 +80,5 @@ function KnownHostRow({ known }: { known: KnownHost }): ReactNode {
     { label: 'Copy fingerprint', onPress: () => copy('Fingerprint', known.fingerprint) },
     { label: 'Forget', destructive: true, onPress: forget },
   ];
-  return <Row icon={ShieldCheck} title={known.address} lines={2} subtitle={details} menu={menu} />;
+  return <Row icon={ShieldCheck} title={known.address} subtitle={details} menu={menu} />;
 }

@@ -13,7 +13,7 @@ import { Button } from '../../ui/button';
 import { Card } from '../../ui/card';
 import { classes } from '../../ui/classes';
 import { Notice } from '../../ui/notice';
-import { useIsLandscapePhone } from '../../ui/orientation';
+import { useIsLandscapePhone } from '../../ui/room';
 import { Row } from '../../ui/row';
 import { Footer } from '../../ui/screen';
 import { Text } from '../../ui/text';

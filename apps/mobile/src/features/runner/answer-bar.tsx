@@ -24,12 +24,12 @@ export function AnswerBar({ run }: { run: Run }): ReactNode {
   }
 
   return (
-    <>
-      <View className="flex-row items-end gap-1">
+    <View className="flex-row flex-wrap items-end gap-2">
+      <View className="grow basis-72 flex-row items-end gap-1">
         <View className="flex-1">
           <TextField
             label="Answer"
-            placeholder="Sent to the command, never stored"
+            placeholder="Never stored"
             kind={shown ? 'code' : 'secret'}
             enterKeyHint="send"
             value={answer}
@@ -43,10 +43,12 @@ export function AnswerBar({ run }: { run: Run }): ReactNode {
           onPress={() => setShown(!shown)}
         />
       </View>
-      <ButtonRow>
-        <Button grow label="Cancel run" variant="caution" onPress={() => cancel([run])} />
-        <Button grow label="Send" onPress={send} />
-      </ButtonRow>
-    </>
+      <View className="grow basis-72">
+        <ButtonRow>
+          <Button grow label="Cancel run" variant="caution" onPress={() => cancel([run])} />
+          <Button grow label="Send" onPress={send} />
+        </ButtonRow>
+      </View>
+    </View>
   );
 }

@@ -15,20 +15,16 @@ import { useRunActions } from './use-run-actions';
 export function RunRow({ run, showsHost }: { run: Run; showsHost: boolean }): ReactNode {
   const { icon, tone } = lookOf(run);
   const menu = useRunMenu(run);
-  const facts = [
-    showsHost && run.hostLabel,
-    formatMoment(run.startedAt ?? run.createdAt),
-    durationOf(run),
-  ];
+  const facts = [formatMoment(run.startedAt ?? run.createdAt), durationOf(run)];
 
   const subtitle = (
     <>
-      <Text variant="detail" tone={tone} numberOfLines={1}>
+      <Text variant="detail" tone={tone}>
         {statusOf(run).label}
         <ArtifactNote run={run} />
       </Text>
-      <Text variant="detail" tone="faint" numberOfLines={1}>
-        {facts.filter(Boolean).join(' · ')}
+      <Text variant="detail" tone="faint">
+        {[showsHost && run.hostLabel, ...facts].filter(Boolean).join(' · ')}
       </Text>
     </>
   );
@@ -37,7 +33,6 @@ export function RunRow({ run, showsHost }: { run: Run; showsHost: boolean }): Re
       title={titleOf(run)}
       mono={run.source.title === undefined ? 'title' : undefined}
       subtitle={subtitle}
-      lines={2}
       icon={icon}
       iconTone={tone}
       menu={menu}

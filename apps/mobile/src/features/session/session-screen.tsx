@@ -4,13 +4,13 @@ import type { SessionTab } from './show-session';
 import { router, Stack, useLocalSearchParams } from 'expo-router';
 import KeyboardOff from 'lucide-react-native/icons/keyboard-off';
 import { useLayoutEffect } from 'react';
-import { Keyboard, useWindowDimensions, View } from 'react-native';
+import { Keyboard, View } from 'react-native';
 import { KeyboardController, useKeyboardState } from 'react-native-keyboard-controller';
 import { useWorkbench } from '../../app-context';
 import { IconButton } from '../../ui/button';
 import { GoneScreen } from '../../ui/gone-screen';
-import { useIsLandscapePhone } from '../../ui/orientation';
 import { PillSwitch } from '../../ui/pill-switch';
+import { useIsCramped, useIsLandscapePhone } from '../../ui/room';
 import { Screen, Toolbar } from '../../ui/screen';
 import { FilesPane } from '../files/files-pane';
 import { useHost } from '../hosts/use-hosts';
@@ -28,9 +28,6 @@ const TABS: { value: SessionTab; label: string }[] = [
   { value: 'runner', label: 'Runner' },
 ];
 
-/** Below this height, the pills give their room to the terminal while the keyboard is open. */
-const SHORT_WINDOW_POINTS = 700;
-
 export function SessionScreen(): ReactNode {
   const { id, tab } = useLocalSearchParams<{ id: string; tab?: string }>();
   const host = useHost(id);
@@ -41,9 +38,8 @@ export function SessionScreen(): ReactNode {
 function SessionHub({ host, tab }: { host: Host; tab: SessionTab }): ReactNode {
   const { connections, terminals } = useWorkbench();
   const keyboardOpen = useKeyboardState(keyboard => keyboard.isVisible);
-  const { height } = useWindowDimensions();
   const landscape = useIsLandscapePhone();
-  const cramped = height < SHORT_WINDOW_POINTS && keyboardOpen;
+  const cramped = useIsCramped();
 
   useLayoutEffect(() => {
     connections.startConnecting(host.id);

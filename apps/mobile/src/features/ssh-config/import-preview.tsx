@@ -36,7 +36,7 @@ export function ImportPreview(props: ImportPreviewProps): ReactNode {
 
   const footer = (
     <ButtonRow>
-      <Button variant="secondary" label="Edit text" onPress={onEditText} />
+      <Button grow variant="secondary" label="Edit text" onPress={onEditText} />
       <Button
         grow
         label={`Import ${countOf(chosen.length, 'host')}`}

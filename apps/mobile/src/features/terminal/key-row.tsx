@@ -74,10 +74,10 @@ export function KeyRow({ onPaste, onCompose, ...inputProps }: KeyRowProps): Reac
   );
 }
 
-/** Cuts the last key in view in half, which shows that there are more. Six always fit whole. */
+/** Cuts the last key in view in half, which shows that there are more. */
 function keyWidthWithin(points: number): number {
   const wholeKeys = Math.floor(points / SMALLEST_KEY_POINTS - 0.5);
-  return wholeKeys < 6 ? SMALLEST_KEY_POINTS : points / (wholeKeys + 0.5);
+  return points / (wholeKeys + 0.5);
 }
 
 function InputKey({ cap, input, enabled, onPressed }: InputProps & { cap: Cap }): ReactNode {

@@ -1,9 +1,10 @@
 import type { ReactNode } from 'react';
-import Copy from 'lucide-react-native/icons/copy';
 import X from 'lucide-react-native/icons/x';
 import { View } from 'react-native';
-import { Button, IconButton } from '../../ui/button';
+import { useAttempt } from '../../ui/action';
+import { IconButton } from '../../ui/button';
 import { useCopy } from '../../ui/copy';
+import { Key } from '../../ui/key';
 
 interface SelectionBarProps {
   text: string;
@@ -14,6 +15,7 @@ interface SelectionBarProps {
 /** Covers the keys while text is selected, so that the terminal does not move under the finger. */
 export function SelectionBar({ text, onSelect, onCompose }: SelectionBarProps): ReactNode {
   const copy = useCopy();
+  const attempt = useAttempt();
   const clear = (): void => onSelect('nothing');
 
   async function copySelection(): Promise<void> {
@@ -24,9 +26,9 @@ export function SelectionBar({ text, onSelect, onCompose }: SelectionBarProps): 
   return (
     <View className="absolute inset-0 flex-row items-center gap-1 bg-page px-2">
       <IconButton icon={X} tone="soft" label="Clear selection" onPress={clear} />
-      <Button variant="plain" label="All" onPress={() => onSelect('all')} />
-      <Button grow variant="secondary" label="Compose" onPress={onCompose} />
-      <Button grow icon={Copy} label="Copy" onPress={copySelection} />
+      <Key cap="All" onPress={() => onSelect('all')} />
+      <Key cap="Compose" onPress={onCompose} />
+      <Key main cap="Copy" onPress={() => attempt(copySelection)} />
     </View>
   );
 }

@@ -19,7 +19,7 @@ export const TransferRow = memo(({ transfer }: { transfer: Transfer }): ReactNod
 
   const lines = (
     <>
-      <Text variant="detail" tone="faint" numberOfLines={1}>
+      <Text variant="detail" tone="faint">
         {direction === 'up' ? `To ${host}` : `From ${host}`}
       </Text>
       <TransferStatus transfer={transfer} />

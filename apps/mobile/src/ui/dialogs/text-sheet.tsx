@@ -34,7 +34,7 @@ export function TextSheet<Result>(props: TextSheetProps<Result>): ReactNode {
     />
   );
   return (
-    <Sheet title={title} message={message} footer={footer}>
+    <Sheet endsWithField title={title} message={message} footer={footer}>
       <TextField autoFocus {...field} {...entry.field} />
     </Sheet>
   );

@@ -12,9 +12,11 @@ export function OutputSearchBar({ search }: { search: OutputSearch }): ReactNode
   const { query, step } = search;
   const none = search.matchCount === 0;
   return (
-    <View>
-      <SearchBox autoFocus label="Find in output" value={query} onChange={search.setQuery} />
-      <View className="flex-row items-center pl-4">
+    <View className="flex-row flex-wrap items-center">
+      <View className="grow basis-72">
+        <SearchBox autoFocus label="Find in output" value={query} onChange={search.setQuery} />
+      </View>
+      <View className="grow basis-72 flex-row items-center pl-4">
         <Text variant="detail" accessibilityLiveRegion="polite" className="flex-1">
           {describeCount(search)}
         </Text>
