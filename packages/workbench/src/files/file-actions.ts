@@ -75,8 +75,9 @@ export class FileActions {
   }
 
   async rename(entry: Entry, name: string): Promise<string> {
-    const change = { from: pathOf(entry), to: pathForNewName(entry.folder, name) };
-    return this.make(change, (sftp, to) => moveToFreeName(sftp, change.from, to));
+    const from = pathOf(entry);
+    const change = { from: entry, to: pathForNewName(entry.folder, name) };
+    return this.make(change, (sftp, to) => moveToFreeName(sftp, from, to));
   }
 
   /** Those of `entries` whose names are in use in `folder`. */
@@ -209,5 +210,5 @@ export class FileActions {
 }
 
 function moveInto(folder: string, entry: Entry): NameChange {
-  return { from: pathOf(entry), to: joinPath(folder, entry.name) };
+  return { from: entry, to: joinPath(folder, entry.name) };
 }

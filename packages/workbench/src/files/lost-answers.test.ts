@@ -55,6 +55,15 @@ describeWith(['openssh'], 'after its answer was lost, the retry of', () => {
     expect(await actions.rename(page, 'index')).toBe(server.path('index'));
   });
 
+  it('a rename does not take an older file for its own', async () => {
+    const { server, actions, page } = await losingAnswerTo('rename');
+    await server.writeFile('index', 'an older file');
+    await expect(actions.rename(page, 'index')).rejects.toMatchObject(LOST);
+    await server.remove('page');
+
+    await expect(actions.rename(page, 'index')).rejects.toMatchObject({ kind: 'name-taken' });
+  });
+
   it('a move does not find the name taken by the file itself', async () => {
     const { actions, page, site } = await losingAnswerTo('rename');
     expect(await actions.move([page], site)).toEqual(CUT_SHORT);
