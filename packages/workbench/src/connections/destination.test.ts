@@ -1,4 +1,5 @@
 import { randomBytes } from 'node:crypto';
+import { utimes } from 'node:fs/promises';
 import { describe, expect, it } from 'vitest';
 import { addHost, moveHost } from '../../../../test/connect';
 import { launchOnNewDevice } from '../../../../test/device/launch';
@@ -6,7 +7,7 @@ import { RunnerPhone, runRequest, waitForFile } from '../../../../test/runner';
 import { hostData } from '../../../../test/samples';
 import { openSshForSuite, relayForTest } from '../../../../test/server-fixtures';
 import { describeWith } from '../../../../test/servers/describe-with';
-import { MB, startRig } from '../../../../test/transfers/rig';
+import { answering, MB, startRig } from '../../../../test/transfers/rig';
 import { destinationOf, findMove } from './destination';
 
 describe('a move', () => {
@@ -49,6 +50,13 @@ describeWith(['openssh'], 'work whose host has moved', () => {
     const other = await relayForTest(server);
     await moveHost(workbench, hostId, other.port);
     return { workbench, destination, other };
+  }
+
+  async function redirectMidway(rig, id) {
+    await expect.poll(() => rig.shown(id).totals.doneBytes).toBeGreaterThan(0);
+    const route = await moveHost(rig.workbench, rig.hostId, server.port);
+    await rig.transfers.whenStopped(id);
+    await rig.transfers.redirect(id, route);
   }
 
   it.each(['connect', 'connectToFinish', 'connectQuietly'])('gets no login by %s', async (way) => {
@@ -95,6 +103,34 @@ describeWith(['openssh'], 'work whose host has moved', () => {
     await rig.retry(id);
 
     expect(await rig.downloads.readFile('notes.txt')).toBe('hello');
+  });
+
+  it('overwrites no file at the new address on an answer about the earlier one', async () => {
+    const rig = await startRig(server, { bytesPerSecond: MB });
+    await rig.host.writeFile('dump.bin', 'asked about');
+    await rig.phone.writeFile('dump.bin', randomBytes(4 * MB));
+    const id = await rig.startUpload(['dump.bin'], answering('overwrite'));
+    await redirectMidway(rig, id);
+
+    await rig.retry(id);
+
+    expect((await rig.host.readFile('dump.bin')).slice(0, 20)).toBe('asked about');
+  });
+
+  it('joins no download from two files that are alike in size and time', async () => {
+    const rig = await startRig(server, { bytesPerSecond: MB });
+    async function fillWith(letter) {
+      await rig.host.writeFile('disk.img', letter.repeat(4 * MB));
+      await utimes(rig.host.path('disk.img'), 1, 1);
+    }
+    await fillWith('a');
+    const id = await rig.startDownload(['disk.img']);
+    await redirectMidway(rig, id);
+    await fillWith('b');
+
+    await rig.retry(id);
+
+    expect(new Set(await rig.downloads.readFile('disk.img'))).toEqual(new Set('b'));
   });
 
   it('clears what a cancelled upload left only on its own machine', async () => {

@@ -138,9 +138,16 @@ export class Transfers {
     }
   }
 
-  /** For when the user says that the host's new route leads to the same machine. */
+  /**
+   * Aims a transfer at its host's new route, by the user's choice. That may be another machine, so
+   * neither an Overwrite on the host nor a part of a downloaded file is carried over.
+   */
   async redirect(id: string, route: string): Promise<void> {
     const ledger = await this.ledgers.load(id);
+    const reset = ledger.transfer.direction === 'up' ? { overwrite: false } : { doneBytes: 0 };
+    for (const { position } of ledger.entries.filter(entry => entry.state !== 'done')) {
+      ledger.updateEntry(position, reset);
+    }
     await ledger.update({ route });
   }
 
