@@ -4,9 +4,9 @@ import { newEmail } from '../api/client';
 import { ApiBrowser } from '../api/pairing';
 import { startRealServer } from '../api/real-server';
 import { activityOf, addMember, invite, newTeam } from '../api/teams';
-import { hostData } from '../samples';
+import { commandData, hostData } from '../samples';
 import { emailOf, newPhone, syncingPhone } from './phones';
-import { subscribe } from './sign-in';
+import { signIn, subscribe } from './sign-in';
 
 let server;
 let phone;
@@ -61,6 +61,15 @@ describe('after a lost answer, the retry of', () => {
     await phone.library.save('host', hostData());
 
     expect(await phone.backups.create()).toMatchObject({ counts: { host: 1 } });
+  });
+
+  it('a backup starts afresh where the server lacks its first parts', async () => {
+    const long = commandData({ body: 'x'.repeat(8000) });
+    await Promise.all(Array.from({ length: 20 }, () => phone.library.save('savedCommand', long)));
+    await loseAnswer('POST /backups', () => phone.backups.create());
+    await signIn(phone, server, emailOf(phone));
+
+    expect(await phone.backups.create()).toMatchObject({ counts: { savedCommand: 20 } });
   });
 
   it('a rename of a device succeeds', async () => {
@@ -173,6 +182,21 @@ describe('in a team, after a lost answer,', () => {
       expect(await eventsOf('member.removed')).toHaveLength(1);
     });
 
+    it('a demotion is a new one, once the list shows them promoted again', async () => {
+      const { account: { userId } } = await addMember(server, team);
+      const route = `PATCH ${path}/members/${userId}`;
+      const promote = () => team.owner.ask(route, { role: 'admin' });
+      const demote = () => phone.teams.changeRole(team.id, userId, 'member');
+      await promote();
+      await loseAnswer(route, demote);
+      await promote();
+      await phone.teams.load();
+
+      await demote();
+
+      expect(await eventsOf('member.made-member')).toHaveLength(2);
+    });
+
     it('deleting the team succeeds', async () => {
       await retried(`DELETE ${path}`, () => phone.teams.delete(team.id));
 
@@ -202,6 +226,16 @@ describe('in a team, after a lost answer,', () => {
       await retried(`POST ${path}/leave`, () => phone.teams.leave(team.id));
 
       expect(await eventsOf('member.left')).toHaveLength(1);
+    });
+
+    it('leaving is a new one, once they have joined again', async () => {
+      await phone.teams.answer(id, 'accept');
+      await loseAnswer(`POST ${path}/leave`, () => phone.teams.leave(team.id));
+      await phone.teams.answer(await invite(team, emailOf(phone)), 'accept');
+
+      await phone.teams.leave(team.id);
+
+      expect(phone.store.get(phone.teams.list).teams).toEqual([]);
     });
   });
 });

@@ -5,6 +5,7 @@ import type { Core } from '../core';
 import type { Account } from './account';
 import type { Ownership } from './ownership';
 import { checkBackupSize, createBackup, MAX_BACKUP_BYTES } from '@shellhaul/model/backup';
+import { isFailure } from '@shellhaul/model/failure';
 import { BackupUpload } from '@shellhaul/sync/backup-upload';
 import { isOutcomeUnknown } from '@shellhaul/sync/retry-keys';
 import dayjs from 'dayjs';
@@ -50,13 +51,16 @@ export class Backups {
     document: BackupDocument,
     kind: BackupKind,
   ): Promise<BackupSummary> {
-    const upload = this.interrupted?.isOf(document, kind)
-      ? this.interrupted
-      : new BackupUpload(document, kind);
+    const resumed = this.interrupted?.isOf(document, kind) ? this.interrupted : undefined;
+    const upload = resumed ?? new BackupUpload(document, kind);
     this.interrupted = undefined;
     try {
       return await upload.send(api);
     } catch (error) {
+      // The earlier parts have expired, or were sent before a new sign-in.
+      if (resumed && isFailure(error, 'not-found')) {
+        return this.upload(api, document, kind);
+      }
       if (isOutcomeUnknown(error)) {
         this.interrupted = upload;
       }

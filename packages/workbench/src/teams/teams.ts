@@ -12,6 +12,7 @@ import { emailField } from '@shellhaul/model/api/sign-in';
 import { createdTeamSchema, inviteAnswerSchema, teamListSchema, teamNameField } from '@shellhaul/model/api/teams';
 import { parseOrFail } from '@shellhaul/model/parse';
 import { leaveWorkspace } from '@shellhaul/sync/pull';
+import { RetryKeys } from '@shellhaul/sync/retry-keys';
 import { atom } from 'jotai/vanilla';
 import { selectAtom } from 'jotai/vanilla/utils';
 import pLimit from 'p-limit';
@@ -21,6 +22,7 @@ import { z } from 'zod';
 export class Teams {
   private readonly loaded = atom<{ deviceId: string; list: TeamList } | undefined>(undefined);
   private readonly inTurn = pLimit(1);
+  private retryKeys = new RetryKeys();
 
   /** What the server last said to this sign-in. Each change here loads it again. */
   readonly list: Atom<TeamList | undefined> = atom((get) => {
@@ -64,6 +66,8 @@ export class Teams {
       const known = this.core.store.get(this.synced);
       const list = await this.call({ method: 'GET', path: '/teams', answer: teamListSchema });
       this.core.store.set(this.loaded, { deviceId, list });
+      // The list shows what became of a change, so from now on the same change is a new one.
+      this.retryKeys = new RetryKeys();
       await this.forget(known.filter(({ id }) => !list.teams.some(team => team.id === id)));
       if (list.teams.length === 0 && lentSeatUntil !== null) {
         await this.account.refresh();
@@ -84,8 +88,9 @@ export class Teams {
   /** Resolves to the team's id. */
   async create(typedName: string): Promise<string> {
     const body = { name: parseOrFail(teamNameField, typedName) };
-    const answer = createdTeamSchema;
-    const team = await this.change({ method: 'POST', path: '/teams', body, answer });
+    const request = { method: 'POST', path: '/teams', body, answer: createdTeamSchema } as const;
+    // Its key outlasts a load of the list, since nothing would refuse a second team.
+    const team = await this.reloadAfter(this.account.api().change(request));
     return team.id;
   }
 
@@ -141,9 +146,14 @@ export class Teams {
     return this.change({ method, path, body, answer: z.void() });
   }
 
+  private change<Answer>(request: ApiRequest<Answer>): Promise<Answer> {
+    const sending = this.retryKeys.send(request, retryKey => this.call({ ...request, retryKey }));
+    return this.reloadAfter(sending);
+  }
+
   /** The change's own outcome is what the user hears of, whether or not the list then loads. */
-  private async change<Answer>(request: ApiRequest<Answer>): Promise<Answer> {
-    const answer = await this.account.api().change(request).catch((error: unknown) => {
+  private async reloadAfter<Answer>(change: Promise<Answer>): Promise<Answer> {
+    const answer = await change.catch((error: unknown) => {
       // A refusal often means that the list is out of date.
       this.loadQuietly();
       throw error;
