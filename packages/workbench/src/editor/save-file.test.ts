@@ -1,5 +1,6 @@
 import { lstat, stat } from 'node:fs/promises';
 import { describe, expect, it } from 'vitest';
+import { moveHost } from '../../../../test/connect';
 import { typeOver } from '../../../../test/editor';
 import { phoneOn } from '../../../../test/editor-phone';
 import { describeWith } from '../../../../test/servers/describe-with';
@@ -53,6 +54,18 @@ describeWith(['openssh', 'accounts'], 'saving on awkward hosts', () => {
 
       expect(await host.readFile('page')).toBe('new');
       expect(await stat(host.path('page'))).toMatchObject({ uid: host.uid });
+    });
+
+    it('asks about the owner again at the host\'s new address', async () => {
+      const { host, hostId, workbench, edited } = await sftpOnly();
+      await host.writeFile('page', 'old', { owner: ROOT, mode: 0o666 });
+      const document = await edited('page');
+      const route = await moveHost(workbench, hostId, host.port);
+      await document.save({ mayChangeOwner: true });
+
+      await document.redirect(route);
+
+      expect(await document.retry()).toEqual({ kind: 'owner-would-change' });
     });
 
     it('refuses a file that it could only write into', async () => {

@@ -107,6 +107,7 @@ export class TextDocument {
 
   /** Aims the text at the host's new route, by the user's choice. A save still checks there. */
   async redirect(route: string): Promise<void> {
+    this.lastOptions = { ...this.lastOptions, mayChangeOwner: false };
     this.update({ file: { ...this.get().file, route }, canUndoSave: false });
     await this.keeper.storeNow();
   }
