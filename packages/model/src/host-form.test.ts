@@ -60,6 +60,12 @@ describe('the host form', () => {
     expect(submit({ tags: 'prod, web,,prod ,' }).data.tags).toEqual(['prod', 'web']);
   });
 
+  it('does not ask for a label when only the hostname is missing', () => {
+    const { issues } = submit({ label: '', hostname: '' }).error;
+
+    expect(new Set(issues.map(issue => issue.path[0]))).toEqual(new Set(['hostname']));
+  });
+
   it('labels a host by its hostname when no label is typed', () => {
     expect(submit({ label: '', hostname: 'example.org' }).data.label).toBe('example.org');
   });

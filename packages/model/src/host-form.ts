@@ -40,7 +40,8 @@ export function hostFormSchema(hosts: Host[], id: string = ''): z.ZodType<HostDa
     })
     .transform((form): unknown => ({
       ...sharedFromForm(form),
-      label: form.label.trim() || form.hostname.trim().slice(0, MAX_LABEL_CHARACTERS),
+      // With no hostname, only that is refused, and not the optional label too.
+      label: form.label.trim() || form.hostname.trim().slice(0, MAX_LABEL_CHARACTERS) || 'Host',
       hostname: form.hostname,
       authMethod: form.authMethod,
       ...form.authMethod === 'key' && form.keyId && { keyId: form.keyId },
