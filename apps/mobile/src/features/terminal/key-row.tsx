@@ -15,8 +15,8 @@ type Cap = NamedKey | 'Ctrl' | 'Alt' | 'Esc' | 'Tab' | '|' | '/' | '-' | '~';
 const F1_TO_F6: Cap[] = ['F1', 'F2', 'F3', 'F4', 'F5', 'F6'];
 const F7_TO_F12: Cap[] = ['F7', 'F8', 'F9', 'F10', 'F11', 'F12'];
 const TWO_LINES: Cap[][] = [
-  ['Esc', '|', '/', '-', 'Up', '~', 'PgUp', 'Home', ...F1_TO_F6],
-  ['Tab', 'Ctrl', 'Alt', 'Left', 'Down', 'Right', 'PgDn', 'End', ...F7_TO_F12],
+  ['Esc', '|', '/', 'Up', '-', '~', 'PgUp', 'Home', ...F1_TO_F6],
+  ['Tab', 'Ctrl', 'Left', 'Down', 'Right', 'Alt', 'PgDn', 'End', ...F7_TO_F12],
 ];
 const RARER_KEYS: Cap[] = ['PgUp', 'PgDn', 'Home', 'End', ...F1_TO_F6, ...F7_TO_F12];
 const ONE_LINE: Cap[][] = [

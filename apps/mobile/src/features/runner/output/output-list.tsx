@@ -6,6 +6,7 @@ import ArrowDown from 'lucide-react-native/icons/arrow-down';
 import { useEffect, useRef } from 'react';
 import { ScrollView, useWindowDimensions, View } from 'react-native';
 import { IconButton } from '../../../ui/button';
+import { useIsCramped } from '../../../ui/room';
 import { FLOATING, GUTTER_POINTS } from '../../../ui/theme';
 import { COLUMN_POINTS, OutputRow } from './output-row';
 import { useFollowing } from './use-following';
@@ -30,13 +31,13 @@ export function OutputList({ blocks, matchIndex, wraps }: OutputListProps): Reac
   const width = wraps ? '100%' : unwrappedWidth(blocks, fontScale);
   // Two matches that are a few lines apart have the same index, but not the same key.
   const matchKey = matchIndex === undefined ? undefined : blocks[matchIndex]?.key;
+  const viewOffset = useIsCramped() ? 0 : -ABOVE_MATCH_POINTS;
 
   useEffect(() => {
     if (matchIndex !== undefined) {
-      const viewOffset = -ABOVE_MATCH_POINTS;
       void listRef.current?.scrollToIndex({ index: matchIndex, viewOffset, animated: false });
     }
-  }, [matchIndex, matchKey]);
+  }, [matchIndex, matchKey, viewOffset]);
 
   return (
     <View className="flex-1">
