@@ -2,6 +2,7 @@ import type { FileAttributes, Sftp } from '@shellhaul/ssh/sftp';
 import type { SkippedEntry, WalkedEntry } from '../files/walk-tree';
 import type { Attempt } from './step';
 import type { NewEntry, TransferEntry } from './transfer';
+import { sortByName } from '@shellhaul/model/name-order';
 import { isSshFailure } from '@shellhaul/ssh/failure';
 import pLimit from 'p-limit';
 import { requireUtf8 } from '../files/remote-name';
@@ -90,7 +91,7 @@ async function listBelow(attempt: Attempt, root: TransferEntry): Promise<NewEntr
       unnamed.push({ ...below(each.relativePath), ...asUnlisted(each) });
     }
   }
-  return [...listed.values(), ...unnamed];
+  return sortByName([...listed.values(), ...unnamed], entry => entry.label);
 }
 
 /** A phone has no links, so one to a file arrives as that file. One to a folder might loop. */

@@ -1,6 +1,7 @@
 import type { Attempt } from './step';
 import type { NewEntry, TransferEntry } from './transfer';
 import { stopIfAborted } from '@shellhaul/model/cancellation';
+import { sortByName } from '@shellhaul/model/name-order';
 import { joinPath } from '../files/remote-path';
 import { inside } from './device-files';
 import { goneFromPhone, tooManyEntries } from './failures';
@@ -38,6 +39,6 @@ export async function listOnPhone(attempt: Attempt, entry: TransferEntry): Promi
   if (attributes.kind === 'folder') {
     await listBelow(entry);
   }
-  ledger.add(listed);
+  ledger.add(sortByName(listed, each => each.label));
   ledger.updateEntry(entry.position, attributes);
 }
