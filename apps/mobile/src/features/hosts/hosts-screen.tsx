@@ -11,6 +11,7 @@ import { EmptyState, NoMatches } from '../../ui/empty-state';
 import { MenuButton } from '../../ui/menu';
 import { ScrollArea, TabScreen, Toolbar } from '../../ui/screen';
 import { SearchBox } from '../../ui/search-box';
+import { SyncOffNotice } from '../sync/sync-off-notice';
 import { HostRow } from './host-row';
 import { useSortedHosts } from './use-hosts';
 
@@ -60,6 +61,7 @@ function HostList({ hosts }: { hosts: Host[] }): ReactNode {
 function NoHosts(): ReactNode {
   return (
     <ScrollArea>
+      <SyncOffNotice />
       <EmptyState
         icon={Server}
         title="Add your first host"

@@ -4,6 +4,7 @@ import Merge from 'lucide-react-native/icons/merge';
 import Replace from 'lucide-react-native/icons/replace';
 import { useWorkbench } from '../../app-context';
 import { useDialogs } from '../../ui/dialogs/dialogs';
+import { useIfStillHere } from '../../ui/use-if-still-here';
 
 interface SyncActions {
   /** Asks first if the library is another account's. Resolves to whether uploading may go on. */
@@ -14,6 +15,7 @@ interface SyncActions {
 export function useSyncActions(): SyncActions {
   const { account, connections, library, ownership, store, sync } = useWorkbench();
   const dialogs = useDialogs();
+  const ifStillHere = useIfStillHere();
 
   async function mayUpload(): Promise<boolean> {
     const owner = store.get(ownership.otherOwner);
@@ -54,7 +56,7 @@ export function useSyncActions(): SyncActions {
     // A failure shows in sync's status, and sync tries again by itself.
     await Promise.allSettled([sync.now()]);
     if (store.get(connections.hostsNeedingCredentials).some(host => !ownHostIds.has(host.id))) {
-      router.navigate('/sync/finish-setup');
+      ifStillHere(() => router.navigate('/sync/finish-setup'));
     }
   }
 
