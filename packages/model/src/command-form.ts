@@ -1,5 +1,6 @@
 import type { RunOptions, SavedCommandData } from './saved-command';
 import { z } from 'zod';
+import { withSuffix } from './fields';
 import { keepUntouched } from './merge-form';
 import { findVariables } from './placeholders';
 import { MAX_TITLE_CHARACTERS, MAX_VARIABLES, runOptionsSchema, savedCommandSchema } from './saved-command';
@@ -34,8 +35,7 @@ export function commandToForm(command: Partial<SavedCommandData>): CommandForm {
 }
 
 export function titleOfCopy(title: string): string {
-  const suffix = ' copy';
-  return title.slice(0, MAX_TITLE_CHARACTERS - suffix.length) + suffix;
+  return withSuffix(title, ' copy', MAX_TITLE_CHARACTERS);
 }
 
 /** The options of a saved command that are not at their default. */

@@ -30,6 +30,11 @@ export function requiredLineField(
   return lineField(name, maxCharacters).refine(line => line !== '', `${name} is required`);
 }
 
+/** Shortens `text` so that `suffix` fits too, and leaves no half of an emoji at the cut. */
+export function withSuffix(text: string, suffix: string, maxCharacters: number): string {
+  return text.slice(0, maxCharacters - suffix.length).replace(UNSTORABLE_CHARACTER, '') + suffix;
+}
+
 export const idField = z.uuid();
 export const timeField = z.iso.datetime();
 export const portField = z.int(PORT_MESSAGE).min(1, PORT_MESSAGE).max(65_535, PORT_MESSAGE);

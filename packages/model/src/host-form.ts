@@ -3,7 +3,7 @@ import type { Hop } from './jump-chain';
 import type { Host } from './records';
 import { z } from 'zod';
 import { describeError } from './failure';
-import { DEFAULT_SSH_PORT, MAX_LABEL_CHARACTERS } from './fields';
+import { DEFAULT_SSH_PORT, MAX_LABEL_CHARACTERS, withSuffix } from './fields';
 import { hostSchema, hostTemplateSchema } from './host';
 import { jumpChain } from './jump-chain';
 import { parseDestination, parseSshTarget } from './ssh-target';
@@ -87,11 +87,7 @@ export function fieldsFromAddress(text: string, hosts: Host[]): Partial<HostForm
 
 /** The label for a copy of something called `label`. */
 export function labelOfCopy(label: string): string {
-  return labelWithSuffix(label, ' copy');
-}
-
-export function labelWithSuffix(label: string, suffix: string): string {
-  return label.slice(0, MAX_LABEL_CHARACTERS - suffix.length) + suffix;
+  return withSuffix(label, ' copy', MAX_LABEL_CHARACTERS);
 }
 
 /** Empty text is the usual port. Text that is not digits gives a number that no schema takes. */

@@ -2,7 +2,7 @@ import type { Hop } from '../jump-chain';
 import type { Stop } from './route';
 import { v5 as uuidFromName } from 'uuid';
 import { isFailure } from '../failure';
-import { labelWithSuffix } from '../host-form';
+import { MAX_LABEL_CHARACTERS, withSuffix } from '../fields';
 import { addressOf } from '../host-list';
 import { jumpChain } from '../jump-chain';
 
@@ -67,7 +67,9 @@ export class HostPlanner {
   /** The config's own host for a jump, or else a new one whose label is none of theirs. */
   private entryFor(jump: Stop): Stop {
     const { label } = jump.data;
-    const distinct = this.names.has(label) ? labelWithSuffix(label, ' (jump)') : label;
+    const distinct = this.names.has(label)
+      ? withSuffix(label, ' (jump)', MAX_LABEL_CHARACTERS)
+      : label;
     return this.namedByRoute.get(routeOf(jump))
       ?? { ...jump, data: { ...jump.data, label: distinct } };
   }
