@@ -1,5 +1,5 @@
 import { variableEdits } from '@shellhaul/model/variable-form';
-import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 import { addHost } from '../../../../../test/connect';
 import { commandData, hostData } from '../../../../../test/samples';
 import { launchApp, pickFromMenu, press, type } from '../../../../../test/screens/render-app';
@@ -101,8 +101,8 @@ describe('the Composer', () => {
     expect(screen.getByText('A variable or host has changed')).toBeOnTheScreen();
     await press('Run in Runner');
 
-    const { runner, store } = workbench;
-    await waitFor(() => expect(store.get(runner.all)).toMatchObject([{ commandText: 'head -50' }]));
+    await screen.findByRole('button', { name: 'Run again' });
+    expect(workbench.store.get(workbench.runner.all)).toMatchObject([{ commandText: 'head -50' }]);
   });
 
   it('hides a secret value in review until asked', async () => {
