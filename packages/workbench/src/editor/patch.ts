@@ -13,7 +13,7 @@ export interface Gap extends ByteRange {
   sentBefore: number;
 }
 
-/** A new version as the old one's first `head` and last `tail` bytes, around `sent` and its gaps. */
+/** The old version's first `head` and last `tail` bytes, around `sent` and its gaps. */
 export interface Patch {
   head: number;
   tail: number;
