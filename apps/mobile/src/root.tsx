@@ -6,11 +6,12 @@ import { describeError } from '@shellhaul/model/failure';
 import { ExpoRoot } from 'expo-router';
 import DatabaseZap from 'lucide-react-native/icons/database-zap';
 import { useEffect, useState } from 'react';
-import { View } from 'react-native';
+import { useColorScheme, View } from 'react-native';
 import { AppProvider } from './app-context';
 import { WipeContext } from './features/account/use-wipe-phone';
 import { Button } from './ui/button';
 import { EmptyState } from './ui/empty-state';
+import { SchemeContext } from './ui/theme';
 import '../global.css';
 
 const routes = require.context('./app');
@@ -25,7 +26,16 @@ interface RootProps {
   workbench: AppWorkbench;
 }
 
-export function Root({ services, workbench }: RootProps): ReactNode {
+export function Root(props: RootProps): ReactNode {
+  return <SystemScheme><App {...props} /></SystemScheme>;
+}
+
+function SystemScheme({ children }: { children: ReactNode }): ReactNode {
+  const scheme = useColorScheme() === 'dark' ? 'dark' : 'light';
+  return <SchemeContext value={scheme}>{children}</SchemeContext>;
+}
+
+function App({ services, workbench }: RootProps): ReactNode {
   const [startup, setStartup] = useState<Startup>({ kind: 'opening' });
 
   useEffect(() => {
