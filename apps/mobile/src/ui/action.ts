@@ -8,6 +8,9 @@ export const FailureContext = createContext<(error: unknown) => void>((error) =>
   throw error;
 });
 
+/** Whether a sheet lies over this part of the app. The dialog host provides it. */
+export const CoveredContext = createContext(false);
+
 /** Returns the function that starts an action and shows its failure. */
 export function useAttempt(): (action: Action) => void {
   const showFailure = use(FailureContext);
@@ -43,5 +46,6 @@ export function useSingleAttempt(): { attempt: (action: Action) => void; busy: b
     }
   }
 
-  return { attempt, busy };
+  // Under a sheet, the work waits for the user and not the user for the work.
+  return { attempt, busy: busy && !use(CoveredContext) };
 }

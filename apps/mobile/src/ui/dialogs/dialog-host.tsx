@@ -7,7 +7,7 @@ import { Pressable, View } from 'react-native';
 import { KeyboardAvoidingView, useKeyboardState } from 'react-native-keyboard-controller';
 import Animated, { FadeInDown } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { FailureContext } from '../action';
+import { CoveredContext, FailureContext } from '../action';
 import { useBackButton } from '../back-button';
 import { GUTTER_POINTS } from '../theme';
 import { useDialogs } from './dialogs';
@@ -40,7 +40,9 @@ export function DialogHost({ children, overlay, takeFailure }: DialogHostProps):
 
   return (
     <FailureContext value={showFailure}>
-      <View aria-hidden={open.length > 0} collapsable={false} className="flex-1">{children}</View>
+      <View aria-hidden={open.length > 0} collapsable={false} className="flex-1">
+        <CoveredContext value={open.length > 0}>{children}</CoveredContext>
+      </View>
       {open.map(dialog => (
         <SheetFrame key={dialog.id} dialog={dialog} shown={dialog === open.at(-1)} />
       ))}
