@@ -1,8 +1,9 @@
 import { router, useNavigation } from 'expo-router';
 import { usePreventRemove } from 'expo-router/react-navigation';
-import { useRef } from 'react';
+import { useState } from 'react';
 import { useAttempt } from './action';
 import { useDialogs } from './dialogs/dialogs';
+import { useIfStillHere } from './use-if-still-here';
 
 /** Goes back, or home from a screen that a link opened directly. */
 export function goBack(): void {
@@ -15,29 +16,30 @@ export function goBack(): void {
 
 /**
  * Asks before the screen closes with unsaved changes. Returns the function that closes it without
- * asking, for after a save.
+ * asking, for after a save. That also withdraws a question which was asked during the save.
  */
 export function useDiscardGuard(unsaved: boolean): (leave?: () => void) => void {
   const dialogs = useDialogs();
   const attempt = useAttempt();
   const navigation = useNavigation();
-  const savedRef = useRef(false);
+  const ifStillHere = useIfStillHere();
+  const [saved] = useState(() => new AbortController());
 
   usePreventRemove(unsaved, ({ data }) => attempt(async () => {
-    const mayLeave = savedRef.current || await dialogs.confirm({
+    const mayLeave = saved.signal.aborted || await dialogs.confirm({
       title: 'Discard your changes?',
       message: 'What you typed here has not been saved.',
       confirmLabel: 'Discard',
       cancelLabel: 'Keep editing',
       destructive: true,
-    });
+    }, { signal: saved.signal });
     if (mayLeave) {
       navigation.dispatch(data.action);
     }
   }));
 
   return (leave = goBack) => {
-    savedRef.current = true;
-    leave();
+    saved.abort();
+    ifStillHere(leave);
   };
 }

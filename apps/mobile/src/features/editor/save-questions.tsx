@@ -17,7 +17,10 @@ export interface SaveQuestions {
   ownerWouldChange: () => Promise<'change-owner' | 'save-as' | undefined>;
   reload: () => Promise<boolean>;
   undoSave: () => Promise<boolean>;
-  leaving: (saveLabel: string) => Promise<'save' | 'keep' | 'discard' | undefined>;
+  leaving: (
+    saveLabel: string,
+    signal: AbortSignal,
+  ) => Promise<'save' | 'keep' | 'discard' | undefined>;
 }
 
 export function saveQuestions(dialogs: Dialogs, names: FileNames): SaveQuestions {
@@ -59,13 +62,13 @@ export function saveQuestions(dialogs: Dialogs, names: FileNames): SaveQuestions
         + 'save back.',
       confirmLabel: 'Undo save',
     }),
-    leaving: saveLabel => dialogs.choose({
+    leaving: (saveLabel, signal) => dialogs.choose({
       title: `“${name}” has unsaved edits`,
       choices: [
         { value: 'save', label: saveLabel, detail: `Write them to ${host}`, icon: Save },
         { value: 'keep', label: 'Keep for later', detail: 'Listed under Jobs', icon: Smartphone },
         { value: 'discard', label: 'Discard edits', icon: Trash, destructive: true },
       ] as const,
-    }),
+    }, { signal }),
   };
 }

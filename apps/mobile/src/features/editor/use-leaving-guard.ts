@@ -16,13 +16,17 @@ export function useLeavingGuard(document: TextDocument, names: FileNames, saving
   const ask = saveQuestions(useDialogs(), names);
 
   usePreventRemove(useAtomValue(document.isDirty), ({ data }) => attempt(async () => {
-    const answer = await ask.leaving(saving.saveLabel);
+    // A save that is under way may settle the question.
+    const saved = new AbortController();
+    const stopWatching = store.sub(document.isDirty, () => saved.abort());
+    const answer = await ask.leaving(saving.saveLabel, saved.signal);
+    stopWatching();
     if (answer === 'save') {
       await saving.save();
     } else if (answer === 'discard') {
       await document.reset();
     }
-    if (answer === 'keep' || (answer && !store.get(document.isDirty))) {
+    if (answer === 'keep' || !store.get(document.isDirty)) {
       navigation.dispatch(data.action);
     }
   }));

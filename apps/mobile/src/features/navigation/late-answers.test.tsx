@@ -43,3 +43,42 @@ describe('a slow answer from the server', () => {
     expect(screen.getByText('No keys yet')).toBeOnTheScreen();
   });
 });
+
+/** Resolves to the function that lets the save end. */
+async function goBackDuringSave() {
+  const { workbench, show } = await launchApp();
+  await show('/variables');
+  await act(async () => router.push('/variables/new'));
+  await type('Name', 'LINES');
+  await type('Value', '200');
+  let finish;
+  jest.spyOn(workbench.library, 'write').mockReturnValue(new Promise((resolve) => {
+    finish = resolve;
+  }));
+  await press('Save');
+  await act(async () => router.back());
+  await screen.findByText('Discard your changes?');
+  return async () => {
+    await act(async () => finish());
+    await screen.findByText('Variable saved');
+  };
+}
+
+describe('a save that ends after Back was tapped', () => {
+  it('withdraws the question about discarding', async () => {
+    const letSaveEnd = await goBackDuringSave();
+
+    await letSaveEnd();
+
+    expect(screen.queryByText('Discard your changes?')).not.toBeOnTheScreen();
+  });
+
+  it('does not go back a second time', async () => {
+    const letSaveEnd = await goBackDuringSave();
+    await press('Discard');
+
+    await letSaveEnd();
+
+    expect(screen.getByText(/^No variables/)).toBeOnTheScreen();
+  });
+});

@@ -20,8 +20,11 @@ export interface Dialogs {
     options?: DialogOptions,
   ) => Promise<Result | undefined>;
   tell: (title: string, message: string) => Promise<void>;
-  confirm: (request: ConfirmRequest) => Promise<boolean>;
-  choose: <Value>(request: ChoiceRequest<Value>) => Promise<Value | undefined>;
+  confirm: (request: ConfirmRequest, options?: DialogOptions) => Promise<boolean>;
+  choose: <Value>(
+    request: ChoiceRequest<Value>,
+    options?: DialogOptions,
+  ) => Promise<Value | undefined>;
   /** Resolves to what the request's `submit` made of the text. */
   askText: <Result>(request: TextRequest<Result>) => Promise<Result | undefined>;
 }
@@ -38,11 +41,15 @@ function createDialogs(store: Store): Dialogs {
     tell: (title, message) => show(close => (
       <Sheet title={title} message={message} footer={<Button label="OK" onPress={close} />} />
     )),
-    confirm: async (request) => {
-      const answer = await show<boolean>(close => <ConfirmSheet {...request} onClose={close} />);
+    confirm: async (request, options) => {
+      const answer = await show<boolean>(
+        close => <ConfirmSheet {...request} onClose={close} />,
+        options,
+      );
       return answer ?? false;
     },
-    choose: request => show(close => <ChoiceSheet {...request} onClose={close} />),
+    choose: (request, options) =>
+      show(close => <ChoiceSheet {...request} onClose={close} />, options),
     askText: request =>
       show(close => <TextSheet {...request} onClose={close} />, { closesOnBackdrop: false }),
   };
