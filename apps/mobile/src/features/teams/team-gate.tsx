@@ -8,6 +8,7 @@ import { EmptyState } from '../../ui/empty-state';
 import { goBack } from '../../ui/leaving';
 import { NotLoaded } from '../../ui/not-loaded';
 import { ScrollScreen } from '../../ui/screen';
+import { LoadingState } from '../../ui/spinner';
 import { AccountGate } from '../account/account-gate';
 import { useTeamList } from './use-teams';
 
@@ -16,6 +17,8 @@ export const TEAM_PURPOSE = 'A team shares commands and host templates, while ev
 
 interface TeamGateProps {
   title: string;
+  /** The user is leaving or deleting the team, so its absence is no news. */
+  isLeaving?: boolean;
   children: (team: Team, loading: Loading) => ReactNode;
 }
 
@@ -28,12 +31,15 @@ export function TeamGate(props: TeamGateProps): ReactNode {
   );
 }
 
-function FoundTeam({ title, children }: TeamGateProps): ReactNode {
+function FoundTeam({ title, isLeaving, children }: TeamGateProps): ReactNode {
   const { id } = useLocalSearchParams<{ id: string }>();
   const [list, loading] = useTeamList();
   const team = list?.teams.find(each => each.id === id);
   if (team) {
     return children(team, loading);
+  }
+  if (isLeaving) {
+    return <ScrollScreen title={title}><LoadingState message="Leaving the team…" /></ScrollScreen>;
   }
   return (
     <ScrollScreen title={title}>

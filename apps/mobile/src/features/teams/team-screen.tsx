@@ -11,6 +11,7 @@ import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import ScrollText from 'lucide-react-native/icons/scroll-text';
 import Trash from 'lucide-react-native/icons/trash';
 import UserPlus from 'lucide-react-native/icons/user-plus';
+import { useState } from 'react';
 import { View } from 'react-native';
 import { Button, IconButton } from '../../ui/button';
 import { Section } from '../../ui/card';
@@ -25,15 +26,22 @@ import { StaleNotice, SyncOffNotice } from './team-notices';
 import { useTeamActions } from './use-team-actions';
 
 export function TeamScreen(): ReactNode {
+  const [isLeaving, setIsLeaving] = useState(false);
   return (
-    <TeamGate title="Team">
-      {(team, loading) => <TeamDetail team={team} loading={loading} />}
+    <TeamGate title="Team" isLeaving={isLeaving}>
+      {(team, loading) => <TeamDetail team={team} loading={loading} onLeaving={setIsLeaving} />}
     </TeamGate>
   );
 }
 
-function TeamDetail({ team, loading }: { team: Team; loading: Loading }): ReactNode {
-  const actions = useTeamActions(team);
+interface TeamDetailProps {
+  team: Team;
+  loading: Loading;
+  onLeaving: (isLeaving: boolean) => void;
+}
+
+function TeamDetail({ team, loading, onLeaving }: TeamDetailProps): ReactNode {
+  const actions = useTeamActions(team, onLeaving);
   const manages = isManager(team.role);
   const owns = team.role === 'owner';
   return (

@@ -1,8 +1,9 @@
 import { randomUUID } from 'node:crypto';
-import { expect, it } from '@jest/globals';
-import { screen } from '@testing-library/react-native';
+import { expect, it, jest } from '@jest/globals';
+import { act, screen } from '@testing-library/react-native';
 import { commandData } from '../../../../../test/samples';
 import { launchApp, pickFromMenu, press } from '../../../../../test/screens/render-app';
+import { launchWithServer } from '../../../../../test/screens/with-server';
 
 async function launchInTeamAs(role) {
   const app = await launchApp();
@@ -38,4 +39,20 @@ it('gives a member a copy of a shared command', async () => {
   await screen.findByText('Copied to your library');
   expect(commandsOf(workbench))
     .toMatchObject([{ workspaceId }, { workspaceId: 'personal', data: { shared: false } }]);
+});
+
+it('does not tell a user who is leaving that they are not in the team', async () => {
+  const team = { id: randomUUID(), name: 'Ops', role: 'member', seats: 5, seatsUsed: 2 };
+  const list = { teams: [{ ...team, members: [], invitations: [] }], invitations: [] };
+  const { workbench, show, signIn } = await launchWithServer({ '/teams': list });
+  jest.spyOn(workbench.teams, 'leave').mockReturnValue(new Promise(() => {}));
+  await signIn();
+  await show(`/teams/${team.id}`);
+  await press('Leave team');
+  await press('Leave');
+
+  list.teams = [];
+  await act(() => workbench.teams.load());
+
+  expect(screen.getByText('Leaving the team…')).toBeOnTheScreen();
 });

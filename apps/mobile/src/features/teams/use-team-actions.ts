@@ -8,7 +8,7 @@ import { useIfStillHere } from '../../ui/use-if-still-here';
 
 type TeamActions = Record<'invite' | 'rename' | 'leave' | 'remove', () => Promise<void>>;
 
-export function useTeamActions(team: Team): TeamActions {
+export function useTeamActions(team: Team, onLeaving: (isLeaving: boolean) => void): TeamActions {
   const { teams } = useWorkbench();
   const dialogs = useDialogs();
   const toast = useToast();
@@ -41,6 +41,16 @@ export function useTeamActions(team: Team): TeamActions {
     });
   }
 
+  async function closeAfter(departure: Promise<void>, outcome: string): Promise<void> {
+    onLeaving(true);
+    await departure.catch((error: unknown) => {
+      onLeaving(false);
+      throw error;
+    });
+    toast(outcome);
+    ifStillHere(() => router.dismissTo('/teams'));
+  }
+
   async function leave(): Promise<void> {
     const confirmed = await dialogs.confirm({
       title: `Leave ${team.name}?`,
@@ -50,17 +60,13 @@ export function useTeamActions(team: Team): TeamActions {
       destructive: true,
     });
     if (confirmed) {
-      await teams.leave(team.id);
-      toast(`You left ${team.name}`);
-      ifStillHere(() => router.dismissTo('/teams'));
+      await closeAfter(teams.leave(team.id), `You left ${team.name}`);
     }
   }
 
   async function deleteIfNamed(typed: string): Promise<void> {
     requireTyped(team.name, typed);
-    await teams.delete(team.id);
-    toast('Team deleted');
-    ifStillHere(() => router.dismissTo('/teams'));
+    await closeAfter(teams.delete(team.id), 'Team deleted');
   }
 
   async function remove(): Promise<void> {
