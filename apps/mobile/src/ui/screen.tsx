@@ -105,8 +105,8 @@ export function Footer({ children }: { children: ReactNode }): ReactNode {
   const keyboardOpen = useKeyboardState(keyboard => keyboard.isVisible);
   const paddingBottom = keyboardOpen ? 10 : Math.max(bottom, 10);
   return (
-    <View className="gap-2 border-t border-rule bg-page px-4 pt-2.5" style={{ paddingBottom }}>
-      {children}
+    <View className="border-t border-rule bg-page px-4 pt-2.5" style={{ paddingBottom }}>
+      <View className="w-full max-w-lg gap-2 self-center">{children}</View>
     </View>
   );
 }

@@ -11,6 +11,7 @@ import { Button } from './button';
 import { classes } from './classes';
 import { feelSuccess } from './haptics';
 import { Icon } from './icon';
+import { useIsTextLarge } from './room';
 import { Text } from './text';
 import { FLOATING } from './theme';
 
@@ -45,6 +46,7 @@ export function useToast(): (message: string, options?: ToastOptions) => void {
 export function ToastHost(): ReactNode {
   const [toast, setToast] = useAtom(toastAtom);
   const { top, left, right } = useSafeAreaInsets();
+  const isTextLarge = useIsTextLarge();
   const { tone = 'ok', action, brief = tone === 'ok' && !action } = toast ?? {};
   const shownMs = brief ? BRIEF_MS : LONG_MS;
 
@@ -66,18 +68,23 @@ export function ToastHost(): ReactNode {
     >
       <View
         role="status"
-        className="min-h-12 max-w-full flex-row items-center rounded-3xl bg-float pl-4"
+        className={classes(
+          'max-w-full rounded-3xl bg-float',
+          isTextLarge ? 'items-end' : 'flex-row items-center',
+        )}
         style={FLOATING}
       >
-        <Icon icon={ICONS[tone]} tone={tone} size={18} />
-        <Text
-          variant={action ? 'detail' : 'body'}
-          tone="ink"
-          maxFontSizeMultiplier={1.3}
-          className={classes('shrink py-3 pl-2.5', !action && 'pr-4')}
-        >
-          {toast.message}
-        </Text>
+        <View className="min-h-12 max-w-full shrink flex-row items-center pl-4">
+          <Icon icon={ICONS[tone]} tone={tone} size={18} />
+          <Text
+            variant={action || isTextLarge ? 'detail' : 'body'}
+            tone="ink"
+            maxFontSizeMultiplier={1.3}
+            className={classes('shrink py-3 pl-2.5', (!action || isTextLarge) && 'pr-4')}
+          >
+            {toast.message}
+          </Text>
+        </View>
         {action && (
           <Button
             variant="plain"

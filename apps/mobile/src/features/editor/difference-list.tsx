@@ -52,7 +52,7 @@ function Line({ row }: { row: DifferenceRow }): ReactNode {
       <Text mono variant="detail" tone={tone} className="min-w-10 shrink-0 text-right">
         {row.line} {sign}
       </Text>
-      <Text mono variant="detail" tone="ink" className="flex-1">{text}</Text>
+      <Text mono variant="detail" tone="ink" className="min-w-0 flex-1">{text}</Text>
     </View>
   );
 }

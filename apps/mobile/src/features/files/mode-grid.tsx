@@ -9,6 +9,9 @@ import { classes } from '../../ui/classes';
 import { Icon } from '../../ui/icon';
 import { Text } from '../../ui/text';
 
+/** Above this, a word no longer fits its quarter of a small phone. */
+const MAX_TEXT_SCALE = 1.2;
+
 const WHO = [
   { who: 'Owner', shift: 6 },
   { who: 'Group', shift: 3 },
@@ -58,7 +61,15 @@ function Headings({ names }: { names: string[] }): ReactNode {
     <View aria-hidden className="flex-row border-t border-rule pl-4 pr-1 pt-2.5">
       <View className="flex-1" />
       {names.map(name => (
-        <Text key={name} variant="detail" tone="faint" className="flex-1 text-center">{name}</Text>
+        <Text
+          key={name}
+          variant="detail"
+          tone="faint"
+          maxFontSizeMultiplier={MAX_TEXT_SCALE}
+          className="flex-1 text-center"
+        >
+          {name}
+        </Text>
       ))}
     </View>
   );
@@ -67,7 +78,7 @@ function Headings({ names }: { names: string[] }): ReactNode {
 function Line({ name, children }: { name: string; children: ReactNode }): ReactNode {
   return (
     <View className="flex-row items-center pl-4 pr-1">
-      <Text aria-hidden className="flex-1">{name}</Text>
+      <Text aria-hidden maxFontSizeMultiplier={MAX_TEXT_SCALE} className="flex-1">{name}</Text>
       {children}
     </View>
   );

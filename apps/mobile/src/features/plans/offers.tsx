@@ -68,8 +68,8 @@ function Offer({ title, term, features, badge, children }: OfferProps): ReactNod
   const { canPurchase } = useWorkbench().plans.billing;
   return (
     <Card padded>
-      <View className="flex-row items-start gap-2">
-        <View className="flex-1">
+      <View className="flex-row flex-wrap items-start gap-2">
+        <View className="max-w-full grow">
           <Text role="heading" variant="heading">{title}</Text>
           <Text variant="detail">{term}</Text>
         </View>
