@@ -23,7 +23,7 @@ async function showFile(content: string | Uint8Array, mode = 0o644) {
   host.disk.writeFile(PATH, content, { mode });
   const file = await openLoaded(workbench, { hostId: await addHost(workbench, host), path: PATH });
   await show(`/editor/${file.id}`);
-  return { ...workbench, device };
+  return { ...workbench, device, file };
 }
 
 async function webView() {
@@ -90,6 +90,18 @@ it('asks before leaving unsaved edits, and discards them on request', async () =
 
   await screen.findByRole('heading', { name: 'Hosts' });
   expect(store.get(editor.drafts)).toEqual([]);
+});
+
+it('leaves without an answer once the edits in question are saved', async () => {
+  const { file } = await showFile('workers = 2');
+  await typeAtStart('# ');
+  await act(async () => router.back());
+  await screen.findByText(/has unsaved edits/);
+
+  await act(() => file.document.save({}));
+
+  expect(screen.queryByText(/has unsaved edits/)).not.toBeOnTheScreen();
+  expect(screen.getByRole('heading', { name: 'Hosts' })).toBeOnTheScreen();
 });
 
 it('shows a file that is not UTF-8 only once Latin-1 is chosen', async () => {
