@@ -1,6 +1,7 @@
 import type { ReactNode, Ref } from 'react';
 import type { TextInputProps } from 'react-native';
 import { undoSmartPunctuation } from '@shellhaul/model/smart-punctuation';
+import { useRef } from 'react';
 import { Platform, TextInput } from 'react-native';
 import { usePalette } from './theme';
 
@@ -14,12 +15,15 @@ export const UNCORRECTED: TextInputProps = {
 
 /**
  * What every field is typed in. React Native can turn iOS's smart punctuation off only by asking
- * for the ASCII keyboard, which types no other script, so it is undone here instead.
+ * for the ASCII keyboard, which types no other script, so it is undone here instead. Prose,
+ * passwords and pasted text stay as they come.
  */
 export function Input(props: TextInputProps & { ref?: Ref<TextInput> }): ReactNode {
-  const { value = '', secureTextEntry, onChangeText } = props;
+  const { value = '', autoCorrect = true, secureTextEntry, onChangeText, onKeyPress } = props;
   const palette = usePalette();
-  const isSmart = Platform.OS === 'ios' && !secureTextEntry;
+  const wantsPlain = Platform.OS === 'ios' && !autoCorrect && !secureTextEntry;
+  // iOS reports a key before each change, except a paste.
+  const wasKeyRef = useRef(false);
   return (
     <TextInput
       placeholderTextColor={palette.faint}
@@ -27,7 +31,14 @@ export function Input(props: TextInputProps & { ref?: Ref<TextInput> }): ReactNo
       // In landscape, Android would cover the label, the error and the matches with its own editor.
       disableFullscreenUI
       {...props}
-      onChangeText={text => onChangeText?.(isSmart ? undoSmartPunctuation(value, text) : text)}
+      onKeyPress={(event) => {
+        wasKeyRef.current = true;
+        onKeyPress?.(event);
+      }}
+      onChangeText={(text) => {
+        onChangeText?.(wantsPlain && wasKeyRef.current ? undoSmartPunctuation(value, text) : text);
+        wasKeyRef.current = false;
+      }}
     />
   );
 }
