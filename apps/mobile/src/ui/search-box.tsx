@@ -1,10 +1,12 @@
 import type { ReactNode } from 'react';
 import Search from 'lucide-react-native/icons/search';
 import X from 'lucide-react-native/icons/x';
+import { use, useRef } from 'react';
 import { View } from 'react-native';
 import { IconButton } from './button';
 import { Icon } from './icon';
 import { Input, UNCORRECTED } from './input';
+import { KeepInViewContext } from './keep-in-view';
 
 interface SearchBoxProps {
   /** Also the placeholder, such as "Search hosts". */
@@ -17,8 +19,13 @@ interface SearchBoxProps {
 
 export function SearchBox(props: SearchBoxProps): ReactNode {
   const { label, value, onChange, onSubmit, autoFocus } = props;
+  const boxRef = useRef<View>(null);
+  const keepInView = use(KeepInViewContext);
   return (
-    <View className="flex-row items-center gap-2 rounded-full border border-rule/60 bg-card pl-4">
+    <View
+      ref={boxRef}
+      className="flex-row items-center gap-2 rounded-full border border-rule/60 bg-card pl-4"
+    >
       <Icon icon={Search} tone="faint" size={18} />
       <Input
         {...UNCORRECTED}
@@ -28,6 +35,7 @@ export function SearchBox(props: SearchBoxProps): ReactNode {
         enterKeyHint="search"
         autoFocus={autoFocus}
         value={value}
+        onFocus={() => keepInView(boxRef)}
         onChangeText={onChange}
         onSubmitEditing={onSubmit}
         className="min-h-11 min-w-0 flex-1 py-0 text-[15px] text-ink"

@@ -1,9 +1,10 @@
 import type { ReactNode } from 'react';
 import type { TextInputProps } from 'react-native';
-import { useState } from 'react';
+import { use, useRef, useState } from 'react';
 import { View } from 'react-native';
 import { classes } from './classes';
 import { Input, UNCORRECTED } from './input';
+import { KeepInViewContext } from './keep-in-view';
 import { Text } from './text';
 import { MONOSPACE } from './theme';
 
@@ -22,6 +23,8 @@ const KINDS = {
 
 export interface FieldFrameProps {
   label: string;
+  /** For a field whose placeholder names it, where there is no room for more. */
+  hidesLabel?: boolean;
   hint?: string;
   error?: string;
 }
@@ -31,42 +34,47 @@ export interface TextFieldProps extends FieldFrameProps, Omit<TextInputProps, 's
 }
 
 export function TextField(props: TextFieldProps): ReactNode {
-  const { label, hint, error, kind = 'text', className, ...input } = props;
+  const { label, hidesLabel, hint, error, kind = 'text', className, ...input } = props;
   const [focused, setFocused] = useState(false);
+  const frameRef = useRef<View>(null);
+  const keepInView = use(KeepInViewContext);
   return (
-    <FieldFrame label={label} hint={hint} error={error}>
-      <Input
-        aria-label={label}
-        textAlignVertical={input.multiline ? 'top' : 'center'}
-        {...KINDS[kind]}
-        {...input}
-        onFocus={(event) => {
-          setFocused(true);
-          input.onFocus?.(event);
-        }}
-        onBlur={(event) => {
-          setFocused(false);
-          input.onBlur?.(event);
-        }}
-        style={kind === 'code' && MONOSPACE}
-        className={classes(
-          'min-h-12 rounded-xl border border-outline bg-card px-3 py-2.5 text-[15px] text-ink',
-          input.multiline && 'max-h-56 min-h-28',
-          focused && 'border-accent',
-          error !== undefined && 'border-danger',
-          className,
-        )}
-      />
-    </FieldFrame>
+    <View ref={frameRef} onLayout={() => focused && keepInView(frameRef)}>
+      <FieldFrame label={label} hidesLabel={hidesLabel} hint={hint} error={error}>
+        <Input
+          aria-label={label}
+          textAlignVertical={input.multiline ? 'top' : 'center'}
+          {...KINDS[kind]}
+          {...input}
+          onFocus={(event) => {
+            setFocused(true);
+            keepInView(frameRef);
+            input.onFocus?.(event);
+          }}
+          onBlur={(event) => {
+            setFocused(false);
+            input.onBlur?.(event);
+          }}
+          style={kind === 'code' && MONOSPACE}
+          className={classes(
+            'min-h-12 rounded-xl border border-outline bg-card px-3 py-2.5 text-[15px] text-ink',
+            input.multiline && 'max-h-56 min-h-28',
+            focused && 'border-accent',
+            error !== undefined && 'border-danger',
+            className,
+          )}
+        />
+      </FieldFrame>
+    </View>
   );
 }
 
 /** A control with its label above, and its error or hint below. */
 export function FieldFrame(props: FieldFrameProps & { children: ReactNode }): ReactNode {
-  const { label, hint, error, children } = props;
+  const { label, hidesLabel, hint, error, children } = props;
   return (
     <View className="gap-1.5">
-      <Text variant="detail" className="font-medium">{label}</Text>
+      {!hidesLabel && <Text variant="detail" className="font-medium">{label}</Text>}
       {children}
       {error !== undefined && (
         <Text

@@ -4,7 +4,7 @@ import type { MenuItem } from '../../ui/menu';
 import { router } from 'expo-router';
 import { useWorkbench } from '../../app-context';
 import { useDialogs } from '../../ui/dialogs/dialogs';
-import { Screen } from '../../ui/screen';
+import { SearchableScreen } from '../../ui/searchable-screen';
 import { useToast } from '../../ui/toast';
 import { useSharing } from '../teams/use-sharing';
 import { CommandList } from './command-list';
@@ -56,9 +56,9 @@ export function CommandsScreen(): ReactNode {
   }
 
   return (
-    <Screen title="Commands" footer={<NewCommandButton />}>
+    <SearchableScreen title="Commands" footer={<NewCommandButton />}>
       <CommandList onPress={compose} menuOf={menuOf} />
-    </Screen>
+    </SearchableScreen>
   );
 }
 

@@ -2,7 +2,7 @@ import type { SavedCommand } from '@shellhaul/model/records';
 import type { ReactNode } from 'react';
 import { useWorkbench } from '../../app-context';
 import { goBack } from '../../ui/leaving';
-import { Screen } from '../../ui/screen';
+import { SearchableScreen } from '../../ui/searchable-screen';
 import { CommandList } from '../commands/command-list';
 import { NewCommandButton } from '../commands/new-command-button';
 
@@ -15,8 +15,8 @@ export function CommandPickerScreen(): ReactNode {
   }
 
   return (
-    <Screen title="Saved commands" footer={<NewCommandButton />}>
+    <SearchableScreen title="Saved commands" footer={<NewCommandButton />}>
       <CommandList onPress={pick} />
-    </Screen>
+    </SearchableScreen>
   );
 }

@@ -13,8 +13,10 @@ import { CardList } from '../../ui/card-list';
 import { Chip, ChipRow } from '../../ui/chip';
 import { EmptyState, NoMatches } from '../../ui/empty-state';
 import { goBack } from '../../ui/leaving';
+import { useIsCramped } from '../../ui/room';
 import { Row } from '../../ui/row';
-import { Screen, ScrollScreen, Toolbar } from '../../ui/screen';
+import { ScrollScreen, Toolbar } from '../../ui/screen';
+import { SearchableScreen } from '../../ui/searchable-screen';
 import { SearchBox } from '../../ui/search-box';
 import { useSortedHosts } from '../hosts/use-hosts';
 import { DraftGate } from './draft-gate';
@@ -32,6 +34,8 @@ function HostPicker(): ReactNode {
   const picked = useAtomValue(composer.hosts);
   const pickedIds = new Set(picked.map(host => host.id));
   const [query, setQuery] = useState('');
+  const cramped = useIsCramped();
+  const title = picked.length > 0 ? countOf(picked.length, 'host') : TITLE;
 
   const footer = (
     <ButtonRow>
@@ -46,21 +50,23 @@ function HostPicker(): ReactNode {
     </ButtonRow>
   );
   return (
-    <Screen title={picked.length > 0 ? countOf(picked.length, 'host') : TITLE} footer={footer}>
+    <SearchableScreen title={title} footer={footer}>
       <Toolbar>
         <SearchBox label="Search hosts" value={query} onChange={setQuery} />
-        <ChipRow>
-          {groupByTag(hosts).map(({ title, items }) => (
-            <Chip
-              key={`${title}/${items[0]!.id}`}
-              icon={Tag}
-              label={`${title} · ${items.length}`}
-              spokenLabel={`${title}, ${countOf(items.length, 'host')}`}
-              selected={items.every(host => pickedIds.has(host.id))}
-              onPress={() => composer.toggleHosts(items.map(host => host.id))}
-            />
-          ))}
-        </ChipRow>
+        {!cramped && (
+          <ChipRow>
+            {groupByTag(hosts).map(({ title, items }) => (
+              <Chip
+                key={`${title}/${items[0]!.id}`}
+                icon={Tag}
+                label={`${title} · ${items.length}`}
+                spokenLabel={`${title}, ${countOf(items.length, 'host')}`}
+                selected={items.every(host => pickedIds.has(host.id))}
+                onPress={() => composer.toggleHosts(items.map(host => host.id))}
+              />
+            ))}
+          </ChipRow>
+        )}
       </Toolbar>
       <CardList
         items={searchHosts(hosts, query)}
@@ -76,7 +82,7 @@ function HostPicker(): ReactNode {
           />
         )}
       />
-    </Screen>
+    </SearchableScreen>
   );
 }
 

@@ -10,6 +10,7 @@ import { View } from 'react-native';
 import { useBackButton } from '../../ui/back-button';
 import { IconButton } from '../../ui/button';
 import { Chip, ChipRow } from '../../ui/chip';
+import { useIsCramped } from '../../ui/room';
 import { TextField } from '../../ui/text-field';
 
 const NO_QUERY: FindQuery = { text: '', replacement: '', matchCase: false, isRegex: false };
@@ -20,9 +21,11 @@ interface FindBarProps {
   onClose: () => void;
 }
 
+/** Short of room, the replacement takes the options' place until Find is tapped again. */
 export function FindBar({ page, matches, onClose }: FindBarProps): ReactNode {
   const [query, setQuery] = useState(NO_QUERY);
   const [replacing, setReplacing] = useState(false);
+  const cramped = useIsCramped();
   const change = (changes: Partial<FindQuery>): void => setQuery({ ...query, ...changes });
   const command = (name: PageCommand): { disabled: boolean; onPress: () => void } => ({
     disabled: matches?.kind !== 'counted' || matches.total === 0,
@@ -45,6 +48,7 @@ export function FindBar({ page, matches, onClose }: FindBarProps): ReactNode {
             enterKeyHint="search"
             submitBehavior="submit"
             value={query.text}
+            onFocus={() => setReplacing(replacing && !cramped)}
             onChangeText={text => change({ text })}
             onSubmitEditing={command('findNext').onPress}
           />
@@ -56,8 +60,11 @@ export function FindBar({ page, matches, onClose }: FindBarProps): ReactNode {
         <View className="grow basis-52 flex-row items-end">
           <View className="flex-1">
             <TextField
+              autoFocus={cramped}
               kind="code"
               label="Replace with"
+              hidesLabel={cramped}
+              placeholder={cramped ? 'Replace with' : undefined}
               value={query.replacement}
               onChangeText={replacement => change({ replacement })}
             />
@@ -66,24 +73,26 @@ export function FindBar({ page, matches, onClose }: FindBarProps): ReactNode {
           <IconButton icon={ReplaceAll} label="Replace all" {...command('replaceAll')} />
         </View>
       )}
-      <View className="grow basis-72 flex-row">
-        <View className="flex-1">
-          <ChipRow>
-            <Chip label="Replace" selected={replacing} onPress={() => setReplacing(!replacing)} />
-            <Chip
-              label="Match case"
-              selected={query.matchCase}
-              onPress={() => change({ matchCase: !query.matchCase })}
-            />
-            <Chip
-              label="Regex"
-              selected={query.isRegex}
-              onPress={() => change({ isRegex: !query.isRegex })}
-            />
-          </ChipRow>
+      {!(cramped && replacing) && (
+        <View className="grow basis-72 flex-row">
+          <View className="flex-1">
+            <ChipRow>
+              <Chip label="Replace" selected={replacing} onPress={() => setReplacing(!replacing)} />
+              <Chip
+                label="Match case"
+                selected={query.matchCase}
+                onPress={() => change({ matchCase: !query.matchCase })}
+              />
+              <Chip
+                label="Regex"
+                selected={query.isRegex}
+                onPress={() => change({ isRegex: !query.isRegex })}
+              />
+            </ChipRow>
+          </View>
+          <IconButton icon={X} tone="soft" label="Close find" onPress={onClose} />
         </View>
-        <IconButton icon={X} tone="soft" label="Close find" onPress={onClose} />
-      </View>
+      )}
     </View>
   );
 }

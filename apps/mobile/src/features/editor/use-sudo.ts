@@ -8,7 +8,7 @@ export function useSudo(hostId: string): AskPassword {
   const host = useHostLabel(hostId);
   return async attempt => await dialogs.askText({
     title: `sudo on ${host}`,
-    message: attempt > 1 ? 'That password was not accepted. Try again.' : undefined,
+    error: attempt > 1 ? 'That password was not accepted. Try again.' : undefined,
     label: 'Password for sudo',
     hint: 'It goes to sudo once, and is not kept.',
     kind: 'secret',

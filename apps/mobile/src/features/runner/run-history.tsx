@@ -18,6 +18,7 @@ import { CardList } from '../../ui/card-list';
 import { Chip, ChipRow } from '../../ui/chip';
 import { EmptyState, NoMatches } from '../../ui/empty-state';
 import { ScrollArea } from '../../ui/screen';
+import { useIsCramped } from '../../ui/room';
 import { SearchBox } from '../../ui/search-box';
 import { HeldRunsNotice } from './held-runs-notice';
 import { routeOfNewRun } from './routes';
@@ -68,6 +69,7 @@ function RunList({ runs, ofAllHosts }: { runs: Run[]; ofAllHosts: boolean }): Re
   const [filter, setFilter] = useState<StateFilter>('all');
   const query = useDeferredValue(typed);
   const shown = useMemo(() => filterRuns(runs, filter, query), [runs, filter, query]);
+  const cramped = useIsCramped();
   const finished = shown.filter(run => !isLive(run));
 
   const header = (
@@ -79,17 +81,19 @@ function RunList({ runs, ofAllHosts }: { runs: Run[]; ofAllHosts: boolean }): Re
           </View>
           {ofAllHosts && <IconButton icon={Plus} label="New run" onPress={composeForAnyHost} />}
         </View>
-        <ChipRow>
-          {FILTERS.map(({ value, label }) => (
-            <Chip
-              key={value}
-              label={label}
-              tone="soft"
-              selected={value === filter}
-              onPress={() => setFilter(value)}
-            />
-          ))}
-        </ChipRow>
+        {!cramped && (
+          <ChipRow>
+            {FILTERS.map(({ value, label }) => (
+              <Chip
+                key={value}
+                label={label}
+                tone="soft"
+                selected={value === filter}
+                onPress={() => setFilter(value)}
+              />
+            ))}
+          </ChipRow>
+        )}
       </View>
       <HeldRunsNotice runs={shown} />
     </>

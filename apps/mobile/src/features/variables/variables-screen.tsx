@@ -14,7 +14,8 @@ import { GroupedList } from '../../ui/card-list';
 import { useDialogs } from '../../ui/dialogs/dialogs';
 import { EmptyState, NoMatches } from '../../ui/empty-state';
 import { Row } from '../../ui/row';
-import { Screen, ScrollArea, Toolbar } from '../../ui/screen';
+import { ScrollArea, Toolbar } from '../../ui/screen';
+import { SearchableScreen } from '../../ui/searchable-screen';
 import { SearchBox } from '../../ui/search-box';
 import { useToast } from '../../ui/toast';
 import { useSortedHosts } from '../hosts/use-hosts';
@@ -25,7 +26,7 @@ export function VariablesScreen(): ReactNode {
     <Button icon={Plus} label="New variable" onPress={() => router.navigate('/variables/new')} />
   );
   return (
-    <Screen title="Variables" footer={footer}>
+    <SearchableScreen title="Variables" footer={footer}>
       {variables.length > 0 && <VariableList variables={variables} />}
       {variables.length === 0 && (
         <ScrollArea>
@@ -36,7 +37,7 @@ export function VariablesScreen(): ReactNode {
           />
         </ScrollArea>
       )}
-    </Screen>
+    </SearchableScreen>
   );
 }
 

@@ -7,6 +7,7 @@ import { Button } from '../button';
 import { Section } from '../card';
 import { NoMatches } from '../empty-state';
 import { Icon } from '../icon';
+import { useIsCramped } from '../room';
 import { Row } from '../row';
 import { SearchBox } from '../search-box';
 import { Sheet } from './sheet';
@@ -42,17 +43,18 @@ export function ChoiceSheet<Value>(props: ChoiceSheetProps<Value>): ReactNode {
   const [query, setQuery] = useState('');
   const matches = filterByWords(choices, query, choice => [choice.label, choice.detail ?? '']);
   const leftOut = matches.length - MAX_CHOICES_SHOWN;
+  const hasSearch = choices.length > MAX_CHOICES_WITHOUT_SEARCH;
+  const cramped = useIsCramped();
   const tick = <Icon icon={Check} tone="accent" />;
 
   return (
     <Sheet
+      bare={hasSearch && cramped}
       title={title}
       message={message}
       footer={<Button variant="plain" label="Cancel" onPress={() => onClose()} />}
     >
-      {choices.length > MAX_CHOICES_WITHOUT_SEARCH && (
-        <SearchBox label="Search" value={query} onChange={setQuery} />
-      )}
+      {hasSearch && <SearchBox label="Search" value={query} onChange={setQuery} />}
       {matches.length === 0 && query !== '' && <NoMatches query={query} />}
       {matches.length > 0 && (
         <Section note={leftOut > 0 ? `Search to reach the other ${leftOut}.` : undefined}>

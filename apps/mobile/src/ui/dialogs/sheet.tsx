@@ -1,9 +1,11 @@
 import type { LucideIcon } from 'lucide-react-native';
 import type { ReactNode } from 'react';
+import type { ViewRef } from '../keep-in-view';
 import type { Tone } from '../theme';
-import { useRef } from 'react';
+import { useCallback, useRef } from 'react';
 import { ScrollView, View } from 'react-native';
 import { Tile } from '../icon';
+import { KeepInViewContext } from '../keep-in-view';
 import { Text } from '../text';
 
 interface SheetProps {
@@ -13,21 +15,28 @@ interface SheetProps {
   tone?: Tone;
   /** Buttons. They stay in view while the rest scrolls. */
   footer?: ReactNode;
-  /** Keeps the end in view, so that neither the field nor its error is lost above the keyboard. */
-  endsWithField?: boolean;
+  /** Leaves out the heading and the footer, to give `children` all the room. */
+  bare?: boolean;
   children?: ReactNode;
 }
 
-/** The content of a dialog. */
+/** The content of a dialog. It keeps the field being typed in, and its error, in view. */
 export function Sheet(props: SheetProps): ReactNode {
-  const { title, message, icon, tone, footer, endsWithField, children } = props;
+  const { title, message, icon, tone, footer, bare, children } = props;
   const scrollRef = useRef<ScrollView>(null);
+  const contentRef = useRef<View>(null);
+  const fieldRef = useRef<ViewRef>(undefined);
+  const shownHeightRef = useRef(0);
 
-  function showField(): void {
-    if (endsWithField) {
-      scrollRef.current?.scrollToEnd({ animated: false });
+  const keepInView = useCallback((field?: ViewRef) => {
+    fieldRef.current = field;
+    if (contentRef.current && shownHeightRef.current > 0) {
+      field?.current?.measureLayout(contentRef.current, (_left, top, _width, height) => {
+        const y = Math.max(top + height - shownHeightRef.current, 0);
+        scrollRef.current?.scrollTo({ y, animated: false });
+      });
     }
-  }
+  }, []);
 
   return (
     <View role="dialog" aria-label={title} className="shrink">
@@ -35,21 +44,25 @@ export function Sheet(props: SheetProps): ReactNode {
         ref={scrollRef}
         keyboardShouldPersistTaps="handled"
         bounces={false}
-        onLayout={showField}
-        onContentSizeChange={showField}
+        onLayout={(event) => {
+          shownHeightRef.current = event.nativeEvent.layout.height;
+          keepInView(fieldRef.current);
+        }}
       >
-        <View className="gap-4 px-4 pb-2 pt-5">
-          <View className="gap-2">
-            <View className="flex-row items-center gap-3">
-              {icon && <Tile icon={icon} tone={tone} />}
-              <Text role="heading" variant="heading" className="min-w-0 flex-1">{title}</Text>
+        <View ref={contentRef} className="gap-4 px-4 pb-2 pt-5">
+          {!bare && (
+            <View className="gap-2">
+              <View className="flex-row items-center gap-3">
+                {icon && <Tile icon={icon} tone={tone} />}
+                <Text role="heading" variant="heading" className="min-w-0 flex-1">{title}</Text>
+              </View>
+              {message !== undefined && <Text tone="soft" selectable>{message}</Text>}
             </View>
-            {message !== undefined && <Text tone="soft" selectable>{message}</Text>}
-          </View>
-          {children}
+          )}
+          <KeepInViewContext value={keepInView}>{children}</KeepInViewContext>
         </View>
       </ScrollView>
-      {Boolean(footer) && <View className="gap-2 px-4 pt-2">{footer}</View>}
+      {!bare && Boolean(footer) && <View className="gap-2 px-4 pt-2">{footer}</View>}
     </View>
   );
 }

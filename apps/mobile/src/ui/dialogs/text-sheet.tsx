@@ -6,7 +6,7 @@ import { AnswerButtons } from './answer-buttons';
 import { Sheet } from './sheet';
 
 export interface TextRequest<Result>
-  extends Pick<TextFieldProps, 'label' | 'hint' | 'kind' | 'placeholder'> {
+  extends Pick<TextFieldProps, 'label' | 'hint' | 'error' | 'kind' | 'placeholder'> {
   title: string;
   message?: string;
   initial?: string;
@@ -34,8 +34,8 @@ export function TextSheet<Result>(props: TextSheetProps<Result>): ReactNode {
     />
   );
   return (
-    <Sheet endsWithField title={title} message={message} footer={footer}>
-      <TextField autoFocus {...field} {...entry.field} />
+    <Sheet title={title} message={message} footer={footer}>
+      <TextField autoFocus {...field} {...entry.field} error={entry.field.error ?? field.error} />
     </Sheet>
   );
 }

@@ -20,7 +20,6 @@ export function ChallengeSheet({ prompt }: { prompt: Prompt<'challenge'> }): Rea
 
   return (
     <Sheet
-      endsWithField={fields.length === 1}
       icon={MessageSquareLock}
       title={`${label} asks`}
       message={`What you type here is sent to ${hostname}.`}

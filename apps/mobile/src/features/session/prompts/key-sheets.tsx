@@ -42,7 +42,6 @@ export function PassphraseSheet({ prompt }: { prompt: Prompt<'passphrase'> }): R
   );
   return (
     <Sheet
-      endsWithField
       icon={KeyRound}
       title={`Unlock the key for ${prompt.host.data.label}`}
       message={`“${prompt.key.label}” stays unlocked until the app closes.`}
