@@ -106,7 +106,7 @@ export function Footer({ children }: { children: ReactNode }): ReactNode {
   const paddingBottom = keyboardOpen ? 10 : Math.max(bottom, 10);
   return (
     <View className="border-t border-rule bg-page px-4 pt-2.5" style={{ paddingBottom }}>
-      <View className="w-full max-w-lg gap-2 self-center">{children}</View>
+      <View className="w-full max-w-3xl gap-2 self-center">{children}</View>
     </View>
   );
 }
