@@ -30,12 +30,13 @@ it('scrolls a sheet to the end of the focused field and its error', async () => 
   const hostId = await addHost(workbench, { ...host, password: 'old' }, { authMethod: 'password' });
   await show(`/hosts/${hostId}`);
   const field = await screen.findByLabelText('Password');
+  const heading = screen.getByText(/^Log in to/);
   const [top, height, shown] = [100, 110, 150];
   jest.mocked(View.prototype.measureLayout)
     .mockImplementation((_content, report) => report(0, top, 288, height));
 
   fireEvent(field, 'focus');
-  fireEvent(screen.getByText(/^Log in to/), 'layout', { nativeEvent: { layout: { height: shown } } });
+  fireEvent(heading, 'layout', { nativeEvent: { layout: { height: shown } } });
 
   expect(ScrollView.prototype.scrollTo)
     .toHaveBeenLastCalledWith({ y: top + height - shown, animated: false });

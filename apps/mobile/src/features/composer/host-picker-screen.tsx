@@ -16,8 +16,8 @@ import { goBack } from '../../ui/leaving';
 import { useIsCramped } from '../../ui/room';
 import { Row } from '../../ui/row';
 import { ScrollScreen, Toolbar } from '../../ui/screen';
-import { SearchableScreen } from '../../ui/searchable-screen';
 import { SearchBox } from '../../ui/search-box';
+import { SearchableScreen } from '../../ui/searchable-screen';
 import { useSortedHosts } from '../hosts/use-hosts';
 import { DraftGate } from './draft-gate';
 

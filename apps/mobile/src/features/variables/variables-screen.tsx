@@ -15,8 +15,8 @@ import { useDialogs } from '../../ui/dialogs/dialogs';
 import { EmptyState, NoMatches } from '../../ui/empty-state';
 import { Row } from '../../ui/row';
 import { ScrollArea, Toolbar } from '../../ui/screen';
-import { SearchableScreen } from '../../ui/searchable-screen';
 import { SearchBox } from '../../ui/search-box';
+import { SearchableScreen } from '../../ui/searchable-screen';
 import { useToast } from '../../ui/toast';
 import { useSortedHosts } from '../hosts/use-hosts';
 
