@@ -41,7 +41,7 @@ function Pill(props: { label: string; selected: boolean; onPress: () => void }):
       onPress={onPress}
       className="min-h-11 shrink grow p-1 active:opacity-70"
     >
-      <View className={classes('grow justify-center rounded-full px-3', selected && 'bg-float')}>
+      <View className={classes('grow justify-center rounded-full px-2', selected && 'bg-float')}>
         <Text
           variant="detail"
           tone={selected ? 'accent' : 'soft'}
