@@ -22,6 +22,7 @@ import { Row, ToggleRow } from '../../ui/row';
 import { Screen } from '../../ui/screen';
 import { formatDateTime } from '../../ui/time';
 import { useToast } from '../../ui/toast';
+import { useIfStillHere } from '../../ui/use-if-still-here';
 import { RECORD_ICONS } from '../sync/looks';
 import { TwoValues, Value } from '../sync/values';
 
@@ -35,6 +36,7 @@ function Preview({ preview }: { preview: RestorePreview }): ReactNode {
   const { connections, restore, store } = useWorkbench();
   const [removeOthers, setRemoveOthers] = useState(false);
   const toast = useToast();
+  const ifStillHere = useIfStillHere();
   const removed = removeOthers ? others : [];
   const changeCount = added.length + changed.length + removed.length;
 
@@ -43,9 +45,9 @@ function Preview({ preview }: { preview: RestorePreview }): ReactNode {
     toast('Backup restored', { action: { label: 'Undo', onPress: () => restore.undo() } });
     const needing = new Set(store.get(connections.hostsNeedingCredentials).map(host => host.id));
     if ([...added, ...changed].some(record => needing.has(record.id))) {
-      router.replace('/sync/finish-setup');
+      ifStillHere(() => router.replace('/sync/finish-setup'));
     } else {
-      goBack();
+      ifStillHere(goBack);
     }
   }
 

@@ -6,6 +6,7 @@ import { useWorkbench } from '../../app-context';
 import { useDialogs } from '../../ui/dialogs/dialogs';
 import { goBack } from '../../ui/leaving';
 import { useToast } from '../../ui/toast';
+import { useIfStillHere } from '../../ui/use-if-still-here';
 import { hostChoice, useSortedHosts } from '../hosts/use-hosts';
 import { useInstallKey } from './use-install-key';
 
@@ -16,6 +17,7 @@ export function useKeyActions(key: KeyRecord): KeyActions {
   const hosts = useSortedHosts();
   const dialogs = useDialogs();
   const toast = useToast();
+  const ifStillHere = useIfStillHere();
   const { installOn } = useInstallKey(key);
 
   async function chooseHost(): Promise<Host | undefined> {
@@ -57,7 +59,7 @@ export function useKeyActions(key: KeyRecord): KeyActions {
     if (confirmed) {
       await workbench.keys.delete(key.id);
       toast('Key deleted');
-      goBack();
+      ifStillHere(goBack);
     }
   }
 

@@ -1,7 +1,7 @@
 import { describe, expect, it, jest } from '@jest/globals';
 import { act, screen } from '@testing-library/react-native';
 import { router } from 'expo-router';
-import { launchApp, press, type } from '../../../../../test/screens/render-app';
+import { launchApp, pickFromMenu, press, type } from '../../../../../test/screens/render-app';
 
 const ADDRESS = { email: 'ada@shellhaul.test', serverUrl: 'https://127.0.0.1:1' };
 
@@ -80,5 +80,27 @@ describe('a save that ends after Back was tapped', () => {
     await letSaveEnd();
 
     expect(screen.getByText(/^No variables/)).toBeOnTheScreen();
+  });
+});
+
+describe('a key whose deletion ends after Back was tapped', () => {
+  it('does not go back a second time', async () => {
+    const { workbench, show } = await launchApp();
+    const key = await workbench.keys.generate('Laptop');
+    await show('/');
+    await act(async () => router.push('/keys'));
+    await act(async () => router.push(`/keys/${key.id}`));
+    let finish;
+    jest.spyOn(workbench.keys, 'delete').mockReturnValue(new Promise((resolve) => {
+      finish = resolve;
+    }));
+    await pickFromMenu(/^More/, 'Delete');
+    await press('Delete');
+    await act(async () => router.back());
+
+    await act(async () => finish());
+
+    await screen.findByText('Key deleted');
+    expect(screen.getByRole('button', { name: 'Generate' })).toBeOnTheScreen();
   });
 });
