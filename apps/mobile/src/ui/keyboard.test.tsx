@@ -52,6 +52,16 @@ it('gives the room of a list’s buttons to its matches', async () => {
   expect(screen.queryAllByRole('button', { name: /^(?:Done|prod)/ })).toHaveLength(0);
 });
 
+it('gives the room of a tab’s title to its matches', async () => {
+  const { device, workbench, show } = await launchAboveKeyboard();
+  await addHost(workbench, device.ssh.addHost());
+
+  await show('/');
+
+  expect(await screen.findByText('web-1')).toBeOnTheScreen();
+  expect(screen.queryAllByRole('heading', { name: 'Hosts' })).toHaveLength(0);
+});
+
 it('puts the replacement in the place of Find’s options', async () => {
   await showReplace();
 

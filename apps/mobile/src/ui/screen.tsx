@@ -5,7 +5,7 @@ import { ScrollView, View } from 'react-native';
 import { KeyboardAvoidingView, KeyboardAwareScrollView, KeyboardStickyView, useKeyboardState } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { BottomEdgeContext, useBottomClearance } from './bottom-clearance';
-import { useIsLandscapePhone } from './room';
+import { useIsCramped, useIsLandscapePhone } from './room';
 import { Text } from './text';
 import { GUTTER_POINTS } from './theme';
 
@@ -68,11 +68,16 @@ export function ScrollScreen({ title, actions, footer, children }: ScreenProps):
 /** One of the four tabs. */
 export function TabScreen({ title, actions, children }: Omit<ScreenProps, 'footer'>): ReactNode {
   const { top } = useSafeAreaInsets();
+  const cramped = useIsCramped();
   return (
     <Page>
-      <View className="min-h-14 flex-row items-center pl-4 pr-2" style={{ marginTop: top }}>
-        <Text role="heading" variant="title" numberOfLines={1} className="flex-1">{title}</Text>
-        {actions}
+      <View style={{ paddingTop: top }}>
+        {!cramped && (
+          <View className="min-h-14 flex-row items-center pl-4 pr-2">
+            <Text role="heading" variant="title" numberOfLines={1} className="flex-1">{title}</Text>
+            {actions}
+          </View>
+        )}
       </View>
       <KeyboardAvoidingView behavior="padding" automaticOffset style={{ flex: 1 }}>
         <BottomEdgeContext value="tab-bar">{children}</BottomEdgeContext>
