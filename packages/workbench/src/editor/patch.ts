@@ -1,5 +1,6 @@
 import type { ByteRange } from '../remote/ranges';
 import { Buffer } from 'buffer';
+import { joinBytes } from '../join-bytes';
 
 /** Each gap costs the host a few processes, so short ones and very many are sent instead. */
 const MIN_GAP_BYTES = 1024;
@@ -36,7 +37,7 @@ export function patchBetween(old: Uint8Array, edited: Uint8Array): Patch {
     edits.push(rest.subarray(0, gap.sentBefore));
     rest = rest.subarray(gap.sentBefore + gap.end - gap.start);
   }
-  return { head, tail, gaps, sent: new Uint8Array(Buffer.concat([...edits, rest])) };
+  return { head, tail, gaps, sent: joinBytes([...edits, rest]) };
 }
 
 /** `rest` starts with an edit, which was made at `from` in `old`. */
