@@ -92,6 +92,8 @@ describeWith(['openssh'], 'the phone\'s socket', () => {
     const connect = vi.spyOn(TcpSockets, 'connect');
     const write = vi.spyOn(TcpSockets, 'write');
     const stream = await openSocket(server, new AbortController().signal);
+    // No socket has data after its end, so the server's greeting must come first.
+    await expect.poll(() => stream.readableLength).toBeGreaterThan(0);
     sendNativeEvent('end', connect.mock.calls[0][0]);
     await expect.poll(countOpenSockets).toBe(0);
 
