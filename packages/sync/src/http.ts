@@ -93,8 +93,9 @@ async function send(
   }
 }
 
+/** The quickest level, since this holds the JavaScript thread and the others save little more. */
 function compress(body: unknown): Uint8Array {
-  return gzipSync(new TextEncoder().encode(JSON.stringify(body)));
+  return gzipSync(new TextEncoder().encode(JSON.stringify(body)), { level: 1 });
 }
 
 /** fetch does not tell how an upload is going, so it gets the time that a slow link needs. */
